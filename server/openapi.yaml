@@ -1,0 +1,1212 @@
+openapi: 3.1.0
+info:
+  title: Chocks API
+  version: '1'
+paths:
+  /account:
+    get:
+      operationId: accountRetrieve
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: accountUpdate
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileInput'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: accountDestroy
+      tags:
+      - account
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /airfields:
+    get:
+      operationId: airfieldsRetrieve
+      parameters:
+      - in: query
+        name: sinceVersion
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+      tags:
+      - airfields
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuideChanges'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/refresh:
+    post:
+      operationId: authRefreshCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshToken'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessToken'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/request-code:
+    post:
+      operationId: authRequestCodeCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: authSignOutCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshToken'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/verify:
+    post:
+      operationId: authVerifyCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeVerification'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /logbook/changes:
+    get:
+      operationId: logbookChangesRetrieve
+      parameters:
+      - in: query
+        name: sinceRevision
+        schema:
+          type: integer
+          minimum: 0
+        required: true
+      tags:
+      - logbook
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PullResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: logbookChangesCreate
+      tags:
+      - logbook
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Push'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /logbook/tracks/{trackId}:
+    get:
+      operationId: logbookTracksRetrieve
+      parameters:
+      - in: path
+        name: trackId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - logbook
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Track'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: logbookTracksUpdate
+      parameters:
+      - in: path
+        name: trackId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - logbook
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Track'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    AcceptedChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+      required:
+      - id
+      - revision
+    AccessToken:
+      type: object
+      properties:
+        accessToken:
+          type: string
+      required:
+      - accessToken
+    Aircraft:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        registration:
+          type: string
+          maxLength: 20
+        aircraftType:
+          type: string
+          maxLength: 60
+        aircraftClass:
+          enum:
+          - sep
+          - sepSea
+          - mep
+          - tmg
+          - microlightThreeAxis
+          - microlightFlexwing
+          - simulator
+          - other
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 7dc064e8d16da390
+        hourlyRateGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+        rateBasis:
+          enum:
+          - block
+          - airborne
+          - tacho
+          - hobbs
+          type: string
+          x-spec-enum-id: 16f7ed195e18d021
+      required:
+      - aircraftClass
+      - aircraftType
+      - hourlyRateGbp
+      - id
+      - rateBasis
+      - registration
+    Airfield:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        icao:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        town:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        latitude:
+          type: number
+          format: double
+          readOnly: true
+        longitude:
+          type: number
+          format: double
+          readOnly: true
+        elevationFt:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        runways:
+          type: array
+          items:
+            $ref: '#/components/schemas/Runway'
+      required:
+      - elevationFt
+      - icao
+      - id
+      - latitude
+      - longitude
+      - name
+      - runways
+      - town
+    AmountChange:
+      type: object
+      properties:
+        fromDate:
+          type: string
+          format: date
+        amountGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+      required:
+      - amountGbp
+      - fromDate
+    BroughtForward:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        asAtDate:
+          type: string
+          format: date
+        aircraftClass:
+          enum:
+          - sep
+          - sepSea
+          - mep
+          - tmg
+          - microlightThreeAxis
+          - microlightFlexwing
+          - simulator
+          - other
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 7dc064e8d16da390
+        p1Minutes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        p2Minutes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        dualMinutes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        instructorMinutes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        nightMinutes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        ifrMinutes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        instrumentMinutes:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        dayLandingCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        nightLandingCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - aircraftClass
+      - asAtDate
+      - dayLandingCount
+      - dualMinutes
+      - id
+      - ifrMinutes
+      - instructorMinutes
+      - instrumentMinutes
+      - nightLandingCount
+      - nightMinutes
+      - p1Minutes
+      - p2Minutes
+    CodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+      required:
+      - email
+    CodeVerification:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        code:
+          type: string
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - fields
+      - message
+    Expense:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        amountChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/AmountChange'
+          maxItems: 200
+        category:
+          enum:
+          - dues
+          - fuel
+          - hangarage
+          - insurance
+          - maintenance
+          - medicalAndLicence
+          - kit
+          - other
+          type: string
+          x-spec-enum-id: 303ea9a0ffbd503a
+        description:
+          type: string
+          maxLength: 100
+        amountGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+        date:
+          type: string
+          format: date
+        recurrence:
+          enum:
+          - once
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: 4eb02d345c3ab1ed
+        endDate:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - amountChanges
+      - amountGbp
+      - category
+      - date
+      - description
+      - endDate
+      - id
+      - recurrence
+    Flight:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        registration:
+          type: string
+          maxLength: 20
+        aircraftType:
+          type: string
+          maxLength: 60
+        aircraftClass:
+          enum:
+          - sep
+          - sepSea
+          - mep
+          - tmg
+          - microlightThreeAxis
+          - microlightFlexwing
+          - simulator
+          - other
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 7dc064e8d16da390
+        departure:
+          type: string
+          maxLength: 100
+        departureAirfieldId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        arrival:
+          type: string
+          maxLength: 100
+        arrivalAirfieldId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        offBlocksAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        takeoffAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        landingAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        onBlocksAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        blockMinutes:
+          type: integer
+          maximum: 1440
+          minimum: 0
+        captain:
+          type: string
+          maxLength: 100
+        capacity:
+          enum:
+          - p1
+          - p1s
+          - put
+          - p2
+          - instructor
+          - passenger
+          type: string
+          x-spec-enum-id: 212fae125af335f8
+        dayTakeoffCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        nightTakeoffCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        dayLandingCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        nightLandingCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        nightMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        ifrMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        instrumentMinutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        trainingMark:
+          enum:
+          - refresher
+          - test
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 5e385377889e1c95
+        remarks:
+          type: string
+          maxLength: 4000
+        rateBasis:
+          enum:
+          - block
+          - airborne
+          - tacho
+          - hobbs
+          type: string
+          x-spec-enum-id: 16f7ed195e18d021
+        hourlyRateGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+        instructionRateGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+        meterStart:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+        meterEnd:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+        aircraftCostGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+        fuelCostGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+        landingFeesGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+        instructionCostGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+        otherCostGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+        passengerContributionGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+        trackId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        syndicateFlightId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - aircraftClass
+      - aircraftCostGbp
+      - aircraftType
+      - arrival
+      - arrivalAirfieldId
+      - blockMinutes
+      - capacity
+      - captain
+      - date
+      - dayLandingCount
+      - dayTakeoffCount
+      - departure
+      - departureAirfieldId
+      - fuelCostGbp
+      - hourlyRateGbp
+      - id
+      - ifrMinutes
+      - instructionCostGbp
+      - instructionRateGbp
+      - instrumentMinutes
+      - landingAt
+      - landingFeesGbp
+      - meterEnd
+      - meterStart
+      - nightLandingCount
+      - nightMinutes
+      - nightTakeoffCount
+      - offBlocksAt
+      - onBlocksAt
+      - otherCostGbp
+      - passengerContributionGbp
+      - rateBasis
+      - registration
+      - remarks
+      - syndicateFlightId
+      - takeoffAt
+      - trackId
+      - trainingMark
+    GuideChanges:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The sinceVersion of the next request.
+        airfields:
+          type: array
+          items:
+            $ref: '#/components/schemas/Airfield'
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - airfields
+      - removedIds
+      - version
+    LocalChange:
+      type: object
+      properties:
+        kind:
+          enum:
+          - aircraft
+          - flight
+          - expense
+          - qualification
+          - broughtForward
+          type: string
+          x-spec-enum-id: 55bcff9966d9972b
+        id:
+          type: string
+          format: uuid
+        record:
+          oneOf:
+          - $ref: '#/components/schemas/LogbookRecord'
+          - type: 'null'
+          description: Null for a deletion.
+        baseRevision:
+          type: integer
+          minimum: 0
+        editSequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - baseRevision
+      - editSequence
+      - id
+      - kind
+      - record
+    LogbookRecord:
+      oneOf:
+      - $ref: '#/components/schemas/Aircraft'
+      - $ref: '#/components/schemas/Flight'
+      - $ref: '#/components/schemas/Expense'
+      - $ref: '#/components/schemas/Qualification'
+      - $ref: '#/components/schemas/BroughtForward'
+    Profile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+        isModerator:
+          type: boolean
+          readOnly: true
+      required:
+      - email
+      - id
+      - isModerator
+      - name
+      - phone
+    ProfileInput:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        phone:
+          oneOf:
+          - type: string
+            pattern: ^\+?[0-9 ()-]{7,29}$
+          - type: string
+            maxLength: 0
+      required:
+      - name
+      - phone
+    PullResult:
+      type: object
+      properties:
+        syncEpoch:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          description: The sinceRevision of the next pull.
+        hasMore:
+          type: boolean
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServerChange'
+      required:
+      - changes
+      - hasMore
+      - revision
+      - syncEpoch
+    Push:
+      type: object
+      properties:
+        installationId:
+          type: string
+          format: uuid
+        syncEpoch:
+          type: string
+          format: uuid
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/LocalChange'
+          maxItems: 500
+      required:
+      - changes
+      - installationId
+      - syncEpoch
+    PushResult:
+      type: object
+      properties:
+        accepted:
+          type: array
+          items:
+            $ref: '#/components/schemas/AcceptedChange'
+        conflicts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServerChange'
+        rejected:
+          type: array
+          items:
+            $ref: '#/components/schemas/RejectedChange'
+      required:
+      - accepted
+      - conflicts
+      - rejected
+    Qualification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - licence
+          - classRating
+          - otherRating
+          - medical
+          type: string
+          x-spec-enum-id: 4afd4afc35ba55ed
+        name:
+          type: string
+          maxLength: 100
+        licenceType:
+          enum:
+          - student
+          - ppl
+          - lapl
+          - nppl
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 1468a034401b1baf
+        aircraftClass:
+          enum:
+          - sep
+          - sepSea
+          - mep
+          - tmg
+          - microlightThreeAxis
+          - microlightFlexwing
+          - simulator
+          - other
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 7dc064e8d16da390
+        issueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        expiryDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        isReminderEnabled:
+          type: boolean
+      required:
+      - aircraftClass
+      - expiryDate
+      - id
+      - isReminderEnabled
+      - issueDate
+      - kind
+      - licenceType
+      - name
+    RefreshToken:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 1000
+      required:
+      - refreshToken
+    RejectedChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - fieldErrors
+      - id
+    Runway:
+      type: object
+      properties:
+        designator:
+          type: string
+          readOnly: true
+        trueHeadingDeg:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        lengthM:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        widthM:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+        surface:
+          enum:
+          - grass
+          - asphalt
+          - concrete
+          - gravel
+          - sand
+          - mixed
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 1d75f1c92988cd02
+          readOnly: true
+        isClosed:
+          type: boolean
+          readOnly: true
+      required:
+      - designator
+      - isClosed
+      - lengthM
+      - surface
+      - trueHeadingDeg
+      - widthM
+    ServerChange:
+      type: object
+      properties:
+        kind:
+          enum:
+          - aircraft
+          - flight
+          - expense
+          - qualification
+          - broughtForward
+          type: string
+          x-spec-enum-id: 55bcff9966d9972b
+        id:
+          type: string
+          format: uuid
+        record:
+          oneOf:
+          - $ref: '#/components/schemas/LogbookRecord'
+          - type: 'null'
+          description: Null for a deletion.
+        revision:
+          type: integer
+      required:
+      - id
+      - kind
+      - record
+      - revision
+    Session:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+          maxLength: 1000
+        profile:
+          $ref: '#/components/schemas/Profile'
+      required:
+      - accessToken
+      - profile
+      - refreshToken
+    Track:
+      type: object
+      properties:
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrackPoint'
+          maxItems: 20000
+      required:
+      - points
+    TrackPoint:
+      type: object
+      properties:
+        timestampMs:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 0
+          format: int64
+        latitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        longitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        altitudeFt:
+          type:
+          - number
+          - 'null'
+          format: double
+        speedKt:
+          type:
+          - number
+          - 'null'
+          format: double
+        isLanding:
+          type: boolean
+      required:
+      - altitudeFt
+      - latitude
+      - longitude
+      - speedKt
+      - timestampMs
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+servers:
+- url: /api/v1

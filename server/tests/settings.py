@@ -1,0 +1,18 @@
+from config.settings.base import *  # noqa: F403
+from dev import settings as dev_settings
+
+SECRET_KEY = "test-only-secret-key-that-is-not-secret"
+DATABASES = dev_settings.DATABASES
+CHANNEL_LAYERS = dev_settings.CHANNEL_LAYERS
+DEFAULT_FROM_EMAIL = dev_settings.DEFAULT_FROM_EMAIL
+
+CACHES = {
+    name: {"BACKEND": "django.core.cache.backends.locmem.LocMemCache", "LOCATION": name}
+    for name in ("default", "throttles")
+}
+STORAGES = {
+    "default": {"BACKEND": "django.core.files.storage.InMemoryStorage"},
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+CELERY_TASK_ALWAYS_EAGER = True
+CELERY_BROKER_URL = "memory://"
