@@ -33,6 +33,10 @@ def send_sign_in_code(*, email: str) -> None:
 def create_session(*, email: str, code: str) -> Session:
     consume_email_code(email=email, purpose=SIGN_IN_PURPOSE, code=code)
     user, _ = User.objects.get_or_create(email=email)
+    return issue_session(user)
+
+
+def issue_session(user: User) -> Session:
     token = RefreshToken.for_user(user)
     return Session(access_token=str(token.access_token), refresh_token=str(token), profile=user)
 

@@ -8,7 +8,7 @@ from django.db import connection, transaction
 from psycopg import sql
 
 # Modules of dev.demo in dependency order. Each has an idempotent load_demo_data().
-DEMO_MODULES = ["accounts", "airfields"]
+DEMO_MODULES = ["accounts", "airfields", "flights", "pilot_records"]
 
 
 def create_database(*, drop_existing: bool) -> None:
