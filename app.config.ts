@@ -1,0 +1,43 @@
+import type { ExpoConfig } from 'expo/config';
+
+const NAVY = '#0E1A2B';
+const APPLICATION_ID = 'uk.chocks.app';
+
+const isReleaseBuild = ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE ?? '');
+if (isReleaseBuild && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  throw new Error('A release build requires an https:// address in EXPO_PUBLIC_API_URL.');
+}
+if (process.env.EAS_BUILD_PLATFORM === 'android' && !process.env.GOOGLE_MAPS_ANDROID_API_KEY) {
+  throw new Error('An Android build requires GOOGLE_MAPS_ANDROID_API_KEY.');
+}
+
+const config: ExpoConfig = {
+  name: 'Chocks',
+  slug: 'chocks',
+  scheme: 'chocks',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
+  },
+  plugins: [
+    'expo-sqlite',
+    'expo-background-task',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: NAVY },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+    'expo-location',
+  ],
+};
+
+export default config;

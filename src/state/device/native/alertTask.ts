@@ -1,0 +1,3 @@
+import type { DeviceServices } from '../deviceServices';
+
+export function defineAlertTask(_services: DeviceServices): void {}

@@ -1,0 +1,36 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileService } from '../files';
+
+const A4_LANDSCAPE_POINTS = { width: 842, height: 595 };
+
+export const nativeFiles: FileService = {
+  async pickFile() {
+    const asset = (await getDocumentAsync()).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  },
+
+  async pickImage() {
+    const asset = (await getDocumentAsync({ type: ['image/jpeg', 'image/png'] })).assets?.[0];
+    return asset ? new File(asset.uri) : null;
+  },
+
+  async shareTextFile({ name, mimeType, text }) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async sharePdf({ name, html }) {
+    const { uri } = await printToFileAsync({ html, ...A4_LANDSCAPE_POINTS });
+    const file = new File(Paths.cache, name);
+    await new File(uri).move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf' });
+  },
+};

@@ -1,0 +1,3 @@
+import type { DeviceServices } from '../deviceServices';
+
+export function defineLocationTask(_services: DeviceServices): void {}

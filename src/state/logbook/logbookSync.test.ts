@@ -1,0 +1,159 @@
+import { loadTrack } from './tracks';
+import { upsertTrack } from './trackTable';
+import { buildFlight } from '../../../test/builders';
+import {
+  createGuestPhone,
+  createSignedInPhone,
+  restartPhone,
+  signInPhone,
+} from '../../../test/phones';
+import { startServer } from '../../../test/server/startServer';
+import { signOut } from '../account/accountActions';
+
+const flight = buildFlight({ remarks: 'original' });
+
+let server;
+let phone;
+let otherPhone;
+
+beforeEach(async () => {
+  server = startServer();
+  phone = await createSignedInPhone();
+  otherPhone = await createSignedInPhone();
+});
+
+async function syncPhones(...phones) {
+  for (const { logbookSync } of phones) await logbookSync.syncLogbook();
+}
+
+function saveRemarks({ logbook }, remarks) {
+  return logbook.saveRecord('flight', { ...flight, remarks });
+}
+
+function listRemarks({ logbook }) {
+  return logbook.getRecords('flight').map(({ remarks }) => remarks);
+}
+
+/** Runs `action` after the server has handled the next request with `method`. */
+function runBeforeNextResponse(method, action) {
+  server.interceptRequest = async (sendRequest, request) => {
+    const response = await sendRequest();
+    if (request.method !== method) return response;
+    server.setOffline(false);
+    await action();
+    return response;
+  };
+}
+
+test('a flight saved before a restart reaches another phone', async () => {
+  await phone.logbook.saveRecord('flight', flight);
+
+  await syncPhones(await restartPhone(phone), otherPhone);
+
+  expect(otherPhone.logbook.getRecords('flight')).toEqual([flight]);
+});
+
+test("a guest's logbook joins the account at sign-in", async () => {
+  const guestPhone = await createGuestPhone();
+  await saveRemarks(guestPhone, 'as a guest');
+
+  await signInPhone(guestPhone);
+  await syncPhones(guestPhone, phone);
+
+  expect(listRemarks(phone)).toEqual(['as a guest']);
+});
+
+test('an edit made during a push stays pending', async () => {
+  await saveRemarks(phone, 'original');
+  runBeforeNextResponse('POST', () => saveRemarks(phone, 'edited'));
+
+  await syncPhones(phone);
+
+  expect(phone.logbook.getStoredRecord(flight.id).sync.status).toBe('pending');
+});
+
+test('an edit after a lost response is no conflict', async () => {
+  await saveRemarks(phone, 'original');
+  runBeforeNextResponse('POST', () => Promise.reject(new TypeError('Connection reset')));
+  await syncPhones(phone).catch(() => undefined);
+
+  await saveRemarks(phone, 'edited');
+  await syncPhones(phone, otherPhone);
+
+  expect(listRemarks(otherPhone)).toEqual(['edited']);
+});
+
+test('a pull that completes after sign-out stores nothing', async () => {
+  await saveRemarks(otherPhone, 'original');
+  await syncPhones(otherPhone);
+  runBeforeNextResponse('GET', () => signOut(phone));
+
+  await syncPhones(phone).catch(() => undefined);
+
+  expect(listRemarks(phone)).toEqual([]);
+});
+
+test('a restored server gets the whole logbook again', async () => {
+  await saveRemarks(phone, 'original');
+  await syncPhones(phone);
+
+  server.logbooks.restoreEmptyBackup();
+  await syncPhones(phone, otherPhone);
+
+  expect(listRemarks(otherPhone)).toEqual(['original']);
+});
+
+test('an uploaded track opens on another phone', async () => {
+  const points = [{ timestampMs: 1, latitude: 51, longitude: -1, altitudeFt: 550, speedKt: 0 }];
+  await phone.database.runTransaction((transaction) =>
+    upsertTrack(transaction, { id: 'track-1', points, isPending: true }),
+  );
+  await phone.logbook.saveRecord('flight', { ...flight, trackId: 'track-1' });
+
+  await syncPhones(phone);
+
+  expect(await loadTrack(otherPhone, 'track-1')).toEqual(points);
+});
+
+describe('with one invalid flight', () => {
+  beforeEach(async () => {
+    await phone.logbook.saveRecord('flight', { ...flight, nightMinutes: 61 });
+    await phone.logbook.saveRecord('flight', buildFlight({ remarks: 'valid' }));
+    await syncPhones(phone, otherPhone);
+  });
+
+  test('the other flights sync', () => {
+    expect(listRemarks(otherPhone)).toEqual(['valid']);
+  });
+
+  test('it stays on the phone, marked', () => {
+    expect(phone.logbook.getStoredRecord(flight.id).sync).toEqual({
+      status: 'rejected',
+      fieldNames: ['nightMinutes'],
+    });
+  });
+});
+
+describe('after both phones edit one flight', () => {
+  beforeEach(async () => {
+    await saveRemarks(phone, 'original');
+    await syncPhones(phone, otherPhone);
+    await saveRemarks(phone, 'local');
+    await saveRemarks(otherPhone, 'server');
+    await syncPhones(otherPhone, phone);
+  });
+
+  test('both versions survive a restart', async () => {
+    expect((await restartPhone(phone)).logbook.getStoredRecord(flight.id)).toMatchObject({
+      record: { remarks: 'local' },
+      sync: { status: 'conflict', serverChange: { record: { remarks: 'server' } } },
+    });
+  });
+
+  test.each(['local', 'server'])('choosing the %s version puts it on both', async (choice) => {
+    await phone.logbook.resolveConflict(flight.id, choice);
+    await syncPhones(phone, otherPhone);
+
+    expect([phone, otherPhone].map(listRemarks)).toEqual([[choice], [choice]]);
+  });
+});

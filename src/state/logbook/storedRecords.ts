@@ -1,0 +1,87 @@
+import type { Schemas } from '../../utils/api/types';
+import type { LogbookRecord, RecordKind } from '../../utils/logbook/records';
+
+type ServerChange = Schemas['ServerChange'];
+
+export type SyncState =
+  | { status: 'synced' }
+  | { status: 'pending' }
+  | { status: 'conflict'; serverChange: ServerChange }
+  | { status: 'rejected'; fieldNames: string[] };
+
+/** A write to the logbook. A null `record` is a deletion. */
+export interface RecordChange {
+  kind: RecordKind;
+  id: string;
+  record: LogbookRecord | null;
+}
+
+export interface StoredRecord extends RecordChange {
+  /** The server revision that `record` is based on; 0 if the server has never accepted it. */
+  revision: number;
+  /** Counts this phone's edits, so that a delayed push or response is recognised as outdated. */
+  editSequence: number;
+  sync: SyncState;
+}
+
+export function applyLocalChange(
+  stored: StoredRecord | undefined,
+  change: RecordChange,
+): StoredRecord {
+  return {
+    ...change,
+    revision: stored?.revision ?? 0,
+    editSequence: (stored?.editSequence ?? 0) + 1,
+    sync: stored?.sync.status === 'conflict' ? stored.sync : { status: 'pending' },
+  };
+}
+
+export function applyPulledChange(
+  stored: StoredRecord | undefined,
+  change: ServerChange,
+): StoredRecord {
+  if (!stored) return { ...change, editSequence: 0, sync: { status: 'synced' } };
+  if (stored.revision === change.revision) return stored;
+  if (stored.sync.status === 'synced') return { ...stored, ...change };
+  if (stored.sync.status === 'conflict') return markConflict(stored, change);
+  // The next push of this record carries its old revision, and the server reports the conflict.
+  return stored;
+}
+
+export function markAccepted(
+  stored: StoredRecord,
+  pushed: StoredRecord,
+  revision: number,
+): StoredRecord {
+  const wasEditedDuringPush = stored.editSequence !== pushed.editSequence;
+  return { ...stored, revision, sync: { status: wasEditedDuringPush ? 'pending' : 'synced' } };
+}
+
+export function markRejected(
+  stored: StoredRecord,
+  pushed: StoredRecord,
+  fieldNames: string[],
+): StoredRecord {
+  const wasEditedDuringPush = stored.editSequence !== pushed.editSequence;
+  return wasEditedDuringPush ? stored : { ...stored, sync: { status: 'rejected', fieldNames } };
+}
+
+export function markConflict(stored: StoredRecord, serverChange: ServerChange): StoredRecord {
+  return { ...stored, sync: { status: 'conflict', serverChange } };
+}
+
+/** After a server restore, no revision is trustworthy and the record must be pushed again. */
+export function markUnknownToServer(stored: StoredRecord): StoredRecord {
+  return { ...stored, revision: 0, sync: { status: 'pending' } };
+}
+
+export function applyConflictChoice(
+  stored: StoredRecord,
+  choice: 'local' | 'server',
+): StoredRecord {
+  if (stored.sync.status !== 'conflict') return stored;
+  const { serverChange } = stored.sync;
+  return choice === 'server'
+    ? { ...stored, ...serverChange, sync: { status: 'synced' } }
+    : { ...stored, revision: serverChange.revision, sync: { status: 'pending' } };
+}

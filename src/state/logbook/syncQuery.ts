@@ -1,0 +1,48 @@
+import { useIsFetching, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useIsSignedIn } from '../account/profile';
+import { useRuntime } from '../runtimeContext';
+
+const SYNC_INTERVAL_MS = 5 * 60_000;
+const RETRY_INTERVAL_MS = 30_000;
+
+/** Syncs at launch, on reconnection, on returning to the foreground and at an interval. */
+export function useLogbookSyncQuery(): UseQueryResult<null> {
+  const { logbookSync } = useRuntime();
+  return useQuery({
+    queryKey: ['logbookSync'],
+    enabled: useIsSignedIn(),
+    queryFn: async () => {
+      await logbookSync.syncLogbook();
+      return null;
+    },
+    refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : SYNC_INTERVAL_MS),
+  });
+}
+
+/** Keeps the logbook in sync while the app is open, and pushes each save at once. */
+export function useAutomaticLogbookSync(): void {
+  const { logbook, queryClient } = useRuntime();
+  useLogbookSyncQuery();
+  useEffect(
+    () =>
+      logbook.store.subscribe(async (state, previousState) => {
+        if (state.localWriteCount <= previousState.localWriteCount) return;
+        // A sync in progress may have missed this write, so it must not absorb the refetch.
+        await queryClient.cancelQueries({ queryKey: ['logbookSync'] });
+        await queryClient.invalidateQueries({ queryKey: ['logbookSync'] });
+      }),
+    [logbook, queryClient],
+  );
+}
+
+/** True while a newly signed-in phone waits for the first page of its logbook. */
+export function useIsFirstPullRunning(): boolean {
+  const hasPulled = useStore(
+    useRuntime().logbook.store,
+    (state) => state.cursor.syncEpoch !== null,
+  );
+  return useIsFetching({ queryKey: ['logbookSync'] }) > 0 && !hasPulled;
+}

@@ -1,0 +1,62 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { clearAccountData } from './account/accountActions';
+import { Session } from './account/session';
+import { type ApiClient, createApiClient } from './api/client';
+import { createQueryClient } from './api/queryClient';
+import { type Database, openDatabase } from './database/database';
+import type { DeviceServices } from './device/deviceServices';
+import { Logbook } from './logbook/logbook';
+import { LogbookSync } from './logbook/logbookSync';
+import { hydratePersistedStores } from './persistedStore';
+
+/** The long-lived objects that screens and background tasks share. */
+export interface Runtime {
+  services: DeviceServices;
+  database: Database;
+  session: Session;
+  api: ApiClient;
+  queryClient: QueryClient;
+  logbook: Logbook;
+  logbookSync: LogbookSync;
+}
+
+export async function createRuntime(services: DeviceServices): Promise<Runtime> {
+  const { serverUrl, secureStorage } = services;
+  const database = await openDatabase(await services.openConnection());
+  const session = new Session({
+    secureStorage,
+    tokenlessApi: createApiClient(serverUrl),
+    onAccountDeleted: () => clearAccountData(runtime),
+  });
+  const api = createApiClient(serverUrl, (request) => session.sendAuthorisedRequest(request));
+  const logbook = new Logbook(database);
+  const runtime: Runtime = {
+    services,
+    database,
+    session,
+    api,
+    queryClient: createQueryClient(),
+    logbook,
+    logbookSync: new LogbookSync(api, database, logbook, session),
+  };
+  await Promise.all([session.loadCredentials(), logbook.loadLogbook(), hydratePersistedStores()]);
+
+  // The iOS keychain outlasts a reinstall, so a session can meet a new, ownerless database.
+  const email = session.getCredentials()?.profile.email;
+  if (email && logbook.getCursor().ownerEmail === null) await logbook.setOwner(email);
+  return runtime;
+}
+
+const runtimes = new WeakMap<DeviceServices, Promise<Runtime>>();
+
+/** Returns the one Runtime of `services`. A failed start is retried by the next call. */
+export function getRuntime(services: DeviceServices): Promise<Runtime> {
+  let runtime = runtimes.get(services);
+  if (!runtime) {
+    runtime = createRuntime(services);
+    runtimes.set(services, runtime);
+    runtime.catch(() => runtimes.delete(services));
+  }
+  return runtime;
+}

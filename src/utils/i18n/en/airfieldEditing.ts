@@ -1,0 +1,3 @@
+export const airfieldEditing = {};
+
+export const airfieldEditingErrors = {};

@@ -1,0 +1,3 @@
+export const airfields = {};
+
+export const airfieldsErrors = {};

@@ -1,0 +1,3 @@
+export const contributions = {};
+
+export const contributionsErrors = {};

@@ -1,0 +1,3 @@
+export const events = {};
+
+export const eventsErrors = {};

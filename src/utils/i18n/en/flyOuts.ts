@@ -1,0 +1,3 @@
+export const flyOuts = {};
+
+export const flyOutsErrors = {};

@@ -1,0 +1,3 @@
+export const nearby = {};
+
+export const nearbyErrors = {};

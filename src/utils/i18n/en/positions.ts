@@ -1,0 +1,3 @@
+export const positions = {};
+
+export const positionsErrors = {};

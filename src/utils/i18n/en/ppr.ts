@@ -1,0 +1,3 @@
+export const ppr = {};
+
+export const pprErrors = {};

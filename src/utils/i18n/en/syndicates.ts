@@ -1,0 +1,3 @@
+export const syndicates = {};
+
+export const syndicatesErrors = {};

@@ -1,0 +1,3 @@
+export const weather = {};
+
+export const weatherErrors = {};
