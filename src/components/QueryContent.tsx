@@ -1,0 +1,66 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from './Banner';
+import { EmptyState } from './EmptyState';
+import { ListSkeleton } from './Skeleton';
+import { describeError, hasErrorCode, isConnectionError } from '../utils/api/errors';
+import { formatUpdateTime } from '../utils/time/relativeTimes';
+
+/** "Offline – last updated hh:mm". Renders nothing unless the last refresh of `query` failed. */
+export function StaleDataBanner({ query }: { query: UseQueryResult }): ReactNode {
+  const { t } = useTranslation();
+  if (!query.error) return null;
+  const time = formatUpdateTime(query.dataUpdatedAt, query.errorUpdatedAt);
+  return (
+    <Banner
+      icon="cloud-off-outline"
+      message={t(isConnectionError(query.error) ? 'common.offline' : 'common.refreshFailed', {
+        time,
+      })}
+      action={{ label: t('common.retry'), onPress: query.refetch }}
+    />
+  );
+}
+
+export function QueryError({ query }: { query: UseQueryResult }): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = hasErrorCode(query.error, 'offline');
+  return (
+    <EmptyState
+      icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
+      title={t(isOffline ? 'common.noSignal' : 'common.loadFailed')}
+      message={describeError(query.error)}
+      action={{
+        label: t('common.retry'),
+        variant: 'surface',
+        onPress: query.refetch,
+        isBusy: query.isFetching,
+      }}
+    />
+  );
+}
+
+interface QueryContentProps<Data> {
+  query: UseQueryResult<Data>;
+  skeleton?: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** The loading, error and offline states of `query`. Stored data outlasts a failed refresh. */
+export function QueryContent<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  children,
+}: QueryContentProps<Data>): ReactNode {
+  if (hasErrorCode(query.error, 'not_found', 'permission_denied'))
+    return <QueryError query={query} />;
+  if (query.data === undefined) return query.error ? <QueryError query={query} /> : skeleton;
+  return (
+    <>
+      <StaleDataBanner query={query} />
+      {children(query.data)}
+    </>
+  );
+}

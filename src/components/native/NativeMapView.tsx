@@ -1,0 +1,128 @@
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import PlatformMap, { Circle, Marker, Polyline, type Region } from 'react-native-maps';
+
+import { METRES_PER_NM } from '../../utils/format/units';
+import type { Bounds } from '../../utils/geo/bounds';
+import type { Coordinates } from '../../utils/geo/coordinates';
+import type { MapMarker, MapViewProps } from '../map/types';
+import { useTheme } from '../theme/theme';
+
+const DASH_PATTERN = [6, 6];
+const MARKER_RENDER_TIME_MS = 400;
+
+/** Drops the other fields of an airfield or a fix, which would cross to native code with it. */
+function pickCoordinates({ latitude, longitude }: Coordinates): Coordinates {
+  return { latitude, longitude };
+}
+
+function convertToRegion({ north, south, east, west }: Bounds): Region {
+  return {
+    latitude: (north + south) / 2,
+    longitude: (east + west) / 2,
+    latitudeDelta: north - south,
+    longitudeDelta: east - west,
+  };
+}
+
+function convertToBounds({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Bounds {
+  return {
+    north: latitude + latitudeDelta / 2,
+    south: latitude - latitudeDelta / 2,
+    east: longitude + longitudeDelta / 2,
+    west: longitude - longitudeDelta / 2,
+  };
+}
+
+/** Android redraws a tracked marker on every frame, so tracking stops once it has rendered. */
+function NativeMarker({ marker }: { marker: MapMarker }): ReactNode {
+  const contentKey = `${marker.contentKey}:${useTheme().isDark}`;
+  const [renderedKey, setRenderedKey] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setRenderedKey(contentKey), MARKER_RENDER_TIME_MS);
+    return () => clearTimeout(timer);
+  }, [contentKey]);
+
+  return (
+    <Marker
+      coordinate={pickCoordinates(marker.position)}
+      anchor={{ x: 0.5, y: 0.5 }}
+      accessibilityLabel={marker.accessibilityLabel}
+      zIndex={marker.zIndex}
+      tracksViewChanges={renderedKey !== contentKey}
+      stopPropagation
+      onPress={() => marker.onPress?.()}
+    >
+      {marker.content}
+    </Marker>
+  );
+}
+
+export function NativeMapView({
+  bounds,
+  padding,
+  isInteractive = true,
+  ...props
+}: MapViewProps): ReactNode {
+  const { isDark } = useTheme();
+  const mapRef = useRef<PlatformMap>(null);
+  const [isReady, setIsReady] = useState(false);
+
+  const fitBounds = useEffectEvent(({ north, south, east, west }: Bounds) => {
+    const corners = [
+      { latitude: north, longitude: east },
+      { latitude: south, longitude: west },
+    ];
+    mapRef.current?.fitToCoordinates(corners, { edgePadding: padding, animated: isInteractive });
+  });
+  useEffect(() => {
+    if (isReady) fitBounds(bounds);
+  }, [bounds, isReady]);
+
+  return (
+    <PlatformMap
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      accessibilityLabel={props.accessibilityLabel}
+      initialRegion={convertToRegion(bounds)}
+      mapType={props.isSatellite ? 'hybrid' : 'standard'}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      // Markers show true directions by rotating their own views, so north must stay up.
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press') props.onPress?.(nativeEvent.coordinate);
+      }}
+      onLongPress={({ nativeEvent }) => props.onLongPress?.(nativeEvent.coordinate)}
+      onRegionChangeComplete={(region) => props.onBoundsChange?.(convertToBounds(region))}
+    >
+      {props.circles?.map((circle) => (
+        <Circle
+          key={circle.id}
+          center={pickCoordinates(circle.centre)}
+          radius={circle.radiusNm * METRES_PER_NM}
+          strokeColor={circle.color}
+          fillColor={`${circle.color}14`}
+          lineDashPattern={DASH_PATTERN}
+        />
+      ))}
+      {props.lines?.map((line) => (
+        <Polyline
+          key={line.id}
+          coordinates={line.points.map(pickCoordinates)}
+          strokeColor={line.color}
+          strokeWidth={line.width}
+          lineDashPattern={line.isDashed ? DASH_PATTERN : undefined}
+        />
+      ))}
+      {props.markers?.map((marker) => (
+        <NativeMarker key={marker.id} marker={marker} />
+      ))}
+    </PlatformMap>
+  );
+}

@@ -1,0 +1,110 @@
+import * as Haptics from 'expo-haptics';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { Icon } from './Icon';
+import { Row } from './layout';
+import { LinkButton, type LinkButtonProps } from './LinkButton';
+import { SlideIn } from './SlideIn';
+import { Text } from './Text';
+import { t } from '../utils/i18n';
+import { FLOATING_SHADOW, radii, SCREEN_MARGIN } from './theme/metrics';
+import { inverseTheme, ThemeContext } from './theme/theme';
+import { describeError } from '../utils/api/errors';
+
+const DURATION_MS = 3500;
+const DURATION_WITH_ACTION_MS = 8000;
+// Clears the tab bar and a form's pinned button.
+const BOTTOM_OFFSET = 88;
+
+interface Toast {
+  message: string;
+  action?: LinkButtonProps;
+  isError?: boolean;
+}
+
+const useToast = create<Toast | null>(() => null);
+
+export function showToast(message: string, options: Omit<Toast, 'message'> = {}): void {
+  useToast.setState({ message, ...options }, true);
+  AccessibilityInfo.announceForAccessibility(message);
+  void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(describeError(error), { isError: true });
+}
+
+/** Awaits a write to the phone's database, reports a failure, and resolves to its success. */
+export async function attemptLocalSave(save: Promise<unknown>): Promise<boolean> {
+  try {
+    await save;
+    return true;
+  } catch {
+    showToast(t('common.saveFailed'), { isError: true });
+    return false;
+  }
+}
+
+function hideToast(): void {
+  useToast.setState(null, true);
+}
+
+export function ToastHost(): ReactNode {
+  const toast = useToast();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => hideToast, []);
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      hideToast,
+      toast.action || toast.isError ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action, isError } = toast;
+  return (
+    <ThemeContext value={inverseTheme}>
+      <SlideIn role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <Row flex={1} style={styles.message}>
+          <Icon
+            name={isError ? 'alert-circle' : 'check-circle'}
+            color={isError ? 'danger' : 'success'}
+          />
+          <Text variant="bodyMedium">{message}</Text>
+        </Row>
+        {action && (
+          <LinkButton
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </SlideIn>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    padding: 14,
+    borderRadius: radii.button,
+    backgroundColor: inverseTheme.colors.surface,
+    boxShadow: FLOATING_SHADOW,
+    pointerEvents: 'box-none',
+  },
+  message: { pointerEvents: 'none' },
+});

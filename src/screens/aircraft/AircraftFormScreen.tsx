@@ -1,0 +1,158 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { MoneyField } from '../../components/forms/figureFields';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { SelectRow } from '../../components/forms/SelectRow';
+import { TextField } from '../../components/forms/TextField';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { Section } from '../../components/Section';
+import { attemptLocalSave, showToast } from '../../components/toast';
+import { saveAircraft } from '../../state/logbook/aircraft';
+import { useLogbook, useRecord } from '../../state/logbook/records';
+import { formatAmountInput } from '../../utils/format/money';
+import { optionalAmountSchema, registrationSchema } from '../../utils/forms/fieldSchemas';
+import { i18n } from '../../utils/i18n';
+import {
+  type Aircraft,
+  AIRCRAFT_CLASSES,
+  MAX_TEXT_LENGTHS,
+  RATE_BASES,
+} from '../../utils/logbook/records';
+import { useUndoableDeletion } from '../logbook/useUndoableDeletion';
+import type { ScreenProps } from '../navigation/types';
+
+const formSchema = z.object({
+  registration: registrationSchema,
+  aircraftType: z.string().trim().min(1, i18n.t('aircraft.typeRequired')),
+  aircraftClass: z.enum(AIRCRAFT_CLASSES).nullable(),
+  hourlyRateGbp: optionalAmountSchema,
+  rateBasis: z.enum(RATE_BASES),
+});
+
+const NEW_AIRCRAFT = {
+  registration: '',
+  aircraftType: '',
+  aircraftClass: 'sep',
+  rateBasis: 'block',
+} as const;
+
+export function AircraftFormScreen({ route }: ScreenProps<'AircraftForm'>): ReactNode {
+  const { t } = useTranslation();
+  const logbook = useLogbook();
+  const existing = useRecord('aircraft', route.params?.aircraftId);
+  const deleteAircraft = useUndoableDeletion('aircraft');
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      ...(existing ?? NEW_AIRCRAFT),
+      hourlyRateGbp: formatAmountInput(existing?.hourlyRateGbp ?? null),
+    },
+  });
+  const leaveForm = useDiscardGuard(formState.isDirty);
+
+  const submitAircraft = handleSubmit(async (values) => {
+    const { registration } = values;
+    const isTaken = logbook
+      .getRecords('aircraft')
+      .some((other) => other.registration === registration);
+    if (isTaken && registration !== existing?.registration) {
+      setError('registration', { message: t('aircraft.duplicate') });
+      return;
+    }
+    const aircraft = { ...values, id: existing?.id ?? randomUUID() };
+    if (!(await attemptLocalSave(saveAircraft(logbook, aircraft)))) return;
+    showToast(t('aircraft.saved', { registration }));
+    leaveForm();
+  });
+
+  async function removeAircraft(aircraft: Aircraft): Promise<void> {
+    const message = t('aircraft.removed', { registration: aircraft.registration });
+    if (await deleteAircraft(aircraft, message)) leaveForm();
+  }
+
+  return (
+    <FormScreen
+      title={t(route.params ? 'aircraft.edit' : 'aircraft.add')}
+      submit={{
+        label: t('aircraft.save'),
+        onPress: submitAircraft,
+        isBusy: formState.isSubmitting,
+      }}
+      submitCount={formState.submitCount}
+    >
+      <ListCard>
+        <TextField
+          control={control}
+          name="registration"
+          label={t('aircraft.registration')}
+          isFigure
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <TextField
+          control={control}
+          name="aircraftType"
+          label={t('aircraft.type')}
+          isFigure
+          autoCorrect={false}
+          maxLength={MAX_TEXT_LENGTHS.aircraftType}
+        />
+        <Controller
+          control={control}
+          name="aircraftClass"
+          render={({ field }) => (
+            <SelectRow
+              title={t('aircraft.class')}
+              options={AIRCRAFT_CLASSES.map((value) => ({
+                value,
+                label: t(`aircraft.classes.${value}`),
+              }))}
+              placeholder={t('aircraft.classUnknown')}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </ListCard>
+      <Section title={t('aircraft.cost')}>
+        <ListCard>
+          <MoneyField
+            control={control}
+            name="hourlyRateGbp"
+            label={t('aircraft.hourlyRate')}
+            hint={t('aircraft.rateHint')}
+          />
+          <Controller
+            control={control}
+            name="rateBasis"
+            render={({ field }) => (
+              <SelectRow
+                title={t('aircraft.rateBasis')}
+                options={RATE_BASES.map((value) => ({
+                  value,
+                  label: t(`aircraft.rateBases.${value}`),
+                }))}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </ListCard>
+      </Section>
+      {existing && (
+        <Button
+          variant="destructive"
+          label={t('aircraft.remove')}
+          onPress={() => removeAircraft(existing)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function AirfieldMapScreen(): null {
+  return null;
+}

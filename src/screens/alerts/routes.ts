@@ -1,0 +1,5 @@
+import type { Routes } from '../navigation/types';
+
+export type AlertsParamList = Record<never, never>;
+
+export const alertsRoutes: Routes<AlertsParamList> = {};

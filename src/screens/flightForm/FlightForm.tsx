@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AircraftSection } from './AircraftSection';
+import { CostRows } from './CostRows';
+import { DetailRows } from './DetailRows';
+import { RoleSection } from './RoleSection';
+import { RouteSection } from './RouteSection';
+import { useFlightConfirmation } from './useFlightConfirmation';
+import { useFlightForm } from './useFlightForm';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { DateChips } from '../../components/forms/DateChips';
+import { FieldError } from '../../components/forms/FieldError';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { StepperRow } from '../../components/forms/StepperRow';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { attemptLocalSave, showToast } from '../../components/toast';
+import { useToday } from '../../state/clock';
+import { useRecord } from '../../state/logbook/records';
+import type { Flight } from '../../utils/logbook/records';
+import { addDays } from '../../utils/time/plainDates';
+
+interface FlightFormProps {
+  title: string;
+  submitLabel: string;
+  /** Read when the form mounts. Change the form's `key` to load another flight. */
+  initialFlight: Flight;
+  saveFlight(flight: Flight): Promise<void>;
+  /** Runs after a save. The default goes back. */
+  onSaved?(flight: Flight): void;
+  /** Adds a "Save and add another" button, and runs after its save. */
+  onAddAnother?(flight: Flight): void;
+}
+
+export function FlightForm({
+  title,
+  submitLabel,
+  initialFlight,
+  saveFlight,
+  onSaved,
+  onAddAnother,
+}: FlightFormProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isNew = useRecord('flight', initialFlight.id) === undefined;
+  const form = useFlightForm(initialFlight, isNew);
+  const { values, flight, formState, updateValues } = form;
+  const leaveForm = useDiscardGuard(formState.isDirty);
+  const confirmFlight = useFlightConfirmation();
+
+  function submitFlight(onSuccess: () => void): Promise<void> {
+    return form.handleSubmit(async () => {
+      if (!(await confirmFlight(flight)) || !(await attemptLocalSave(saveFlight(flight)))) return;
+      showToast(t('flightForm.saved'));
+      onSuccess();
+    })();
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      submit={{
+        label: submitLabel,
+        isBusy: formState.isSubmitting,
+        onPress: () => submitFlight(() => leaveForm(onSaved && (() => onSaved(flight)))),
+      }}
+      submitCount={formState.submitCount}
+    >
+      <DateChips
+        shortcuts={[
+          { value: today, label: t('common.today') },
+          { value: addDays(today, -1), label: t('common.yesterday') },
+        ]}
+        maxDate={today}
+        value={values.date}
+        onChange={(date) => updateValues({ date })}
+      />
+      <FieldError message={formState.errors.date?.message} />
+      <AircraftSection form={form} />
+      <RouteSection form={form} />
+      <RoleSection form={form} />
+      <ListCard>
+        <StepperRow
+          label={t('flightForm.landings')}
+          caption={
+            flight.nightLandingCount > 0
+              ? t('flightForm.nightLandingsCaption', { count: flight.nightLandingCount })
+              : undefined
+          }
+          value={values.landingCount}
+          onChange={(landingCount) => updateValues({ landingCount })}
+        />
+        <CostRows form={form} />
+        <DetailRows form={form} />
+      </ListCard>
+      {onAddAnother && (
+        <Button
+          variant="secondary"
+          label={t('flightForm.saveAndAdd')}
+          isDisabled={formState.isSubmitting}
+          onPress={() => submitFlight(() => onAddAnother(flight))}
+        />
+      )}
+    </FormScreen>
+  );
+}

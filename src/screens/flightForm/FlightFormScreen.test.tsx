@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildAircraft, buildFlight } from '../../../test/builders';
+import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+
+async function openForm(records = {}) {
+  const app = await renderApp({
+    tab: 'Logbook',
+    records: { aircraft: [buildAircraft()], flight: [buildFlight()], ...records },
+  });
+  await pressButton('Add a flight');
+  return app;
+}
+
+async function fillUsualFlight() {
+  await pressButton('To');
+  await pressButton('Popham');
+  await fillField('Off blocks', '0905');
+  await fillField('On blocks', '0955');
+}
+
+test('a new flight continues from the last aircraft and arrival', async () => {
+  const { runtime } = await openForm();
+
+  await fillUsualFlight();
+  await pressButton('Save flight');
+  await screen.findByText('Flight saved');
+
+  expect(runtime.logbook.getRecords('flight')[0]).toMatchObject({
+    date: '2027-01-08',
+    registration: 'G-TEST',
+    departure: 'EGHN',
+    arrival: 'EGHP',
+    blockMinutes: 50,
+    aircraftCostGbp: '125.00',
+  });
+});
+
+test('P/UT reveals the last instructor', async () => {
+  await openForm({
+    flight: [
+      buildFlight(),
+      buildFlight({ date: '2026-01-01', capacity: 'put', captain: 'J Smith' }),
+    ],
+  });
+
+  await pressControl('tab', 'P/UT');
+
+  expect(await screen.findByLabelText('Instructor')).toHaveDisplayValue('J Smith');
+});
+
+test('the tacho starts at its last reading', async () => {
+  await openForm({
+    aircraft: [buildAircraft({ rateBasis: 'tacho' })],
+    flight: [buildFlight({ meterEnd: '3412.60' })],
+  });
+
+  expect(await screen.findByLabelText('Tacho start')).toHaveDisplayValue('3412.6');
+});
+
+test('leaving a changed form asks first', async () => {
+  await openForm();
+
+  await fillField('Off blocks', '0905');
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a failed save is reported and keeps the input', async () => {
+  const { services } = await openForm();
+  jest.spyOn(await services.openConnection(), 'runAsync').mockRejectedValue(new Error('Disk full'));
+
+  await fillUsualFlight();
+  await pressButton('Save flight');
+  await screen.findByText(/couldn’t be saved on this phone/);
+
+  expect(screen.getByLabelText('On blocks')).toHaveDisplayValue('09:55');
+});

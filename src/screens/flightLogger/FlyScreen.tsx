@@ -1,0 +1,3 @@
+export function FlyScreen(): null {
+  return null;
+}

@@ -1,0 +1,8 @@
+import { FlyScreen } from './FlyScreen';
+import type { Routes } from '../navigation/types';
+
+export type FlightLoggerParamList = { Fly: undefined };
+
+export const flightLoggerRoutes: Routes<FlightLoggerParamList> = {
+  Fly: { component: FlyScreen, presentation: 'page' },
+};

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useAirfieldFinder } from '../../state/logbook/airfieldFinder';
+import { useDurationFormatter } from '../../state/preferences';
+import { computeFlightCost } from '../../utils/costs/flightCost';
+import { formatGbp } from '../../utils/format/money';
+import { describeAircraftAndRole, describeRoute } from '../../utils/logbook/flightLabels';
+import { countsAsFlightTime } from '../../utils/logbook/flights';
+import type { Flight } from '../../utils/logbook/records';
+import { formatDate } from '../../utils/time/plainDates';
+import { SyncStatusBadge } from '../sync/SyncStatusBadge';
+
+export function FlightRow({ flight }: { flight: Flight }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const findAirfield = useAirfieldFinder();
+  const formatHours = useDurationFormatter();
+  const costGbp = computeFlightCost(flight);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('FlightDetail', { flightId: flight.id })}
+      style={styles.row}
+    >
+      <Column align="center" style={styles.date}>
+        <Text variant="numericValue">{formatDate(flight.date, 'day')}</Text>
+        <Text variant="caption">{formatDate(flight.date, 'weekday')}</Text>
+      </Column>
+      <Column flex={1} gap={2} style={styles.description}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {describeRoute(flight, findAirfield)}
+        </Text>
+        <Row gap={4}>
+          <Text variant="caption" numberOfLines={1}>
+            {describeAircraftAndRole(flight)}
+          </Text>
+          {flight.trackId !== null && (
+            <View role="img" aria-label={t('logbook.hasTrack')}>
+              <Icon name="map-marker-path" size={15} color="track" />
+            </View>
+          )}
+        </Row>
+        <SyncStatusBadge recordId={flight.id} />
+      </Column>
+      <Column align="flex-end">
+        <Text variant="numericValue" color={countsAsFlightTime(flight) ? 'text' : 'textSecondary'}>
+          {formatHours(flight.blockMinutes)}
+        </Text>
+        {costGbp !== null && <Text variant="caption">{formatGbp(costGbp)}</Text>}
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12, paddingVertical: 10 },
+  date: { minWidth: 30 },
+  description: { paddingTop: 3 },
+});

@@ -1,0 +1,3 @@
+export function LogbookExportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LogbookImportScreen(): null {
+  return null;
+}

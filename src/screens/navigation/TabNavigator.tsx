@@ -1,0 +1,35 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { RecordingBar } from '../flightLogger/RecordingBar';
+import { renderScreens, Stack, STACK_OPTIONS } from './stack';
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <>
+          <RecordingBar />
+          <TabBar {...props} />
+        </>
+      )}
+    >
+      {TABS.map(({ name, rootScreen }) => (
+        <Tab.Screen key={name} name={name}>
+          {() => (
+            <Stack.Navigator initialRouteName={rootScreen} screenOptions={STACK_OPTIONS}>
+              {renderScreens(['page'])}
+            </Stack.Navigator>
+          )}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export function OperatorConsoleCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlansScreen(): null {
+  return null;
+}

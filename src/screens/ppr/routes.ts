@@ -1,0 +1,5 @@
+import type { Routes } from '../navigation/types';
+
+export type PprParamList = Record<never, never>;
+
+export const pprRoutes: Routes<PprParamList> = {};

@@ -1,0 +1,3 @@
+export function PassengerRecencyCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecencyView(): null {
+  return null;
+}

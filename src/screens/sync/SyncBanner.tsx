@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { useIsSignedIn } from '../../state/account/profile';
+import { useLogbookOwnerEmail, useSyncProblems } from '../../state/logbook/records';
+
+/** Shown only when the backup cannot continue without the pilot. */
+export function SyncBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const problemCount = useSyncProblems().length;
+  const isSignedIn = useIsSignedIn();
+  const hasOwner = useLogbookOwnerEmail() !== null;
+
+  if (hasOwner && !isSignedIn) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-off-outline"
+        message={t('sync.expired')}
+        action={{ label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') }}
+      />
+    );
+  }
+  if (problemCount === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-alert-outline"
+      title={t('sync.problems', { count: problemCount })}
+      action={{ label: t('sync.review'), onPress: () => navigation.navigate('SyncProblems') }}
+    />
+  );
+}

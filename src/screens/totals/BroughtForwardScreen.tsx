@@ -1,0 +1,3 @@
+export function BroughtForwardScreen(): null {
+  return null;
+}

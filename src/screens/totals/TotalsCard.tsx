@@ -1,0 +1,3 @@
+export function TotalsCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TotalsView(): null {
+  return null;
+}

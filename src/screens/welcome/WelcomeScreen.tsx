@@ -1,0 +1,79 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
+import { AppMark } from '../../components/illustrations/AppMark';
+import { Column } from '../../components/layout';
+import { ListRow } from '../../components/ListRow';
+import { PlanningAidNotice } from '../../components/PlanningAidNotice';
+import { Text } from '../../components/Text';
+import { darkTheme, ThemeContext } from '../../components/theme/theme';
+import { useScreenInsets } from '../../components/useScreenInsets';
+import { usePreferences } from '../../state/preferences';
+
+const FEATURES = [
+  { key: 'logbook', icon: 'book-open-variant-outline' },
+  { key: 'airfields', icon: 'map-marker-radius-outline' },
+  { key: 'ppr', icon: 'clipboard-check-outline' },
+] as const;
+
+export function WelcomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useScreenInsets();
+  return (
+    <ThemeContext value={darkTheme}>
+      <StatusBar style="light" />
+      <View
+        style={[
+          styles.screen,
+          { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, 24) },
+        ]}
+      >
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <AppMark size={88} />
+          <Column>
+            <Text role="heading" variant="display">
+              {t('common.appName')}
+            </Text>
+            <Text color="textSecondary" style={styles.tagline}>
+              {t('settings.welcome.tagline')}
+            </Text>
+          </Column>
+          <Column>
+            {FEATURES.map(({ key, icon }) => (
+              <ListRow
+                key={key}
+                leading={<IconTile icon={icon} color="accent" />}
+                title={t(`settings.welcome.${key}.title`)}
+                caption={t(`settings.welcome.${key}.caption`)}
+              />
+            ))}
+          </Column>
+        </ScrollView>
+        <Column gap={12} style={styles.footer}>
+          <PlanningAidNotice />
+          <Button
+            label={t('settings.welcome.accept')}
+            onPress={() => usePreferences.setState({ hasAcceptedNotice: true })}
+          />
+        </Column>
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: darkTheme.colors.background },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 18,
+    paddingHorizontal: 24,
+    paddingBottom: 24,
+  },
+  tagline: { fontSize: 18, lineHeight: 25 },
+  footer: { paddingHorizontal: 24 },
+});
