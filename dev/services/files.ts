@@ -1,0 +1,31 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { FileService, TextFile } from '../../src/state/device/files';
+
+async function pickBrowserFile(type: string[]): Promise<File | null> {
+  return (await getDocumentAsync({ type, base64: false })).assets?.[0]?.file ?? null;
+}
+
+async function downloadFile({ name, mimeType, text }: TextFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+}
+
+/** A download stands in for the share sheet, and printable HTML for the PDF. */
+export const browserFiles: FileService = {
+  async pickFile() {
+    const file = await pickBrowserFile(['*/*']);
+    if (!file) return null;
+    return {
+      name: file.name,
+      sizeBytes: file.size,
+      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    };
+  },
+  pickImage: () => pickBrowserFile(['image/jpeg', 'image/png']),
+  shareTextFile: downloadFile,
+  sharePdf: ({ name, html }) =>
+    downloadFile({ name: `${name}.html`, mimeType: 'text/html', text: html }),
+};
