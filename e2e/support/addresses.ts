@@ -1,3 +1,7 @@
+import { existsSync } from 'node:fs';
+
+if (existsSync('.env')) process.loadEnvFile();
+
 export const APP_PORT = Number(process.env.E2E_PORT ?? 8180);
 export const SERVER_PORT = APP_PORT + 1;
 
