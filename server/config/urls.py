@@ -6,10 +6,23 @@ api_patterns = [
     path("", include("chocks.accounts.urls")),
     path("", include("chocks.airfields.urls")),
     path("", include("chocks.logbook.urls")),
+    path("", include("chocks.notifications.urls")),
+    path("", include("chocks.ppr.urls")),
+    path("", include("chocks.weather.urls")),
+    path("", include("chocks.hospitality.urls")),
+    path("", include("chocks.fuel_prices.urls")),
+    path("", include("chocks.airfield_search.urls")),
+    path("", include("chocks.airfield_editing.urls")),
+    path("", include("chocks.syndicates.urls")),
+    path("", include("chocks.events.urls")),
+    path("", include("chocks.contributions.urls")),
+    path("", include("chocks.flyouts.urls")),
+    path("", include("chocks.positions.urls")),
 ]
 
 urlpatterns = [
     path("api/v1/", include(api_patterns)),
+    path("embed/", include("chocks.ppr.embed_urls")),
     path("health", check_health),
 ]
 

@@ -23,6 +23,18 @@ INSTALLED_APPS = [
     "chocks.accounts",
     "chocks.airfields",
     "chocks.logbook",
+    "chocks.notifications",
+    "chocks.ppr",
+    "chocks.weather",
+    "chocks.hospitality",
+    "chocks.fuel_prices",
+    "chocks.airfield_search",
+    "chocks.airfield_editing",
+    "chocks.syndicates",
+    "chocks.events",
+    "chocks.contributions",
+    "chocks.flyouts",
+    "chocks.positions",
 ]
 
 MIDDLEWARE = [

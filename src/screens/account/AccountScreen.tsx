@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useProfile } from '../../state/account/profile';
 import { useRecords } from '../../state/logbook/records';
+import { ContributionsCard } from '../contributions/ContributionsCard';
 import type { ScreenProps } from '../navigation/types';
 import { OperatorConsoleCard } from '../operator/OperatorConsoleCard';
 import { BackupStatusRow } from '../sync/BackupStatusRow';
@@ -29,6 +30,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode
           onPress={() => navigation.navigate('AircraftList')}
         />
       </ListCard>
+      <ContributionsCard />
       <ListCard>
         <ListRow
           icon="cog-outline"

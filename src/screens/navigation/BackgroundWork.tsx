@@ -1,8 +1,10 @@
 import { useProfileSync } from '../../state/account/profile';
 import { useGuideSyncQuery } from '../../state/airfields/guide';
+import { useAlertDelivery } from '../../state/alerts/alertDelivery';
 import { useRefetchTriggers } from '../../state/api/queryClient';
 import { useAutomaticLogbookSync } from '../../state/logbook/syncQuery';
 import { useExpiryReminders } from '../../state/recency/expiryReminders';
+import { useSyndicateSync } from '../../state/syndicates/syndicateSync';
 
 /** Runs whichever screen is open. As a leaf, its updates re-render nothing else. */
 export function BackgroundWork(): null {
@@ -11,5 +13,7 @@ export function BackgroundWork(): null {
   useGuideSyncQuery();
   useAutomaticLogbookSync();
   useExpiryReminders();
+  useAlertDelivery();
+  useSyndicateSync();
   return null;
 }

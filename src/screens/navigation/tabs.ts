@@ -16,6 +16,12 @@ export const TABS: TabDefinition[] = [
     icon: 'map-marker-radius-outline',
     rootScreen: 'AirfieldMap',
   },
+  {
+    name: 'PlansTab',
+    label: t('common.tabs.plans'),
+    icon: 'calendar-blank-outline',
+    rootScreen: 'Plans',
+  },
   { name: 'FlyTab', label: t('common.tabs.fly'), icon: 'airplane-takeoff', rootScreen: 'Fly' },
   {
     name: 'LogbookTab',

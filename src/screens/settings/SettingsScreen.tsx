@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { THEME_PREFERENCES, usePreferences } from '../../state/preferences';
 import { DURATION_FORMATS } from '../../utils/format/durations';
 import { unitsSchema } from '../../utils/format/units';
+import { AlertSettingsSection } from '../alerts/AlertSettingsSection';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -53,6 +54,7 @@ export function SettingsScreen(): ReactNode {
           ))}
         </ListCard>
       </Section>
+      <AlertSettingsSection />
     </Screen>
   );
 }

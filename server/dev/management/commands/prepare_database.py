@@ -8,7 +8,19 @@ from django.db import connection, transaction
 from psycopg import sql
 
 # Modules of dev.demo in dependency order. Each has an idempotent load_demo_data().
-DEMO_MODULES = ["accounts", "airfields", "flights", "pilot_records"]
+DEMO_MODULES = [
+    "accounts",
+    "airfields",
+    "flights",
+    "pilot_records",
+    "weather",
+    "nearby",
+    "ppr",
+    "syndicates",
+    "events",
+    "contributions",
+    "flyouts",
+]
 
 
 def create_database(*, drop_existing: bool) -> None:

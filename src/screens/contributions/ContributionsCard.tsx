@@ -1,0 +1,3 @@
+export function ContributionsCard(): null {
+  return null;
+}

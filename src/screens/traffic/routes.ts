@@ -1,0 +1,5 @@
+import type { Routes } from '../navigation/types';
+
+export type TrafficParamList = Record<never, never>;
+
+export const trafficRoutes: Routes<TrafficParamList> = {};
