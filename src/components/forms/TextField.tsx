@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   type Control,
   type FieldPathByValue,
@@ -39,6 +39,8 @@ export function TextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const labelColor = isFocused ? 'link' : 'textSecondary';
 
   function changeText(typedText: string): void {
     const text = maskText ? maskText(typedText) : typedText;
@@ -48,7 +50,7 @@ export function TextField<Values extends FieldValues, Output>({
 
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="caption" color={error ? 'danger' : 'textSecondary'}>
+      <Text aria-hidden variant="caption" color={error ? 'danger' : labelColor}>
         {label}
       </Text>
       <Row gap={3} style={styles.inputRow}>
@@ -62,7 +64,11 @@ export function TextField<Values extends FieldValues, Output>({
           aria-label={label}
           value={value}
           onChangeText={changeText}
-          onBlur={onBlur}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur();
+          }}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           {...inputProps}
         />

@@ -63,6 +63,7 @@ export function EmailStep({ initialEmail, ownerEmail, onCodeSent }: EmailStepPro
           control={control}
           name="email"
           label={t('account.signIn.email')}
+          placeholder="you@example.com"
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"

@@ -18,7 +18,9 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
       <Row gap={12}>
         <Column flex={1} gap={2}>
           <Text variant="subtitle">{profile.name || t('account.profile.noName')}</Text>
-          <Text color="textSecondary">{profile.email}</Text>
+          <Text color="textSecondary" numberOfLines={1}>
+            {profile.email}
+          </Text>
           {profile.phone !== '' && <Text color="textSecondary">{profile.phone}</Text>}
         </Column>
         <IconButton

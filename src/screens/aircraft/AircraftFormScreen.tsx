@@ -93,6 +93,7 @@ export function AircraftFormScreen({ route }: ScreenProps<'AircraftForm'>): Reac
           name="registration"
           label={t('aircraft.registration')}
           isFigure
+          placeholder="G-ABCD"
           autoCapitalize="characters"
           autoCorrect={false}
         />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -13,16 +13,19 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
 import { BackButton, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { CARD_GAP, MIN_TOUCH_SIZE, radii, SCREEN_MARGIN } from '../../components/theme/metrics';
 import { useTheme } from '../../components/theme/theme';
 import { useScreenInsets } from '../../components/useScreenInsets';
 import { useAirfieldFinder } from '../../state/logbook/airfieldFinder';
 import { useRecord } from '../../state/logbook/records';
 import { useTrackQuery } from '../../state/logbook/tracks';
+import { describeRoute } from '../../utils/logbook/flightLabels';
 import { getArrival, getDeparture } from '../../utils/logbook/routeEnds';
 import type { ScreenProps } from '../navigation/types';
 
 const MAP_HEIGHT = 300;
+const TOOLBAR_CLEARANCE = MIN_TOUCH_SIZE + radii.sheet;
 
 export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +35,7 @@ export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDet
   const flight = useRecord('flight', route.params.flightId);
   const trackQuery = useTrackQuery(flight?.trackId ?? null);
   const track = trackQuery.data;
+  const [isToolbarSolid, setIsToolbarSolid] = useState(false);
 
   if (!flight) {
     return (
@@ -50,10 +54,17 @@ export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDet
     arrival: findAirfield(getArrival(flight)),
   };
   const hasMap = Boolean(track ?? ends.departure ?? ends.arrival);
+  const heroHeight = hasMap ? MAP_HEIGHT : TOOLBAR_CLEARANCE;
   return (
     <Column flex={1}>
-      <ScrollView style={{ backgroundColor: colors.background }}>
-        <View style={{ height: insets.top + (hasMap ? MAP_HEIGHT : MIN_TOUCH_SIZE + radii.sheet) }}>
+      <ScrollView
+        style={{ backgroundColor: colors.background }}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsToolbarSolid(nativeEvent.contentOffset.y > heroHeight - TOOLBAR_CLEARANCE)
+        }
+      >
+        <View style={{ height: insets.top + heroHeight }}>
           {hasMap && (
             <FlightMap
               {...ends}
@@ -83,10 +94,22 @@ export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDet
           <FlightActions flight={flight} track={track} />
         </Column>
       </ScrollView>
-      <Row justify="space-between" style={[styles.toolbar, { top: insets.top }]}>
-        <BackButton isFloating />
+      <Row
+        justify="space-between"
+        style={[
+          styles.toolbar,
+          { paddingTop: insets.top },
+          isToolbarSolid && { backgroundColor: colors.background },
+        ]}
+      >
+        <BackButton isFloating={!isToolbarSolid} />
+        {isToolbarSolid && (
+          <Text variant="heading" numberOfLines={1}>
+            {describeRoute(flight, findAirfield)}
+          </Text>
+        )}
         <IconButton
-          variant="floating"
+          variant={isToolbarSolid ? 'surface' : 'floating'}
           icon="pencil-outline"
           label={t('flightForm.editTitle')}
           onPress={() => navigation.navigate('FlightForm', { flightId: flight.id })}
@@ -100,8 +123,9 @@ const styles = StyleSheet.create({
   panel: { marginTop: -radii.sheet, padding: SCREEN_MARGIN, borderRadius: radii.sheet },
   toolbar: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
+    width: '100%',
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: CARD_GAP,
     pointerEvents: 'box-none',
   },
 });

@@ -14,6 +14,7 @@ import {
   listCostLines,
 } from '../../utils/costs/flightCost';
 import { formatAmountInput, formatGbp } from '../../utils/format/money';
+import { UNKNOWN_VALUE } from '../../utils/format/text';
 
 export function CostRows({ form }: FlightSectionProps): ReactNode {
   const { t } = useTranslation();
@@ -49,7 +50,7 @@ export function CostRows({ form }: FlightSectionProps): ReactNode {
               control={control}
               name={name}
               label={t(`logbook.costLines.${name}`)}
-              placeholder={formatAmountInput(flight[name])}
+              placeholder={formatAmountInput(flight[name]) || UNKNOWN_VALUE}
             />
           ))}
         </FieldRow>

@@ -28,6 +28,7 @@ export function DetailRows({ form }: FlightSectionProps): ReactNode {
         control={control}
         name="remarks"
         label={t('flightForm.remarks')}
+        placeholder={t('flightForm.remarksPlaceholder')}
         multiline
         maxLength={MAX_TEXT_LENGTHS.remarks}
       />

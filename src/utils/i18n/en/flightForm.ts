@@ -61,6 +61,7 @@ export const flightForm = {
   instrument: 'Instrument',
   trainingMark: 'Training or test',
   remarks: 'Remarks',
+  remarksPlaceholder: 'Exercises, passengers, weather',
   errors: {
     futureDate: 'That date is in the future',
     aircraft: 'Choose or add an aircraft',
