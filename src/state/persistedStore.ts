@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 /** An `account` store is reset at sign-out and account deletion; a `device` store is not. */
 type StoreScope = 'device' | 'account';
@@ -11,6 +11,8 @@ interface PersistedStoreOptions<State> {
   scope: StoreScope;
   schema: z.ZodType<State>;
   initialState: NoInfer<State>;
+  /** Defaults to AsyncStorage. */
+  storage?: StateStorage;
 }
 
 const registeredStores: { scope: StoreScope; hydrate(): unknown; reset(): void }[] = [];
@@ -21,11 +23,12 @@ export function createPersistedStore<State extends object>({
   scope,
   schema,
   initialState,
+  storage = AsyncStorage,
 }: PersistedStoreOptions<State>): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist(() => initialState, {
       name: key,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(() => storage),
       skipHydration: true,
       merge: (stored) =>
         schema.safeParse({ ...initialState, ...(stored as object) }).data ?? initialState,
