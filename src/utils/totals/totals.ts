@@ -1,6 +1,6 @@
 import { sumBy } from '../collections';
 import { countLandings, countsAsFlightTime } from '../logbook/flights';
-import type { BroughtForward, Capacity, Flight } from '../logbook/records';
+import type { AircraftClass, BroughtForward, Capacity, Flight } from '../logbook/records';
 
 interface TotalDefinition {
   getFlightValue(flight: Flight): number;
@@ -86,17 +86,21 @@ export type TotalName = keyof typeof TOTAL_DEFINITIONS;
 /** `totalMinutes` is the sum of `p1Minutes`, `p2Minutes` and `dualMinutes`. */
 export type Totals = Record<TotalName, number>;
 
-/**
- * Whether `broughtForward` already includes the hours of `flight`. A record covers the flights of
- * its class up to its date. A null class, on either side, matches every class.
- */
-export function isBroughtForward(flight: Flight, broughtForward: BroughtForward[]): boolean {
+/** A null class, which is unknown or stands for the whole logbook, matches every class. */
+export function isClassMatch(first: AircraftClass | null, second: AircraftClass | null): boolean {
+  return first === null || second === null || first === second;
+}
+
+/** Whether `broughtForward` includes `flight`: a record covers its class up to its date. */
+export function isBroughtForward(
+  flight: Flight,
+  broughtForward: Pick<BroughtForward, 'asAtDate' | 'aircraftClass'>[],
+): boolean {
   return (
     countsAsFlightTime(flight) &&
     broughtForward.some(
       ({ asAtDate, aircraftClass }) =>
-        flight.date <= asAtDate &&
-        (!aircraftClass || !flight.aircraftClass || aircraftClass === flight.aircraftClass),
+        flight.date <= asAtDate && isClassMatch(aircraftClass, flight.aircraftClass),
     )
   );
 }

@@ -1,0 +1,44 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+
+import { ListCardItem } from './Card';
+import { CARD_GAP, SCREEN_MARGIN } from './theme/metrics';
+import { useScreenInsets } from './useScreenInsets';
+
+interface CardListProps<Item> {
+  items: Item[];
+  getKey(item: Item): string;
+  renderRow(item: Item): ReactNode;
+  header?: ReactElement;
+  emptyState?: ReactElement;
+}
+
+/** A virtualised ListCard, for a Screen with `isScrolling={false}`. */
+export function CardList<Item>({
+  items,
+  getKey,
+  renderRow,
+  header,
+  emptyState,
+}: CardListProps<Item>): ReactNode {
+  const insets = useScreenInsets();
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <ListCardItem isFirst={index === 0} isLast={index === items.length - 1}>
+          {renderRow(item)}
+        </ListCardItem>
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ paddingBottom: CARD_GAP }}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={{
+        paddingHorizontal: SCREEN_MARGIN,
+        paddingBottom: insets.bottom + SCREEN_MARGIN,
+      }}
+    />
+  );
+}

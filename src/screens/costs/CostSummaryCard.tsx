@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CostChart } from './CostChart';
+import { Card, Divider } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/layout';
+import { PeriodStepper } from '../../components/PeriodStepper';
+import { SelectChip } from '../../components/SelectChip';
+import { Figure, Stat, StatRow } from '../../components/Stat';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useDurationFormatter } from '../../state/preferences';
+import { type CostPeriod, describePeriod, PERIOD_KINDS } from '../../utils/costs/costPeriods';
+import type { CostSummary } from '../../utils/costs/costSummary';
+import { formatPenceAsWholeGbp, PENCE_PER_POUND } from '../../utils/costs/pence';
+import { formatWholeGbp } from '../../utils/format/money';
+import { UNKNOWN_VALUE } from '../../utils/format/text';
+
+const TREND_ICONS = { more: 'arrow-top-right', less: 'arrow-bottom-right', same: 'equal' } as const;
+
+interface SummaryProps {
+  summary: CostSummary;
+  period: CostPeriod;
+}
+
+function getTrend(difference: number): keyof typeof TREND_ICONS {
+  if (difference === 0) return 'same';
+  return difference > 0 ? 'more' : 'less';
+}
+
+function Comparison({ summary, period }: SummaryProps): ReactNode {
+  const { t } = useTranslation();
+  if (summary.previousTotalPence === null || period.kind === 'allTime') return null;
+  const differenceGbp = Math.round(
+    (summary.totalPence - summary.previousTotalPence) / PENCE_PER_POUND,
+  );
+  const trend = getTrend(differenceGbp);
+  return (
+    <Row gap={4}>
+      <Icon name={TREND_ICONS[trend]} size={15} color="textSecondary" />
+      <Text variant="caption">
+        {t(`costs.comparison.${trend}`, {
+          amount: formatWholeGbp(Math.abs(differenceGbp)),
+          baseline: t(
+            `costs.comparison.${period.offset === 0 ? 'current' : 'past'}.${period.kind}`,
+          ),
+        })}
+      </Text>
+    </Row>
+  );
+}
+
+function HourlyStat({
+  label,
+  hourlyPence,
+}: {
+  label: string;
+  hourlyPence: number | null;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (hourlyPence === null) return <Stat label={label} value={UNKNOWN_VALUE} />;
+  return (
+    <Stat label={label} value={formatPenceAsWholeGbp(hourlyPence)} unit={t('costs.perHour')} />
+  );
+}
+
+export function CostSummaryCard({
+  summary,
+  period,
+  onPeriodChange,
+}: SummaryProps & { onPeriodChange(period: CostPeriod): void }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatHours = useDurationFormatter();
+  const { range } = summary;
+  const totalText = formatPenceAsWholeGbp(summary.totalPence);
+  return (
+    <Card>
+      <View>
+        <Row justify="space-between" style={styles.header}>
+          <Text variant="caption">{t('costs.spent')}</Text>
+          <SelectChip
+            title={t('costs.period')}
+            label={t(`costs.periods.${period.kind}`)}
+            options={PERIOD_KINDS.map((value) => ({ value, label: t(`costs.periods.${value}`) }))}
+            value={period.kind}
+            onChange={(kind) => onPeriodChange({ kind, offset: 0 })}
+          />
+        </Row>
+        <Touchable
+          aria-label={`${t('costs.spent')} ${totalText}`}
+          onPress={() =>
+            navigation.navigate('CostItems', { title: t('costs.spent'), filter: { range } })
+          }
+          style={styles.total}
+        >
+          <Figure size="display" value={totalText} />
+        </Touchable>
+        <Comparison summary={summary} period={period} />
+      </View>
+      <PeriodStepper
+        label={describePeriod(period.kind, range)}
+        offset={period.offset}
+        hasEarlierPeriod={summary.hasEarlierItems}
+        onChange={(offset) => onPeriodChange({ ...period, offset })}
+      />
+      <CostChart summary={summary} />
+      <Divider />
+      <StatRow>
+        <HourlyStat label={t('costs.allInHourly')} hourlyPence={summary.allInHourlyPence} />
+        <HourlyStat label={t('costs.directHourly')} hourlyPence={summary.directHourlyPence} />
+        {period.kind !== 'month' && (
+          <Stat label={t('costs.perMonth')} value={formatPenceAsWholeGbp(summary.monthlyPence)} />
+        )}
+        <Stat label={t('costs.hoursFlown')} value={formatHours(summary.flightMinutes)} />
+      </StatRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chip's touch target is taller than the caption beside it.
+  header: { marginTop: -6, marginBottom: -10 },
+  total: { alignSelf: 'flex-start' },
+});
