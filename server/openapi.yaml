@@ -3,6 +3,64 @@ info:
   title: Chocks API
   version: '1'
 paths:
+  /access-requests:
+    get:
+      operationId: accessRequestsList
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - access-requests
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPilotAccessRequestList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: accessRequestsCreate
+      tags:
+      - access-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccessRequestInput'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PilotAccessRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /account:
     get:
       operationId: accountRetrieve
@@ -76,7 +134,6 @@ paths:
       tags:
       - airfields
       security:
-      - jwtAuth: []
       - {}
       responses:
         '200':
@@ -84,6 +141,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/GuideChanges'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /airfields/private:
+    get:
+      operationId: airfieldsPrivateRetrieve
+      parameters:
+      - in: query
+        name: digest
+        schema:
+          type: string
+          default: ''
+          maxLength: 64
+      tags:
+      - airfields
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrivateGuide'
           description: ''
         default:
           description: Error
@@ -294,6 +378,176 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /my-airfields:
+    get:
+      operationId: myAirfieldsRetrieve
+      tags:
+      - my-airfields
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MyAirfields'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: myAirfieldsPartialUpdate
+      tags:
+      - my-airfields
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMyAirfieldChanges'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MyAirfields'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator/access-requests/{requestId}:
+    put:
+      operationId: operatorAccessRequestsUpdate
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccessDecision'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OperatorAccessRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator/airfields/{airfieldId}/access-code:
+    get:
+      operationId: operatorAirfieldsAccessCodeRetrieve
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessCode'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: operatorAirfieldsAccessCodeCreate
+      description: Replace the code. Existing requests and approvals are unaffected.
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessCode'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator/airfields/{airfieldId}/access-requests:
+    get:
+      operationId: operatorAirfieldsAccessRequestsList
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - operator
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOperatorAccessRequestList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AcceptedChange:
@@ -307,6 +561,37 @@ components:
       required:
       - id
       - revision
+    AccessCode:
+      type: object
+      properties:
+        accessCode:
+          type: string
+          maxLength: 20
+      required:
+      - accessCode
+    AccessDecision:
+      type: object
+      properties:
+        status:
+          enum:
+          - approved
+          - revoked
+          type: string
+          x-spec-enum-id: aec989ff9c84a13a
+      required:
+      - status
+    AccessRequestInput:
+      type: object
+      properties:
+        accessCode:
+          type: string
+          maxLength: 20
+        message:
+          type: string
+          default: ''
+          maxLength: 300
+      required:
+      - accessCode
     AccessToken:
       type: object
       properties:
@@ -377,6 +662,12 @@ components:
         name:
           type: string
           readOnly: true
+        searchKeywords:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          readOnly: true
         town:
           type:
           - string
@@ -395,19 +686,194 @@ components:
           - integer
           - 'null'
           readOnly: true
+        overheadJoin:
+          enum:
+          - allowed
+          - prohibited
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 6908ed3896206f06
+          readOnly: true
+        overheadHeightFt:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+          description: On QFE.
+        circuitNotes:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        briefing:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        openingHours:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        landingFeeGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,2})?$
+          readOnly: true
+        feeNotes:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        fuels:
+          type: array
+          items:
+            enum:
+            - avgas
+            - ul91
+            - mogas
+            - jetA1
+            type: string
+            x-spec-enum-id: 78e7193a4c5f4927
+          readOnly: true
+        facilities:
+          type: array
+          items:
+            enum:
+            - cafe
+            - toilets
+            - wifi
+            - hangarage
+            - maintenance
+            - training
+            - lighting
+            - customs
+            - camping
+            - accommodation
+            - carHire
+            - bikeHire
+            type: string
+            x-spec-enum-id: 00bbb0643f43a5fd
+          readOnly: true
+        isPprRequired:
+          type:
+          - boolean
+          - 'null'
+          readOnly: true
+        pprNotes:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        autoAcceptsPpr:
+          type: boolean
+          readOnly: true
+        pprFormUrlTemplate:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        phone:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        email:
+          type:
+          - string
+          - 'null'
+          format: email
+          readOnly: true
+        websiteUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+        webcamUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+        isPrivate:
+          type: boolean
+          readOnly: true
+        hasOperator:
+          type: boolean
+          readOnly: true
         runways:
           type: array
           items:
             $ref: '#/components/schemas/Runway'
+        frequencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Frequency'
+        notices:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notice'
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/AirfieldSource'
       required:
+      - autoAcceptsPpr
+      - briefing
+      - circuitNotes
       - elevationFt
+      - email
+      - facilities
+      - feeNotes
+      - frequencies
+      - fuels
+      - hasOperator
       - icao
       - id
+      - isPprRequired
+      - isPrivate
+      - landingFeeGbp
       - latitude
       - longitude
       - name
+      - notices
+      - openingHours
+      - overheadHeightFt
+      - overheadJoin
+      - phone
+      - pprFormUrlTemplate
+      - pprNotes
       - runways
+      - searchKeywords
+      - sources
       - town
+      - webcamUrl
+      - websiteUrl
+    AirfieldSource:
+      type: object
+      properties:
+        name:
+          enum:
+          - ourairports
+          - openaip
+          - operator
+          - moderator
+          - sample
+          type: string
+          x-spec-enum-id: 52248b4fd38ed8c2
+          readOnly: true
+        updatedOn:
+          type: string
+          format: date
+          readOnly: true
+      required:
+      - name
+      - updatedOn
     AmountChange:
       type: object
       properties:
@@ -827,12 +1293,39 @@ components:
       - takeoffAt
       - trackId
       - trainingMark
+    Frequency:
+      type: object
+      properties:
+        label:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        mhz:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,3})?$
+          readOnly: true
+        confirmedOn:
+          type:
+          - string
+          - 'null'
+          format: date
+          readOnly: true
+          description: When the operator last confirmed it.
+      required:
+      - confirmedOn
+      - label
+      - mhz
     GuideChanges:
       type: object
       properties:
         version:
           type: integer
           description: The sinceVersion of the next request.
+        isComplete:
+          type: boolean
+          description: If true, it replaces the stored guide.
         airfields:
           type: array
           items:
@@ -844,6 +1337,7 @@ components:
             format: uuid
       required:
       - airfields
+      - isComplete
       - removedIds
       - version
     LocalChange:
@@ -886,6 +1380,204 @@ components:
       - $ref: '#/components/schemas/Expense'
       - $ref: '#/components/schemas/Qualification'
       - $ref: '#/components/schemas/BroughtForward'
+    MyAirfields:
+      type: object
+      properties:
+        homeId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        favouriteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        operatedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - favouriteIds
+      - homeId
+      - operatedIds
+    Notice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+        validFrom:
+          type: string
+          format: date-time
+          readOnly: true
+        validUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+          description: Exclusive. Null if open-ended.
+      required:
+      - id
+      - text
+      - validFrom
+      - validUntil
+    OperatorAccessRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        message:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - requested
+          - approved
+          - revoked
+          type: string
+          x-spec-enum-id: fda6b5608ef13451
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        pilotName:
+          type: string
+        pilotEmail:
+          type: string
+      required:
+      - createdAt
+      - id
+      - message
+      - pilotEmail
+      - pilotName
+      - status
+    PaginatedOperatorAccessRequestList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OperatorAccessRequest'
+    PaginatedPilotAccessRequestList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PilotAccessRequest'
+    PatchedMyAirfieldChanges:
+      type: object
+      properties:
+        homeId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        addedFavouriteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 2000
+        removedFavouriteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 2000
+    PilotAccessRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        accessCode:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - requested
+          - approved
+          - revoked
+          type: string
+          x-spec-enum-id: fda6b5608ef13451
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        airfieldId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          readOnly: true
+          description: Null unless approved.
+      required:
+      - accessCode
+      - airfieldId
+      - createdAt
+      - id
+      - status
+    PrivateGuide:
+      type: object
+      properties:
+        digest:
+          type: string
+          description: The digest of the next request.
+        airfields:
+          type:
+          - array
+          - 'null'
+          items:
+            $ref: '#/components/schemas/Airfield'
+          description: Null if unchanged.
+      required:
+      - airfields
+      - digest
     Profile:
       type: object
       properties:
@@ -1109,7 +1801,25 @@ components:
         isClosed:
           type: boolean
           readOnly: true
+        circuitDirection:
+          enum:
+          - left
+          - right
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 31d916348c0ebaf3
+          readOnly: true
+        circuitHeightFt:
+          type:
+          - integer
+          - 'null'
+          readOnly: true
+          description: On QFE.
       required:
+      - circuitDirection
+      - circuitHeightFt
       - designator
       - isClosed
       - lengthM

@@ -1,6 +1,25 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Airfield } from '../src/utils/airfields/types';
+import type { Airfield, Runway } from '../src/utils/airfields/types';
+
+export function buildRunway(designator: string, values: Partial<Runway> = {}): Runway {
+  return {
+    designator,
+    trueHeadingDeg: null,
+    lengthM: 800,
+    widthM: 25,
+    surface: 'grass',
+    isClosed: false,
+    circuitDirection: null,
+    circuitHeightFt: null,
+    ...values,
+  };
+}
+
+/** Both ends of the strip named `name`, such as `08/26`. */
+export function buildStrip(name: string, values: Partial<Runway> = {}): Runway[] {
+  return name.split('/').map((designator) => buildRunway(designator, values));
+}
 
 export function buildAirfield(values: Partial<Airfield> = {}): Airfield {
   return {
@@ -11,7 +30,30 @@ export function buildAirfield(values: Partial<Airfield> = {}): Airfield {
     latitude: 52,
     longitude: -1,
     elevationFt: null,
+    searchKeywords: [],
+    overheadJoin: null,
+    overheadHeightFt: null,
+    circuitNotes: null,
+    briefing: null,
+    openingHours: null,
+    landingFeeGbp: null,
+    feeNotes: null,
+    fuels: [],
+    facilities: [],
+    isPprRequired: null,
+    pprNotes: null,
+    autoAcceptsPpr: false,
+    pprFormUrlTemplate: null,
+    phone: null,
+    email: null,
+    websiteUrl: null,
+    webcamUrl: null,
+    isPrivate: false,
+    hasOperator: false,
     runways: [],
+    frequencies: [],
+    notices: [],
+    sources: [],
     ...values,
   };
 }

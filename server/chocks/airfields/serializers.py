@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from chocks.airfields.models import Airfield, Runway
+from chocks.airfields.models import Airfield, Frequency, Notice, Runway, Source
 
 
 class RunwaySerializer(serializers.ModelSerializer):
@@ -13,16 +13,67 @@ class RunwaySerializer(serializers.ModelSerializer):
             "width_m",
             "surface",
             "is_closed",
+            "circuit_direction",
+            "circuit_height_ft",
         ]
+
+
+class FrequencySerializer(serializers.ModelSerializer):
+    class Meta:
+        model = Frequency
+        fields = read_only_fields = ["label", "mhz", "confirmed_on"]
+
+
+class NoticeSerializer(serializers.ModelSerializer):
+    class Meta:
+        model = Notice
+        fields = read_only_fields = ["id", "text", "valid_from", "valid_until"]
+
+
+class AirfieldSourceSerializer(serializers.ModelSerializer):
+    class Meta:
+        model = Source
+        fields = read_only_fields = ["name", "updated_on"]
 
 
 class AirfieldSerializer(serializers.ModelSerializer):
     runways = RunwaySerializer(many=True)
+    frequencies = FrequencySerializer(many=True)
+    notices = NoticeSerializer(many=True)
+    sources = AirfieldSourceSerializer(many=True)
 
     class Meta:
         model = Airfield
-        read_only_fields = ["id", "icao", "name", "town", "latitude", "longitude", "elevation_ft"]
-        fields = [*read_only_fields, "runways"]
+        read_only_fields = [
+            "id",
+            "icao",
+            "name",
+            "search_keywords",
+            "town",
+            "latitude",
+            "longitude",
+            "elevation_ft",
+            "overhead_join",
+            "overhead_height_ft",
+            "circuit_notes",
+            "briefing",
+            "opening_hours",
+            "landing_fee_gbp",
+            "fee_notes",
+            "fuels",
+            "facilities",
+            "is_ppr_required",
+            "ppr_notes",
+            "auto_accepts_ppr",
+            "ppr_form_url_template",
+            "phone",
+            "email",
+            "website_url",
+            "webcam_url",
+            "is_private",
+            "has_operator",
+        ]
+        fields = [*read_only_fields, "runways", "frequencies", "notices", "sources"]
 
 
 class GuideQuerySerializer(serializers.Serializer):
@@ -31,5 +82,15 @@ class GuideQuerySerializer(serializers.Serializer):
 
 class GuideChangesSerializer(serializers.Serializer):
     version = serializers.IntegerField(help_text="The sinceVersion of the next request.")
+    is_complete = serializers.BooleanField(help_text="If true, it replaces the stored guide.")
     airfields = AirfieldSerializer(many=True)
     removed_ids = serializers.ListField(child=serializers.UUIDField())
+
+
+class PrivateGuideQuerySerializer(serializers.Serializer):
+    digest = serializers.CharField(allow_blank=True, max_length=64, default="")
+
+
+class PrivateGuideSerializer(serializers.Serializer):
+    digest = serializers.CharField(help_text="The digest of the next request.")
+    airfields = AirfieldSerializer(many=True, allow_null=True, help_text="Null if unchanged.")

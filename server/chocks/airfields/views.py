@@ -1,27 +1,37 @@
+import gzip
+
+from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
-from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from chocks.airfields.models import Airfield
-from chocks.airfields.serializers import GuideChangesSerializer, GuideQuerySerializer
-from chocks.airfields.versions import get_guide_version
+from chocks.accounts.authentication import get_request_user
+from chocks.accounts.views import TokenlessView
+from chocks.airfields.guide import get_compressed_changes, get_private_guide
+from chocks.airfields.serializers import (
+    GuideChangesSerializer,
+    GuideQuerySerializer,
+    PrivateGuideQuerySerializer,
+    PrivateGuideSerializer,
+)
 from chocks.core.validation import validate_data
 
 
-class GuideView(APIView):
-    permission_classes = [AllowAny]
-
+class GuideView(TokenlessView):
     @extend_schema(parameters=[GuideQuerySerializer], responses=GuideChangesSerializer)
+    def get(self, request: Request) -> HttpResponse:
+        query = validate_data(GuideQuerySerializer, request.query_params)
+        content = get_compressed_changes(query["since_version"])
+        headers = {"Content-Type": "application/json", "Vary": "Accept-Encoding"}
+        if "gzip" in request.headers.get("Accept-Encoding", ""):
+            return HttpResponse(content, headers=headers | {"Content-Encoding": "gzip"})
+        return HttpResponse(gzip.decompress(content), headers=headers)
+
+
+class PrivateGuideView(APIView):
+    @extend_schema(parameters=[PrivateGuideQuerySerializer], responses=PrivateGuideSerializer)
     def get(self, request: Request) -> Response:
-        since_version = validate_data(GuideQuerySerializer, request.query_params)["since_version"]
-        # Read the version first: an edit that commits meanwhile is then sent again, not skipped.
-        version = get_guide_version()
-        changed = Airfield.objects.filter(version__gt=since_version)
-        changes = {
-            "version": version,
-            "airfields": changed.filter(is_removed=False).prefetch_related("runways"),
-            "removed_ids": changed.filter(is_removed=True).values_list("id", flat=True),
-        }
-        return Response(GuideChangesSerializer(changes).data)
+        query = validate_data(PrivateGuideQuerySerializer, request.query_params)
+        guide = get_private_guide(get_request_user(request), query["digest"])
+        return Response(PrivateGuideSerializer(guide).data)

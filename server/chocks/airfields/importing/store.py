@@ -1,48 +1,102 @@
+"""Stores an import. Only a record marked closed removes an airfield; a missing one never does."""
+
 from dataclasses import asdict
 from typing import Any
 
 from django.db import transaction
-from django.forms.models import model_to_dict
 
-from chocks.airfields.importing.records import ImportedAirfield
-from chocks.airfields.models import Airfield, Runway
-from chocks.airfields.versions import allocate_guide_version
+from chocks.airfields.importing.matching import match_records
+from chocks.airfields.importing.merging import merge_sources
+from chocks.airfields.importing.records import ImportReport, SourceRecord
+from chocks.airfields.models import Airfield, ClosedSite, Source
+from chocks.airfields.services import save_values
+from chocks.airfields.versions import lock_guide, publish_airfields
+from chocks.core.uk_time import get_uk_today
 
 
 @transaction.atomic
-def store_airfields(imported_airfields: list[ImportedAirfield]) -> int:
-    """Create or update airfields and return how many changed. The rest keep their version."""
-    stored_airfields = Airfield.objects.prefetch_related("runways").in_bulk(
-        field_name="ourairports_id"
-    )
-    changed_count = 0
-    for imported in imported_airfields:
-        values: dict[str, Any] = asdict(imported) | {"is_removed": False}
-        runways = values.pop("runways")
-        stored = stored_airfields.get(imported.ourairports_id)
-        if stored is not None and has_values(stored, values, runways):
-            continue
-        airfield, _ = Airfield.objects.update_or_create(
-            ourairports_id=imported.ourairports_id,
-            defaults=values | {"version": allocate_guide_version()},
+def store_records(
+    source_name: Source.Name, records: list[SourceRecord], report: ImportReport
+) -> None:
+    """Publish the airfields that `records` change. The others keep their version."""
+    lock_guide()
+    records = list({record.external_id: record for record in records}.values())
+    previous_values = merge_all_sources()
+    save_sources(source_name, records, report)
+    if source_name == Source.Name.OURAIRPORTS:
+        save_closed_sites(records)
+
+    changed_airfields = []
+    for airfield, values in merge_all_sources().items():
+        if values != previous_values.get(airfield):
+            count_change(report, airfield, values, is_new=airfield not in previous_values)
+            save_values(airfield, values)
+            changed_airfields.append(airfield)
+    publish_airfields(changed_airfields)
+
+
+def merge_all_sources() -> dict[Airfield, dict[str, Any]]:
+    closed_sites = list(ClosedSite.objects.all())
+    airfields = Airfield.objects.prefetch_related("sources", "operators")
+    return {airfield: merge_sources(airfield, closed_sites) for airfield in airfields}
+
+
+def save_sources(
+    source_name: Source.Name, records: list[SourceRecord], report: ImportReport
+) -> None:
+    sources = {source.external_id: source for source in Source.objects.filter(name=source_name)}
+    new_records = []
+    for record in records:
+        if record.external_id in sources:
+            update_source(sources[record.external_id], record)
+        elif record.is_closed:
+            report.count_skipped("closed airfields")
+        else:
+            new_records.append(record)
+
+    matches = match_records(new_records, list(Airfield.objects.exclude(sources__name=source_name)))
+    for record in new_records:
+        airfield = matches.get(record.external_id) or Airfield.objects.create(
+            latitude=record.airfield.latitude, longitude=record.airfield.longitude
         )
-        airfield.runways.all().delete()
-        Runway.objects.bulk_create(Runway(airfield=airfield, **runway) for runway in runways)
-        changed_count += 1
-    return changed_count
+        source = Source(airfield=airfield, name=source_name, external_id=record.external_id)
+        update_source(source, record)
 
 
-@transaction.atomic
-def remove_missing_airfields(imported_airfields: list[ImportedAirfield]) -> int:
-    """Mark previously imported airfields as removed if `imported_airfields` lacks them."""
-    missing = Airfield.objects.filter(ourairports_id__isnull=False, is_removed=False).exclude(
-        ourairports_id__in=[airfield.ourairports_id for airfield in imported_airfields]
+def update_source(source: Source, record: SourceRecord) -> None:
+    values = asdict(record.airfield)
+    stored_runways = source.imported_values.get("runways", [])
+    if record.may_lack_runways and len(values["runways"]) < len(stored_runways):
+        values["runways"] = stored_runways
+    if values != source.imported_values or record.is_closed != source.reports_closure:
+        source.imported_values = values
+        source.reports_closure = record.is_closed
+        source.updated_on = record.updated_on or get_uk_today()
+        source.save()
+
+
+def save_closed_sites(records: list[SourceRecord]) -> None:
+    ClosedSite.objects.filter(id__in=[record.external_id for record in records]).delete()
+    ClosedSite.objects.bulk_create(
+        ClosedSite(
+            id=record.external_id,
+            latitude=record.airfield.latitude,
+            longitude=record.airfield.longitude,
+        )
+        for record in records
+        if record.is_closed
     )
-    return missing.update(is_removed=True, version=allocate_guide_version()) if missing else 0
 
 
-def has_values(airfield: Airfield, values: dict[str, Any], runways: list[dict[str, Any]]) -> bool:
-    stored_runways = [
-        model_to_dict(runway, exclude=["id", "airfield"]) for runway in airfield.runways.all()
-    ]
-    return model_to_dict(airfield, fields=list(values)) == values and stored_runways == runways
+def count_change(
+    report: ImportReport, airfield: Airfield, values: dict[str, Any], *, is_new: bool
+) -> None:
+    is_removal = values.get("is_removed") and not airfield.is_removed
+    if is_new and is_removal:
+        report.count_skipped("airfields at a site that OurAirports marks closed")
+    elif is_new:
+        report.created_count += 1
+    elif is_removal:
+        report.removed_count += 1
+    else:
+        report.changed_count += 1

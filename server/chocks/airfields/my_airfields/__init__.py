@@ -1,0 +1,1 @@
+"""A user's home, favourite and operated airfields."""

@@ -1,0 +1,1 @@
+"""Pilots' requests to see a private airfield, and its operators' decisions."""

@@ -1,0 +1,17 @@
+from uuid import UUID
+
+from django.contrib.auth.models import AnonymousUser
+from django.shortcuts import get_object_or_404
+
+from chocks.accounts.models import User
+from chocks.airfields.models import Airfield
+
+
+def get_visible_airfield(user: User | AnonymousUser, airfield_id: UUID) -> Airfield:
+    """Raise Http404 alike for an airfield that is absent and one that `user` may not see."""
+    return get_object_or_404(Airfield.objects.filter_visible_to(user), id=airfield_id)
+
+
+def get_operated_airfield(user: User, airfield_id: UUID) -> Airfield:
+    """Raise Http404 unless `user` operates the airfield."""
+    return get_object_or_404(Airfield.objects.filter_operated_by(user), id=airfield_id)

@@ -1,0 +1,55 @@
+import type { Runway } from './types';
+
+/** A physical runway: its ends, lowest number first. A one-way strip has one end. */
+export type RunwayStrip = [Runway] | [Runway, Runway];
+
+const OPPOSITE_SUFFIXES: Partial<Record<string, string>> = { L: 'R', R: 'L' };
+
+function getRunwayNumber({ designator }: Runway): number {
+  return Number(designator.slice(0, 2));
+}
+
+/** The true heading. If `trueHeadingDeg` is null, this is the designator × 10: an approximation. */
+export function getHeadingDeg(runway: Runway): number {
+  return runway.trueHeadingDeg ?? getRunwayNumber(runway) * 10;
+}
+
+export function isHardRunway({ surface }: Runway): boolean {
+  return surface === 'asphalt' || surface === 'concrete';
+}
+
+function isReciprocal(lowEnd: Runway, highEnd: Runway): boolean {
+  const suffix = lowEnd.designator.slice(2);
+  return (
+    highEnd.designator === `${getRunwayNumber(lowEnd) + 18}${OPPOSITE_SUFFIXES[suffix] ?? suffix}`
+  );
+}
+
+export function isStripClosed(strip: RunwayStrip): boolean {
+  return strip.every((runway) => runway.isClosed);
+}
+
+/** `08/26` */
+export function getStripName(strip: RunwayStrip): string {
+  return strip.map((runway) => runway.designator).join('/');
+}
+
+/** Pairs the ends. Open strips come first, longest first, so index 0 is the main runway. */
+export function listStrips(runways: Runway[]): RunwayStrip[] {
+  const unpaired = new Set(
+    [...runways].sort((first, second) => getRunwayNumber(first) - getRunwayNumber(second)),
+  );
+  const strips: RunwayStrip[] = [];
+  for (const lowEnd of unpaired) {
+    const reciprocals = [...unpaired].filter((runway) => isReciprocal(lowEnd, runway));
+    // Parallel hard and grass runways can share their designators.
+    const highEnd = reciprocals.find(({ surface }) => surface === lowEnd.surface) ?? reciprocals[0];
+    if (highEnd) unpaired.delete(highEnd);
+    strips.push(highEnd ? [lowEnd, highEnd] : [lowEnd]);
+  }
+  return strips.sort(
+    (first, second) =>
+      Number(isStripClosed(first)) - Number(isStripClosed(second)) ||
+      (second[0].lengthM ?? 0) - (first[0].lengthM ?? 0),
+  );
+}
