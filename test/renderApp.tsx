@@ -60,7 +60,7 @@ export async function renderApp({
   );
 
   render(<App services={appServices} />);
-  await screen.findAllByRole('button');
+  await screen.findAllByRole(/button|tab/);
   if (tab) await pressControl('tab', tab);
   return { server, services, runtime };
 }

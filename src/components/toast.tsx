@@ -70,8 +70,14 @@ export function ToastHost(): ReactNode {
   const { message, action, isError } = toast;
   return (
     <ThemeContext value={inverseTheme}>
-      <SlideIn role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-        <Row flex={1} style={styles.message}>
+      <SlideIn
+        role="status"
+        style={[
+          styles.toast,
+          { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
+        ]}
+      >
+        <Row flex={1}>
           <Icon
             name={isError ? 'alert-circle' : 'check-circle'}
             color={isError ? 'danger' : 'success'}
@@ -104,7 +110,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: inverseTheme.colors.surface,
     boxShadow: FLOATING_SHADOW,
-    pointerEvents: 'box-none',
   },
-  message: { pointerEvents: 'none' },
 });
