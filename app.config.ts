@@ -24,6 +24,14 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
+    // expo-task-manager delivers fixes through persisted jobs, which Android refuses without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    // Expo's template and expo-file-system add these. Files pass through the system's own pickers.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     'expo-sqlite',
@@ -36,7 +44,21 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
-    'expo-location',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Chocks uses your location to record your flights, find nearby airfields and share your position when you choose to.',
+        locationAlwaysAndWhenInUsePermission:
+          'Chocks can then carry on recording a flight that you started, even if your phone closes the app.',
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notification-icon.png',
+      },
+    ],
   ],
 };
 

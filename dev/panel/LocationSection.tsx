@@ -1,3 +1,106 @@
-export function LocationSection(): null {
-  return null;
+import { focusManager } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { LOCATION_STATUSES, type LocationStatus } from '../../src/state/device/location';
+import { getRuntime } from '../../src/state/runtime';
+import type { Fix } from '../../src/utils/geo/fixes';
+import { previewServices } from '../services/previewServices';
+import { connectReplay, selectTrack, useReplay } from '../services/replay/replay';
+
+const SPEED_FACTORS = [0, 1, 10, 60, 300, 1200];
+
+const STATUS_LABELS: Record<LocationStatus, string> = {
+  undetermined: 'Not asked yet',
+  denied: 'Denied',
+  switchedOff: 'Switched off',
+  approximate: 'Approximate',
+  foregroundOnly: 'While in use',
+  full: 'Always allowed',
+};
+
+/** Does the job of the phone's location task. */
+async function deliverFixes(fixes: Fix[]): Promise<void> {
+  await (await getRuntime(previewServices)).locationSubscription.deliverFixes(fixes);
+}
+
+async function countRecordedFixes(): Promise<number> {
+  return (await (await getRuntime(previewServices)).flightRecorder.listFixes()).length;
+}
+
+/** As if the user had changed it in Settings and returned to the app. */
+function setStatus(status: LocationStatus): void {
+  useReplay.setState({ status });
+  focusManager.onFocus();
+}
+
+// The end-to-end tests run at phone width, where the panel is hidden.
+Object.assign(window, { replay: { store: useReplay, selectTrack, setStatus, countRecordedFixes } });
+
+export function LocationSection(): ReactNode {
+  const { status, speedFactor, fileName, startedAtMs } = useReplay();
+  const [errorMessage, setErrorMessage] = useState('');
+  const isRunning = startedAtMs !== null;
+  useEffect(() => connectReplay(deliverFixes), []);
+
+  async function loadFile(input: HTMLInputElement): Promise<void> {
+    const file = input.files?.[0];
+    if (!file) return;
+    try {
+      selectTrack({ name: file.name, text: await file.text() });
+      setErrorMessage('');
+    } catch (error) {
+      setErrorMessage(String(error));
+      input.value = '';
+    }
+  }
+
+  return (
+    <section>
+      <h2>Replay a flight</h2>
+      <p style={{ overflowWrap: 'anywhere' }}>{fileName ?? 'Popham to Sandown (generated)'}</p>
+      {fileName === null ? (
+        <input
+          type="file"
+          accept=".csv"
+          aria-label="Track CSV"
+          disabled={isRunning}
+          onChange={(event) => loadFile(event.target)}
+        />
+      ) : (
+        <button disabled={isRunning} onClick={() => selectTrack(null)}>
+          Remove this track
+        </button>
+      )}
+      {errorMessage && <p role="alert">{errorMessage}</p>}
+      <div>
+        <select
+          aria-label="Replay speed"
+          value={speedFactor}
+          onChange={(event) => useReplay.setState({ speedFactor: Number(event.target.value) })}
+        >
+          {SPEED_FACTORS.map((factor) => (
+            <option key={factor} value={factor}>
+              {factor === 0 ? 'No GPS' : `${factor}×`}
+            </option>
+          ))}
+        </select>
+        <select
+          aria-label="Location access"
+          value={status}
+          onChange={(event) => setStatus(event.target.value as LocationStatus)}
+        >
+          {LOCATION_STATUSES.map((value) => (
+            <option key={value} value={value}>
+              {STATUS_LABELS[value]}
+            </option>
+          ))}
+        </select>
+      </div>
+      <small>
+        {isRunning
+          ? 'End the flight to choose another track.'
+          : 'Press Start flight on the Fly tab to play it.'}
+      </small>
+    </section>
+  );
 }

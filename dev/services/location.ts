@@ -1,17 +1,28 @@
+import { getReplayFix, startReplay, stopReplay, useReplay } from './replay/replay';
 import type { LocationAccess, LocationService } from '../../src/state/device/location';
 
-const POPHAM = { latitude: 51.1939, longitude: -1.2347, altitudeM: 168 };
+const WATCH_INTERVAL_MS = 1000;
 
-let access: LocationAccess = 'undetermined';
+async function getAccess(): Promise<LocationAccess> {
+  const { status } = useReplay.getState();
+  return status === 'undetermined' || status === 'denied' ? status : 'granted';
+}
 
+/** Stands in for the receiver, and for a user who agrees to every prompt. */
 export const previewLocation: LocationService = {
-  getAccess: async () => access,
-  requestForegroundAccess: async () => (access = 'granted'),
-  getCurrentFix: async () => ({
-    ...POPHAM,
-    timestampMs: Date.now(),
-    speedMps: 0,
-    trackDeg: null,
-    accuracyM: 4,
-  }),
+  getAccess,
+  getStatus: async () => useReplay.getState().status,
+  requestForegroundAccess() {
+    if (useReplay.getState().status === 'undetermined') useReplay.setState({ status: 'full' });
+    return getAccess();
+  },
+  requestUpgrade: async () => void useReplay.setState({ status: 'full' }),
+  getCurrentFix: async () => getReplayFix(),
+  async watchFixes(listener) {
+    listener(getReplayFix());
+    const timer = setInterval(() => listener(getReplayFix()), WATCH_INTERVAL_MS);
+    return { remove: () => clearInterval(timer) };
+  },
+  startUpdates: async () => startReplay(),
+  stopUpdates: async () => stopReplay(),
 };

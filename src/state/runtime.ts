@@ -1,11 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { clearAccountData } from './account/accountActions';
+import { clearDeletedAccount } from './account/accountActions';
 import { Session } from './account/session';
 import { type ApiClient, createApiClient } from './api/client';
 import { createQueryClient } from './api/queryClient';
 import { type Database, openDatabase } from './database/database';
 import type { DeviceServices } from './device/deviceServices';
+import { FlightRecorder } from './flightLogger/flightRecorder';
+import { LocationSubscription } from './location/locationSubscription';
 import { Logbook } from './logbook/logbook';
 import { LogbookSync } from './logbook/logbookSync';
 import { hydratePersistedStores } from './persistedStore';
@@ -19,6 +21,8 @@ export interface Runtime {
   queryClient: QueryClient;
   logbook: Logbook;
   logbookSync: LogbookSync;
+  flightRecorder: FlightRecorder;
+  locationSubscription: LocationSubscription;
 }
 
 export async function createRuntime(services: DeviceServices): Promise<Runtime> {
@@ -27,10 +31,11 @@ export async function createRuntime(services: DeviceServices): Promise<Runtime> 
   const session = new Session({
     secureStorage,
     tokenlessApi: createApiClient(serverUrl),
-    onAccountDeleted: () => clearAccountData(runtime),
+    onAccountDeleted: () => clearDeletedAccount(runtime),
   });
   const api = createApiClient(serverUrl, (request) => session.sendAuthorisedRequest(request));
   const logbook = new Logbook(database);
+  const flightRecorder = new FlightRecorder(database);
   const runtime: Runtime = {
     services,
     database,
@@ -39,8 +44,17 @@ export async function createRuntime(services: DeviceServices): Promise<Runtime> 
     queryClient: createQueryClient(),
     logbook,
     logbookSync: new LogbookSync(api, database, logbook, session),
+    flightRecorder,
+    locationSubscription: new LocationSubscription(services.location, {
+      recording: flightRecorder,
+    }),
   };
-  await Promise.all([session.loadCredentials(), logbook.loadLogbook(), hydratePersistedStores()]);
+  await Promise.all([
+    session.loadCredentials(),
+    logbook.loadLogbook(),
+    flightRecorder.loadRecording(),
+    hydratePersistedStores(),
+  ]);
 
   // The iOS keychain outlasts a reinstall, so a session can meet a new, ownerless database.
   const email = session.getCredentials()?.profile.email;

@@ -7,7 +7,7 @@ import { DetailRows } from './DetailRows';
 import { RoleSection } from './RoleSection';
 import { RouteSection } from './RouteSection';
 import { useFlightConfirmation } from './useFlightConfirmation';
-import { useFlightForm } from './useFlightForm';
+import { type FlightFormModel, useFlightForm } from './useFlightForm';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { DateChips } from '../../components/forms/DateChips';
@@ -15,6 +15,7 @@ import { FieldError } from '../../components/forms/FieldError';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { StepperRow } from '../../components/forms/StepperRow';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { IconButton } from '../../components/IconButton';
 import { attemptLocalSave, showToast } from '../../components/toast';
 import { useToday } from '../../state/clock';
 import { useRecord } from '../../state/logbook/records';
@@ -31,6 +32,10 @@ interface FlightFormProps {
   onSaved?(flight: Flight): void;
   /** Adds a "Save and add another" button, and runs after its save. */
   onAddAnother?(flight: Flight): void;
+  /** Adds a header button. `onDiscarded` runs if `discardFlight` resolves to true. */
+  discard?: { label: string; discardFlight(): Promise<boolean>; onDiscarded(): void };
+  /** Content above the fields. */
+  renderSummary?(form: FlightFormModel): ReactNode;
 }
 
 export function FlightForm({
@@ -40,6 +45,8 @@ export function FlightForm({
   saveFlight,
   onSaved,
   onAddAnother,
+  discard,
+  renderSummary,
 }: FlightFormProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -57,6 +64,10 @@ export function FlightForm({
     })();
   }
 
+  async function requestDiscard(): Promise<void> {
+    if (discard && (await discard.discardFlight())) leaveForm(discard.onDiscarded);
+  }
+
   return (
     <FormScreen
       title={title}
@@ -66,7 +77,13 @@ export function FlightForm({
         onPress: () => submitFlight(() => leaveForm(onSaved && (() => onSaved(flight)))),
       }}
       submitCount={formState.submitCount}
+      actions={
+        discard && (
+          <IconButton icon="trash-can-outline" label={discard.label} onPress={requestDiscard} />
+        )
+      }
     >
+      {renderSummary?.(form)}
       <DateChips
         shortcuts={[
           { value: today, label: t('common.today') },

@@ -1,5 +1,6 @@
 import type { Schemas } from '../../utils/api/types';
 import { readData } from '../api/client';
+import { discardRecording } from '../flightLogger/recordingActions';
 import { resetPersistedStores } from '../persistedStore';
 import type { Runtime } from '../runtime';
 
@@ -8,6 +9,12 @@ export async function clearAccountData({ logbook, queryClient }: Runtime): Promi
   await logbook.clearLogbook();
   resetPersistedStores('account');
   void queryClient.resetQueries();
+}
+
+/** Also removes an unsaved recording, which signing out keeps. */
+export async function clearDeletedAccount(runtime: Runtime): Promise<void> {
+  await clearAccountData(runtime);
+  await discardRecording(runtime);
 }
 
 /** A guest's logbook joins the account. Another account's logbook is removed from the phone. */
@@ -35,5 +42,5 @@ export async function signOut(runtime: Runtime): Promise<void> {
 export async function deleteAccount(runtime: Runtime): Promise<void> {
   await runtime.api.DELETE('/account');
   await runtime.session.endSession();
-  await clearAccountData(runtime);
+  await clearDeletedAccount(runtime);
 }

@@ -3,6 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { Coordinates } from '../../utils/geo/coordinates';
 import { useRuntime } from '../runtimeContext';
 
+export const CURRENT_POSITION_KEY = ['currentPosition'];
+
 export interface CurrentPosition {
   position: Coordinates | null;
   isDenied: boolean;
@@ -14,7 +16,7 @@ export interface CurrentPosition {
 export function useCurrentPosition(): CurrentPosition {
   const { location } = useRuntime().services;
   const query = useQuery({
-    queryKey: ['currentPosition'],
+    queryKey: CURRENT_POSITION_KEY,
     queryFn: async () => {
       const access = await location.getAccess();
       return { access, fix: access === 'granted' ? await location.getCurrentFix() : null };

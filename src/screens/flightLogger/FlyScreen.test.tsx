@@ -1,0 +1,167 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+
+import { planTaxi } from '../../../dev/services/replay/sampleFlight';
+import { buildAircraft } from '../../../test/builders';
+import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { createTestServices } from '../../../test/services';
+import {
+  buildTrack,
+  DAY_OUT,
+  FARM_STRIP,
+  OUTBOUND_FLIGHT,
+  planDeparture,
+  planLocalFlight,
+  planTouchAndGo,
+} from '../../../test/tracks';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+function openFlyTab(locationStatus) {
+  const services = createTestServices();
+  services.location.getStatus.mockResolvedValue(locationStatus);
+  return renderApp({ tab: 'Fly', services, records: { aircraft: [buildAircraft()] } });
+}
+
+async function recordFlight(segments) {
+  const { runtime } = await openFlyTab('full');
+  await screen.findByText('Finding GPS');
+  await pressButton('Start flight');
+  await screen.findByText('Recording · G-TEST');
+  await act(() => runtime.locationSubscription.deliverFixes(buildTrack(segments)));
+  return runtime;
+}
+
+async function saveFlight() {
+  await pressButton('Save to logbook');
+  await screen.findByRole('heading', { name: 'Logbook' });
+}
+
+test('location is explained before it is requested', async () => {
+  const { services } = await openFlyTab('undetermined');
+
+  await screen.findByText(/Chocks uses your location/);
+
+  expect(services.location.requestUpgrade).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['denied', 'Location isn’t allowed', 'Open Settings'],
+  ['switchedOff', 'Location is switched off', 'Open Settings'],
+  ['approximate', 'Precise location is off', 'Open Settings'],
+  ['foregroundOnly', 'Allow location all the time', 'Allow'],
+])('%s location has a way forward', async (status, title, actionLabel) => {
+  const { services } = await openFlyTab(status);
+  await screen.findByText(title);
+  services.location.getStatus.mockResolvedValue('full');
+
+  await pressButton(actionLabel);
+  await screen.findByText('Finding GPS');
+
+  expect(services.location.requestUpgrade).toHaveBeenCalledWith(status);
+});
+
+test('block times can be stamped without GPS', async () => {
+  await openFlyTab('denied');
+  await pressButton('Off blocks now');
+  await screen.findByText('Off blocks 12:00 Z');
+
+  jest.setSystemTime(new Date('2027-01-08T12:50:00Z'));
+  await pressButton('On blocks now');
+
+  expect(await screen.findByText('Flight time 0:50')).toBeOnTheScreen();
+});
+
+test('two taps save a recorded flight', async () => {
+  const { logbook } = await recordFlight(OUTBOUND_FLIGHT);
+
+  await pressButton('End flight');
+  await saveFlight();
+
+  expect(logbook.getRecords('flight')).toMatchObject([
+    {
+      date: '2026-08-10',
+      registration: 'G-TEST',
+      departure: 'EGHP',
+      arrival: 'EGHN',
+      blockMinutes: 31,
+      dayLandingCount: 1,
+      aircraftCostGbp: '77.50',
+      trackId: expect.any(String),
+    },
+  ]);
+});
+
+test('a day out is saved as one entry a leg', async () => {
+  const { logbook } = await recordFlight(DAY_OUT);
+
+  await pressButton('End flight');
+  await pressButton('Save to logbook');
+  await screen.findByText('Leg 2 of 2');
+  await saveFlight();
+
+  expect(logbook.getRecords('flight').map(({ arrival }) => arrival)).toEqual(['EGHP', 'EGHN']);
+});
+
+test('the answer about an uncertain contact sets the landings', async () => {
+  const { logbook } = await recordFlight(planLocalFlight(planTouchAndGo(FARM_STRIP)));
+  await pressButton('End flight');
+
+  await pressControl('tab', 'Didn’t land');
+  await saveFlight();
+
+  expect(logbook.getRecords('flight')[0].dayLandingCount).toBe(1);
+});
+
+test('a recording without a take-off says so', async () => {
+  await recordFlight(planTaxi(120));
+
+  await pressButton('End flight');
+
+  expect(await screen.findByText('No take-off recorded')).toBeOnTheScreen();
+});
+
+test('closing the review keeps the recording', async () => {
+  await recordFlight(OUTBOUND_FLIGHT);
+  await pressButton('End flight');
+  await screen.findByText('Save to logbook');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Flight not saved yet')).toBeOnTheScreen();
+});
+
+test('ending in the air asks first', async () => {
+  await recordFlight(planDeparture());
+
+  await pressButton('End flight');
+
+  expect(await screen.findByText('End the flight in the air?')).toBeOnTheScreen();
+});
+
+test('discarding asks first', async () => {
+  await recordFlight(planDeparture());
+
+  await pressButton('Flight options');
+  await pressButton('Discard recording');
+
+  expect(await screen.findByText('Discard this recording?')).toBeOnTheScreen();
+});
+
+test('a loss of GPS is shown', async () => {
+  await recordFlight(planDeparture());
+
+  await act(() => jest.advanceTimersByTimeAsync(17_000));
+
+  expect(screen.getByText('No GPS signal')).toBeOnTheScreen();
+});
+
+test('the screen stays awake only on request', async () => {
+  await recordFlight([]);
+  await pressButton('Flight options');
+  expect(useKeepAwake).not.toHaveBeenCalled();
+
+  fireEvent(await screen.findByLabelText('Keep the screen on'), 'valueChange', true);
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
