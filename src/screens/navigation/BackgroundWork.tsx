@@ -1,5 +1,6 @@
 import { useProfileSync } from '../../state/account/profile';
 import { useGuideSyncQuery } from '../../state/airfields/guide';
+import { useMyAirfieldsSync } from '../../state/airfields/myAirfields';
 import { useAlertDelivery } from '../../state/alerts/alertDelivery';
 import { useRefetchTriggers } from '../../state/api/queryClient';
 import { useAutomaticLogbookSync } from '../../state/logbook/syncQuery';
@@ -11,6 +12,7 @@ export function BackgroundWork(): null {
   useRefetchTriggers();
   useProfileSync();
   useGuideSyncQuery();
+  useMyAirfieldsSync();
   useAutomaticLogbookSync();
   useExpiryReminders();
   useAlertDelivery();
