@@ -121,6 +121,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /aircraft-types:
+    get:
+      operationId: aircraftTypesList
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - aircraft-types
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAircraftTypeList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /airfields:
     get:
       operationId: airfieldsRetrieve
@@ -141,6 +174,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/GuideChanges'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /airfields/{airfieldId}/photo:
+    get:
+      operationId: airfieldsPhotoRetrieve
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - airfields
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AirfieldPhoto'
           description: ''
         default:
           description: Error
@@ -264,6 +325,170 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /contributions:
+    get:
+      operationId: contributionsList
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - contributions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedContributionList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: contributionsCreate
+      tags:
+      - contributions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContributionInput'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contribution'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /contributions/{contributionId}:
+    delete:
+      operationId: contributionsDestroy
+      parameters:
+      - in: path
+        name: contributionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contributions
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events:
+    get:
+      operationId: eventsList
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - events
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEventList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}:
+    delete:
+      operationId: eventsDestroy
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/fly-in.ics:
+    get:
+      operationId: eventsFlyIn.icsRetrieve
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            text/calendar:
+              schema:
+                type: string
           description: ''
         default:
           description: Error
@@ -455,6 +680,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /operator/airfields/{airfieldId}:
+    patch:
+      operationId: operatorAirfieldsPartialUpdate
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOperatorEdit'
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /operator/airfields/{airfieldId}/access-code:
     get:
       operationId: operatorAirfieldsAccessCodeRetrieve
@@ -542,6 +795,205 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedOperatorAccessRequestList'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator/airfields/{airfieldId}/notices/{noticeId}:
+    put:
+      operationId: operatorAirfieldsNoticesUpdate
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: noticeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoticeInput'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: operatorAirfieldsNoticesDestroy
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: noticeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator/airfields/{airfieldId}/photo:
+    put:
+      operationId: operatorAirfieldsPhotoUpdate
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUpload'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: operatorAirfieldsPhotoDestroy
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /review-queue:
+    get:
+      operationId: reviewQueueList
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - review-queue
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReviewItemList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /review-queue/{contributionId}/approve:
+    post:
+      operationId: reviewQueueApproveCreate
+      parameters:
+      - in: path
+        name: contributionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - review-queue
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /review-queue/{contributionId}/reject:
+    post:
+      operationId: reviewQueueRejectCreate
+      parameters:
+      - in: path
+        name: contributionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - review-queue
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContributionRejection'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -647,6 +1099,55 @@ components:
       - id
       - rateBasis
       - registration
+    AircraftType:
+      type: object
+      properties:
+        name:
+          type: string
+          readOnly: true
+        aircraftClass:
+          enum:
+          - sep
+          - sepSea
+          - mep
+          - tmg
+          - microlightThreeAxis
+          - microlightFlexwing
+          - simulator
+          - other
+          type: string
+          x-spec-enum-id: 7dc064e8d16da390
+          readOnly: true
+      required:
+      - aircraftClass
+      - name
+    AircraftTypeProposal:
+      type: object
+      properties:
+        kind:
+          enum:
+          - aircraftType
+          type: string
+          x-spec-enum-id: bdda86178b16f2c0
+        name:
+          type: string
+          maxLength: 60
+        aircraftClass:
+          enum:
+          - sep
+          - sepSea
+          - mep
+          - tmg
+          - microlightThreeAxis
+          - microlightFlexwing
+          - simulator
+          - other
+          type: string
+          x-spec-enum-id: fc91c316e9d829ea
+      required:
+      - aircraftClass
+      - kind
+      - name
     Airfield:
       type: object
       properties:
@@ -854,6 +1355,179 @@ components:
       - town
       - webcamUrl
       - websiteUrl
+    AirfieldDetails:
+      type: object
+      description: The fields that any pilot may correct. An absent field is left
+        unchanged.
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        icao:
+          type:
+          - string
+          - 'null'
+          pattern: ^[A-Z]{4}$
+        town:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
+        latitude:
+          type: number
+          format: double
+          maximum: 61
+          minimum: 49
+        longitude:
+          type: number
+          format: double
+          maximum: 2
+          minimum: -11
+        elevationFt:
+          type:
+          - integer
+          - 'null'
+          maximum: 4500
+          minimum: -50
+        runways:
+          type: array
+          items:
+            $ref: '#/components/schemas/RunwayInput'
+        frequencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/FrequencyInput'
+        overheadJoin:
+          enum:
+          - allowed
+          - prohibited
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 6908ed3896206f06
+        overheadHeightFt:
+          type:
+          - integer
+          - 'null'
+          maximum: 5000
+          minimum: 500
+          description: On QFE.
+        circuitNotes:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+        briefing:
+          type:
+          - string
+          - 'null'
+          maxLength: 2000
+        openingHours:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        landingFeeGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,2})?$
+        feeNotes:
+          type:
+          - string
+          - 'null'
+          maxLength: 300
+        fuels:
+          type: array
+          items:
+            enum:
+            - avgas
+            - ul91
+            - mogas
+            - jetA1
+            type: string
+            x-spec-enum-id: 78e7193a4c5f4927
+          maxItems: 4
+        facilities:
+          type: array
+          items:
+            enum:
+            - cafe
+            - toilets
+            - wifi
+            - hangarage
+            - maintenance
+            - training
+            - lighting
+            - customs
+            - camping
+            - accommodation
+            - carHire
+            - bikeHire
+            type: string
+            x-spec-enum-id: 00bbb0643f43a5fd
+          maxItems: 12
+        isPprRequired:
+          type:
+          - boolean
+          - 'null'
+        pprNotes:
+          type:
+          - string
+          - 'null'
+          maxLength: 300
+        pprFormUrlTemplate:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+        phone:
+          type:
+          - string
+          - 'null'
+          pattern: ^\+?[0-9 ()-]{7,29}$
+        email:
+          type:
+          - string
+          - 'null'
+          format: email
+          maxLength: 254
+        websiteUrl:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        webcamUrl:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+    AirfieldPhoto:
+      type: object
+      properties:
+        url:
+          type:
+          - string
+          - 'null'
+          format: uri
+          description: The URL can expire.
+      required:
+      - url
+    AirfieldProposal:
+      type: object
+      properties:
+        kind:
+          enum:
+          - airfield
+          type: string
+          x-spec-enum-id: 863cf65c4e2d96a4
+        details:
+          $ref: '#/components/schemas/NewAirfield'
+      required:
+      - details
+      - kind
     AirfieldSource:
       type: object
       properties:
@@ -982,6 +1656,109 @@ components:
       required:
       - code
       - email
+    Contribution:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+          description: For the moderator.
+        airfieldName:
+          type: string
+          readOnly: true
+          description: At submission.
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          type: string
+          x-spec-enum-id: e9436f319d54eebe
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+          description: Why it was rejected.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        proposal:
+          $ref: '#/components/schemas/Proposal'
+        airfieldId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        previousValues:
+          allOf:
+          - $ref: '#/components/schemas/AirfieldDetails'
+          readOnly: true
+      required:
+      - airfieldId
+      - airfieldName
+      - createdAt
+      - id
+      - note
+      - previousValues
+      - proposal
+      - reason
+      - status
+    ContributionInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: A repeated ID returns the existing contribution.
+        proposal:
+          $ref: '#/components/schemas/Proposal'
+        note:
+          type: string
+          maxLength: 500
+      required:
+      - id
+      - note
+      - proposal
+    ContributionRejection:
+      type: object
+      properties:
+        reason:
+          type: string
+          maxLength: 300
+      required:
+      - reason
+    Contributor:
+      type: object
+      properties:
+        name:
+          type: string
+        email:
+          type: string
+      required:
+      - email
+      - name
+    CorrectionProposal:
+      type: object
+      properties:
+        kind:
+          enum:
+          - correction
+          type: string
+          x-spec-enum-id: 15dd08f2a63c0b70
+        airfieldId:
+          type: string
+          format: uuid
+        changes:
+          $ref: '#/components/schemas/AirfieldDetails'
+      required:
+      - airfieldId
+      - changes
+      - kind
     Error:
       type: object
       properties:
@@ -999,6 +1776,67 @@ components:
       - code
       - fields
       - message
+    Event:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        startsAt:
+          type: string
+          format: date-time
+          readOnly: true
+        endsAt:
+          type: string
+          format: date-time
+          readOnly: true
+        airfieldId:
+          type: string
+          format: uuid
+      required:
+      - airfieldId
+      - description
+      - endsAt
+      - id
+      - startsAt
+      - title
+    EventProposal:
+      type: object
+      properties:
+        airfieldId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 80
+        description:
+          type: string
+          maxLength: 2000
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        kind:
+          enum:
+          - event
+          type: string
+          x-spec-enum-id: 4ce299baa8d8a693
+      required:
+      - airfieldId
+      - description
+      - endsAt
+      - kind
+      - startsAt
+      - title
     Expense:
       type: object
       properties:
@@ -1317,6 +2155,21 @@ components:
       - confirmedOn
       - label
       - mhz
+    FrequencyInput:
+      type: object
+      properties:
+        label:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
+        mhz:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,3})?$
+      required:
+      - label
+      - mhz
     GuideChanges:
       type: object
       properties:
@@ -1402,6 +2255,161 @@ components:
       - favouriteIds
       - homeId
       - operatedIds
+    NewAirfield:
+      type: object
+      description: The details of an airfield that is not in the guide.
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        icao:
+          type:
+          - string
+          - 'null'
+          pattern: ^[A-Z]{4}$
+        town:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
+        latitude:
+          type: number
+          format: double
+          maximum: 61
+          minimum: 49
+        longitude:
+          type: number
+          format: double
+          maximum: 2
+          minimum: -11
+        elevationFt:
+          type:
+          - integer
+          - 'null'
+          maximum: 4500
+          minimum: -50
+        runways:
+          type: array
+          items:
+            $ref: '#/components/schemas/RunwayInput'
+        frequencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/FrequencyInput'
+        overheadJoin:
+          enum:
+          - allowed
+          - prohibited
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 6908ed3896206f06
+        overheadHeightFt:
+          type:
+          - integer
+          - 'null'
+          maximum: 5000
+          minimum: 500
+          description: On QFE.
+        circuitNotes:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+        briefing:
+          type:
+          - string
+          - 'null'
+          maxLength: 2000
+        openingHours:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        landingFeeGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,2})?$
+        feeNotes:
+          type:
+          - string
+          - 'null'
+          maxLength: 300
+        fuels:
+          type: array
+          items:
+            enum:
+            - avgas
+            - ul91
+            - mogas
+            - jetA1
+            type: string
+            x-spec-enum-id: 78e7193a4c5f4927
+          maxItems: 4
+        facilities:
+          type: array
+          items:
+            enum:
+            - cafe
+            - toilets
+            - wifi
+            - hangarage
+            - maintenance
+            - training
+            - lighting
+            - customs
+            - camping
+            - accommodation
+            - carHire
+            - bikeHire
+            type: string
+            x-spec-enum-id: 00bbb0643f43a5fd
+          maxItems: 12
+        isPprRequired:
+          type:
+          - boolean
+          - 'null'
+        pprNotes:
+          type:
+          - string
+          - 'null'
+          maxLength: 300
+        pprFormUrlTemplate:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+        phone:
+          type:
+          - string
+          - 'null'
+          pattern: ^\+?[0-9 ()-]{7,29}$
+        email:
+          type:
+          - string
+          - 'null'
+          format: email
+          maxLength: 254
+        websiteUrl:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        webcamUrl:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        isPrivate:
+          type: boolean
+      required:
+      - isPrivate
+      - latitude
+      - longitude
+      - name
     Notice:
       type: object
       properties:
@@ -1425,6 +2433,24 @@ components:
           description: Exclusive. Null if open-ended.
       required:
       - id
+      - text
+      - validFrom
+      - validUntil
+    NoticeInput:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 500
+        validFrom:
+          type: string
+          format: date-time
+        validUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
       - text
       - validFrom
       - validUntil
@@ -1461,6 +2487,93 @@ components:
       - pilotEmail
       - pilotName
       - status
+    OperatorClaimProposal:
+      type: object
+      properties:
+        kind:
+          enum:
+          - operatorClaim
+          type: string
+          x-spec-enum-id: 347dabf5c036d76c
+        airfieldId:
+          type: string
+          format: uuid
+        role:
+          type: string
+          maxLength: 100
+      required:
+      - airfieldId
+      - kind
+      - role
+    PaginatedAircraftTypeList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AircraftType'
+    PaginatedContributionList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contribution'
+    PaginatedEventList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
     PaginatedOperatorAccessRequestList:
       type: object
       required:
@@ -1507,6 +2620,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PilotAccessRequest'
+    PaginatedReviewItemList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewItem'
     PatchedMyAirfieldChanges:
       type: object
       properties:
@@ -1527,6 +2663,166 @@ components:
             type: string
             format: uuid
           maxItems: 2000
+    PatchedOperatorEdit:
+      type: object
+      description: The details, and the settings that only an operator changes.
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        icao:
+          type:
+          - string
+          - 'null'
+          pattern: ^[A-Z]{4}$
+        town:
+          type:
+          - string
+          - 'null'
+          maxLength: 100
+        latitude:
+          type: number
+          format: double
+          maximum: 61
+          minimum: 49
+        longitude:
+          type: number
+          format: double
+          maximum: 2
+          minimum: -11
+        elevationFt:
+          type:
+          - integer
+          - 'null'
+          maximum: 4500
+          minimum: -50
+        runways:
+          type: array
+          items:
+            $ref: '#/components/schemas/RunwayInput'
+        frequencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/FrequencyInput'
+        overheadJoin:
+          enum:
+          - allowed
+          - prohibited
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 6908ed3896206f06
+        overheadHeightFt:
+          type:
+          - integer
+          - 'null'
+          maximum: 5000
+          minimum: 500
+          description: On QFE.
+        circuitNotes:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+        briefing:
+          type:
+          - string
+          - 'null'
+          maxLength: 2000
+        openingHours:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        landingFeeGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,2})?$
+        feeNotes:
+          type:
+          - string
+          - 'null'
+          maxLength: 300
+        fuels:
+          type: array
+          items:
+            enum:
+            - avgas
+            - ul91
+            - mogas
+            - jetA1
+            type: string
+            x-spec-enum-id: 78e7193a4c5f4927
+          maxItems: 4
+        facilities:
+          type: array
+          items:
+            enum:
+            - cafe
+            - toilets
+            - wifi
+            - hangarage
+            - maintenance
+            - training
+            - lighting
+            - customs
+            - camping
+            - accommodation
+            - carHire
+            - bikeHire
+            type: string
+            x-spec-enum-id: 00bbb0643f43a5fd
+          maxItems: 12
+        isPprRequired:
+          type:
+          - boolean
+          - 'null'
+        pprNotes:
+          type:
+          - string
+          - 'null'
+          maxLength: 300
+        pprFormUrlTemplate:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+        phone:
+          type:
+          - string
+          - 'null'
+          pattern: ^\+?[0-9 ()-]{7,29}$
+        email:
+          type:
+          - string
+          - 'null'
+          format: email
+          maxLength: 254
+        websiteUrl:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        webcamUrl:
+          type:
+          - string
+          - 'null'
+          maxLength: 200
+        autoAcceptsPpr:
+          type: boolean
+        isPrivate:
+          type: boolean
+    PhotoUpload:
+      type: object
+      properties:
+        photo:
+          type: string
+          format: uri
+      required:
+      - photo
     PilotAccessRequest:
       type: object
       properties:
@@ -1619,6 +2915,13 @@ components:
       required:
       - name
       - phone
+    Proposal:
+      oneOf:
+      - $ref: '#/components/schemas/CorrectionProposal'
+      - $ref: '#/components/schemas/AirfieldProposal'
+      - $ref: '#/components/schemas/AircraftTypeProposal'
+      - $ref: '#/components/schemas/EventProposal'
+      - $ref: '#/components/schemas/OperatorClaimProposal'
     PullResult:
       type: object
       properties:
@@ -1763,6 +3066,66 @@ components:
       required:
       - fieldErrors
       - id
+    ReviewItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        note:
+          type: string
+          readOnly: true
+          description: For the moderator.
+        airfieldName:
+          type: string
+          readOnly: true
+          description: At submission.
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          type: string
+          x-spec-enum-id: e9436f319d54eebe
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+          description: Why it was rejected.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        proposal:
+          $ref: '#/components/schemas/Proposal'
+        airfieldId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        previousValues:
+          allOf:
+          - $ref: '#/components/schemas/AirfieldDetails'
+          readOnly: true
+        contributor:
+          $ref: '#/components/schemas/Contributor'
+        currentValues:
+          allOf:
+          - $ref: '#/components/schemas/AirfieldDetails'
+          readOnly: true
+      required:
+      - airfieldId
+      - airfieldName
+      - contributor
+      - createdAt
+      - currentValues
+      - id
+      - note
+      - previousValues
+      - proposal
+      - reason
+      - status
     Runway:
       type: object
       properties:
@@ -1817,6 +3180,69 @@ components:
           - 'null'
           readOnly: true
           description: On QFE.
+      required:
+      - circuitDirection
+      - circuitHeightFt
+      - designator
+      - isClosed
+      - lengthM
+      - surface
+      - trueHeadingDeg
+      - widthM
+    RunwayInput:
+      type: object
+      properties:
+        designator:
+          type: string
+          pattern: ^(0[1-9]|[12][0-9]|3[0-6])[A-Z]?$
+        trueHeadingDeg:
+          type:
+          - integer
+          - 'null'
+          maximum: 360
+          minimum: 1
+        lengthM:
+          type:
+          - integer
+          - 'null'
+          maximum: 6000
+          minimum: 20
+        widthM:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000
+          minimum: 1
+        surface:
+          enum:
+          - grass
+          - asphalt
+          - concrete
+          - gravel
+          - sand
+          - mixed
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: cc3037648a18892e
+        isClosed:
+          type: boolean
+        circuitDirection:
+          enum:
+          - left
+          - right
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 72912ca493034de1
+        circuitHeightFt:
+          type:
+          - integer
+          - 'null'
+          maximum: 3000
+          minimum: 200
       required:
       - circuitDirection
       - circuitHeightFt

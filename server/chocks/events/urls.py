@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chocks.events import views
+
+urlpatterns = [
+    path("events", views.EventsView.as_view()),
+    path("events/<uuid:event_id>", views.EventView.as_view()),
+    path("events/<uuid:event_id>/fly-in.ics", views.EventCalendarFileView.as_view()),
+]

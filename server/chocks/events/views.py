@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.http import HttpResponse
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from drf_spectacular.utils import extend_schema
+from rest_framework.generics import ListAPIView
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from chocks.accounts.authentication import get_request_user
+from chocks.accounts.views import TokenlessView
+from chocks.events.calendar_file import render_calendar_file
+from chocks.events.models import Event
+from chocks.events.selectors import list_public_events, list_removable_events
+from chocks.events.serializers import EventSerializer
+
+
+class EventsView(TokenlessView, ListAPIView):
+    serializer_class = EventSerializer
+
+    def get_queryset(self) -> QuerySet[Event]:
+        return list_public_events().filter(ends_at__gt=timezone.now())
+
+
+class EventView(APIView):
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, event_id: UUID) -> Response:
+        get_object_or_404(list_removable_events(get_request_user(request)), id=event_id).delete()
+        return Response(status=204)
+
+
+class EventCalendarFileView(TokenlessView):
+    @extend_schema(responses={(200, "text/calendar"): str})
+    def get(self, request: Request, event_id: UUID) -> HttpResponse:
+        event = get_object_or_404(list_public_events(), id=event_id)
+        return HttpResponse(
+            render_calendar_file(event), content_type="text/calendar; charset=utf-8"
+        )
