@@ -1,0 +1,68 @@
+import { createKey } from './columnMatching';
+import type { AircraftClass, Capacity, Flight, RateBasis } from '../logbook/records';
+
+/** The first pattern that matches gives the value. */
+type Terms<Value> = [pattern: RegExp, value: Value][];
+
+const CAPACITY_TERMS: Terms<Capacity> = [
+  [/^(p1u?s|picus|spic|(p1|pic)undersupervision)$/, 'p1s'],
+  [/^(p1|pi|pic|p1pic|(p1)?solo|captain|(pilot)?incommand)$/, 'p1'],
+  [/^(put|ut|p3|dual|dualreceived|putdual|student|(pilot)?undertraining)$/, 'put'],
+  [/^(p2|sic|copilot|fo)$/, 'p2'],
+  [/^(instructor|instr|c?fi|cri|examiner|fe)$/, 'instructor'],
+  [/^(passenger|pax|sny|supernumerary|observer)$/, 'passenger'],
+];
+
+const CLASS_TERMS: Terms<AircraftClass | null> = [
+  [/sim\b|simulator|\b([ab]atd|ftd|ffs|fnpt|fstd)/, 'simulator'],
+  [/flex|weight ?shift/, 'microlightFlexwing'],
+  [/(three|3) ?axis/, 'microlightThreeAxis'],
+  // Recency differs between the two kinds of microlight, so the word alone decides nothing.
+  [/microlight|ultralight/, null],
+  [/tmg|motor ?glider/, 'tmg'],
+  [/turbine|turbo ?(prop|fan|shaft)|jet|heli|rotor|gyro|glider|sailplane|balloon|^other$/, 'other'],
+  [/\b(mep|amel|spme)\b|multi ?engine/, 'mep'],
+  [/\b(sea|ases)\b/, 'sepSea'],
+  [/\b(sep|ssea|asel|spse)\b|single ?engine/, 'sep'],
+];
+
+const RATE_BASIS_TERMS: Terms<RateBasis> = [
+  [/^block/, 'block'],
+  [/^airborne/, 'airborne'],
+  [/^tach/, 'tacho'],
+  [/^hobbs/, 'hobbs'],
+];
+
+const TRAINING_MARK_TERMS: Terms<Flight['trainingMark']> = [
+  [/^refresher/, 'refresher'],
+  [/^test/, 'test'],
+];
+
+function findTerm<Value>(terms: Terms<Value>, text: string): Value | null {
+  return terms.find(([pattern]) => pattern.test(text))?.[1] ?? null;
+}
+
+export function parseCapacity(text: string): Capacity | null {
+  return findTerm(CAPACITY_TERMS, createKey(text));
+}
+
+export function parseAircraftClass(description: string): AircraftClass | null {
+  return findTerm(CLASS_TERMS, description.toLowerCase().replace(/[-_]/g, ' '));
+}
+
+export function parseRateBasis(text: string): RateBasis | null {
+  return findTerm(RATE_BASIS_TERMS, createKey(text));
+}
+
+export function parseTrainingMark(text: string): Flight['trainingMark'] {
+  return findTerm(TRAINING_MARK_TERMS, createKey(text));
+}
+
+export function isTrueText(text: string): boolean {
+  return /^(true|yes|y|x|1|✓|✔)$/i.test(text);
+}
+
+/** True for what people and spreadsheets write in a cell that has no value. */
+export function isPlaceholderText(text: string): boolean {
+  return /^([-–—./]+|n\/?a|nil|none|null|no|n|false)$/i.test(text);
+}

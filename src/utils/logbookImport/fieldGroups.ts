@@ -1,0 +1,41 @@
+import type { ColumnFields } from './columnMatching';
+import type { ImportField } from './headings';
+
+const ROLE_TIME_FIELDS: ImportField[] = [
+  'p1',
+  'solo',
+  'p1s',
+  'put',
+  'p2',
+  'instructor',
+  'examiner',
+  'dayP1',
+  'dayPut',
+  'nightP1',
+  'nightPut',
+];
+
+/** The fields that can each supply one fact about a flight. */
+const FIELD_GROUPS = {
+  date: ['date', 'offBlocks', 'takeoff'],
+  clockTime: ['offBlocks', 'takeoff', 'landing', 'onBlocks'],
+  statedDuration: ['total', ...ROLE_TIME_FIELDS],
+  duration: ['total', 'minutes', 'onBlocks', 'landing', 'simulator', ...ROLE_TIME_FIELDS],
+  role: ['capacity', ...ROLE_TIME_FIELDS],
+  landings: ['landings', 'dayLandings', 'nightLandings'],
+} satisfies Record<string, ImportField[]>;
+
+type FieldGroup = keyof typeof FIELD_GROUPS;
+
+export function listGroupColumns(fields: ColumnFields, group: FieldGroup): number[] {
+  return FIELD_GROUPS[group].map((field) => fields.indexOf(field)).filter((index) => index !== -1);
+}
+
+export function hasFieldGroup(fields: ColumnFields, group: FieldGroup): boolean {
+  return listGroupColumns(fields, group).length > 0;
+}
+
+/** The first fact that every flight needs and no column supplies. */
+export function findMissingGroup(fields: ColumnFields): 'date' | 'duration' | undefined {
+  return (['date', 'duration'] as const).find((group) => !hasFieldGroup(fields, group));
+}

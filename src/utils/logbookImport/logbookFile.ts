@@ -1,0 +1,42 @@
+import { isDateText } from './cellDates';
+import { detectFormat, type LogbookFormat } from './formats';
+import { findFileRefusal, MAX_ROW_COUNT, type Refusal } from './refusals';
+import { findTable, type Table } from './tableHeader';
+import { readTableRows, type TableRow } from './tableRows';
+
+export interface LogbookFile extends Table {
+  format: LogbookFormat;
+}
+
+/** LogTen writes the line breaks of remarks without quotes, which splits a row in parts. */
+function joinSplitRows(rows: TableRow[], columnCount: number): TableRow[] {
+  const joinedRows: TableRow[] = [];
+  for (const row of rows) {
+    const previousCells = joinedRows[joinedRows.length - 1]?.cells;
+    const [firstCell = '', ...otherCells] = row.cells;
+    const fitsPreviousRow = previousCells && previousCells.length + otherCells.length <= columnCount;
+    if (fitsPreviousRow && previousCells.length < columnCount && !isDateText(firstCell)) {
+      previousCells.push(`${previousCells.pop()}\n${firstCell}`, ...otherCells);
+    } else {
+      joinedRows.push({ ...row, cells: [...row.cells] });
+    }
+  }
+  return joinedRows;
+}
+
+/** Finds the flights' table in a file. A byte that is not UTF-8 is decoded as U+FFFD. */
+export function openLogbookFile(bytes: Uint8Array): LogbookFile | Refusal {
+  const allRows = findFileRefusal(bytes) ?? readTableRows(new TextDecoder().decode(bytes));
+  if ('refusalReason' in allRows) return allRows;
+  if (allRows.length === 0) return { refusalReason: 'noFlights' };
+
+  const table = findTable(allRows);
+  if (!table) return { refusalReason: 'notALogbook' };
+  if (table.rows.length === 0) return { refusalReason: 'noFlights' };
+  if (table.rows.length > MAX_ROW_COUNT) return { refusalReason: 'tooManyRows' };
+
+  const format = detectFormat(table.columns.map((column) => column.heading));
+  const rows =
+    format.name === 'logten' ? joinSplitRows(table.rows, table.columns.length) : table.rows;
+  return { ...table, rows, format };
+}

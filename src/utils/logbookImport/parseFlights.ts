@@ -1,0 +1,113 @@
+import { isTrueText } from './cellTerms';
+import type { ImportChoices } from './choices';
+import { countKnownHeadings } from './columnMatching';
+import { hasFieldGroup } from './fieldGroups';
+import type { LogbookFile } from './logbookFile';
+import { readAircraftTable } from './rowAircraft';
+import { readFlight, type RowContext } from './rowFlight';
+import type { RowIssue, SkipReason } from './rowIssues';
+import { createTableLayout, RowReader } from './rowReader';
+import { getDateText, readFlightTimes } from './rowTimes';
+import { countLandings } from '../logbook/flights';
+import type { Flight } from '../logbook/records';
+
+export interface ParsedFlight {
+  lineNumber: number;
+  flight: Flight;
+}
+
+/** Each row of the table is in `flights`, skipped in `issues`, or in `summaryLineNumbers`. */
+export interface ParsedLogbook {
+  flights: ParsedFlight[];
+  issues: RowIssue[];
+  /** The lines that hold totals or repeat the header. */
+  summaryLineNumbers: number[];
+}
+
+const TOTALS_LABEL = /^\s*((\w+ )?(sub-?)?totals?\b|sum\s*$|carried (forward|fwd)|c\/f(wd)?\b)/i;
+const BROUGHT_FORWARD_LABEL = /\b(brought (forward|fwd)|b\/f(wd)?|previous (experience|logbook))\b/i;
+
+/** Searches only rows without an aircraft or a route, since a flight's remarks may say anything. */
+function hasLabel(reader: RowReader, label: RegExp): boolean {
+  const describesFlight = (['registration', 'departure', 'route'] as const).some((field) => {
+    const text = reader.getText(field);
+    return text !== '' && !label.test(text);
+  });
+  if (describesFlight || reader.getText('capacity') !== '') return false;
+  return reader.row.cells.some((cell) => label.test(cell));
+}
+
+function isBroughtForwardRow(reader: RowReader): boolean {
+  return isTrueText(reader.getText('isBroughtForward')) || hasLabel(reader, BROUGHT_FORWARD_LABEL);
+}
+
+function isSummaryRow(reader: RowReader, hasDate: boolean, isLastRow: boolean): boolean {
+  if (hasDate) return hasLabel(reader, /^\s*(sub|grand )?totals?:?\s*$/i);
+  const dateText = getDateText(reader);
+  const isRepeatedHeader = dateText !== '' && countKnownHeadings([dateText]) > 0;
+  const hasOnlyFigures = !reader.row.cells.some((cell) => /[a-z]/i.test(cell));
+  return (
+    isRepeatedHeader ||
+    TOTALS_LABEL.test(dateText) ||
+    hasLabel(reader, TOTALS_LABEL) ||
+    (isLastRow && dateText === '' && hasOnlyFigures)
+  );
+}
+
+/** A row without a duration is still a flight if it has landings, a role or an unreadable total. */
+function findSkipReason(reader: RowReader, flight: Flight): SkipReason | null {
+  if (flight.blockMinutes > 0) return null;
+  if (reader.readMinutes('groundTraining') > 0) return 'groundTraining';
+  const wasFlown =
+    countLandings(flight) > 0 ||
+    reader.getText('capacity') !== '' ||
+    reader.issues.some((issue) => issue.reason === 'unreadableValue');
+  return wasFlown ? null : 'noDuration';
+}
+
+function flagDamagedRow(reader: RowReader, flight: Flight, columnCount: number): void {
+  const { cells, hasStrayQuote } = reader.row;
+  if (flight.blockMinutes === 0) reader.flagRow('noDuration');
+  if (hasStrayQuote) reader.flagRow('strayQuote');
+  if (cells.slice(columnCount).some((cell) => cell.trim() !== '')) reader.flagRow('extraCells');
+}
+
+function parseRow(
+  reader: RowReader,
+  context: RowContext,
+  isLastRow: boolean,
+): Flight | SkipReason | 'summary' {
+  if (isBroughtForwardRow(reader)) return 'broughtForward';
+  const times = readFlightTimes(reader, context);
+  if (isSummaryRow(reader, times !== null, isLastRow)) return 'summary';
+  if (!times) return getDateText(reader) === '' ? 'noDate' : 'unreadableDate';
+  const flight = readFlight(reader, times, context);
+  flagDamagedRow(reader, flight, context.fields.length);
+  return findSkipReason(reader, flight) ?? flight;
+}
+
+export function parseFlights(file: LogbookFile, choices: ImportChoices, today: string): ParsedLogbook {
+  const layout = createTableLayout(file.columns, choices.fields, choices.durationUnit);
+  const context: RowContext = {
+    ...choices,
+    format: file.format,
+    aircraftTable: readAircraftTable(file),
+    hasRoleColumn: hasFieldGroup(choices.fields, 'role'),
+    today,
+  };
+
+  const logbook: ParsedLogbook = { flights: [], issues: [], summaryLineNumbers: [] };
+  for (const row of file.rows) {
+    const reader = new RowReader(row, layout);
+    const result = parseRow(reader, context, row === file.rows[file.rows.length - 1]);
+    if (result === 'summary') {
+      logbook.summaryLineNumbers.push(row.lineNumber);
+    } else if (typeof result === 'string') {
+      logbook.issues.push(reader.createSkipIssue(result, getDateText(reader)));
+    } else {
+      logbook.flights.push({ lineNumber: row.lineNumber, flight: result });
+      logbook.issues.push(...reader.issues);
+    }
+  }
+  return logbook;
+}

@@ -1,0 +1,86 @@
+import type { LogbookFormat } from './formats';
+import type { ImportField } from './headings';
+import type { RowReader } from './rowReader';
+import { sumRoleMinutes } from './rowRole';
+import type { FlightTimes } from './rowTimes';
+import { formatDuration } from '../format/durations';
+import { type Flight, MAX_BLOCK_MINUTES } from '../logbook/records';
+import { countMinutesBetween } from '../time/clockTimes';
+
+// Totals are often taken from a meter, so a smaller difference from the clock times is normal.
+const MAX_CLOCK_DIFFERENCE_MINUTES = 60;
+const MAX_PLAUSIBLE_MINUTES = 12 * 60;
+
+/** Zero if either instant is unknown or the interval is impossible for one flight. */
+function measureInterval(startAt: string | null, endAt: string | null): number {
+  const minutes = startAt && endAt ? countMinutesBetween(startAt, endAt) : 0;
+  return minutes > 0 && minutes <= MAX_BLOCK_MINUTES ? minutes : 0;
+}
+
+/** A minutes column is either the whole total or, as on paper, the part after the whole hours. */
+function readStatedTotal(reader: RowReader): number {
+  const total = reader.readMinutes('total');
+  const minutes = reader.readCount('minutes') ?? 0;
+  const isSplit = total % 60 === 0 && minutes < 60 && total < MAX_BLOCK_MINUTES;
+  return isSplit ? total + minutes : total || minutes;
+}
+
+function deriveTotal(reader: RowReader, times: FlightTimes, format: LogbookFormat): number {
+  const roleMinutes = sumRoleMinutes(reader);
+  const clockMinutes =
+    measureInterval(times.offBlocksAt, times.onBlocksAt) ||
+    measureInterval(times.takeoffAt, times.landingAt);
+  // SkyDemon's own total is the interval between its timestamps.
+  const prefersClock = format.name === 'skydemon' && clockMinutes > 0;
+  if (roleMinutes > 0 && roleMinutes <= MAX_BLOCK_MINUTES && !prefersClock) return roleMinutes;
+
+  const endsAtMidnight = (times.onBlocksAt ?? times.landingAt)?.endsWith('T00:00:00Z');
+  if (clockMinutes > MAX_PLAUSIBLE_MINUTES || (clockMinutes > 0 && endsAtMidnight)) {
+    reader.flagRow('doubtfulClockTimes', 'onBlocks', formatDuration(clockMinutes));
+  }
+  return clockMinutes;
+}
+
+/** Prefers the stated total, then the time in each role, then the clock times. Zero if unknown. */
+export function readBlockMinutes(
+  reader: RowReader,
+  times: FlightTimes,
+  format: LogbookFormat,
+): number {
+  const statedMinutes = readStatedTotal(reader) || reader.readMinutesOrTick('simulator', 0);
+  if (statedMinutes === 0) {
+    const minutes = deriveTotal(reader, times, format);
+    if (minutes > 0 && reader.hasColumn('total')) {
+      reader.flagRow('derivedTotal', 'total', formatDuration(minutes));
+    }
+    return minutes;
+  }
+  const clockMinutes = measureInterval(times.offBlocksAt, times.onBlocksAt);
+  if (clockMinutes > 0 && Math.abs(clockMinutes - statedMinutes) > MAX_CLOCK_DIFFERENCE_MINUTES) {
+    reader.flagRow('totalDiffers', 'total', formatDuration(clockMinutes));
+  }
+  return statedMinutes;
+}
+
+export function readConditionMinutes(
+  reader: RowReader,
+  blockMinutes: number,
+): Pick<Flight, 'nightMinutes' | 'ifrMinutes' | 'instrumentMinutes'> {
+  const readMinutes = (field: ImportField): number => reader.readMinutesOrTick(field, blockMinutes);
+
+  function limitMinutes(field: ImportField, minutes: number): number {
+    if (minutes > blockMinutes) reader.flagRow('aboveTotal', field, formatDuration(minutes));
+    return Math.min(minutes, blockMinutes);
+  }
+
+  function sumMinutes(first: ImportField, second: ImportField): number {
+    const firstMinutes = readMinutes(first);
+    return limitMinutes(firstMinutes > 0 ? first : second, firstMinutes + readMinutes(second));
+  }
+
+  return {
+    nightMinutes: limitMinutes('night', readMinutes('night')) || sumMinutes('nightP1', 'nightPut'),
+    ifrMinutes: limitMinutes('ifr', readMinutes('ifr')),
+    instrumentMinutes: sumMinutes('instrument', 'simulatedInstrument'),
+  };
+}

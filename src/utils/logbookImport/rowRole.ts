@@ -1,0 +1,62 @@
+import { parseCapacity } from './cellTerms';
+import type { ImportField } from './headings';
+import type { RowReader } from './rowReader';
+import { formatDuration } from '../format/durations';
+import { type Capacity, MAX_TEXT_LENGTHS } from '../logbook/records';
+
+/** Other logbooks also enter the first three as P1 time, so they take precedence over it. */
+const CAPACITY_PRECEDENCE = ['instructor', 'p1s', 'put', 'p1', 'p2'] as const;
+// Decimal hours are rounded to six minutes.
+const ROUNDING_MINUTES = 6;
+
+type RoleMinutes = Record<(typeof CAPACITY_PRECEDENCE)[number], number>;
+
+function readRoleMinutes(reader: RowReader, blockMinutes: number): RoleMinutes {
+  const readMinutes = (field: ImportField): number => reader.readMinutesOrTick(field, blockMinutes);
+  return {
+    instructor: readMinutes('instructor') || readMinutes('examiner'),
+    p1s: readMinutes('p1s'),
+    put: readMinutes('put') || readMinutes('dayPut') + readMinutes('nightPut'),
+    p1: readMinutes('p1') || readMinutes('dayP1') + readMinutes('nightP1') || readMinutes('solo'),
+    p2: readMinutes('p2'),
+  };
+}
+
+export function sumRoleMinutes(reader: RowReader): number {
+  const { instructor, p1s, put, p1, p2 } = readRoleMinutes(reader, 0);
+  const commandMinutes = Math.max(p1, p1s, instructor);
+  // Equal P1 and dual times are one period logged twice, as US rules allow.
+  return (commandMinutes === put ? put : commandMinutes + put) + p2;
+}
+
+/** A UK entry has one capacity, so a flight logged under several is flagged. Null if it has none. */
+export function readCapacity(reader: RowReader, blockMinutes: number): Capacity | null {
+  const statedCapacity = reader.readValue('capacity', parseCapacity);
+  if (statedCapacity) return statedCapacity;
+
+  const minutes = readRoleMinutes(reader, blockMinutes);
+  const capacity = CAPACITY_PRECEDENCE.find((name) => minutes[name] > 0);
+  if (!capacity) return null;
+  if (capacity === 'put' && minutes.p1 > 0) {
+    reader.flagRow('p1AndDual');
+  } else if (Math.abs(minutes[capacity] - blockMinutes) > ROUNDING_MINUTES) {
+    reader.flagRow('roleTimeDiffers', capacity, formatDuration(minutes[capacity]));
+  }
+  return capacity;
+}
+
+/** A ForeFlight person is `name;role;email;phone`. Only the name is read. */
+function findCrewName(reader: RowReader, rolePattern: RegExp): string {
+  const people = reader.listCells('crew').map(({ text }) => text.split(';'));
+  return people.find(([, role = '']) => rolePattern.test(role))?.[0]?.trim() ?? '';
+}
+
+/** Empty if the logbook's owner was the captain. */
+export function readCaptain(reader: RowReader, capacity: Capacity): string {
+  const statedName = reader.getText('captain') || findCrewName(reader, /^pic$/i);
+  let name = /^self$/i.test(statedName) ? '' : statedName;
+  if (name === '' && (capacity === 'put' || capacity === 'p1s')) {
+    name = reader.getText('instructorName') || findCrewName(reader, /instructor|examiner/i);
+  }
+  return reader.limitText('captain', name, MAX_TEXT_LENGTHS.captain);
+}

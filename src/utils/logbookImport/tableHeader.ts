@@ -1,0 +1,93 @@
+import { isDateText } from './cellDates';
+import { countKnownHeadings, matchColumns, type TableColumn } from './columnMatching';
+import { listColumnValues, MAX_PREAMBLE_ROW_COUNT, type TableRow } from './tableRows';
+
+export interface Table {
+  columns: TableColumn[];
+  /** The rows above the header. */
+  preambleRows: TableRow[];
+  rows: TableRow[];
+}
+
+const MAX_COLUMN_COUNT = 500;
+const MIN_KNOWN_HEADING_COUNT = 2;
+const CERTAIN_HEADING_COUNT = 4;
+const SAMPLE_VALUE_COUNT = 12;
+
+function hasDate({ cells }: TableRow): boolean {
+  return cells.slice(0, MAX_COLUMN_COUNT).some(isDateText);
+}
+
+/** The row with the most known headings above the flights, or -1. */
+function findHeaderIndex(rows: TableRow[]): number {
+  let headerIndex = -1;
+  let bestCount = MIN_KNOWN_HEADING_COUNT - 1;
+  for (const [index, row] of rows.slice(0, MAX_PREAMBLE_ROW_COUNT).entries()) {
+    if (bestCount >= CERTAIN_HEADING_COUNT && hasDate(row)) break;
+    const headingCount = countKnownHeadings(row.cells.slice(0, MAX_COLUMN_COUNT));
+    if (headingCount > bestCount && !hasDate(row)) {
+      headerIndex = index;
+      bestCount = headingCount;
+    }
+  }
+  return headerIndex;
+}
+
+/** Reads `headerRowCount` rows (0, 1 or 2) from `headerIndex` as the header of the rest. */
+function createTable(allRows: TableRow[], headerIndex: number, headerRowCount: number): Table {
+  const rows = allRows.slice(headerIndex + headerRowCount);
+  const [headings = [], groupHeadings = []] = allRows
+    .slice(headerIndex, headerIndex + headerRowCount)
+    .map(({ cells }) => cells.slice(0, MAX_COLUMN_COUNT))
+    .map((cells) => cells.map((cell) => cell.replace(/\s+/g, ' ').trim()))
+    .reverse();
+  const columnCount =
+    Math.max(headings.length, groupHeadings.length) ||
+    Math.min(rows[0]?.cells.length ?? 0, MAX_COLUMN_COUNT);
+
+  const columns: TableColumn[] = [];
+  for (let index = 0; index < columnCount; index += 1) {
+    const heading = headings[index] ?? '';
+    // A merged cell is saved as its text followed by empty cells.
+    const mergedHeading = heading && (columns[index - 1]?.groupHeading ?? '');
+    columns.push({
+      groupHeading: groupHeadings[index] || mergedHeading,
+      heading,
+      sampleValues: listColumnValues(rows, index, SAMPLE_VALUE_COUNT),
+    });
+  }
+  return { columns, preambleRows: allRows.slice(0, headerIndex), rows };
+}
+
+function isHeadingRow(row: TableRow | undefined): boolean {
+  const values = row?.cells.map((cell) => cell.trim()).filter(Boolean) ?? [];
+  return values.length > 1 && !values.some((value) => /^\d/.test(value));
+}
+
+/** Without known headings, the flights start at the first date and the pilot matches the columns. */
+function findUnlabelledTable(rows: TableRow[]): Table | null {
+  const firstIndex = rows
+    .slice(0, MAX_PREAMBLE_ROW_COUNT)
+    .findIndex((row) => row.cells.length > 1 && hasDate(row));
+  if (firstIndex === -1) return null;
+  return isHeadingRow(rows[firstIndex - 1])
+    ? createTable(rows, firstIndex - 1, 1)
+    : createTable(rows, firstIndex, 0);
+}
+
+function countMatchedFields({ columns }: Table): number {
+  return new Set(matchColumns(columns).filter(Boolean)).size;
+}
+
+/** Locates the header, which has two rows in a sheet that copies a paper logbook. */
+export function findTable(rows: TableRow[]): Table | null {
+  const headerIndex = findHeaderIndex(rows);
+  if (headerIndex === -1) return findUnlabelledTable(rows);
+  return [headerIndex, headerIndex - 1]
+    .filter((index) => isHeadingRow(rows[index]) && isHeadingRow(rows[index + 1]))
+    .map((index) => createTable(rows, index, 2))
+    .reduce(
+      (best, table) => (countMatchedFields(table) > countMatchedFields(best) ? table : best),
+      createTable(rows, headerIndex, 1),
+    );
+}
