@@ -37,7 +37,6 @@ export function importBytes(bytes: Uint8Array, overrides = {}) {
     format: file.format.name,
     rowCount: file.rows.length,
     openQuestions,
-    flights: logbook.flights.map((row) => row.flight),
   };
 }
 

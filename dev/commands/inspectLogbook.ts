@@ -57,13 +57,12 @@ const { choices, openQuestions } = suggestChoices(file);
 const missingGroup = findMissingGroup(choices.fields);
 if (missingGroup) exitWithError(t(`logbookImport.columns.missing.${missingGroup}`));
 
-const logbook = parseFlights(file, choices, getUkDate(Date.now()));
-const flights = logbook.flights.map((row) => row.flight);
+const { flights, issues } = parseFlights(file, choices, getUkDate(Date.now()));
 const report = {
   format: file.format.name,
   ...summariseFlights(flights),
   openQuestions,
-  rowErrors: logbook.issues.map((issue) => ({
+  rowErrors: issues.map((issue) => ({
     lineNumber: issue.lineNumber,
     isImported: !issue.isSkipped,
     reason: describeRowIssue(issue),

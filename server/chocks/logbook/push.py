@@ -2,7 +2,7 @@ from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
 
-from django.db import transaction
+from django.db import connection, transaction
 from rest_framework.exceptions import ValidationError
 
 from chocks.accounts.models import User
@@ -111,4 +111,17 @@ def replace_rows(owner: User, rows: list[SyncedRecord]) -> None:
     record_ids = [row.record_id for row in rows]
     for model in SYNCED_MODELS:
         model.objects.filter(owner=owner, record_id__in=record_ids).delete()
-        model.objects.bulk_create(row for row in rows if isinstance(row, model))
+        if model_rows := [row for row in rows if isinstance(row, model)]:
+            insert_rows(model, model_rows)
+
+
+def insert_rows(model: type[SyncedRecord], rows: list[SyncedRecord]) -> None:
+    """Insert with COPY, because bulk_create spends most of its time compiling placeholders."""
+    fields = [field for field in model._meta.concrete_fields if not field.primary_key]
+    column_names = ", ".join(f'"{field.column}"' for field in fields)
+    statement = f'COPY "{model._meta.db_table}" ({column_names}) FROM STDIN'
+    with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for row in rows:
+            copy.write_row(
+                [field.get_db_prep_save(field.value_from_object(row), cursor.db) for field in fields]
+            )

@@ -33,7 +33,7 @@ const NAME_THEN_DAY = /^([a-z]{3,9})[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ]+(\d{4}
 const SERIAL_NUMBER = /^([2-5]\d{4})([.,]\d+)?$/;
 const TIME_SUFFIX = /(?:T|,?\s+(?:at )?)(\d\d?:\d\d.*)$/i;
 const CLOCK_TIME =
-  /^(\d\d?)[:.,h ]?([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt|bst|[+-]\d\d(?::?\d\d)?)?$/i;
+  /^(\d\d?)[:.,h ]?([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?|\.0)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt|bst|[+-]\d\d(?::?\d\d)?)?$/i;
 
 /** Splits `14/06/2025 09:05` in its date and time. Text without a time is all date. */
 function splitTimestamp(text: string): { dateText: string; timeText: string } {
@@ -99,12 +99,20 @@ function parseUtcOffset(zone: string): number {
   return (offset[1] === '-' ? -1 : 1) * (Number(offset[2]) * 60 + Number(offset[3] ?? 0));
 }
 
+/** An unformatted spreadsheet cell holds a time as a fraction of a day. */
+function parseSerialTime(text: string, options: DateOptions): CellTime | null {
+  const fraction = /^(?:0|\d{5})[.,](\d+)$/.exec(text)?.[1];
+  if (fraction === undefined) return null;
+  const secondOfDay = Math.round(Number(`0.${fraction}`) * 24 * 60) * 60;
+  return { date: parseCellDate(text, options), secondOfDay, utcOffsetMinutes: null };
+}
+
 /** Reads `0905`, `9.05`, `9:05 am`, `09:05Z` or a date followed by a time. Null if invalid. */
 export function parseCellTime(text: string, options: DateOptions): CellTime | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
   const { dateText, timeText } = splitTimestamp(text);
   const match = CLOCK_TIME.exec(timeText || text);
-  if (!match) return null;
+  if (!match) return parseSerialTime(text, options);
   const [, hourText, minuteText, secondText = '0', meridiem, zone] = match;
   const afternoonHours = meridiem?.toLowerCase() === 'p' ? 12 : 0;
   const hour = meridiem ? (Number(hourText) % 12) + afternoonHours : Number(hourText);

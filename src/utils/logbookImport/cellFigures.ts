@@ -2,8 +2,8 @@ import Decimal from 'decimal.js';
 
 import { parseAmount } from '../format/money';
 
-/** What `1.30` means: 1.3 hours, 1 hour 30 minutes, or 1.3 minutes. */
-export const DURATION_UNITS = ['hours', 'hoursDotMinutes', 'minutes'] as const;
+/** What `1.30` means: 1.3 hours, 1 hour 30 minutes, 1.3 minutes or 1.3 days. */
+export const DURATION_UNITS = ['hours', 'hoursDotMinutes', 'minutes', 'days'] as const;
 export type DurationUnit = (typeof DURATION_UNITS)[number];
 
 const MAX_TEXT_LENGTH = 30;
@@ -23,6 +23,7 @@ export function parseCellNumber(text: string): number | null {
 function convertToMinutes(value: number, unit: DurationUnit): number | null {
   // A log kept in minutes has no fractions, so a fraction there is in decimal hours.
   if (unit === 'minutes' && Number.isInteger(value)) return value;
+  if (unit === 'days') return Math.round(value * 24 * 60);
   if (unit !== 'hoursDotMinutes') return Math.round(value * 60);
   const minutes = Math.round((value % 1) * 100);
   return minutes < 60 ? Math.floor(value) * 60 + minutes : null;

@@ -38,7 +38,7 @@ function detectDateOrder({ rows }: LogbookFile, fields: ColumnFields): Detection
   const [columnIndex = -1] = listGroupColumns(fields, 'date');
   const counts = { dayFirst: 0, monthFirst: 0 };
   let ambiguousExample: string | undefined;
-  for (const text of listColumnValues(rows, columnIndex, Infinity)) {
+  for (const text of new Set(listColumnValues(rows, columnIndex))) {
     const evidence = getDateOrderEvidence(text);
     if (evidence === 'ambiguous') ambiguousExample ??= text;
     else if (evidence) counts[evidence] += 1;
@@ -83,12 +83,16 @@ function detectDurationUnit(file: LogbookFile, fields: ColumnFields): Detection<
   if (knownUnit) return { value: knownUnit };
 
   const columnIndexes = listGroupColumns(fields, 'statedDuration');
-  const texts = columnIndexes.flatMap((index) => listColumnValues(rows, index, Infinity));
+  const texts = columnIndexes.flatMap((index) => listColumnValues(rows, index));
   const numbers = texts.filter((text) => !/^0\d{3}$/.test(text)).flatMap((text) => parseCellNumber(text) || []);
   const largeCount = numbers.filter((value) => value >= MIN_TYPICAL_FLIGHT_MINUTES).length;
   if (largeCount > numbers.length / 2 || hasHeading(file, columnIndexes, /\(min(ute)?s?\)/i)) {
     return { value: 'minutes' };
   }
+  // An unformatted spreadsheet cell holds 1:05 as 0.045138889 of a day.
+  const isUnrounded = texts.some((text) => /^0[.,]\d{5}/.test(text));
+  if (isUnrounded && numbers.every((value) => value < 1 / 3)) return { value: 'days' };
+
   const couldBeMinutes = numbers.every((value) => Math.round((value % 1) * 100) < 60);
   const example = texts.find((text) => /^\d*[.,](?!00)\d\d$/.test(text));
   return { value: 'hours', ambiguousExample: couldBeMinutes ? example : undefined };

@@ -1,5 +1,4 @@
 import { findDuplicates, getRegistrationKey } from './duplicates';
-import type { ParsedFlight } from './parseFlights';
 import { groupBy, sumBy } from '../collections';
 import { countLandings, countsAsFlightTime, sumFlightMinutes } from '../logbook/flights';
 import type { LogbookHistory } from '../logbook/flightDrafts';
@@ -13,7 +12,7 @@ export interface ImportPlan {
   /** In the order flown, as far as the file shows it. */
   newFlights: Flight[];
   newAircraft: Aircraft[];
-  duplicateRows: ParsedFlight[];
+  duplicateFlights: Flight[];
 }
 
 function listNewAircraft(flights: Flight[], fleet: Aircraft[]): Aircraft[] {
@@ -50,8 +49,8 @@ function completeFlights(flights: Flight[], fleet: Aircraft[]): Flight[] {
   });
 }
 
-export function planImport(rows: ParsedFlight[], history: LogbookHistory): ImportPlan {
-  const flights = rows.map((row) => row.flight);
+export function planImport(fileFlights: Flight[], history: LogbookHistory): ImportPlan {
+  const flights = [...fileFlights];
   // The logbook orders a day's flights without clock times by when they were saved.
   const isNewestFirst = (flights[0]?.date ?? '') > (flights[flights.length - 1]?.date ?? '');
   if (isNewestFirst) flights.reverse();
@@ -62,7 +61,7 @@ export function planImport(rows: ParsedFlight[], history: LogbookHistory): Impor
   return {
     newFlights: completeFlights(newFlights, [...history.fleet, ...newAircraft]),
     newAircraft,
-    duplicateRows: rows.filter((row) => duplicates.has(row.flight)),
+    duplicateFlights: flights.filter((flight) => duplicates.has(flight)),
   };
 }
 

@@ -11,30 +11,31 @@ import { getDateText, readFlightTimes } from './rowTimes';
 import { countLandings } from '../logbook/flights';
 import type { Flight } from '../logbook/records';
 
-export interface ParsedFlight {
-  lineNumber: number;
-  flight: Flight;
-}
-
 /** Each row of the table is in `flights`, skipped in `issues`, or in `summaryLineNumbers`. */
 export interface ParsedLogbook {
-  flights: ParsedFlight[];
+  flights: Flight[];
   issues: RowIssue[];
-  /** The lines that hold totals or repeat the header. */
+  /** The lines that hold totals, a note without figures, or the header again. */
   summaryLineNumbers: number[];
 }
 
 const TOTALS_LABEL = /^\s*((\w+ )?(sub-?)?totals?\b|sum\s*$|carried (forward|fwd)|c\/f(wd)?\b)/i;
 const BROUGHT_FORWARD_LABEL = /\b(brought (forward|fwd)|b\/f(wd)?|previous (experience|logbook))\b/i;
 
-/** Searches only rows without an aircraft or a route, since a flight's remarks may say anything. */
+/** The first filled cell of those that only a flight's row has a value for. */
+function getIdentifyingText(reader: RowReader): string {
+  return (
+    reader.getText('capacity') ||
+    reader.getText('registration') ||
+    reader.getText('departure') ||
+    reader.getText('route')
+  );
+}
+
+/** Searches the whole row only if it identifies no flight, since remarks may say anything. */
 function hasLabel(reader: RowReader, label: RegExp): boolean {
-  const describesFlight = (['registration', 'departure', 'route'] as const).some((field) => {
-    const text = reader.getText(field);
-    return text !== '' && !label.test(text);
-  });
-  if (describesFlight || reader.getText('capacity') !== '') return false;
-  return reader.row.cells.some((cell) => label.test(cell));
+  const text = getIdentifyingText(reader);
+  return text === '' ? reader.row.cells.some((cell) => label.test(cell)) : label.test(text);
 }
 
 function isBroughtForwardRow(reader: RowReader): boolean {
@@ -46,8 +47,10 @@ function isSummaryRow(reader: RowReader, hasDate: boolean, isLastRow: boolean): 
   const dateText = getDateText(reader);
   const isRepeatedHeader = dateText !== '' && countKnownHeadings([dateText]) > 0;
   const hasOnlyFigures = !reader.row.cells.some((cell) => /[a-z]/i.test(cell));
+  const isNote = getIdentifyingText(reader) === '' && !reader.row.cells.some((cell) => /\d/.test(cell));
   return (
     isRepeatedHeader ||
+    isNote ||
     TOTALS_LABEL.test(dateText) ||
     hasLabel(reader, TOTALS_LABEL) ||
     (isLastRow && dateText === '' && hasOnlyFigures)
@@ -105,7 +108,7 @@ export function parseFlights(file: LogbookFile, choices: ImportChoices, today: s
     } else if (typeof result === 'string') {
       logbook.issues.push(reader.createSkipIssue(result, getDateText(reader)));
     } else {
-      logbook.flights.push({ lineNumber: row.lineNumber, flight: result });
+      logbook.flights.push(result);
       logbook.issues.push(...reader.issues);
     }
   }

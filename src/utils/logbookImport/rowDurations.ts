@@ -3,6 +3,7 @@ import type { ImportField } from './headings';
 import type { RowReader } from './rowReader';
 import { sumRoleMinutes } from './rowRole';
 import type { FlightTimes } from './rowTimes';
+import { sumBy } from '../collections';
 import { formatDuration } from '../format/durations';
 import { type Flight, MAX_BLOCK_MINUTES } from '../logbook/records';
 import { countMinutesBetween } from '../time/clockTimes';
@@ -47,7 +48,7 @@ export function readBlockMinutes(
   times: FlightTimes,
   format: LogbookFormat,
 ): number {
-  const statedMinutes = readStatedTotal(reader) || reader.readMinutesOrTick('simulator', 0);
+  const statedMinutes = readStatedTotal(reader) || reader.readMinutes('simulator', 0);
   if (statedMinutes === 0) {
     const minutes = deriveTotal(reader, times, format);
     if (minutes > 0 && reader.hasColumn('total')) {
@@ -62,25 +63,24 @@ export function readBlockMinutes(
   return statedMinutes;
 }
 
+/** Sums `fields`, up to the flight's total. */
+function readPartMinutes(reader: RowReader, fields: ImportField[], blockMinutes: number): number {
+  const minutes = sumBy(fields, (field) => reader.readMinutes(field, blockMinutes));
+  if (minutes <= blockMinutes) return minutes;
+  const filledField = fields.find((field) => reader.readMinutes(field, blockMinutes) > 0);
+  reader.flagRow('aboveTotal', filledField, formatDuration(minutes));
+  return blockMinutes;
+}
+
 export function readConditionMinutes(
   reader: RowReader,
   blockMinutes: number,
 ): Pick<Flight, 'nightMinutes' | 'ifrMinutes' | 'instrumentMinutes'> {
-  const readMinutes = (field: ImportField): number => reader.readMinutesOrTick(field, blockMinutes);
-
-  function limitMinutes(field: ImportField, minutes: number): number {
-    if (minutes > blockMinutes) reader.flagRow('aboveTotal', field, formatDuration(minutes));
-    return Math.min(minutes, blockMinutes);
-  }
-
-  function sumMinutes(first: ImportField, second: ImportField): number {
-    const firstMinutes = readMinutes(first);
-    return limitMinutes(firstMinutes > 0 ? first : second, firstMinutes + readMinutes(second));
-  }
-
   return {
-    nightMinutes: limitMinutes('night', readMinutes('night')) || sumMinutes('nightP1', 'nightPut'),
-    ifrMinutes: limitMinutes('ifr', readMinutes('ifr')),
-    instrumentMinutes: sumMinutes('instrument', 'simulatedInstrument'),
+    nightMinutes:
+      readPartMinutes(reader, ['night'], blockMinutes) ||
+      readPartMinutes(reader, ['nightP1', 'nightPut'], blockMinutes),
+    ifrMinutes: readPartMinutes(reader, ['ifr'], blockMinutes),
+    instrumentMinutes: readPartMinutes(reader, ['instrument', 'simulatedInstrument'], blockMinutes),
   };
 }

@@ -27,7 +27,7 @@ export function readFlight(reader: RowReader, times: FlightTimes, context: RowCo
 
   const blockMinutes = readBlockMinutes(reader, times, format);
   const conditions = readConditionMinutes(reader, blockMinutes);
-  const simulatorMinutes = reader.readMinutesOrTick('simulator', blockMinutes);
+  const simulatorMinutes = reader.readMinutes('simulator', blockMinutes);
   const isSimulator = simulatorMinutes > 0 && simulatorMinutes >= blockMinutes;
   const aircraftClass = isSimulator ? 'simulator' : aircraft.aircraftClass;
 

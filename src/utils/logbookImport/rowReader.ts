@@ -13,6 +13,7 @@ type CellParser<Value> = (text: string) => Value | null;
 /** What the readers of all rows of a table share. */
 interface TableLayout {
   headings: string[];
+  columnIndexByField: Map<ImportField | null, number>;
   columnIndexesByField: Map<ImportField | null | undefined, number[]>;
   parseMinutes: CellParser<number>;
   parseCount: CellParser<number>;
@@ -38,6 +39,7 @@ export function createTableLayout(
 ): TableLayout {
   return {
     headings: columns.map(getFullHeading),
+    columnIndexByField: new Map(fields.map((field) => [field, fields.indexOf(field)])),
     columnIndexesByField: groupBy(fields.keys(), (index) => fields[index]),
     parseMinutes: cacheResults((text) => {
       const minutes = parseCellDuration(text, durationUnit);
@@ -58,16 +60,16 @@ export class RowReader {
   ) {}
 
   hasColumn(field: ImportField): boolean {
-    return this.layout.columnIndexesByField.has(field);
+    return this.layout.columnIndexByField.has(field);
   }
 
   getText(field: ImportField): string {
-    const columnIndex = this.layout.columnIndexesByField.get(field)?.[0];
+    const columnIndex = this.layout.columnIndexByField.get(field);
     return columnIndex === undefined ? '' : this.getCellText(columnIndex);
   }
 
   getHeading(field: ImportField): string {
-    return this.layout.headings[this.layout.columnIndexesByField.get(field)?.[0] ?? -1] ?? '';
+    return this.layout.headings[this.layout.columnIndexByField.get(field) ?? -1] ?? '';
   }
 
   /** The non-empty cells of a repeatable field. */
@@ -81,23 +83,22 @@ export class RowReader {
   }
 
   /** Null for an empty cell, and for one that `parse` rejects, which is also flagged. */
-  readValue<Value>(field: ImportField, parse: CellParser<Value>): Value | null {
+  readValue<Value>(field: ImportField, parse: CellParser<Value>, flagReason: FlagReason = 'unreadableValue'): Value | null {
     const text = this.getText(field);
     if (text === '') return null;
     const value = parse(text);
-    if (value === null && !isPlaceholderText(text)) this.flagRow('unreadableValue', field);
+    if (value === null && !isPlaceholderText(text)) this.flagRow(flagReason, field);
     return value;
   }
 
-  readMinutes(field: ImportField): number {
-    return this.readValue(field, this.layout.parseMinutes) ?? 0;
-  }
-
-  /** Like `readMinutes`, for a column in which a tick stands for `blockMinutes`. */
-  readMinutesOrTick(field: ImportField, blockMinutes: number): number {
+  /** Zero if the cell has no duration. With `tickMinutes`, a tick such as `x` stands for those. */
+  readMinutes(field: ImportField, tickMinutes?: number): number {
     const text = this.getText(field);
-    if (text === '') return 0;
-    return this.layout.parseMinutes(text) ?? (isTrueText(text) ? blockMinutes : this.readMinutes(field));
+    const minutes = text === '' ? 0 : this.layout.parseMinutes(text);
+    if (minutes !== null) return minutes;
+    if (tickMinutes !== undefined && isTrueText(text)) return tickMinutes;
+    if (!isPlaceholderText(text)) this.flagRow('unreadableValue', field);
+    return 0;
   }
 
   readCount(field: ImportField): number | null {
@@ -105,6 +106,10 @@ export class RowReader {
   }
 
   readAmount(field: ImportField): string | null {
+    return this.readValue(field, this.layout.parseAmount, 'unreadableAmount');
+  }
+
+  readMeterHours(field: ImportField): string | null {
     return this.readValue(field, this.layout.parseAmount);
   }
 

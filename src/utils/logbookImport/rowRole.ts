@@ -1,5 +1,5 @@
 import { parseCapacity } from './cellTerms';
-import type { ImportField } from './headings';
+
 import type { RowReader } from './rowReader';
 import { formatDuration } from '../format/durations';
 import { type Capacity, MAX_TEXT_LENGTHS } from '../logbook/records';
@@ -12,13 +12,12 @@ const ROUNDING_MINUTES = 6;
 type RoleMinutes = Record<(typeof CAPACITY_PRECEDENCE)[number], number>;
 
 function readRoleMinutes(reader: RowReader, blockMinutes: number): RoleMinutes {
-  const readMinutes = (field: ImportField): number => reader.readMinutesOrTick(field, blockMinutes);
   return {
-    instructor: readMinutes('instructor') || readMinutes('examiner'),
-    p1s: readMinutes('p1s'),
-    put: readMinutes('put') || readMinutes('dayPut') + readMinutes('nightPut'),
-    p1: readMinutes('p1') || readMinutes('dayP1') + readMinutes('nightP1') || readMinutes('solo'),
-    p2: readMinutes('p2'),
+    instructor: reader.readMinutes('instructor', blockMinutes) || reader.readMinutes('examiner', blockMinutes),
+    p1s: reader.readMinutes('p1s', blockMinutes),
+    put: reader.readMinutes('put', blockMinutes) || reader.readMinutes('dayPut', blockMinutes) + reader.readMinutes('nightPut', blockMinutes),
+    p1: reader.readMinutes('p1', blockMinutes) || reader.readMinutes('dayP1', blockMinutes) + reader.readMinutes('nightP1', blockMinutes) || reader.readMinutes('solo', blockMinutes),
+    p2: reader.readMinutes('p2', blockMinutes),
   };
 }
 

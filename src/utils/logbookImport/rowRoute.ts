@@ -2,13 +2,14 @@ import type { LogbookFormat } from './formats';
 import type { RowReader } from './rowReader';
 import { type Flight, MAX_TEXT_LENGTHS } from '../logbook/records';
 
+const CODE_LIST = /^[A-Z\d]{3,5}( [A-Z\d]{3,5})*$|^[a-z\d]{4}( [a-z\d]{3,5})*$/;
+
 /** Splits `Old Sarum - Popham`, `EGHP-EGHN` or `EGHP SAM EGHN` into its places. */
 function splitRoute(route: string): string[] {
   if (route === '' || /^(local|circuits)$/i.test(route)) return [];
-  const hasOnlyCodes = route === route.toUpperCase() || /^(\w{3,4} )+\w{4}$/.test(route) && route === route.toLowerCase();
-  const wordSeparator = hasOnlyCodes ? /[\s-]/ : '-';
+  if (CODE_LIST.test(route)) return route.split(' ');
   const places = route.split(/ - | to |->|[–→>,;]/i);
-  return (places.length > 1 ? places : route.split(wordSeparator))
+  return (places.length > 1 ? places : route.split(/-|\s{2,}/))
     .map((place) => place.trim())
     .filter(Boolean);
 }

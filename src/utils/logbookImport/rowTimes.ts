@@ -19,54 +19,62 @@ export function getDateText(reader: RowReader): string {
   return reader.getText('offBlocks') || reader.getText('takeoff');
 }
 
-/** Several apps write an unrecorded pair of times as 00:00 and 00:00. */
-function readTimePair(
+function readTime(
   reader: RowReader,
-  fields: [start: ImportField, end: ImportField],
+  field: ImportField,
+  date: string,
   options: DateOptions,
-): (CellTime | null)[] {
-  const times = fields.map((field) =>
-    reader.readValue(field, (text) => parseCellTime(text, options)),
-  );
-  const isUnrecorded = times.every((time) => time?.secondOfDay === 0 && time.date === null);
-  return isUnrecorded ? [] : times;
+): CellTime | null {
+  const time = reader.readValue(field, (text) => parseCellTime(text, options));
+  if (!time?.date || Math.abs(countDaysBetween(date, time.date)) <= 1) return time;
+  reader.flagRow('timeOnAnotherDate', field);
+  return null;
 }
 
-function convertToInstant(date: string, time: CellTime, clockZone: ClockZone): string {
+/** Several apps write an unrecorded pair of times as 00:00 and 00:00. */
+function isUnrecordedPair(start: CellTime | null, end: CellTime | null): boolean {
+  return start?.secondOfDay === 0 && end?.secondOfDay === 0 && start.date === null;
+}
+
+/** A clock time before `start` is on the day after `flightDate`. */
+function convertToInstant(
+  time: CellTime | null,
+  start: CellTime | null,
+  flightDate: string,
+  clockZone: ClockZone,
+): string | null {
+  if (time === null) return null;
   const { secondOfDay, utcOffsetMinutes } = time;
+  const isNextDay = start !== null && secondOfDay < start.secondOfDay;
+  const date = time.date ?? (isNextDay ? addDays(flightDate, 1) : flightDate);
   const zone = utcOffsetMinutes === null ? clockZone : 'utc';
   const minuteMs = convertToTimestampMs(date, Math.floor(secondOfDay / 60), zone);
   const offsetMs = (utcOffsetMinutes ?? 0) * MS_PER_MINUTE;
   return formatIsoInstant(minuteMs + (secondOfDay % 60) * 1000 - offsetMs);
 }
 
-/** Null if the row has no valid date. A clock time before the start is on the next day. */
+/** Null if the row has no valid date. */
 export function readFlightTimes(reader: RowReader, options: TimeOptions): FlightTimes | null {
   const date = parseCellDate(getDateText(reader), options);
   if (date === null) return null;
   if (date > options.today) reader.flagRow('futureDate', 'date', getDateText(reader));
 
-  const [offBlocks, onBlocks] = readTimePair(reader, ['offBlocks', 'onBlocks'], options);
-  const [takeoff, landing] = readTimePair(reader, ['takeoff', 'landing'], options);
-  const startSecond = (offBlocks ?? takeoff)?.secondOfDay ?? 0;
+  let offBlocks = readTime(reader, 'offBlocks', date, options);
+  let takeoff = readTime(reader, 'takeoff', date, options);
+  let landing = readTime(reader, 'landing', date, options);
+  let onBlocks = readTime(reader, 'onBlocks', date, options);
+  if (isUnrecordedPair(offBlocks, onBlocks)) offBlocks = onBlocks = null;
+  if (isUnrecordedPair(takeoff, landing)) takeoff = landing = null;
 
-  const resolveInstant = (field: ImportField, time?: CellTime | null): string | null => {
-    if (!time) return null;
-    if (time.date !== null && Math.abs(countDaysBetween(date, time.date)) > 1) {
-      reader.flagRow('timeOnAnotherDate', field);
-      return null;
-    }
-    const clockDate = time.date ?? (time.secondOfDay < startSecond ? addDays(date, 1) : date);
-    return convertToInstant(clockDate, time, options.clockZone);
-  };
-
-  const offBlocksAt = resolveInstant('offBlocks', offBlocks);
-  const takeoffAt = resolveInstant('takeoff', takeoff);
+  const { clockZone } = options;
+  const start = offBlocks ?? takeoff;
+  const offBlocksAt = convertToInstant(offBlocks, start, date, clockZone);
+  const takeoffAt = convertToInstant(takeoff, start, date, clockZone);
   return {
-    date: options.clockZone === 'uk' ? getUtcDate(offBlocksAt ?? takeoffAt ?? date) : date,
+    date: clockZone === 'uk' ? getUtcDate(offBlocksAt ?? takeoffAt ?? date) : date,
     offBlocksAt,
     takeoffAt,
-    landingAt: resolveInstant('landing', landing),
-    onBlocksAt: resolveInstant('onBlocks', onBlocks),
+    landingAt: convertToInstant(landing, start, date, clockZone),
+    onBlocksAt: convertToInstant(onBlocks, start, date, clockZone),
   };
 }

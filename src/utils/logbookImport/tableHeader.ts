@@ -1,6 +1,6 @@
 import { isDateText } from './cellDates';
 import { countKnownHeadings, matchColumns, type TableColumn } from './columnMatching';
-import { listColumnValues, MAX_PREAMBLE_ROW_COUNT, type TableRow } from './tableRows';
+import { MAX_PREAMBLE_ROW_COUNT, type TableRow } from './tableRows';
 
 export interface Table {
   columns: TableColumn[];
@@ -33,6 +33,20 @@ function findHeaderIndex(rows: TableRow[]): number {
   return headerIndex;
 }
 
+/** The first non-empty values of each column. */
+function collectSampleValues(rows: TableRow[], columnCount: number): string[][] {
+  const samples = Array.from({ length: columnCount }, (): string[] => []);
+  for (const { cells } of rows) {
+    for (let index = 0; index < cells.length; index += 1) {
+      const values = samples[index];
+      if (!values || values.length === SAMPLE_VALUE_COUNT || cells[index] === '') continue;
+      const value = cells[index]?.trim();
+      if (value) values.push(value);
+    }
+  }
+  return samples;
+}
+
 /** Reads `headerRowCount` rows (0, 1 or 2) from `headerIndex` as the header of the rest. */
 function createTable(allRows: TableRow[], headerIndex: number, headerRowCount: number): Table {
   const rows = allRows.slice(headerIndex + headerRowCount);
@@ -46,15 +60,11 @@ function createTable(allRows: TableRow[], headerIndex: number, headerRowCount: n
     Math.min(rows[0]?.cells.length ?? 0, MAX_COLUMN_COUNT);
 
   const columns: TableColumn[] = [];
-  for (let index = 0; index < columnCount; index += 1) {
+  for (const [index, sampleValues] of collectSampleValues(rows, columnCount).entries()) {
     const heading = headings[index] ?? '';
     // A merged cell is saved as its text followed by empty cells.
     const mergedHeading = heading && (columns[index - 1]?.groupHeading ?? '');
-    columns.push({
-      groupHeading: groupHeadings[index] || mergedHeading,
-      heading,
-      sampleValues: listColumnValues(rows, index, SAMPLE_VALUE_COUNT),
-    });
+    columns.push({ groupHeading: groupHeadings[index] || mergedHeading, heading, sampleValues });
   }
   return { columns, preambleRows: allRows.slice(0, headerIndex), rows };
 }

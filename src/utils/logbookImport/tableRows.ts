@@ -105,13 +105,7 @@ export function readTableRows(fileText: string): TableRow[] | Refusal {
   return splitRows(removeSpacesBeforeQuotedCells(text, delimiter), delimiter);
 }
 
-/** The first `limit` non-empty cells of a column. */
-export function listColumnValues(rows: TableRow[], columnIndex: number, limit: number): string[] {
-  const values: string[] = [];
-  for (const { cells } of rows) {
-    const value = cells[columnIndex]?.trim();
-    if (value) values.push(value);
-    if (values.length === limit) break;
-  }
-  return values;
+/** The non-empty cells of a column. */
+export function listColumnValues(rows: TableRow[], columnIndex: number): string[] {
+  return rows.map(({ cells }) => cells[columnIndex]?.trim() ?? '').filter(Boolean);
 }

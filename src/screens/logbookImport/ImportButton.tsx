@@ -1,0 +1,57 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useImportUndo } from './useImportUndo';
+import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/ProgressBar';
+import { attemptLocalSave, showToast } from '../../components/toast';
+import { saveImport } from '../../state/logbookImport/savedImport';
+import { useRuntime } from '../../state/runtimeContext';
+import type { ImportPlan } from '../../utils/logbookImport/importPlan';
+
+interface ImportButtonProps {
+  plan: ImportPlan;
+  fileName: string;
+  isSaving: boolean;
+  onSavingChange(isSaving: boolean): void;
+}
+
+export function ImportButton({ plan, fileName, isSaving, onSavingChange }: ImportButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const undoImport = useImportUndo();
+  const [savedFraction, setSavedFraction] = useState(0);
+  const count = plan.newFlights.length;
+
+  async function importFlights(): Promise<void> {
+    const savedImport = await saveImport(runtime, { plan, fileName }, setSavedFraction);
+    navigation.dispatch(StackActions.popToTop());
+    showToast(t('logbookImport.preview.imported', { count }), {
+      action: { label: t('common.undo'), onPress: () => undoImport(savedImport) },
+    });
+  }
+
+  async function submitPlan(): Promise<void> {
+    setSavedFraction(0);
+    onSavingChange(true);
+    if (!(await attemptLocalSave(importFlights()))) onSavingChange(false);
+  }
+
+  return (
+    <>
+      {isSaving && <ProgressBar fraction={savedFraction} />}
+      <Button
+        label={
+          isSaving
+            ? t('logbookImport.preview.saving', { percent: Math.round(savedFraction * 100) })
+            : t('logbookImport.preview.import', { count })
+        }
+        isBusy={isSaving}
+        isDisabled={count === 0}
+        onPress={submitPlan}
+      />
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Card, ListCard } from '../../components/Card';
+import { SelectRow } from '../../components/forms/SelectRow';
+import { SwitchRow } from '../../components/forms/SwitchRow';
+import { Banner } from '../../components/Banner';
+import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/layout';
+import { ListRow } from '../../components/ListRow';
+import type { Option } from '../../components/OptionSheet';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { type ImportDraft, updateAnswers } from '../../state/logbookImport/importDraft';
+import { formatDuration } from '../../utils/format/durations';
+import { t } from '../../utils/i18n';
+import { DATE_ORDERS } from '../../utils/logbookImport/cellDates';
+import { DURATION_UNITS, parseCellDuration } from '../../utils/logbookImport/cellFigures';
+import type { ImportChoices, Question } from '../../utils/logbookImport/choices';
+import { hasFieldGroup } from '../../utils/logbookImport/fieldGroups';
+import { CLOCK_ZONES } from '../../utils/time/clockTimes';
+
+type Answer = ImportChoices[Question];
+
+const ANSWERS = { dateOrder: DATE_ORDERS, durationUnit: DURATION_UNITS, clockZone: CLOCK_ZONES };
+const QUESTIONS = Object.keys(ANSWERS) as Question[];
+
+function listAnswerOptions(question: Question): Option<Answer>[] {
+  return ANSWERS[question].map((value) => ({ value, label: t(`logbookImport.answers.${value}`) }));
+}
+
+/** Offers `1.30` as `1:18` and `1:30`, which is easier to answer than the names of the units. */
+function listDurationReadings(example: string): Option<Answer>[] {
+  return (['hours', 'hoursDotMinutes'] as const).map((value) => ({
+    value,
+    label: formatDuration(parseCellDuration(example, value) ?? 0),
+  }));
+}
+
+function getAnswerProps(
+  draft: ImportDraft,
+  question: Question,
+): { value: Answer; onChange(value: Answer): void } {
+  return {
+    value: draft.answers[question] ?? draft.suggestion.choices[question],
+    onChange: (value) => updateAnswers(draft, { [question]: value }),
+  };
+}
+
+/** Asks about what the file leaves open, and says what it lacks. */
+export function QuestionCards({ draft }: { draft: ImportDraft }): ReactNode {
+  const { choices, openQuestions } = draft.suggestion;
+  return (
+    <>
+      {QUESTIONS.map((question) => {
+        const example = openQuestions[question];
+        if (example === undefined) return null;
+        const options =
+          question === 'durationUnit' ? listDurationReadings(example) : listAnswerOptions(question);
+        return (
+          <Card key={question}>
+            <Row gap={12}>
+              <IconTile icon="help" tone="warning" />
+              <Text variant="bodyStrong">
+                {t(`logbookImport.questions.${question}.question`, { example })}
+              </Text>
+            </Row>
+            <SegmentedControl options={options} {...getAnswerProps(draft, question)} />
+          </Card>
+        );
+      })}
+      {!hasFieldGroup(choices.fields, 'landings') && (
+        <ListCard>
+          <SwitchRow
+            icon="airplane-landing"
+            title={t('logbookImport.preview.oneLanding')}
+            caption={t('logbookImport.preview.oneLandingCaption')}
+            value={draft.answers.assumesOneLanding ?? choices.assumesOneLanding}
+            onChange={(assumesOneLanding) => updateAnswers(draft, { assumesOneLanding })}
+          />
+        </ListCard>
+      )}
+      {!hasFieldGroup(choices.fields, 'role') && (
+        <Banner icon="information-outline" message={t('logbookImport.preview.noRoleColumn')} />
+      )}
+    </>
+  );
+}
+
+export function ChoicesCard({ draft }: { draft: ImportDraft }): ReactNode {
+  const navigation = useNavigation();
+  const filledFields = draft.suggestion.choices.fields.filter(
+    (_, index) => draft.file.columns[index]?.sampleValues.length,
+  );
+  return (
+    <Section title={t('logbookImport.preview.settings')}>
+      <ListCard>
+        <ListRow
+          title={t('logbookImport.columns.row')}
+          value={t('logbookImport.columns.matchedCount', {
+            matchedCount: filledFields.filter(Boolean).length,
+            columnCount: filledFields.length,
+          })}
+          onPress={() => navigation.navigate('ImportColumns')}
+        />
+        {QUESTIONS.map((question) => (
+          <SelectRow
+            key={question}
+            title={t(`logbookImport.questions.${question}.title`)}
+            options={listAnswerOptions(question)}
+            {...getAnswerProps(draft, question)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,63 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { listCostItems } from '../../utils/costs/costItems';
+import { joinDetails } from '../../utils/format/text';
+import { describeRoute } from '../../utils/logbook/flightLabels';
+import type { Flight, TrackPoint } from '../../utils/logbook/records';
+import { formatCostsCsv } from '../../utils/logbookExport/costsCsv';
+import { formatFlightsCsv } from '../../utils/logbookExport/flightsCsv';
+import { formatGpx } from '../../utils/logbookExport/gpx';
+import { renderLogbookHtml } from '../../utils/logbookExport/printHtml';
+import type { DateRange } from '../../utils/time/dateRanges';
+import { formatDate } from '../../utils/time/plainDates';
+import { getUkDate } from '../../utils/time/ukTime';
+import { filterByRange } from '../../utils/totals/periods';
+import { useAirfieldFinder } from '../logbook/airfieldFinder';
+import { useRuntime } from '../runtimeContext';
+
+export const EXPORT_FORMATS = ['pdf', 'flights', 'costs'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+interface ExportRequest {
+  format: ExportFormat;
+  range: DateRange;
+  pilotName: string;
+}
+
+export function useShareLogbookMutation(): UseMutationResult<void, Error, ExportRequest> {
+  const { logbook, services } = useRuntime();
+  const findAirfield = useAirfieldFinder();
+  return useMutation({
+    mutationFn: ({ format, range, pilotName }) => {
+      const flights = [...logbook.getRecords('flight')].reverse();
+      const period = `${range.startDate}-to-${range.endDate}`;
+      if (format === 'pdf') {
+        const broughtForward = logbook.getRecords('broughtForward');
+        const html = renderLogbookHtml({ pilotName, flights, broughtForward, range });
+        return services.files.sharePdf({ name: `logbook-${period}.pdf`, html });
+      }
+      const expenses = logbook.getRecords('expense');
+      const text =
+        format === 'flights'
+          ? formatFlightsCsv(filterByRange(flights, range))
+          : formatCostsCsv(filterByRange(listCostItems(flights, expenses, getUkDate(Date.now())), range), findAirfield);
+      return services.files.shareTextFile({ name: `${format}-${period}.csv`, mimeType: 'text/csv', text });
+    },
+  });
+}
+
+export function useShareTrackMutation(): UseMutationResult<void, Error, { flight: Flight; track: TrackPoint[] }> {
+  const { files } = useRuntime().services;
+  const findAirfield = useAirfieldFinder();
+  return useMutation({
+    mutationFn: ({ flight, track }) => {
+      const title = joinDetails(describeRoute(flight, findAirfield), formatDate(flight.date));
+      const nameParts = `${flight.date} ${flight.departure} ${flight.arrival}`.match(/\w+/g) ?? [];
+      return files.shareTextFile({
+        name: `${nameParts.join('-')}.gpx`,
+        mimeType: 'application/gpx+xml',
+        text: formatGpx(title, track),
+      });
+    },
+  });
+}
