@@ -21,7 +21,9 @@ Flights Table,,
 export function buildForeFlightFile(flights) {
   const fields = FOREFLIGHT_HEADINGS.split(',');
   const data = flights.map((flight) =>
-    fields.map((heading) => flight[heading] ?? (FOREFLIGHT_ZERO_HEADINGS.test(heading) ? '0.0' : '')),
+    fields.map(
+      (heading) => flight[heading] ?? (FOREFLIGHT_ZERO_HEADINGS.test(heading) ? '0.0' : ''),
+    ),
   );
   return FOREFLIGHT_PREAMBLE + Papa.unparse({ fields, data }, { newline: '\n' });
 }

@@ -11,7 +11,11 @@ import { findMissingGroup } from '../../src/utils/logbookImport/fieldGroups';
 import { summariseFlights } from '../../src/utils/logbookImport/importPlan';
 import { type LogbookFile, openLogbookFile } from '../../src/utils/logbookImport/logbookFile';
 import { parseFlights } from '../../src/utils/logbookImport/parseFlights';
-import { describeRefusal, MAX_FILE_BYTES, type Refusal } from '../../src/utils/logbookImport/refusals';
+import {
+  describeRefusal,
+  MAX_FILE_BYTES,
+  type Refusal,
+} from '../../src/utils/logbookImport/refusals';
 import { describeRowIssue } from '../../src/utils/logbookImport/rowIssues';
 import { getUkDate } from '../../src/utils/time/ukTime';
 

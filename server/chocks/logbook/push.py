@@ -123,5 +123,8 @@ def insert_rows(model: type[SyncedRecord], rows: list[SyncedRecord]) -> None:
     with connection.cursor() as cursor, cursor.copy(statement) as copy:
         for row in rows:
             copy.write_row(
-                [field.get_db_prep_save(field.value_from_object(row), cursor.db) for field in fields]
+                [
+                    field.get_db_prep_save(field.value_from_object(row), cursor.db)
+                    for field in fields
+                ]
             )

@@ -23,13 +23,22 @@ export function FormatPicker({ value, onChange }: FormatPickerProps): ReactNode 
   return (
     <ListCard>
       {EXPORT_FORMATS.map((format) => (
-        <Touchable key={format} role="radio" aria-checked={format === value} onPress={() => onChange(format)}>
+        <Touchable
+          key={format}
+          role="radio"
+          aria-checked={format === value}
+          onPress={() => onChange(format)}
+        >
           <ListRow
             icon={FORMAT_ICONS[format]}
             title={t(`logbookExport.formats.${format}.title`)}
             caption={t(`logbookExport.formats.${format}.caption`)}
             trailing={
-              format === value ? <Icon name="check-circle" /> : <Icon name="circle-outline" color="textSecondary" />
+              format === value ? (
+                <Icon name="check-circle" />
+              ) : (
+                <Icon name="circle-outline" color="textSecondary" />
+              )
             }
           />
         </Touchable>

@@ -22,7 +22,11 @@ export function PeriodPicker({ years, range, onChange }: PeriodPickerProps): Rea
   const [selectedKey, setSelectedKey] = useState('allTime');
   const periods = [
     { key: 'allTime', label: t('logbookExport.periods.allTime'), value: null },
-    { key: 'lastYear', label: t('logbookExport.periods.lastYear'), value: getLastMonthsRange(today, 12) },
+    {
+      key: 'lastYear',
+      label: t('logbookExport.periods.lastYear'),
+      value: getLastMonthsRange(today, 12),
+    },
     { key: 'custom', label: t('logbookExport.periods.custom'), value: range },
     ...years.map((year) => ({ key: year, label: year, value: getYearRange(year) })),
   ];

@@ -4,5 +4,5 @@ import type { Routes } from '../navigation/types';
 export type LogbookExportParamList = { LogbookExport: undefined };
 
 export const logbookExportRoutes: Routes<LogbookExportParamList> = {
-  LogbookExport: { component: LogbookExportScreen, presentation: 'fullScreen' },
+  LogbookExport: { component: LogbookExportScreen, presentation: 'modal' },
 };

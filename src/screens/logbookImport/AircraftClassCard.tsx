@@ -66,7 +66,11 @@ export function AircraftClassCard({ fleet, ...props }: AircraftClassCardProps): 
         caption={t('logbookImport.classes.message')}
       />
       {isFolded && (
-        <ClassRow title={t('logbookImport.classes.all', { count: fleet.length })} fleet={fleet} {...props} />
+        <ClassRow
+          title={t('logbookImport.classes.all', { count: fleet.length })}
+          fleet={fleet}
+          {...props}
+        />
       )}
       {isFolded ? (
         <ExpandingRows title={t('logbookImport.classes.each')} hasError={false}>

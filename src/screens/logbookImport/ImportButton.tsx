@@ -17,7 +17,12 @@ interface ImportButtonProps {
   onSavingChange(isSaving: boolean): void;
 }
 
-export function ImportButton({ plan, fileName, isSaving, onSavingChange }: ImportButtonProps): ReactNode {
+export function ImportButton({
+  plan,
+  fileName,
+  isSaving,
+  onSavingChange,
+}: ImportButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();

@@ -73,7 +73,11 @@ export function ImportColumnsScreen({ navigation }: ScreenProps<'ImportColumns'>
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
       {missingGroup && (
-        <Banner tone="warning" icon="alert-outline" message={t(`logbookImport.columns.missing.${missingGroup}`)} />
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          message={t(`logbookImport.columns.missing.${missingGroup}`)}
+        />
       )}
       <Section title={t('logbookImport.columns.source')} detail={t('logbookImport.columns.target')}>
         <ListCard>
@@ -82,7 +86,10 @@ export function ImportColumnsScreen({ navigation }: ScreenProps<'ImportColumns'>
               column.sampleValues.length > 0 && (
                 <ColumnRow
                   key={index}
-                  heading={getFullHeading(column) || t('logbookImport.columns.unnamed', { number: index + 1 })}
+                  heading={
+                    getFullHeading(column) ||
+                    t('logbookImport.columns.unnamed', { number: index + 1 })
+                  }
                   sampleValues={column.sampleValues}
                   field={fields[index] ?? null}
                   onChange={(field) => setColumnField(draft, index, field)}

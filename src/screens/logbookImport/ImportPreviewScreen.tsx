@@ -14,7 +14,12 @@ import { useToday } from '../../state/clock';
 import { useRecords } from '../../state/logbook/records';
 import { type ImportDraft, useImportDraft } from '../../state/logbookImport/importDraft';
 import { findMissingGroup } from '../../utils/logbookImport/fieldGroups';
-import { applyClassChoices, type ClassChoices, type ImportPlan, planImport } from '../../utils/logbookImport/importPlan';
+import {
+  applyClassChoices,
+  type ClassChoices,
+  type ImportPlan,
+  planImport,
+} from '../../utils/logbookImport/importPlan';
 import { parseFlights } from '../../utils/logbookImport/parseFlights';
 
 function ImportPreview({ draft }: { draft: ImportDraft }): ReactNode {

@@ -14,7 +14,13 @@ import { formatNumber } from '../../utils/format/numbers';
 import { describeDateRange, getCoveredRange } from '../../utils/logbookExport/period';
 import { type ImportPlan, summariseFlights } from '../../utils/logbookImport/importPlan';
 
-export function ImportSummaryCard({ draft, plan }: { draft: ImportDraft; plan: ImportPlan }): ReactNode {
+export function ImportSummaryCard({
+  draft,
+  plan,
+}: {
+  draft: ImportDraft;
+  plan: ImportPlan;
+}): ReactNode {
   const { t } = useTranslation();
   const formatHours = useDurationFormatter();
   const { flightCount, totalMinutes, landingCount } = summariseFlights(plan.newFlights);
@@ -31,7 +37,9 @@ export function ImportSummaryCard({ draft, plan }: { draft: ImportDraft; plan: I
         </Row>
         <Text variant="display">
           {formatNumber(flightCount)}{' '}
-          <Text variant="heading">{t('logbookImport.preview.newFlights', { count: flightCount })}</Text>
+          <Text variant="heading">
+            {t('logbookImport.preview.newFlights', { count: flightCount })}
+          </Text>
         </Text>
         {range && <Text variant="caption">{describeDateRange(range)}</Text>}
       </Column>
@@ -39,8 +47,13 @@ export function ImportSummaryCard({ draft, plan }: { draft: ImportDraft; plan: I
       <StatRow>
         <Stat label={t('logbookImport.preview.totalTime')} value={formatHours(totalMinutes)} />
         <Stat label={t('logbookImport.preview.landings')} value={formatNumber(landingCount)} />
-        {costGbp !== null && <Stat label={t('logbookImport.preview.cost')} value={formatWholeGbp(costGbp)} />}
-        <Stat label={t('logbookImport.preview.duplicates')} value={formatNumber(plan.duplicateFlights.length)} />
+        {costGbp !== null && (
+          <Stat label={t('logbookImport.preview.cost')} value={formatWholeGbp(costGbp)} />
+        )}
+        <Stat
+          label={t('logbookImport.preview.duplicates')}
+          value={formatNumber(plan.duplicateFlights.length)}
+        />
       </StatRow>
     </SummaryCard>
   );

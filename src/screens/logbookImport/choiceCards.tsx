@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { Banner } from '../../components/Banner';
 import { Card, ListCard } from '../../components/Card';
 import { SelectRow } from '../../components/forms/SelectRow';
 import { SwitchRow } from '../../components/forms/SwitchRow';
-import { Banner } from '../../components/Banner';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';

@@ -79,7 +79,11 @@ function PreviewFlightRow({ item: flight }: { item: Flight }): ReactNode {
   return (
     <ListRow
       title={describeRoute(flight, findAirfield)}
-      caption={joinDetails(formatDate(flight.date), flight.registration, t(`logbook.capacities.${flight.capacity}`))}
+      caption={joinDetails(
+        formatDate(flight.date),
+        flight.registration,
+        t(`logbook.capacities.${flight.capacity}`),
+      )}
       trailing={<Text variant="numericValue">{formatHours(flight.blockMinutes)}</Text>}
     />
   );
@@ -94,8 +98,16 @@ export function IssueLists({ logbook }: { logbook: ParsedLogbook }): ReactNode {
   const flaggedRows = logbook.issues.filter((issue) => !issue.isSkipped);
   return (
     <>
-      <PagedSection title={t('logbookImport.rows.skipped')} items={skippedRows} ItemRow={IssueRow} />
-      <PagedSection title={t('logbookImport.rows.flagged')} items={flaggedRows} ItemRow={IssueRow} />
+      <PagedSection
+        title={t('logbookImport.rows.skipped')}
+        items={skippedRows}
+        ItemRow={IssueRow}
+      />
+      <PagedSection
+        title={t('logbookImport.rows.flagged')}
+        items={flaggedRows}
+        ItemRow={IssueRow}
+      />
     </>
   );
 }

@@ -40,13 +40,24 @@ export function useShareLogbookMutation(): UseMutationResult<void, Error, Export
       const text =
         format === 'flights'
           ? formatFlightsCsv(filterByRange(flights, range))
-          : formatCostsCsv(filterByRange(listCostItems(flights, expenses, getUkDate(Date.now())), range), findAirfield);
-      return services.files.shareTextFile({ name: `${format}-${period}.csv`, mimeType: 'text/csv', text });
+          : formatCostsCsv(
+              filterByRange(listCostItems(flights, expenses, getUkDate(Date.now())), range),
+              findAirfield,
+            );
+      return services.files.shareTextFile({
+        name: `${format}-${period}.csv`,
+        mimeType: 'text/csv',
+        text,
+      });
     },
   });
 }
 
-export function useShareTrackMutation(): UseMutationResult<void, Error, { flight: Flight; track: TrackPoint[] }> {
+export function useShareTrackMutation(): UseMutationResult<
+  void,
+  Error,
+  { flight: Flight; track: TrackPoint[] }
+> {
   const { files } = useRuntime().services;
   const findAirfield = useAirfieldFinder();
   return useMutation({

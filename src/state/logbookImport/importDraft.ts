@@ -1,7 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import { type ImportChoices, suggestChoices, type Suggestion } from '../../utils/logbookImport/choices';
+import {
+  type ImportChoices,
+  suggestChoices,
+  type Suggestion,
+} from '../../utils/logbookImport/choices';
 import { assignField } from '../../utils/logbookImport/columnMatching';
 import type { ImportField } from '../../utils/logbookImport/headings';
 import { type LogbookFile, openLogbookFile } from '../../utils/logbookImport/logbookFile';
@@ -28,7 +32,11 @@ export function updateAnswers(draft: ImportDraft, answers: ImportDraft['answers'
   setImportDraft({ ...draft, answers: { ...draft.answers, ...answers } });
 }
 
-export function setColumnField(draft: ImportDraft, columnIndex: number, field: ImportField | null): void {
+export function setColumnField(
+  draft: ImportDraft,
+  columnIndex: number,
+  field: ImportField | null,
+): void {
   const fields = assignField(draft.suggestion.choices.fields, columnIndex, field);
   setImportDraft({ ...draft, suggestion: suggestChoices(draft.file, fields) });
 }
@@ -43,7 +51,11 @@ async function pickLogbookFile(files: FileService): Promise<ImportDraft | Refusa
 }
 
 /** Resolves to null if the pilot closes the picker. */
-export function usePickLogbookFileMutation(): UseMutationResult<ImportDraft | Refusal | null, Error, void> {
+export function usePickLogbookFileMutation(): UseMutationResult<
+  ImportDraft | Refusal | null,
+  Error,
+  void
+> {
   const { files } = useRuntime().services;
   return useMutation({ mutationFn: () => pickLogbookFile(files) });
 }

@@ -31,7 +31,11 @@ const useImportHistory = createPersistedStore({
 function buildChanges({ newAircraft, newFlights }: ImportPlan, idPrefix: string): RecordChange[] {
   return [...newAircraft, ...newFlights].map((record, index) => {
     const id = idPrefix + index.toString(16).padStart(SEQUENCE_DIGIT_COUNT, '0');
-    return { kind: index < newAircraft.length ? 'aircraft' : 'flight', id, record: { ...record, id } };
+    return {
+      kind: index < newAircraft.length ? 'aircraft' : 'flight',
+      id,
+      record: { ...record, id },
+    };
   });
 }
 
@@ -65,7 +69,9 @@ export function undoImport(logbook: Logbook, { idPrefix }: SavedImport): Promise
     .getRecords('aircraft')
     .filter((aircraft) => isImported(aircraft) && !usedRegistrations.has(aircraft.registration));
   return logbook.saveChanges([
-    ...flights.filter(isImported).map(({ id }): RecordChange => ({ kind: 'flight', id, record: null })),
+    ...flights
+      .filter(isImported)
+      .map(({ id }): RecordChange => ({ kind: 'flight', id, record: null })),
     ...unusedAircraft.map(({ id }): RecordChange => ({ kind: 'aircraft', id, record: null })),
   ]);
 }

@@ -17,7 +17,7 @@ export function formatCostsCsv(items: CostItem[], findAirfield: FindAirfield): s
     [t('logbookExport.costColumns.category'), (row) => t(`costs.categories.${row.category}`)],
     [t('logbookExport.costColumns.description'), (row) => describeSource(row.source)],
     [t('logbookExport.costColumns.aircraft'), (row) => row.registration],
-    [t('logbookExport.costColumns.amount'), (row) => (row.amountPence / PENCE_PER_POUND).toFixed(2)],
+    [t('logbookExport.costColumns.amount'), (row) => row.amountPence / PENCE_PER_POUND],
   ];
   const rows = items
     .flatMap((item) => item.lines.map((line) => ({ ...item, ...line })))

@@ -1,8 +1,7 @@
 import Papa from 'papaparse';
 
 // Text that already has apostrophes before the sign gets one more, so that removing one restores it.
-// A negative amount with two decimal places is a number and needs none.
-const FORMULA_START = /^(?!-\d+\.\d\d$)'*[=+\-@\t\r]/;
+const FORMULA_START = /^'*[=+\-@\t\r]/;
 // Excel reads a CSV file as UTF-8 only if it starts with this.
 const BYTE_ORDER_MARK = '\uFEFF';
 

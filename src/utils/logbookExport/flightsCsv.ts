@@ -30,7 +30,10 @@ const COLUMNS: CsvColumn<Flight>[] = [
   ['Night time', (flight) => formatDuration(flight.nightMinutes)],
   ['IFR time', (flight) => formatDuration(flight.ifrMinutes)],
   ['Instrument time', (flight) => formatDuration(flight.instrumentMinutes)],
-  ['Training or test', ({ trainingMark }) => trainingMark && t(`logbook.trainingMarks.${trainingMark}`)],
+  [
+    'Training or test',
+    ({ trainingMark }) => trainingMark && t(`logbook.trainingMarks.${trainingMark}`),
+  ],
   ['Remarks', (flight) => flight.remarks],
   ['Charged by', (flight) => t(`aircraft.rateBases.${flight.rateBasis}`)],
   ['Meter start', (flight) => flight.meterStart],

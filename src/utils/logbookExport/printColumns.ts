@@ -1,10 +1,10 @@
 /** The columns of the AMC1 FCL.050 logbook page. */
 
-import type { en } from '../i18n/en';
 import { t } from '../i18n';
+import type { PrintTotals } from './printPages';
+import type { en } from '../i18n/en';
 import type { Flight } from '../logbook/records';
 import { formatClockTime } from '../time/clockTimes';
-import type { PrintTotals } from './printPages';
 
 type HeadingKey = keyof typeof en.logbookExport.print.headings;
 
@@ -91,7 +91,11 @@ export const PRINT_COLUMN_GROUPS: PrintColumnGroup[] = [
     heading: 'simulator',
     columns: [
       { heading: 'date', widthMm: 12, getText: formatShortDate },
-      { heading: 'type', widthMm: 10, getText: (flight) => flight.aircraftType || flight.registration },
+      {
+        heading: 'type',
+        widthMm: 10,
+        getText: (flight) => flight.aircraftType || flight.registration,
+      },
       { heading: 'sessionTime', widthMm: 9, total: 'simulatorMinutes' },
     ],
   },

@@ -1,7 +1,13 @@
 import { escapeMarkup } from './markup';
 import { describeDateRange } from './period';
 import { PRINT_COLUMN_GROUPS, type PrintColumn } from './printColumns';
-import { computePrintTotals, paginateLogbook, type PrintEntry, type PrintPage, type PrintTotals } from './printPages';
+import {
+  computePrintTotals,
+  paginateLogbook,
+  type PrintEntry,
+  type PrintPage,
+  type PrintTotals,
+} from './printPages';
 import { PRINT_STYLES } from './printStyles';
 import { formatDuration } from '../format/durations';
 import { t } from '../i18n';
@@ -59,9 +65,12 @@ function renderEntry(
 
   // A simulator session fills only the simulator columns, and a flight only the others.
   const cells = PRINT_COLUMN_GROUPS.flatMap(({ heading, columns }) =>
-    columns.map((column) => ((heading === 'simulator') === isSession ? renderCell(column) : '<td></td>')),
+    columns.map((column) =>
+      (heading === 'simulator') === isSession ? renderCell(column) : '<td></td>',
+    ),
   ).join('');
-  if (remarksRowHeightMm === 0) return `<tr>${cells}<td class="remarks">${escapeMarkup(remarks)}</td></tr>`;
+  if (remarksRowHeightMm === 0)
+    return `<tr>${cells}<td class="remarks">${escapeMarkup(remarks)}</td></tr>`;
   return `<tr class="continued">${cells}<td class="remarks"><i>${t('logbookExport.print.seeBelow')}</i></td></tr>
 <tr style="height:${remarksRowHeightMm}mm"><td class="remarks" colspan="${COLUMNS.length + 1}">${escapeMarkup(remarks)}</td></tr>`;
 }
@@ -70,7 +79,10 @@ function renderTotalsRows(page: PrintPage): string {
   const rows = (['pageTotals', 'earlierTotals', 'runningTotals'] as const).map((name) => {
     const cells = COLUMNS.slice(LABEL_COLUMN_COUNT)
       .map((column) => ('total' in column ? formatTotal(page[name], column.total) : ''))
-      .map((text) => `<td${text.length > MAX_FULL_SIZE_TOTAL_LENGTH ? ' class="narrow"' : ''}>${text}</td>`);
+      .map(
+        (text) =>
+          `<td${text.length > MAX_FULL_SIZE_TOTAL_LENGTH ? ' class="narrow"' : ''}>${text}</td>`,
+      );
     const label = `<th colspan="${LABEL_COLUMN_COUNT}">${t(`logbookExport.print.${name}`)}</th>`;
     return `<tr>${label}${cells.join('')}<td></td></tr>`;
   });
@@ -78,7 +90,12 @@ function renderTotalsRows(page: PrintPage): string {
 }
 
 /** The logbook as A4 landscape pages, each with its totals and a signature line. */
-export function renderLogbookHtml({ pilotName, flights, broughtForward, range }: PrintedLogbook): string {
+export function renderLogbookHtml({
+  pilotName,
+  flights,
+  broughtForward,
+  range,
+}: PrintedLogbook): string {
   const tableHead = renderTableHead();
   const title = t('logbookExport.print.title');
   const sections = paginateLogbook(flights, broughtForward, range).map((page, index, pages) => {

@@ -1,6 +1,6 @@
-import { joinDetails } from '../format/text';
-import { formatDuration } from '../format/durations';
 import { sumBy } from '../collections';
+import { formatDuration } from '../format/durations';
+import { joinDetails } from '../format/text';
 import { t } from '../i18n';
 import type { AircraftClass, BroughtForward, Flight } from '../logbook/records';
 import { type DateRange, isInRange } from '../time/dateRanges';
@@ -13,7 +13,13 @@ const BODY_HEIGHT_MM = 16 * ROW_HEIGHT_MM;
 const REMARKS_CELL_LENGTH = 30;
 const FULL_WIDTH_LINE_LENGTH = 160;
 
-const SINGLE_ENGINE_CLASSES: (AircraftClass | null)[] = ['sep', 'sepSea', 'tmg', 'microlightThreeAxis', 'microlightFlexwing'];
+const SINGLE_ENGINE_CLASSES: (AircraftClass | null)[] = [
+  'sep',
+  'sepSea',
+  'tmg',
+  'microlightThreeAxis',
+  'microlightFlexwing',
+];
 
 export type PrintTotals = Totals & { singleEngineMinutes: number; multiEngineMinutes: number };
 
@@ -32,9 +38,13 @@ export interface PrintPage {
   runningTotals: PrintTotals;
 }
 
-export function computePrintTotals(flights: Flight[], broughtForward: BroughtForward[]): PrintTotals {
+export function computePrintTotals(
+  flights: Flight[],
+  broughtForward: BroughtForward[],
+): PrintTotals {
   function sumSinglePilotMinutes(classes: (AircraftClass | null)[]): number {
-    const hasClass = (record: Flight | BroughtForward): boolean => classes.includes(record.aircraftClass);
+    const hasClass = (record: Flight | BroughtForward): boolean =>
+      classes.includes(record.aircraftClass);
     const classFlights = listAddedFlights(flights, broughtForward).filter(hasClass);
     return (
       sumBy(classFlights, (flight) => (flight.capacity === 'p2' ? 0 : flight.blockMinutes)) +
@@ -59,7 +69,8 @@ function describeRemarks({ capacity, trainingMark, instrumentMinutes, remarks }:
   return joinDetails(
     capacity === 'p1s' && t('logbook.capacities.p1s'),
     trainingMark && t(`logbook.trainingMarks.${trainingMark}`),
-    instrumentMinutes > 0 && t('logbookExport.print.instrument', { time: formatDuration(instrumentMinutes) }),
+    instrumentMinutes > 0 &&
+      t('logbookExport.print.instrument', { time: formatDuration(instrumentMinutes) }),
     remarks.replace(/\s+/g, ' ').trim(),
   );
 }
@@ -89,7 +100,9 @@ function splitByHeight(entries: PrintEntry[]): PrintEntry[][] {
 
 /** A flight as a passenger is no logbook entry under FCL.050. */
 export function listPrintedFlights(flights: Flight[], range: DateRange): Flight[] {
-  return flights.filter((flight) => flight.capacity !== 'passenger' && isInRange(flight.date, range));
+  return flights.filter(
+    (flight) => flight.capacity !== 'passenger' && isInRange(flight.date, range),
+  );
 }
 
 /** `flights` is the whole logbook, oldest first. Those before `range` count as earlier pages. */
@@ -102,9 +115,18 @@ export function paginateLogbook(
   let runningTotals = computePrintTotals(earlierFlights, broughtForward);
   return splitByHeight(listPrintedFlights(flights, range).map(createEntry)).map((entries) => {
     const earlierTotals = runningTotals;
-    const pageTotals = computePrintTotals(entries.map((entry) => entry.flight), broughtForward);
+    const pageTotals = computePrintTotals(
+      entries.map((entry) => entry.flight),
+      broughtForward,
+    );
     runningTotals = addTotals(earlierTotals, pageTotals);
     const blankRowCount = Math.floor((BODY_HEIGHT_MM - measureHeightMm(entries)) / ROW_HEIGHT_MM);
-    return { entries, blankRowCount: Math.max(blankRowCount, 0), pageTotals, earlierTotals, runningTotals };
+    return {
+      entries,
+      blankRowCount: Math.max(blankRowCount, 0),
+      pageTotals,
+      earlierTotals,
+      runningTotals,
+    };
   });
 }

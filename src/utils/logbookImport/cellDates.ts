@@ -57,7 +57,10 @@ function expandYear(yearText: string, today: string): number {
   return year > Number(today.slice(0, 4)) + 1 ? year - 100 : year;
 }
 
-function buildDate([yearText = '', monthText = '', dayText]: DateParts, today: string): string | null {
+function buildDate(
+  [yearText = '', monthText = '', dayText]: DateParts,
+  today: string,
+): string | null {
   const year = expandYear(yearText, today);
   const month = Number(monthText) || MONTH_NAMES.indexOf(monthText.slice(0, 3).toLowerCase()) + 1;
   const day = Number(dayText);

@@ -10,7 +10,8 @@ const MAX_TEXT_LENGTH = 30;
 const PLAIN_NUMBER = /^\+?(\d+[.,]?\d*|[.,]\d+)$/;
 const FOUR_DIGITS = /^(0\d)([0-5]\d)$/;
 const HOURS_AND_MINUTES = /^(\d*)[:+]([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?$/;
-const WITH_UNITS = /^(?:(\d+(?:[.,]\d+)?)\s*h(?:ours?|rs?)?)?\s*(?:(\d+)\s*(?:m|mins?|minutes?)?)?$/i;
+const WITH_UNITS =
+  /^(?:(\d+(?:[.,]\d+)?)\s*h(?:ours?|rs?)?)?\s*(?:(\d+)\s*(?:m|mins?|minutes?)?)?$/i;
 // A spreadsheet's time-of-day format shows a duration of 0:45 as `12:45:00 AM`.
 const TIME_OF_DAY = /^(\d\d?):([0-5]\d)(?::00)?\s*am$/i;
 

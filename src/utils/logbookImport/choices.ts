@@ -1,5 +1,10 @@
 import { type DateOrder, getDateOrderEvidence, parseCellTime } from './cellDates';
-import { DURATION_UNITS, type DurationUnit, parseCellDuration, parseCellNumber } from './cellFigures';
+import {
+  DURATION_UNITS,
+  type DurationUnit,
+  parseCellDuration,
+  parseCellNumber,
+} from './cellFigures';
 import { type ColumnFields, createKey, getFullHeading, matchColumns } from './columnMatching';
 import { listGroupColumns } from './fieldGroups';
 import type { LogbookFile } from './logbookFile';
@@ -64,7 +69,9 @@ function findUnitByClockTimes(rows: TableRow[], fields: ColumnFields): DurationU
     .filter(({ minutes }) => minutes);
   const units = DURATION_UNITS.filter((unit) => {
     const agreeingRows = timedRows.filter(({ cells, minutes }) =>
-      columnIndexes.some((index) => parseCellDuration(cells[index]?.trim() ?? '', unit) === minutes),
+      columnIndexes.some(
+        (index) => parseCellDuration(cells[index]?.trim() ?? '', unit) === minutes,
+      ),
     );
     return agreeingRows.length > timedRows.length / 2;
   });
@@ -84,7 +91,9 @@ function detectDurationUnit(file: LogbookFile, fields: ColumnFields): Detection<
 
   const columnIndexes = listGroupColumns(fields, 'statedDuration');
   const texts = columnIndexes.flatMap((index) => listColumnValues(rows, index));
-  const numbers = texts.filter((text) => !/^0\d{3}$/.test(text)).flatMap((text) => parseCellNumber(text) || []);
+  const numbers = texts
+    .filter((text) => !/^0\d{3}$/.test(text))
+    .flatMap((text) => parseCellNumber(text) || []);
   const largeCount = numbers.filter((value) => value >= MIN_TYPICAL_FLIGHT_MINUTES).length;
   if (largeCount > numbers.length / 2 || hasHeading(file, columnIndexes, /\(min(ute)?s?\)/i)) {
     return { value: 'minutes' };

@@ -66,7 +66,9 @@ function matchKey(key: string, sampleValues: string[]): Match | undefined {
     PATTERNS_BY_KEY.get(key)?.find(
       ([, pattern]) => values.filter((value) => pattern.test(value)).length > values.length / 2,
     ) ?? [];
-  return field && field !== listedMatch?.field ? { field, rank: LOWEST_PRIORITY_RANK } : listedMatch;
+  return field && field !== listedMatch?.field
+    ? { field, rank: LOWEST_PRIORITY_RANK }
+    : listedMatch;
 }
 
 function matchColumn(column: TableColumn): Match | undefined {

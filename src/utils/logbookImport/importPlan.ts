@@ -1,7 +1,7 @@
 import { findDuplicates, getRegistrationKey } from './duplicates';
 import { groupBy, sumBy } from '../collections';
-import { countLandings, countsAsFlightTime, sumFlightMinutes } from '../logbook/flights';
 import type { LogbookHistory } from '../logbook/flightDrafts';
+import { countLandings, countsAsFlightTime, sumFlightMinutes } from '../logbook/flights';
 import type { Aircraft, AircraftClass, Flight } from '../logbook/records';
 
 /** The classes that the pilot chose for new aircraft, by registration. */

@@ -14,7 +14,8 @@ function joinSplitRows(rows: TableRow[], columnCount: number): TableRow[] {
   for (const row of rows) {
     const previousCells = joinedRows[joinedRows.length - 1]?.cells;
     const [firstCell = '', ...otherCells] = row.cells;
-    const fitsPreviousRow = previousCells && previousCells.length + otherCells.length <= columnCount;
+    const fitsPreviousRow =
+      previousCells && previousCells.length + otherCells.length <= columnCount;
     if (fitsPreviousRow && previousCells.length < columnCount && !isDateText(firstCell)) {
       previousCells.push(`${previousCells.pop()}\n${firstCell}`, ...otherCells);
     } else {

@@ -20,7 +20,8 @@ export interface ParsedLogbook {
 }
 
 const TOTALS_LABEL = /^\s*((\w+ )?(sub-?)?totals?\b|sum\s*$|carried (forward|fwd)|c\/f(wd)?\b)/i;
-const BROUGHT_FORWARD_LABEL = /\b(brought (forward|fwd)|b\/f(wd)?|previous (experience|logbook))\b/i;
+const BROUGHT_FORWARD_LABEL =
+  /\b(brought (forward|fwd)|b\/f(wd)?|previous (experience|logbook))\b/i;
 
 /** The first filled cell of those that only a flight's row has a value for. */
 function getIdentifyingText(reader: RowReader): string {
@@ -47,7 +48,8 @@ function isSummaryRow(reader: RowReader, hasDate: boolean, isLastRow: boolean): 
   const dateText = getDateText(reader);
   const isRepeatedHeader = dateText !== '' && countKnownHeadings([dateText]) > 0;
   const hasOnlyFigures = !reader.row.cells.some((cell) => /[a-z]/i.test(cell));
-  const isNote = getIdentifyingText(reader) === '' && !reader.row.cells.some((cell) => /\d/.test(cell));
+  const isNote =
+    getIdentifyingText(reader) === '' && !reader.row.cells.some((cell) => /\d/.test(cell));
   return (
     isRepeatedHeader ||
     isNote ||
@@ -89,7 +91,11 @@ function parseRow(
   return findSkipReason(reader, flight) ?? flight;
 }
 
-export function parseFlights(file: LogbookFile, choices: ImportChoices, today: string): ParsedLogbook {
+export function parseFlights(
+  file: LogbookFile,
+  choices: ImportChoices,
+  today: string,
+): ParsedLogbook {
   const layout = createTableLayout(file.columns, choices.fields, choices.durationUnit);
   const context: RowContext = {
     ...choices,

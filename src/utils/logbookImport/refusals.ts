@@ -27,7 +27,8 @@ export function findFileRefusal(bytes: Uint8Array): Refusal | null {
   const match = FILE_SIGNATURES.find(([signature]) => prefix.startsWith(signature));
   if (match) return { refusalReason: match[1] };
   const isMarkupOrJson = /^\s*(<|\{|\[\s*\{)/.test(prefix);
-  return isMarkupOrJson || prefix.includes('\0') ? { refusalReason: 'notALogbook' } : null;
+  const isBinary = /\0[^]*\0/.test(prefix);
+  return isMarkupOrJson || isBinary ? { refusalReason: 'notALogbook' } : null;
 }
 
 export function describeRefusal({ refusalReason, lineNumber }: Refusal): {

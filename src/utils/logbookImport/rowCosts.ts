@@ -7,15 +7,25 @@ import { parseAmount } from '../format/money';
 import type { Flight } from '../logbook/records';
 
 /** Other apps write an unused meter as zero. */
-export function readMeter(reader: RowReader): Pick<Flight, 'rateBasis' | 'meterStart' | 'meterEnd'> {
+export function readMeter(
+  reader: RowReader,
+): Pick<Flight, 'rateBasis' | 'meterStart' | 'meterEnd'> {
   const rateBasis = reader.readValue('rateBasis', parseRateBasis);
   const meterEnd = reader.readMeterHours('meterEnd');
   if (rateBasis || Number(meterEnd) > 0) {
-    return { rateBasis: rateBasis ?? 'tacho', meterStart: reader.readMeterHours('meterStart'), meterEnd };
+    return {
+      rateBasis: rateBasis ?? 'tacho',
+      meterStart: reader.readMeterHours('meterStart'),
+      meterEnd,
+    };
   }
   const hobbsEnd = reader.readMeterHours('hobbsEnd');
   if (Number(hobbsEnd) > 0) {
-    return { rateBasis: 'hobbs', meterStart: reader.readMeterHours('hobbsStart'), meterEnd: hobbsEnd };
+    return {
+      rateBasis: 'hobbs',
+      meterStart: reader.readMeterHours('hobbsStart'),
+      meterEnd: hobbsEnd,
+    };
   }
   return { rateBasis: 'block', meterStart: null, meterEnd: null };
 }

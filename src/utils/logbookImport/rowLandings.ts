@@ -8,8 +8,16 @@ export interface DayNightCounts {
 
 type CountFields = Record<'total' | 'day' | 'night', ImportField>;
 
-const LANDING_FIELDS: CountFields = { total: 'landings', day: 'dayLandings', night: 'nightLandings' };
-const TAKEOFF_FIELDS: CountFields = { total: 'takeoffs', day: 'dayTakeoffs', night: 'nightTakeoffs' };
+const LANDING_FIELDS: CountFields = {
+  total: 'landings',
+  day: 'dayLandings',
+  night: 'nightLandings',
+};
+const TAKEOFF_FIELDS: CountFields = {
+  total: 'takeoffs',
+  day: 'dayTakeoffs',
+  night: 'nightTakeoffs',
+};
 
 /** A count that the file does not split is by night only if the whole flight was. */
 export function splitCount(count: number, isAllNight: boolean): DayNightCounts {

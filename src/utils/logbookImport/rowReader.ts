@@ -1,4 +1,9 @@
-import { type DurationUnit, parseCellAmount, parseCellCount, parseCellDuration } from './cellFigures';
+import {
+  type DurationUnit,
+  parseCellAmount,
+  parseCellCount,
+  parseCellDuration,
+} from './cellFigures';
 import { isPlaceholderText, isTrueText } from './cellTerms';
 import { type ColumnFields, getFullHeading, type TableColumn } from './columnMatching';
 import type { ImportField } from './headings';
@@ -83,7 +88,11 @@ export class RowReader {
   }
 
   /** Null for an empty cell, and for one that `parse` rejects, which is also flagged. */
-  readValue<Value>(field: ImportField, parse: CellParser<Value>, flagReason: FlagReason = 'unreadableValue'): Value | null {
+  readValue<Value>(
+    field: ImportField,
+    parse: CellParser<Value>,
+    flagReason: FlagReason = 'unreadableValue',
+  ): Value | null {
     const text = this.getText(field);
     if (text === '') return null;
     const value = parse(text);

@@ -1,5 +1,4 @@
 import { parseCapacity } from './cellTerms';
-
 import type { RowReader } from './rowReader';
 import { formatDuration } from '../format/durations';
 import { type Capacity, MAX_TEXT_LENGTHS } from '../logbook/records';
@@ -13,10 +12,17 @@ type RoleMinutes = Record<(typeof CAPACITY_PRECEDENCE)[number], number>;
 
 function readRoleMinutes(reader: RowReader, blockMinutes: number): RoleMinutes {
   return {
-    instructor: reader.readMinutes('instructor', blockMinutes) || reader.readMinutes('examiner', blockMinutes),
+    instructor:
+      reader.readMinutes('instructor', blockMinutes) ||
+      reader.readMinutes('examiner', blockMinutes),
     p1s: reader.readMinutes('p1s', blockMinutes),
-    put: reader.readMinutes('put', blockMinutes) || reader.readMinutes('dayPut', blockMinutes) + reader.readMinutes('nightPut', blockMinutes),
-    p1: reader.readMinutes('p1', blockMinutes) || reader.readMinutes('dayP1', blockMinutes) + reader.readMinutes('nightP1', blockMinutes) || reader.readMinutes('solo', blockMinutes),
+    put:
+      reader.readMinutes('put', blockMinutes) ||
+      reader.readMinutes('dayPut', blockMinutes) + reader.readMinutes('nightPut', blockMinutes),
+    p1:
+      reader.readMinutes('p1', blockMinutes) ||
+      reader.readMinutes('dayP1', blockMinutes) + reader.readMinutes('nightP1', blockMinutes) ||
+      reader.readMinutes('solo', blockMinutes),
     p2: reader.readMinutes('p2', blockMinutes),
   };
 }

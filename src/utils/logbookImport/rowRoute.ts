@@ -15,7 +15,11 @@ function splitRoute(route: string): string[] {
 }
 
 /** SkyDemon writes `EGHP Popham`. The code alone is what links a flight to the airfield guide. */
-function readPlace(reader: RowReader, field: 'departure' | 'arrival', format: LogbookFormat): string {
+function readPlace(
+  reader: RowReader,
+  field: 'departure' | 'arrival',
+  format: LogbookFormat,
+): string {
   const text = reader.getText(field);
   return format.name === 'skydemon' ? text.replace(/^([A-Z]{4}) .*/, '$1') : text;
 }

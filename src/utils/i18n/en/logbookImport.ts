@@ -199,7 +199,8 @@ export const logbookImport = {
     },
     utf16: {
       title: 'Save it as CSV UTF-8',
-      message: 'This file is UTF-16 Unicode text. Open it in a spreadsheet and save it as CSV UTF-8.',
+      message:
+        'This file is UTF-16 Unicode text. Open it in a spreadsheet and save it as CSV UTF-8.',
     },
     notALogbook: {
       title: 'That isn’t a logbook',

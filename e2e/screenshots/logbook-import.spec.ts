@@ -1,0 +1,59 @@
+import { getDemoEmail } from '../../dev/demoAccounts';
+import { captureScreen, scrollScreen } from '../support/captureScreen';
+import { chooseFile, openLogbookMenuItem } from '../support/files';
+import { test } from '../support/phone';
+
+const SPREADSHEET = `Date,A/C Type,Reg,Captain,From,To,P1,P/UT,Night,Ldgs,Cost,Weather
+03/04/2026,C152,G-TEST,A Jones,EGHP,EGHP,,1:05,,6,£214.50,Hazy
+11/04/2026,C152,G-TEST,Self,EGHP,EGHN,0:50,,,1,£125.00,CAVOK
+11/04/2026,C152,G-TEST,Self,EGHN,EGHP,0:45,,1:45,one,£112.50,CAVOK
+June,PA-28,G-DEMO,Self,EGHP,EGBP,0:55,,,1,£165.00,Showers
+05/07/2026,PA-28,G-DEMO,Self,EGBP,EGHP,1:00,,,1,£180.00,
+Total,,,,,,3:30,1:05,,10,£797.00,`;
+
+test('import', async ({ openPhone }) => {
+  const phone = await openPhone({ tab: 'Logbook' });
+  await openLogbookMenuItem(phone, /^Import/);
+  await captureScreen(phone, 'import/start');
+  await chooseFile(phone, 'My flying.csv', SPREADSHEET);
+  await captureScreen(phone, 'import/preview');
+  await scrollScreen(phone);
+  await captureScreen(phone, 'import/preview-end');
+  await phone.pressButton(/^Columns/);
+  await captureScreen(phone, 'import/columns');
+  await phone.pressButton('Done');
+  await phone.pressButton('Import 4 flights');
+  await captureScreen(phone, 'import/done');
+  await openLogbookMenuItem(phone, /^Import/);
+  await captureScreen(phone, 'import/last-import');
+  await chooseFile(phone, 'My flying.csv', SPREADSHEET);
+  await captureScreen(phone, 'import/up-to-date');
+});
+
+test('import of an unusable file', async ({ openPhone }) => {
+  const phone = await openPhone({ tab: 'Logbook' });
+  await openLogbookMenuItem(phone, /^Import/);
+  await chooseFile(phone, 'My flying.xlsx', 'PK\x03\x04');
+  await captureScreen(phone, 'import/refused');
+  await chooseFile(phone, 'My flying.csv', 'When,Kite,Aloft\n14/06/2026,G-TEST,1:10');
+  await captureScreen(phone, 'import/unmatched');
+  await phone.pressButton('Match columns');
+  await phone.pressButton(/^When/);
+  await captureScreen(phone, 'import/column-choice');
+});
+
+test('export', async ({ openPhone }) => {
+  const phone = await openPhone({ email: getDemoEmail('pilot'), tab: 'Logbook' });
+  await phone.getText('Popham → Sandown').waitFor();
+  await openLogbookMenuItem(phone, /^Export/);
+  await captureScreen(phone, 'export/pdf');
+  await phone.getControl('checkbox', 'Pick dates').click();
+  await phone.getControl('radio', /^Costs/).click();
+  await captureScreen(phone, 'export/dates');
+});
+
+test('export of an empty logbook', async ({ openPhone }) => {
+  const phone = await openPhone({ tab: 'Logbook' });
+  await openLogbookMenuItem(phone, /^Export/);
+  await captureScreen(phone, 'export/empty');
+});

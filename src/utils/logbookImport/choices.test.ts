@@ -1,0 +1,42 @@
+import { importText } from '../../../test/logbookFiles';
+
+function importTotals(...totals) {
+  return importText(`Date,Total\n${totals.map((total) => `2026-06-14,${total}`).join('\n')}`);
+}
+
+test('one month-first date decides the order of the whole file', () => {
+  const { flights, openQuestions } = importText('Date,Total\n03/04/2026,1\n04/13/2026,1');
+
+  expect(flights[0].date).toBe('2026-03-04');
+  expect(openQuestions.dateOrder).toBeUndefined();
+});
+
+test('the date order is asked, with day first offered, if no date decides it', () => {
+  const { flights, openQuestions } = importText('Date,Total\n03/04/2026,1');
+
+  expect(flights[0].date).toBe('2026-04-03');
+  expect(openQuestions.dateOrder).toBe('03/04/2026');
+});
+
+test.each([
+  ['hours', ['1.75', '1']],
+  ['minutes', ['105', '60']],
+  ['fractions of a day', ['0.072916667', '0.041666667']],
+])('totals in %s are recognised', (_, totals) => {
+  expect(importTotals(...totals).flights).toMatchObject([
+    { blockMinutes: 105 },
+    { blockMinutes: 60 },
+  ]);
+});
+
+test('the unit is asked if every total could be hours and minutes', () => {
+  expect(importTotals('1.30', '0.45').openQuestions.durationUnit).toBe('1.30');
+});
+
+test('times headed as local are converted from UK time', () => {
+  const { flights } = importText(
+    'Date,Off blocks (local),On blocks (local)\n2026-07-02,00:30,01:30',
+  );
+
+  expect(flights).toMatchObject([{ date: '2026-07-01', offBlocksAt: '2026-07-01T23:30:00Z' }]);
+});
