@@ -10,7 +10,7 @@ import { buildFlight } from '../test/builders';
 const SPREADSHEET = readFileSync('test/logbooks/spreadsheet.csv', 'utf8');
 
 async function importFile(phone, content, flightCount) {
-  await openLogbookMenuItem(phone, /^Import/);
+  await phone.pressButton(/^Import a logbook/);
   await chooseFile(phone, 'logbook.csv', content);
   await phone.pressButton(`Import ${flightCount} flights`);
   await phone.getControl('button', 'More options').waitFor();

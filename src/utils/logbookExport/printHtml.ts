@@ -28,6 +28,7 @@ const COLUMNS = PRINT_COLUMN_GROUPS.flatMap((group) => group.columns);
 const LABEL_COLUMN_COUNT = COLUMNS.findIndex((column) => 'total' in column);
 const BLANK_ROW = `<tr>${'<td></td>'.repeat(COLUMNS.length + 1)}</tr>`;
 const BLANK_LINE = '<i class="signature"></i>';
+const MAX_FULL_SIZE_TEXT_LENGTH = 16;
 const MAX_FULL_SIZE_TOTAL_LENGTH = '999:59'.length;
 
 /** Hours are always H:MM, because rounded decimals would not add up down a column. */
@@ -50,6 +51,11 @@ function renderTableHead(): string {
 <tr>${columnCells.join('')}</tr></thead>`;
 }
 
+function renderTextCell(text: string): string {
+  const className = text.length > MAX_FULL_SIZE_TEXT_LENGTH ? 'narrow' : '';
+  return `<td><div class="${className}">${escapeMarkup(text)}</div></td>`;
+}
+
 function renderEntry(
   { flight, remarks, remarksRowHeightMm }: PrintEntry,
   broughtForward: BroughtForward[],
@@ -58,7 +64,7 @@ function renderEntry(
   const isSession = flight.aircraftClass === 'simulator';
 
   function renderCell(column: PrintColumn): string {
-    if ('getText' in column) return `<td><div>${escapeMarkup(column.getText(flight))}</div></td>`;
+    if ('getText' in column) return renderTextCell(column.getText(flight));
     const figure = formatTotal(figures, column.total);
     return `<td>${figure && isBroughtForward(flight, broughtForward) ? `(${figure})` : figure}</td>`;
   }

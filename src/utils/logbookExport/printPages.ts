@@ -4,13 +4,13 @@ import { joinDetails } from '../format/text';
 import { t } from '../i18n';
 import type { AircraftClass, BroughtForward, Flight } from '../logbook/records';
 import { type DateRange, isInRange } from '../time/dateRanges';
-import { computeTotals, listAddedFlights, type Totals } from '../totals/totals';
+import { computeTotals, isBroughtForward, listAddedFlights, type Totals } from '../totals/totals';
 
 export const ROW_HEIGHT_MM = 7.5;
 export const LINE_HEIGHT_MM = 2.8;
 const BODY_HEIGHT_MM = 16 * ROW_HEIGHT_MM;
 // Both lengths allow for text in capitals, and for the space that word wrapping leaves unused.
-const REMARKS_CELL_LENGTH = 30;
+const REMARKS_CELL_LENGTH = 40;
 const FULL_WIDTH_LINE_LENGTH = 160;
 
 const SINGLE_ENGINE_CLASSES: (AircraftClass | null)[] = [
@@ -115,10 +115,10 @@ export function paginateLogbook(
   let runningTotals = computePrintTotals(earlierFlights, broughtForward);
   return splitByHeight(listPrintedFlights(flights, range).map(createEntry)).map((entries) => {
     const earlierTotals = runningTotals;
-    const pageTotals = computePrintTotals(
-      entries.map((entry) => entry.flight),
-      broughtForward,
-    );
+    const addedFlights = entries
+      .map((entry) => entry.flight)
+      .filter((flight) => !isBroughtForward(flight, broughtForward));
+    const pageTotals = computePrintTotals(addedFlights, []);
     runningTotals = addTotals(earlierTotals, pageTotals);
     const blankRowCount = Math.floor((BODY_HEIGHT_MM - measureHeightMm(entries)) / ROW_HEIGHT_MM);
     return {

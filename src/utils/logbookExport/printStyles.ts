@@ -11,11 +11,10 @@ header, footer { display: flex; justify-content: space-between; align-items: bas
 header { height: 9mm; }
 h1 { flex: 1; margin: 0; font-size: 13pt; line-height: 6mm; overflow: hidden; text-overflow: ellipsis; }
 h1 span { margin-left: 3mm; font-weight: normal; }
-table { width: 100%; table-layout: fixed; border-collapse: collapse; border: 0.8pt solid #0E1A2B; }
+table { width: 100%; table-layout: fixed; border-collapse: collapse; }
 th, td { padding: 0 0.3mm; border: 0.4pt solid #AAB4C2; text-align: center; }
 thead th { height: 6.5mm; background: #E9EDF2; font-size: 5.5pt; line-height: 2.2mm; }
 thead tr + tr th { font-weight: normal; }
-thead, tfoot { border: 0.8pt solid #0E1A2B; }
 tbody tr { height: ${ROW_HEIGHT_MM}mm; }
 td div { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; overflow-wrap: anywhere; }
 .remarks { padding: 0 1mm; text-align: left; overflow-wrap: anywhere; }
@@ -24,7 +23,7 @@ td div { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp:
 tfoot tr { height: 5.5mm; background: #F3F5F8; }
 tfoot th { padding-right: 2mm; font-weight: inherit; text-align: right; }
 tfoot tr:last-child { background: #FFF1D2; font-weight: bold; }
-.narrow { font-size: 5.5pt; }
+.narrow { font-size: 5.5pt; line-height: 2.2mm; -webkit-line-clamp: 3; }
 footer { margin-top: 12mm; }
 .signature { display: inline-block; width: 70mm; margin-left: 2mm; border-bottom: 0.6pt solid; }
 `;
