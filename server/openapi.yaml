@@ -332,6 +332,170 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /bookings:
+    get:
+      operationId: bookingsList
+      parameters:
+      - in: query
+        name: endsAt
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: query
+        name: startsAt
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: syndicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBookingList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: bookingsCreate
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBooking'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/{bookingId}:
+    put:
+      operationId: bookingsUpdate
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingInput'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: bookingsDestroy
+      parameters:
+      - in: path
+        name: bookingId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bookings
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/upcoming:
+    get:
+      operationId: bookingsUpcomingList
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - bookings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBookingList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /contributions:
     get:
       operationId: contributionsList
@@ -1000,6 +1164,460 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /syndicate-charges:
+    get:
+      operationId: syndicateChargesList
+      description: List the user's own charges, including those from syndicates that
+        they have left.
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - syndicate-charges
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSyndicateChargeList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /syndicates:
+    get:
+      operationId: syndicatesList
+      tags:
+      - syndicates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Syndicate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: syndicatesCreate
+      tags:
+      - syndicates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSyndicate'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Syndicate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /syndicates/{syndicateId}:
+    put:
+      operationId: syndicatesUpdate
+      parameters:
+      - in: path
+        name: syndicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - syndicates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyndicateSettings'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Syndicate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /syndicates/{syndicateId}/flights:
+    get:
+      operationId: syndicatesFlightsList
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: path
+        name: syndicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - syndicates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSyndicateFlightList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: syndicatesFlightsCreate
+      parameters:
+      - in: path
+        name: syndicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - syndicates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSyndicateFlight'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyndicateCharge'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /syndicates/{syndicateId}/flights/{flightId}:
+    get:
+      operationId: syndicatesFlightsRetrieve
+      parameters:
+      - in: path
+        name: flightId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: syndicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - syndicates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyndicateFlight'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: syndicatesFlightsUpdate
+      parameters:
+      - in: path
+        name: flightId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: syndicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - syndicates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyndicateFlightInput'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyndicateCharge'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: syndicatesFlightsDestroy
+      description: Mark the flight as void.
+      parameters:
+      - in: path
+        name: flightId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: syndicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - syndicates
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /syndicates/{syndicateId}/invite-code:
+    post:
+      operationId: syndicatesInviteCodeCreate
+      parameters:
+      - in: path
+        name: syndicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - syndicates
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: syndicatesInviteCodeDestroy
+      parameters:
+      - in: path
+        name: syndicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - syndicates
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /syndicates/{syndicateId}/members/{memberId}:
+    put:
+      operationId: syndicatesMembersUpdate
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: syndicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - syndicates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyndicateRole'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: syndicatesMembersDestroy
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: syndicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - syndicates
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /syndicates/{syndicateId}/statement:
+    get:
+      operationId: syndicatesStatementRetrieve
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^(19|20)[0-9]{2}-(0[1-9]|1[0-2])$
+          minLength: 1
+        required: true
+      - in: path
+        name: syndicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - syndicates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Statement'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /syndicates/join:
+    post:
+      operationId: syndicatesJoinCreate
+      tags:
+      - syndicates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteCode'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Syndicate'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AcceptedChange:
@@ -1561,6 +2179,61 @@ components:
       required:
       - amountGbp
       - fromDate
+    Booking:
+      type: object
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 200
+        id:
+          type: string
+          format: uuid
+        syndicateId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - flight
+          - maintenance
+          type: string
+          x-spec-enum-id: 57343843ec5cb3ed
+        registration:
+          type: string
+        member:
+          oneOf:
+          - $ref: '#/components/schemas/SyndicatePerson'
+          - type: 'null'
+      required:
+      - endsAt
+      - id
+      - kind
+      - member
+      - note
+      - registration
+      - startsAt
+      - syndicateId
+    BookingInput:
+      type: object
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 200
+      required:
+      - endsAt
+      - note
+      - startsAt
     BroughtForward:
       type: object
       properties:
@@ -2193,6 +2866,15 @@ components:
       - isComplete
       - removedIds
       - version
+    InviteCode:
+      type: object
+      description: Accepts a code in either case, with spaces or hyphens.
+      properties:
+        inviteCode:
+          type: string
+          maxLength: 30
+      required:
+      - inviteCode
     LocalChange:
       type: object
       properties:
@@ -2410,6 +3092,162 @@ components:
       - latitude
       - longitude
       - name
+    NewBooking:
+      type: object
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 200
+        id:
+          type: string
+          format: uuid
+        syndicateId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - flight
+          - maintenance
+          type: string
+          x-spec-enum-id: 57343843ec5cb3ed
+      required:
+      - endsAt
+      - id
+      - kind
+      - note
+      - startsAt
+      - syndicateId
+    NewSyndicate:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        registration:
+          type: string
+          maxLength: 20
+        aircraftType:
+          type: string
+          maxLength: 60
+        aircraftClass:
+          enum:
+          - sep
+          - sepSea
+          - mep
+          - tmg
+          - microlightThreeAxis
+          - microlightFlexwing
+          - simulator
+          - other
+          type: string
+          x-spec-enum-id: 7dc064e8d16da390
+        meterKind:
+          enum:
+          - tacho
+          - hobbs
+          type: string
+          x-spec-enum-id: aea174e5841ea919
+        hourlyRateGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fuelPricePerLitreGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        openingMeterReading:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        openingEngineHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        openingAirframeHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        checkDueAirframeHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        checkDueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        id:
+          type: string
+          format: uuid
+      required:
+      - aircraftClass
+      - aircraftType
+      - checkDueAirframeHours
+      - checkDueDate
+      - fuelPricePerLitreGbp
+      - hourlyRateGbp
+      - id
+      - meterKind
+      - name
+      - openingAirframeHours
+      - openingEngineHours
+      - openingMeterReading
+      - registration
+    NewSyndicateFlight:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        meterStart:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        meterEnd:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        airframeHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fuelLitres:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        id:
+          type: string
+          format: uuid
+        fuelPaidGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+      required:
+      - airframeHours
+      - date
+      - fuelLitres
+      - fuelPaidGbp
+      - id
+      - meterEnd
+      - meterStart
     Notice:
       type: object
       properties:
@@ -2528,6 +3366,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AircraftType'
+    PaginatedBookingList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Booking'
     PaginatedContributionList:
       type: object
       required:
@@ -2643,6 +3504,52 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ReviewItem'
+    PaginatedSyndicateChargeList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyndicateCharge'
+    PaginatedSyndicateFlightList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyndicateFlight'
     PatchedMyAirfieldChanges:
       type: object
       properties:
@@ -3293,6 +4200,554 @@ components:
       - accessToken
       - profile
       - refreshToken
+    Statement:
+      type: object
+      properties:
+        totals:
+          $ref: '#/components/schemas/StatementTotals'
+        accounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatementAccount'
+      required:
+      - accounts
+      - totals
+    StatementAccount:
+      type: object
+      properties:
+        pilot:
+          oneOf:
+          - $ref: '#/components/schemas/SyndicatePerson'
+          - type: 'null'
+        totals:
+          $ref: '#/components/schemas/StatementTotals'
+        charges:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyndicateCharge'
+      required:
+      - charges
+      - pilot
+      - totals
+    StatementTotals:
+      type: object
+      properties:
+        meterHours:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        chargesGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fuelCreditGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        dueGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+      required:
+      - chargesGbp
+      - dueGbp
+      - fuelCreditGbp
+      - meterHours
+    Syndicate:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        registration:
+          type: string
+          maxLength: 20
+        aircraftType:
+          type: string
+          maxLength: 60
+        aircraftClass:
+          enum:
+          - sep
+          - sepSea
+          - mep
+          - tmg
+          - microlightThreeAxis
+          - microlightFlexwing
+          - simulator
+          - other
+          type: string
+          x-spec-enum-id: 7dc064e8d16da390
+        meterKind:
+          enum:
+          - tacho
+          - hobbs
+          type: string
+          x-spec-enum-id: aea174e5841ea919
+        hourlyRateGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fuelPricePerLitreGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        openingMeterReading:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        openingEngineHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        openingAirframeHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        checkDueAirframeHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        checkDueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - admin
+          - member
+          type: string
+          x-spec-enum-id: 13f41d897b84c2c5
+        joinedAt:
+          type: string
+          format: date-time
+        inviteCode:
+          type:
+          - string
+          - 'null'
+          description: Null if revoked, or if the user is not an admin.
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyndicateMember'
+        meterReading:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        engineHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        airframeHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        hoursToCheck:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: Negative if the check is overdue.
+        month:
+          type: string
+          description: The current month, as YYYY-MM.
+        monthDueGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: The user's amount due for `month`.
+      required:
+      - aircraftClass
+      - aircraftType
+      - airframeHours
+      - checkDueAirframeHours
+      - checkDueDate
+      - engineHours
+      - fuelPricePerLitreGbp
+      - hourlyRateGbp
+      - hoursToCheck
+      - id
+      - inviteCode
+      - joinedAt
+      - members
+      - meterKind
+      - meterReading
+      - month
+      - monthDueGbp
+      - name
+      - openingAirframeHours
+      - openingEngineHours
+      - openingMeterReading
+      - registration
+      - role
+    SyndicateBilling:
+      type: object
+      properties:
+        charge:
+          $ref: '#/components/schemas/SyndicateCharge'
+        corrections:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyndicateCorrection'
+      required:
+      - charge
+      - corrections
+    SyndicateCharge:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        meterStart:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        meterEnd:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        airframeHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fuelLitres:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        id:
+          type: string
+          format: uuid
+        fuelPaidGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        syndicateId:
+          type: string
+          format: uuid
+        syndicateName:
+          type: string
+        registration:
+          type: string
+        meterKind:
+          enum:
+          - tacho
+          - hobbs
+          type: string
+          x-spec-enum-id: aea174e5841ea919
+        hourlyRateGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        chargeGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: Meter hours × hourlyRateGbp.
+        costGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: chargeGbp − fuelPaidGbp. Negative for a credit.
+        isVoid:
+          type: boolean
+      required:
+      - airframeHours
+      - chargeGbp
+      - costGbp
+      - date
+      - fuelLitres
+      - fuelPaidGbp
+      - hourlyRateGbp
+      - id
+      - isVoid
+      - meterEnd
+      - meterKind
+      - meterStart
+      - registration
+      - syndicateId
+      - syndicateName
+    SyndicateCorrection:
+      type: object
+      properties:
+        id:
+          type: integer
+        author:
+          oneOf:
+          - $ref: '#/components/schemas/SyndicatePerson'
+          - type: 'null'
+        createdAt:
+          type: string
+          format: date-time
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyndicateFlightChange'
+      required:
+      - author
+      - changes
+      - createdAt
+      - id
+    SyndicateFlight:
+      type: object
+      description: '`billing` is null unless the user is the flight''s pilot or an
+        admin.'
+      properties:
+        date:
+          type: string
+          format: date
+        meterStart:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        meterEnd:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        airframeHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fuelLitres:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        id:
+          type: string
+          format: uuid
+        pilot:
+          oneOf:
+          - $ref: '#/components/schemas/SyndicatePerson'
+          - type: 'null'
+        isVoid:
+          type: boolean
+        billing:
+          oneOf:
+          - $ref: '#/components/schemas/SyndicateBilling'
+          - type: 'null'
+          readOnly: true
+      required:
+      - airframeHours
+      - billing
+      - date
+      - fuelLitres
+      - id
+      - isVoid
+      - meterEnd
+      - meterStart
+      - pilot
+    SyndicateFlightChange:
+      type: object
+      properties:
+        field:
+          enum:
+          - date
+          - meter_start
+          - meter_end
+          - airframe_hours
+          - fuel_litres
+          - fuel_paid_gbp
+          - hourly_rate_gbp
+          - is_void
+          type: string
+          x-spec-enum-id: 0db2a7e9a5ca6181
+        oldValue:
+          type:
+          - string
+          - 'null'
+        newValue:
+          type:
+          - string
+          - 'null'
+      required:
+      - field
+      - newValue
+      - oldValue
+    SyndicateFlightInput:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        meterStart:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        meterEnd:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        airframeHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fuelLitres:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fuelPaidGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        hourlyRateGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: Admins only.
+      required:
+      - airframeHours
+      - date
+      - fuelLitres
+      - fuelPaidGbp
+      - meterEnd
+      - meterStart
+    SyndicateMember:
+      type: object
+      properties:
+        role:
+          enum:
+          - admin
+          - member
+          type: string
+          x-spec-enum-id: 13f41d897b84c2c5
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+      - role
+    SyndicatePerson:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+    SyndicateRole:
+      type: object
+      properties:
+        role:
+          enum:
+          - admin
+          - member
+          type: string
+          x-spec-enum-id: 13f41d897b84c2c5
+      required:
+      - role
+    SyndicateSettings:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        registration:
+          type: string
+          maxLength: 20
+        aircraftType:
+          type: string
+          maxLength: 60
+        aircraftClass:
+          enum:
+          - sep
+          - sepSea
+          - mep
+          - tmg
+          - microlightThreeAxis
+          - microlightFlexwing
+          - simulator
+          - other
+          type: string
+          x-spec-enum-id: 7dc064e8d16da390
+        meterKind:
+          enum:
+          - tacho
+          - hobbs
+          type: string
+          x-spec-enum-id: aea174e5841ea919
+        hourlyRateGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        fuelPricePerLitreGbp:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        openingMeterReading:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        openingEngineHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        openingAirframeHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        checkDueAirframeHours:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        checkDueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - aircraftClass
+      - aircraftType
+      - checkDueAirframeHours
+      - checkDueDate
+      - fuelPricePerLitreGbp
+      - hourlyRateGbp
+      - meterKind
+      - name
+      - openingAirframeHours
+      - openingEngineHours
+      - openingMeterReading
+      - registration
     Track:
       type: object
       properties:

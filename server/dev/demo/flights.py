@@ -31,6 +31,8 @@ CLUB_AIRCRAFT = {
 }
 INSTRUCTION_RATE_GBP = Decimal(48)
 LATEST_TACHO = Decimal("3412.6")
+# The tacho hours that each other member flies between two of the pilot's days.
+OTHER_MEMBER_HOURS = {"member": Decimal("1.3"), "admin": Decimal("0.9")}
 TRACKED_FLIGHT_COUNT = 8
 # ICAO code: typical block minutes from home, and a sample landing fee.
 DESTINATIONS = {
@@ -152,22 +154,30 @@ def build_tacho_values(tacho_end: Decimal, block_minutes: int) -> dict[str, Any]
 def build_flights(airfields: dict[str | None, Airfield]) -> list[dict[str, Any]]:
     flights = []
     tacho = LATEST_TACHO
-    for index, leg in enumerate(plan_legs()):
+    legs = plan_legs()
+    days_ago = legs[0].days_ago
+    for index, leg in enumerate(legs):
         if leg.is_lesson:
             values = build_lesson_values(leg.block_minutes)
         else:
+            if leg.days_ago != days_ago:
+                days_ago = leg.days_ago
+                tacho -= sum(OTHER_MEMBER_HOURS.values())
             values = build_tacho_values(tacho, leg.block_minutes)
+            values["syndicate_flight_id"] = get_demo_id(f"syndicate-flight/{days_ago}")
             tacho = values["meter_start"]
         flights.append(build_flight(index, leg, airfields) | values)
     return flights
 
 
+def load_airfields() -> dict[str | None, Airfield]:
+    airfields = Airfield.objects.filter(icao__in=[HOME, *DESTINATIONS])
+    return {airfield.icao: airfield for airfield in airfields}
+
+
 def load_demo_data() -> None:
     pilot = get_demo_user("pilot")
-    airfields = {
-        airfield.icao: airfield
-        for airfield in Airfield.objects.filter(icao__in=[HOME, *DESTINATIONS])
-    }
+    airfields = load_airfields()
     fleet = [
         {**aircraft, "id": get_demo_id(f"aircraft/{aircraft['registration']}")}
         for aircraft in (GROUP_AIRCRAFT, CLUB_AIRCRAFT)

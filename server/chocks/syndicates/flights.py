@@ -1,0 +1,61 @@
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.shortcuts import get_object_or_404
+
+from chocks.accounts.models import User
+from chocks.syndicates.access import lock_syndicate, require_admin
+from chocks.syndicates.errors import IdInUseError
+from chocks.syndicates.models import SyndicateFlight
+
+
+def apply_correction(flight: SyndicateFlight, author: User, values: dict[str, Any]) -> None:
+    changes = [
+        {"field": field, "old_value": getattr(flight, field), "new_value": value}
+        for field, value in values.items()
+        if getattr(flight, field) != value
+    ]
+    if not changes:
+        return
+    for field, value in values.items():
+        setattr(flight, field, value)
+    flight.save()
+    flight.corrections.create(author=author, changes=changes)
+
+
+@transaction.atomic
+def log_flight(*, user: User, syndicate_id: UUID, id: UUID, **values: Any) -> SyndicateFlight:
+    """Log a flight at the syndicate's current rate.
+
+    A retry with the same `id` can carry an edit made after a lost response. It is applied as a
+    correction, unless the flight has been corrected since.
+    """
+    syndicate = lock_syndicate(user, syndicate_id).syndicate
+    flight, is_created = SyndicateFlight.objects.get_or_create(
+        id=id,
+        defaults={
+            **values,
+            "syndicate": syndicate,
+            "pilot": user,
+            "hourly_rate_gbp": syndicate.hourly_rate_gbp,
+        },
+    )
+    if (flight.syndicate_id, flight.pilot_id) != (syndicate_id, user.id):
+        raise IdInUseError
+    if not is_created and not flight.corrections.exists():
+        apply_correction(flight, user, values)
+    return flight
+
+
+@transaction.atomic
+def correct_flight(
+    *, user: User, syndicate_id: UUID, flight_id: UUID, **values: Any
+) -> SyndicateFlight:
+    """A pilot corrects their own readings. Only an admin changes a rate or another's flight."""
+    membership = lock_syndicate(user, syndicate_id)
+    flight = get_object_or_404(membership.syndicate.flights, id=flight_id)
+    if flight.pilot_id != user.id or "hourly_rate_gbp" in values:
+        require_admin(membership)
+    apply_correction(flight, user, values)
+    return flight
