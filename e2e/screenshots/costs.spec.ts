@@ -1,5 +1,5 @@
 import { getDemoEmail } from '../../dev/demoAccounts';
-import { buildFlight } from '../../test/builders';
+import { buildAircraft, buildFlight } from '../../test/builders';
 import { captureScreen, scrollScreen } from '../support/captureScreen';
 import { getRelativeDate, openLogbookView } from '../support/logbookViews';
 import { test } from '../support/phone';
@@ -47,6 +47,7 @@ test('expenses', async ({ openPhone }) => {
 test('flights without a cost', async ({ openPhone }) => {
   const date = getRelativeDate(-3);
   const phone = await openLogbookView(openPhone, 'Costs', {
+    aircraft: [buildAircraft()],
     flight: [
       buildFlight({ date }),
       buildFlight({ date, aircraftCostGbp: '180.00', passengerContributionGbp: '60.00' }),

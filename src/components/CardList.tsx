@@ -31,6 +31,7 @@ export function CardList<Item>({
           {renderRow(item)}
         </ListCardItem>
       )}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={{ paddingBottom: CARD_GAP }}

@@ -21,6 +21,8 @@ export function PeriodStepper({
   onChange,
 }: PeriodStepperProps): ReactNode {
   const { t } = useTranslation();
+  const isOnlyPeriod = offset === 0 && !hasEarlierPeriod;
+  if (isOnlyPeriod) return <Text variant="caption">{label}</Text>;
   return (
     <Row gap={0} justify="space-between" style={styles.stepper}>
       <IconButton

@@ -57,7 +57,7 @@ function BarColumn({
       onPress={() => bar.onPress()}
       style={styles.column}
     >
-      <Column gap={1.5} justify="flex-end" style={[styles.stack, bar.isDimmed && styles.dimmed]}>
+      <Column gap={1.5} justify="flex-end" style={styles.stack}>
         {bar.segments
           .filter(({ value }) => value > 0)
           .map(({ value, color }) => (
@@ -65,7 +65,10 @@ function BarColumn({
               key={color}
               style={[
                 styles.segment,
-                { height: (value / axisMax) * PLOT_HEIGHT, backgroundColor: colors[color] },
+                {
+                  height: (value / axisMax) * PLOT_HEIGHT,
+                  backgroundColor: colors[bar.isDimmed ? 'chartBarMuted' : color],
+                },
               ]}
             />
           ))}
@@ -131,7 +134,6 @@ const styles = StyleSheet.create({
   bars: { marginLeft: AXIS_WIDTH, marginTop: LABEL_HEIGHT / 2 },
   column: { flex: 1, alignItems: 'center', gap: 5 },
   stack: { height: PLOT_HEIGHT, width: '68%', maxWidth: 40 },
-  dimmed: { opacity: 0.25 },
   segment: { minHeight: 2, borderRadius: 3.5 },
   barLabel: { width: 28, height: LABEL_HEIGHT, alignItems: 'center' },
   swatch: { width: 9, height: 9, borderRadius: 3 },

@@ -33,15 +33,9 @@ export function CostChart({ summary }: { summary: CostSummary }): ReactNode {
           }),
         )}
       />
-      <Row gap={0} justify="center" isWrapping style={{ columnGap: 16 }}>
-        <LegendItem
-          color="chartBar"
-          label={`${t('costs.direct')} ${formatPenceAsWholeGbp(summary.directPence)}`}
-        />
-        <LegendItem
-          color="accent"
-          label={`${t('costs.fixed')} ${formatPenceAsWholeGbp(summary.fixedPence)}`}
-        />
+      <Row gap={16} justify="center">
+        <LegendItem color="chartBar" label={t('costs.direct')} />
+        <LegendItem color="accent" label={t('costs.fixed')} />
       </Row>
     </Column>
   );

@@ -110,12 +110,16 @@ export function CostSummaryCard({
       <CostChart summary={summary} />
       <Divider />
       <StatRow>
-        <HourlyStat label={t('costs.allInHourly')} hourlyPence={summary.allInHourlyPence} />
-        <HourlyStat label={t('costs.directHourly')} hourlyPence={summary.directHourlyPence} />
-        {period.kind !== 'month' && (
-          <Stat label={t('costs.perMonth')} value={formatPenceAsWholeGbp(summary.monthlyPence)} />
-        )}
-        <Stat label={t('costs.hoursFlown')} value={formatHours(summary.flightMinutes)} />
+        <Row style={styles.statPair}>
+          <HourlyStat label={t('costs.allInHourly')} hourlyPence={summary.allInHourlyPence} />
+          <HourlyStat label={t('costs.directHourly')} hourlyPence={summary.directHourlyPence} />
+        </Row>
+        <Row style={styles.statPair}>
+          {period.kind !== 'month' && (
+            <Stat label={t('costs.perMonth')} value={formatPenceAsWholeGbp(summary.monthlyPence)} />
+          )}
+          <Stat label={t('costs.hoursFlown')} value={formatHours(summary.flightMinutes)} />
+        </Row>
       </StatRow>
     </Card>
   );
@@ -125,4 +129,6 @@ const styles = StyleSheet.create({
   // The chip's touch target is taller than the caption beside it.
   header: { marginTop: -6, marginBottom: -10 },
   total: { alignSelf: 'flex-start' },
+  // On a narrow phone the four stats wrap as two pairs.
+  statPair: { flexGrow: 1 },
 });

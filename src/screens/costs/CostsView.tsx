@@ -15,10 +15,10 @@ import { useCostItems } from '../../state/costs/costItems';
 import { useRecords } from '../../state/logbook/records';
 import { type CostItem, hasCost } from '../../utils/costs/costItems';
 import type { CostPeriod } from '../../utils/costs/costPeriods';
-import { computeCostSummary } from '../../utils/costs/costSummary';
+import { computeCostSummary, listFlightsWithoutCost } from '../../utils/costs/costSummary';
 import { FirstPullGate } from '../logbook/FirstPullGate';
 
-function EmptyCosts(): ReactNode {
+function EmptyCosts({ items }: { items: CostItem[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -41,6 +41,7 @@ function EmptyCosts(): ReactNode {
           onPress={() => navigation.navigate('AircraftList')}
         />
       </ListCard>
+      <FlightsWithoutCostCard flights={listFlightsWithoutCost(items)} />
     </FirstPullGate>
   );
 }
@@ -65,7 +66,11 @@ export function CostsView(): ReactNode {
   const hasExpenses = useRecords('expense').length > 0;
   return (
     <ScrollContent>
-      {hasExpenses || items.some(hasCost) ? <CostReport items={items} /> : <EmptyCosts />}
+      {hasExpenses || items.some(hasCost) ? (
+        <CostReport items={items} />
+      ) : (
+        <EmptyCosts items={items} />
+      )}
     </ScrollContent>
   );
 }

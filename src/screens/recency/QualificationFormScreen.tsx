@@ -36,10 +36,8 @@ export function QualificationFormScreen({ route }: ScreenProps<'QualificationFor
 
   const submitQualification = handleSubmit(async (values) => {
     const qualification = { ...values, id: existing?.id ?? randomUUID() };
-    const isSaved = await saveAndLeave(
-      qualification,
-      t('recency.form.saved', { name: getQualificationName(qualification) }),
-    );
+    const name = isLicence ? t('recency.kinds.licence') : getQualificationName(qualification);
+    const isSaved = await saveAndLeave(qualification, t('recency.form.saved', { name }));
     if (isSaved && values.isReminderEnabled && values.expiryDate !== null)
       await requestPermission();
   });

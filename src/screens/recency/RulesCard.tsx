@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, ListCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -32,7 +34,12 @@ export function RulesCard({ rule }: { rule: ClassRule }): ReactNode {
                 </Text>
                 <Text variant="caption">{t(`recency.rules.${name}.source`)}</Text>
               </View>
-              <Text>{t(`recency.rules.${name}.text`)}</Text>
+              {t(`recency.rules.${name}.points`, { returnObjects: true }).map((point) => (
+                <Row key={point} gap={4} align="flex-start">
+                  <Icon name="circle-small" size={21} color="textSecondary" />
+                  <Text>{point}</Text>
+                </Row>
+              ))}
             </Card>
           ))}
         </Sheet>

@@ -86,6 +86,7 @@ export function DocumentFields({
             control={control}
             name="name"
             label={t('recency.form.name')}
+            placeholder={t('recency.form.namePlaceholder')}
             maxLength={MAX_NAME_LENGTH}
           />
         ) : (

@@ -9,7 +9,6 @@ import { useToday } from '../../state/clock';
 import { useRecords } from '../../state/logbook/records';
 import { useDurationFormatter } from '../../state/preferences';
 import { useMonthlyHours } from '../../state/totals/totals';
-import { sumBy } from '../../utils/collections';
 import { describeMonthsRange, getTwelveMonthsRange } from '../../utils/totals/periods';
 import { useFlightListLink } from '../logbook/useFlightListLink';
 
@@ -24,10 +23,7 @@ export function MonthlyHoursSection(): ReactNode {
   if (!firstFlight) return null;
 
   return (
-    <Section
-      title={t('totals.hoursByMonth')}
-      detail={formatHours(sumBy(months, (month) => month.minutes))}
-    >
+    <Section title={t('totals.hoursByMonth')}>
       <Card>
         <PeriodStepper
           label={describeMonthsRange(range)}

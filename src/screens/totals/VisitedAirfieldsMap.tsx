@@ -8,7 +8,9 @@ import { radii } from '../../components/theme/metrics';
 import { computeBounds } from '../../utils/geo/bounds';
 import type { VisitedAirfield } from '../../utils/totals/visitedAirfields';
 
-const MARGIN_NM = 15;
+const MARGIN_NM = 8;
+/** Keeps the outermost markers and their names inside the frame. */
+const PADDING = { top: 20, right: 36, bottom: 24, left: 36 };
 /** More names than this would cover one another. */
 const MAX_LABEL_COUNT = 12;
 
@@ -49,6 +51,7 @@ export function VisitedAirfieldsMap({
       <MapView
         accessibilityLabel={t('totals.airfields.map')}
         bounds={bounds}
+        padding={PADDING}
         markers={markers}
         isInteractive={onSelect !== undefined}
       />

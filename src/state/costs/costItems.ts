@@ -14,17 +14,7 @@ export function useCostItems(): CostItem[] {
   return useMemo(() => listCostItems(flights, expenses, today), [flights, expenses, today]);
 }
 
-/** Sets the aircraft line of every one of `flights`, in one transaction. */
-export function saveAircraftCosts(
-  logbook: Logbook,
-  flights: Flight[],
-  aircraftCostGbp: string | null,
-): Promise<void> {
-  return logbook.saveChanges(
-    flights.map((flight) => ({
-      kind: 'flight',
-      id: flight.id,
-      record: { ...flight, aircraftCostGbp },
-    })),
-  );
+/** Saves `flights` in one transaction. */
+export function saveFlights(logbook: Logbook, flights: Flight[]): Promise<void> {
+  return logbook.saveChanges(flights.map((record) => ({ kind: 'flight', id: record.id, record })));
 }

@@ -108,7 +108,7 @@ function splitForChart(
     : splitByMonth(items, range);
 }
 
-function listFlightsWithoutCost(items: CostItem[]): Flight[] {
+export function listFlightsWithoutCost(items: CostItem[]): Flight[] {
   return items
     .filter((item) => item.flightMinutes > 0 && !hasCost(item))
     .flatMap(({ source }) => (source.kind === 'flight' ? [source.record] : []));

@@ -9,8 +9,8 @@ export const EXPENSE_CATEGORIES = [
   'hangarage',
   'insurance',
   'maintenance',
-  'medicalAndLicence',
   'kit',
+  'medicalAndLicence',
   'other',
 ] as const satisfies Expense['category'][];
 

@@ -23,6 +23,7 @@ export interface ExperienceNote {
     | 'periodNotStarted'
     | 'finalYearNotStarted'
     | 'firstYearMayCount'
+    | 'refresherNotMarked'
     | 'commandTimeUnconfirmed'
     | 'dependsOnP1s'
     | 'dependsOnCheck'

@@ -77,6 +77,16 @@ function findTrainingNote(
   return metCountOverPeriod > counted.filter(isMet).length ? { name: 'firstYearMayCount' } : null;
 }
 
+function findUnmarkedLessonNote(training: Requirement[], flights: Flight[]): ExperienceNote | null {
+  const needsRefresher = training.some(
+    (requirement) => requirement.name === 'refresher' && !isMet(requirement),
+  );
+  const lesson = flights.find(
+    (flight) => flight.capacity === 'put' && flight.trainingMark === null,
+  );
+  return needsRefresher && lesson ? { name: 'refresherNotMarked', date: lesson.date } : null;
+}
+
 function findCheckNote(flights: Flight[]): ExperienceNote | null {
   const check = flights.find(isPassedTest);
   return check ? { name: 'checkMayCount', date: check.date } : null;
@@ -110,6 +120,7 @@ export function computeRevalidation(
     findStartNote(period, finalYear, today),
     findCommandTimeNote(rule, periodFlights),
     findTrainingNote(rule, training, periodFlights),
+    findUnmarkedLessonNote(training, finalYearFlights),
     isComplete ? null : findCheckNote(finalYearFlights),
   ].filter((note) => note !== null);
   return { requirements, notes, metUntilDate: isComplete ? expiryDate : null };

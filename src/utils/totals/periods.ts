@@ -47,11 +47,13 @@ export function countCalendarMonths({ startDate, endDate }: DateRange): number {
   return getMonthIndex(endDate) - getMonthIndex(startDate) + 1;
 }
 
-/** `February 2026 to January 2027`, or the name of a single month. */
-export function describeMonthsRange({ startDate, endDate }: DateRange): string {
-  const start = formatDate(startDate, 'monthYear');
-  const end = formatDate(endDate, 'monthYear');
-  return start === end ? start : t('totals.monthsRange', { start, end });
+/** `Feb 2026 to Jan 2027`, or the full name of a single month. */
+export function describeMonthsRange(range: DateRange): string {
+  if (countCalendarMonths(range) === 1) return formatDate(range.startDate, 'monthYear');
+  const [start, end] = [range.startDate, range.endDate].map(
+    (date) => `${formatDate(date, 'month').slice(0, 3)} ${getYear(date)}`,
+  );
+  return t('totals.monthsRange', { start, end });
 }
 
 export function splitByMonth<Item extends { date: string }>(

@@ -58,14 +58,14 @@ export const recency = {
     addExpiry: 'Add the expiry date printed in your licence to see what you need to revalidate.',
     addExpiryAction: 'Add expiry date',
     updateExpiryAction: 'Enter the new expiry date',
-    renew: 'Ask an examiner or your school about renewing it.',
+    renew: 'Ask an examiner about renewing it.',
     checkOnly: 'To revalidate, pass a proficiency check.',
     ready: 'Ready to be signed',
     readyMessage: 'You have the experience. Get your licence signed by {{date}}.',
     toRevalidate: 'To revalidate by experience, fly {{missing}}.',
     laplMet: 'Flying requirements met until {{date}}',
     laplMissing: 'To regain recency, fly {{missing}}.',
-    laplSupervision: 'Arrange it with an instructor, or pass a proficiency check.',
+    laplSupervision: 'Arrange it with an instructor.',
     estimate: 'About {{amount}} at your usual rate.',
   },
   requirements: {
@@ -82,6 +82,8 @@ export const recency = {
     finalYearNotStarted: 'The final 12 months start on {{date}}.',
     firstYearMayCount:
       'Landings and training from the rating’s first year aren’t counted here. Ask your examiner: they may count.',
+    refresherNotMarked:
+      'Was your lesson on {{date}} refresher training? Mark it under the flight’s More details.',
     commandTimeUnconfirmed: '6 hours in command may now be enough. Check with your examiner.',
     dependsOnP1s: 'Your command time relies on P1/S flights. Check that they count.',
     dependsOnCheck:
@@ -166,6 +168,7 @@ export const recency = {
     remind: 'Remind me',
     remindCaption: '90, 30 and 7 days before, and on the day',
     saved: '{{name}} saved',
+    namePlaceholder: 'Pick one above, or type it',
     deleted: 'Deleted {{name}}',
   },
   rules: {
@@ -174,32 +177,56 @@ export const recency = {
     passengers: {
       title: 'Carrying passengers',
       source: 'FCL.060',
-      text: '3 take-offs and 3 landings in the class within 90 days, today included. At night, 1 of each must have been at night, and you need a night rating. The exemption for an instrument rating isn’t applied.',
+      points: [
+        '3 take-offs and 3 landings in the class within 90 days, today included.',
+        'At night, 1 of each must have been at night, and you need a night rating.',
+        'The exemption for an instrument rating isn’t applied.',
+      ],
     },
     partFcl: {
       title: 'SEP and TMG revalidation',
       source: 'FCL.740.A, UK rules from October 2025',
-      text: '12 hours in the class in the 24 months before expiry, with 6 as P1 and 6 in the final 12 months. Also 12 take-offs and landings, and 1 hour marked as refresher training in up to 3 flights: Chocks counts these two only in the final 12 months. Your licence must be signed before expiry. A proficiency check in the last 3 months is the alternative.',
+      points: [
+        '12 hours in the class in the 24 months before expiry, with 6 as P1 and 6 in the final 12 months.',
+        '12 take-offs and landings, and 1 hour marked as refresher training, in up to 3 flights. Chocks counts these only in the final 12 months.',
+        'Your licence must be signed before expiry.',
+        'Or pass a proficiency check in the last 3 months.',
+      ],
     },
     national: {
       title: 'Microlight and NPPL revalidation',
       source: 'Air Navigation Order 2016',
-      text: '12 hours in the class in the 24 months before expiry, with 8 as P1 and 6 in the final 12 months, 12 take-offs and landings, and 1 hour with an instructor. Three-axis and flexwing hours are kept apart. Your licence must be signed before expiry.',
+      points: [
+        '12 hours in the class in the 24 months before expiry, with 8 as P1 and 6 in the final 12 months.',
+        '12 take-offs and landings, and 1 hour with an instructor.',
+        'Three-axis and flexwing hours are kept apart.',
+        'Your licence must be signed before expiry.',
+      ],
     },
     lapl: {
       title: 'LAPL recency',
       source: 'FCL.140.A',
-      text: 'In the 24 months before each flight: 12 hours, 12 take-offs and landings, and 1 hour with an instructor, or else a proficiency check. Passengers also need 10 hours as P1 since your licence was issued. Without an issue date, Chocks counts those from October 2025.',
+      points: [
+        '12 hours, 12 take-offs and landings, and 1 hour with an instructor, in the 24 months before each flight.',
+        'Or a proficiency check in that time.',
+        'To carry passengers, 10 hours as P1 since your licence was issued. Without that date, Chocks counts from October 2025.',
+      ],
     },
     check: {
       title: 'MEP revalidation',
       source: 'FCL.740.A',
-      text: 'Chocks counts no hours towards this rating. It follows the expiry date that you enter.',
+      points: [
+        'Chocks counts no hours towards this rating. It follows the expiry date that you enter.',
+      ],
     },
     general: {
       title: 'Check before you fly',
       source: 'A guide, not a ruling',
-      text: 'Where a rule is in doubt, Chocks takes the stricter reading. Brought-forward totals, simulator sessions, P2 and passenger flights never count. Rules change, so confirm with the CAA or your examiner.',
+      points: [
+        'Where a rule is in doubt, Chocks takes the stricter reading.',
+        'Brought-forward totals, simulator sessions, P2 and passenger flights never count.',
+        'Rules change, so confirm with the CAA or your examiner.',
+      ],
     },
   },
 };
