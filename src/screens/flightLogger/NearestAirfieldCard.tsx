@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { Card } from '../../components/Card';
 import { IcaoSign } from '../../components/IcaoSign';
 import { Column, Row } from '../../components/layout';
@@ -30,6 +31,7 @@ export function NearestAirfieldCard({
 }): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
+  const Figures = useIsNarrowScreen() ? Column : Row;
   const distanceNm = computeDistanceNm(position, airfield);
   return (
     <Card accessible style={styles.card}>
@@ -44,13 +46,13 @@ export function NearestAirfieldCard({
         {distanceNm < ON_SITE_DISTANCE_NM ? (
           <Text variant="caption">{t('flightLogger.atAirfield')}</Text>
         ) : (
-          <Row isWrapping justify="flex-end" style={styles.figures}>
+          <Figures align="flex-end">
             <Figure {...formatDistance(distanceNm, units)} />
             <Figure
               value={`${formatBearing(computeBearingDeg(position, airfield))}°`}
               unit={t('flightLogger.trueNorth')}
             />
-          </Row>
+          </Figures>
         )}
       </Row>
     </Card>
@@ -59,5 +61,4 @@ export function NearestAirfieldCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 11 },
-  figures: { maxWidth: '40%', rowGap: 0 },
 });

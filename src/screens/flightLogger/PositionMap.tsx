@@ -1,5 +1,6 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { AircraftShape } from '../../components/illustrations/AircraftShape';
@@ -57,9 +58,11 @@ export function PositionMap({
     fix && nearest && computeDistanceNm(fix, nearest) <= MAX_NEAREST_DISTANCE_NM
       ? nearest
       : undefined;
+  const [height, setHeight] = useState(0);
   const bounds = useMemo(
     () => computeBounds(trail.concat(nearby ?? []), marginNm),
-    [trail, nearby, marginNm],
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- A new height must refit the camera.
+    [trail, nearby, marginNm, height],
   );
 
   const lines: MapLine[] = [];
@@ -79,13 +82,18 @@ export function PositionMap({
     markers.push(createOwnAircraftMarker(fix, t('flightLogger.yourAircraft')));
   }
   return (
-    <MapView
-      accessibilityLabel={t('flightLogger.map')}
-      bounds={bounds}
-      padding={padding}
-      isInteractive={false}
-      lines={lines}
-      markers={markers}
-    />
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      <MapView
+        accessibilityLabel={t('flightLogger.map')}
+        bounds={bounds}
+        padding={padding}
+        isInteractive={false}
+        lines={lines}
+        markers={markers}
+      />
+    </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { FlightClock } from './FlightClock';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Stat, StatRow } from '../../components/Stat';
@@ -24,7 +24,6 @@ const PHASE_BADGES: Record<FlightPhase, Omit<BadgeProps, 'label'>> = {
   landed: { icon: 'airplane-landing', tone: 'success' },
 };
 
-const MIN_WIDTH_FOR_LARGE_FIGURES = 360;
 const UNKNOWN_FIGURE = { value: UNKNOWN_VALUE };
 
 export function FlightSummary({
@@ -69,8 +68,7 @@ interface InstrumentsProps {
 export function Instruments({ progress, altitudeFt }: InstrumentsProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
-  const size =
-    useWindowDimensions().width >= MIN_WIDTH_FOR_LARGE_FIGURES ? 'title' : 'numericValue';
+  const size = useIsNarrowScreen() ? 'numericValue' : 'title';
   const sample = progress?.detection.filter.sample;
   const trackDeg = progress?.lastFix?.trackDeg ?? null;
 
