@@ -236,6 +236,105 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /alerts:
+    get:
+      operationId: alertsList
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - alerts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAlertList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /alerts/read:
+    post:
+      operationId: alertsReadCreate
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadAlerts'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /alerts/settings:
+    get:
+      operationId: alertsSettingsRetrieve
+      tags:
+      - alerts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: alertsSettingsPartialUpdate
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAlertSettings'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/refresh:
     post:
       operationId: authRefreshCreate
@@ -326,6 +425,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/Session'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /book-outs:
+    post:
+      operationId: bookOutsCreate
+      tags:
+      - book-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookOutInput'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -660,6 +781,73 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /installations:
+    post:
+      operationId: installationsCreate
+      description: Register a phone for alerts. Idempotent.
+      tags:
+      - installations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InstallationInput'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushToken'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /installations/{pushToken}/alerts:
+    get:
+      operationId: installationsAlertsList
+      description: The unread alerts that were created after the phone registered.
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: path
+        name: pushToken
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - installations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAlertList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /logbook/changes:
     get:
       operationId: logbookChangesRetrieve
@@ -965,6 +1153,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /operator/airfields/{airfieldId}/book-outs:
+    post:
+      operationId: operatorAirfieldsBookOutsCreate
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhonedBookOut'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /operator/airfields/{airfieldId}/notices/{noticeId}:
     put:
       operationId: operatorAirfieldsNoticesUpdate
@@ -1079,6 +1296,280 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /operator/airfields/{airfieldId}/ppr:
+    get:
+      operationId: operatorAirfieldsPprList
+      description: The airfield's PPRs from today onwards, soonest first.
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - operator
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPprList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: operatorAirfieldsPprCreate
+      description: Record a confirmed PPR for a pilot who phoned.
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhonedPpr'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ppr'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator/airfields/{airfieldId}/traffic:
+    get:
+      operationId: operatorAirfieldsTrafficRetrieve
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Traffic'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator/ppr/{pprId}:
+    get:
+      operationId: operatorPprRetrieve
+      parameters:
+      - in: path
+        name: pprId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ppr'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator/ppr/{pprId}/decision:
+    put:
+      operationId: operatorPprDecisionUpdate
+      parameters:
+      - in: path
+        name: pprId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PprDecision'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ppr'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator/traffic/{movementId}:
+    put:
+      operationId: operatorTrafficUpdate
+      parameters:
+      - in: path
+        name: movementId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TrafficCompletion'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ppr:
+    get:
+      operationId: pprList
+      parameters:
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - ppr
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPprList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: pprCreate
+      tags:
+      - ppr
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PprInput'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ppr'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ppr/{pprId}/cancel:
+    post:
+      operationId: pprCancelCreate
+      parameters:
+      - in: path
+        name: pprId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ppr
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ppr'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /review-queue:
     get:
       operationId: reviewQueueList
@@ -1158,6 +1649,31 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /socket:
+    get:
+      operationId: socketRetrieve
+      description: |-
+        Open the user's WebSocket.
+
+        Instead of a header, the client sends one AccessToken message. It then receives SocketEvent
+        messages. Close code 4401 means that the token is missing, invalid or expired.
+      tags:
+      - socket
+      security:
+      - jwtAuth: []
+      responses:
+        '101':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SocketEvent'
+          description: ''
         default:
           description: Error
           content:
@@ -2166,6 +2682,77 @@ components:
       required:
       - name
       - updatedOn
+    Alert:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          enum:
+          - ppr
+          - events
+          type: string
+          x-spec-enum-id: 19f145e8f4301753
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        targetKind:
+          enum:
+          - ppr
+          - operatorPpr
+          - event
+          type: string
+          x-spec-enum-id: 891e09875d32fb17
+          readOnly: true
+        targetId:
+          type: string
+          format: uuid
+          readOnly: true
+        isRead:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - createdAt
+      - id
+      - isRead
+      - targetId
+      - targetKind
+      - title
+      - type
+    AlertSettings:
+      type: object
+      properties:
+        ppr:
+          type: boolean
+        events:
+          type: boolean
+      required:
+      - events
+      - ppr
+    AlertsChangedEvent:
+      type: object
+      description: The user may have a new alert.
+      properties:
+        type:
+          enum:
+          - alertsChanged
+          type: string
+          x-spec-enum-id: 9fa47a978e58acf8
+          readOnly: true
+          default: alertsChanged
+      required:
+      - type
     AmountChange:
       type: object
       properties:
@@ -2179,6 +2766,57 @@ components:
       required:
       - amountGbp
       - fromDate
+    BookOutInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, and reused for a retry.
+        pilotName:
+          type: string
+          maxLength: 100
+        phone:
+          type: string
+          pattern: ^\+?[0-9 ()-]{7,29}$
+        registration:
+          type: string
+          maxLength: 20
+        aircraftType:
+          type: string
+          maxLength: 60
+        personsOnBoard:
+          type: integer
+          maximum: 9
+          minimum: 1
+        notes:
+          type: string
+          maxLength: 500
+        etd:
+          type: string
+          format: date-time
+        destination:
+          type: string
+          maxLength: 100
+        enduranceMinutes:
+          type: integer
+          maximum: 1440
+          minimum: 1
+        airfieldId:
+          type: string
+          format: uuid
+      required:
+      - aircraftType
+      - airfieldId
+      - destination
+      - enduranceMinutes
+      - etd
+      - id
+      - notes
+      - personsOnBoard
+      - phone
+      - pilotName
+      - registration
     Booking:
       type: object
       properties:
@@ -2866,6 +3504,14 @@ components:
       - isComplete
       - removedIds
       - version
+    InstallationInput:
+      type: object
+      properties:
+        installationId:
+          type: string
+          format: uuid
+      required:
+      - installationId
     InviteCode:
       type: object
       description: Accepts a code in either case, with spaces or hyphens.
@@ -2915,6 +3561,92 @@ components:
       - $ref: '#/components/schemas/Expense'
       - $ref: '#/components/schemas/Qualification'
       - $ref: '#/components/schemas/BroughtForward'
+    Movement:
+      type: object
+      description: A PPR or a book-out. The fields that only the other kind has are
+        null.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        source:
+          enum:
+          - app
+          - website
+          - phone
+          type: string
+          x-spec-enum-id: 8f60971a6ce802ab
+          readOnly: true
+        pilotName:
+          type: string
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          readOnly: true
+        registration:
+          type: string
+          readOnly: true
+        aircraftType:
+          type: string
+          readOnly: true
+        personsOnBoard:
+          type: integer
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        origin:
+          type:
+          - string
+          - 'null'
+        destination:
+          type:
+          - string
+          - 'null'
+        enduranceMinutes:
+          type:
+          - integer
+          - 'null'
+      required:
+      - aircraftType
+      - createdAt
+      - destination
+      - email
+      - enduranceMinutes
+      - id
+      - notes
+      - origin
+      - personsOnBoard
+      - phone
+      - pilotName
+      - registration
+      - source
+    MovementChangedEvent:
+      type: object
+      description: A PPR or book-out was created or changed. Its pilot and the operators
+        receive this.
+      properties:
+        type:
+          enum:
+          - movementChanged
+          type: string
+          x-spec-enum-id: 798a0639268cabe5
+          readOnly: true
+          default: movementChanged
+        airfieldId:
+          type: string
+          format: uuid
+      required:
+      - airfieldId
+      - type
     MyAirfields:
       type: object
       properties:
@@ -3366,6 +4098,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AircraftType'
+    PaginatedAlertList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
     PaginatedBookingList:
       type: object
       required:
@@ -3481,6 +4236,29 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PilotAccessRequest'
+    PaginatedPprList:
+      type: object
+      required:
+      - count
+      - results
+      properties:
+        count:
+          type: integer
+          example: 123
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=400&limit=100
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?offset=200&limit=100
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ppr'
     PaginatedReviewItemList:
       type: object
       required:
@@ -3550,6 +4328,13 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SyndicateFlight'
+    PatchedAlertSettings:
+      type: object
+      properties:
+        ppr:
+          type: boolean
+        events:
+          type: boolean
     PatchedMyAirfieldChanges:
       type: object
       properties:
@@ -3722,6 +4507,109 @@ components:
           type: boolean
         isPrivate:
           type: boolean
+    PhonedBookOut:
+      type: object
+      properties:
+        pilotName:
+          type: string
+          maxLength: 100
+        phone:
+          oneOf:
+          - type: string
+            pattern: ^\+?[0-9 ()-]{7,29}$
+          - type: string
+            maxLength: 0
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, and reused for a retry.
+        registration:
+          type: string
+          maxLength: 20
+        aircraftType:
+          type: string
+          maxLength: 60
+        personsOnBoard:
+          type: integer
+          maximum: 9
+          minimum: 1
+        notes:
+          type: string
+          maxLength: 500
+        etd:
+          type: string
+          format: date-time
+        destination:
+          type: string
+          maxLength: 100
+        enduranceMinutes:
+          type:
+          - integer
+          - 'null'
+          maximum: 1440
+          minimum: 1
+      required:
+      - aircraftType
+      - destination
+      - enduranceMinutes
+      - etd
+      - id
+      - notes
+      - personsOnBoard
+      - phone
+      - pilotName
+      - registration
+    PhonedPpr:
+      type: object
+      properties:
+        pilotName:
+          type: string
+          maxLength: 100
+        phone:
+          oneOf:
+          - type: string
+            pattern: ^\+?[0-9 ()-]{7,29}$
+          - type: string
+            maxLength: 0
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, and reused for a retry.
+        registration:
+          type: string
+          maxLength: 20
+        aircraftType:
+          type: string
+          maxLength: 60
+        personsOnBoard:
+          type: integer
+          maximum: 9
+          minimum: 1
+        notes:
+          type: string
+          maxLength: 500
+        eta:
+          type: string
+          format: date-time
+        etd:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        origin:
+          type: string
+          maxLength: 100
+      required:
+      - aircraftType
+      - eta
+      - etd
+      - id
+      - notes
+      - origin
+      - personsOnBoard
+      - phone
+      - pilotName
+      - registration
     PhotoUpload:
       type: object
       properties:
@@ -3765,6 +4653,201 @@ components:
       - createdAt
       - id
       - status
+    Ppr:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        source:
+          enum:
+          - app
+          - website
+          - phone
+          type: string
+          x-spec-enum-id: 8f60971a6ce802ab
+          readOnly: true
+        pilotName:
+          type: string
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          readOnly: true
+        registration:
+          type: string
+          readOnly: true
+        aircraftType:
+          type: string
+          readOnly: true
+        personsOnBoard:
+          type: integer
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        eta:
+          type: string
+          format: date-time
+          readOnly: true
+        etd:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        origin:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - confirmed
+          - declined
+          - cancelled
+          type: string
+          x-spec-enum-id: c66894781ce86ba7
+          readOnly: true
+        isWithdrawn:
+          type: boolean
+          readOnly: true
+          description: Declined after confirmation.
+        operatorMessage:
+          type: string
+          readOnly: true
+        landedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        departedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        airfield:
+          $ref: '#/components/schemas/PprAirfield'
+      required:
+      - aircraftType
+      - airfield
+      - createdAt
+      - departedAt
+      - email
+      - eta
+      - etd
+      - id
+      - isWithdrawn
+      - landedAt
+      - notes
+      - operatorMessage
+      - origin
+      - personsOnBoard
+      - phone
+      - pilotName
+      - registration
+      - source
+      - status
+    PprAirfield:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        icao:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        phone:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+      required:
+      - icao
+      - id
+      - name
+      - phone
+    PprDecision:
+      type: object
+      properties:
+        status:
+          enum:
+          - confirmed
+          - declined
+          type: string
+          x-spec-enum-id: 512fae9f6a9a220f
+        message:
+          type: string
+          maxLength: 500
+      required:
+      - message
+      - status
+    PprInput:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, and reused for a retry.
+        pilotName:
+          type: string
+          maxLength: 100
+        phone:
+          type: string
+          pattern: ^\+?[0-9 ()-]{7,29}$
+        registration:
+          type: string
+          maxLength: 20
+        aircraftType:
+          type: string
+          maxLength: 60
+        personsOnBoard:
+          type: integer
+          maximum: 9
+          minimum: 1
+        notes:
+          type: string
+          maxLength: 500
+        eta:
+          type: string
+          format: date-time
+        etd:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        origin:
+          type: string
+          maxLength: 100
+        airfieldId:
+          type: string
+          format: uuid
+      required:
+      - aircraftType
+      - airfieldId
+      - eta
+      - etd
+      - id
+      - notes
+      - origin
+      - personsOnBoard
+      - phone
+      - pilotName
+      - registration
     PrivateGuide:
       type: object
       properties:
@@ -3886,6 +4969,14 @@ components:
       - accepted
       - conflicts
       - rejected
+    PushToken:
+      type: object
+      properties:
+        pushToken:
+          type: string
+          format: uuid
+      required:
+      - pushToken
     Qualification:
       type: object
       properties:
@@ -3950,6 +5041,30 @@ components:
       - kind
       - licenceType
       - name
+    ReadAlerts:
+      type: object
+      properties:
+        alertIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - alertIds
+    ReadyEvent:
+      type: object
+      description: The token was accepted. Events from before this one were not delivered.
+      properties:
+        type:
+          enum:
+          - ready
+          type: string
+          x-spec-enum-id: d28c4d24a671a61e
+          readOnly: true
+          default: ready
+      required:
+      - type
     RefreshToken:
       type: object
       properties:
@@ -4200,6 +5315,11 @@ components:
       - accessToken
       - profile
       - refreshToken
+    SocketEvent:
+      oneOf:
+      - $ref: '#/components/schemas/AlertsChangedEvent'
+      - $ref: '#/components/schemas/MovementChangedEvent'
+      - $ref: '#/components/schemas/ReadyEvent'
     Statement:
       type: object
       properties:
@@ -4794,6 +5914,66 @@ components:
       - longitude
       - speedKt
       - timestampMs
+    Traffic:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        inbound:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrafficEntry'
+        outbound:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrafficEntry'
+      required:
+      - date
+      - inbound
+      - outbound
+    TrafficCompletion:
+      type: object
+      properties:
+        kind:
+          enum:
+          - arrival
+          - departure
+          - bookOut
+          type: string
+          x-spec-enum-id: a4442d1ecd1e5c5b
+        isCompleted:
+          type: boolean
+      required:
+      - isCompleted
+      - kind
+    TrafficEntry:
+      type: object
+      properties:
+        kind:
+          enum:
+          - arrival
+          - departure
+          - bookOut
+          type: string
+          x-spec-enum-id: a4442d1ecd1e5c5b
+        movement:
+          $ref: '#/components/schemas/Movement'
+        estimatedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        completedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - completedAt
+      - estimatedAt
+      - kind
+      - movement
   securitySchemes:
     jwtAuth:
       type: http

@@ -1,0 +1,59 @@
+from collections.abc import Iterable
+from dataclasses import asdict, dataclass
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import QuerySet
+
+from chocks.accounts.models import User
+from chocks.notifications.models import Alert
+from chocks.notifications.serializers import AlertsChangedEventSerializer
+from chocks.notifications.sockets import broadcast_event, send_event
+
+BATCH_SIZE = 2000
+
+
+@dataclass(frozen=True, kw_only=True)
+class AlertContent:
+    type: Alert.Type
+    # A user receives at most one alert with this key.
+    idempotency_key: str
+    title: str
+    body: str
+    target_kind: Alert.TargetKind
+    target_id: UUID
+
+
+def store_alerts(users: QuerySet[User], content: AlertContent) -> list[UUID]:
+    """Store an alert for each of `users` who has its type enabled, and return their IDs."""
+    recipients = users.exclude(disabled_alert_types__type=content.type)
+    user_ids = list(recipients.values_list("id", flat=True))
+    values = asdict(content)
+    alerts = [Alert(user_id=user_id, **values) for user_id in user_ids]
+    Alert.objects.bulk_create(alerts, batch_size=BATCH_SIZE, ignore_conflicts=True)
+    return user_ids
+
+
+def send_alert(user_ids: Iterable[UUID], content: AlertContent) -> None:
+    recipient_ids = store_alerts(User.objects.filter(id__in=user_ids), content)
+    send_event(recipient_ids, AlertsChangedEventSerializer({}))
+
+
+def broadcast_alert(content: AlertContent) -> None:
+    """Alert every user who has `content.type` enabled."""
+    store_alerts(User.objects.all(), content)
+    broadcast_event(AlertsChangedEventSerializer({}))
+
+
+def get_alert_settings(user: User) -> dict[str, bool]:
+    disabled_types = set(user.disabled_alert_types.values_list("type", flat=True))
+    return {alert_type: alert_type not in disabled_types for alert_type in Alert.Type.values}
+
+
+@transaction.atomic
+def update_alert_settings(user: User, changes: dict[str, bool]) -> None:
+    for alert_type, is_enabled in changes.items():
+        if is_enabled:
+            user.disabled_alert_types.filter(type=alert_type).delete()
+        else:
+            user.disabled_alert_types.get_or_create(type=alert_type)

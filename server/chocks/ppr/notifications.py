@@ -1,0 +1,103 @@
+"""The emails, alerts and socket events of each change. Call them inside its transaction."""
+
+from rest_framework import serializers
+
+from chocks.notifications.alerts import AlertContent, send_alert
+from chocks.notifications.emails import queue_email
+from chocks.notifications.models import Alert
+from chocks.notifications.sockets import SocketEventSerializer, send_event
+from chocks.ppr.models import Movement, Ppr
+from chocks.ppr.wording import format_uk_time, get_status_word, list_ppr_rows
+
+OPERATOR_HEADINGS: dict[str, str] = {
+    Ppr.Status.PENDING: "PPR request",
+    Ppr.Status.CONFIRMED: "PPR auto-accepted",
+    Ppr.Status.CANCELLED: "PPR cancelled",
+}
+
+
+class MovementChangedEventSerializer(SocketEventSerializer):
+    """A PPR or book-out was created or changed. Its pilot and the operators receive this."""
+
+    event_type = "movementChanged"
+    airfield_id = serializers.UUIDField()
+
+
+def send_change_event(movement: Movement) -> None:
+    user_ids = list(movement.airfield.operators.values_list("id", flat=True))
+    if movement.pilot_id:
+        user_ids.append(movement.pilot_id)
+    send_event(user_ids, MovementChangedEventSerializer(movement))
+
+
+def build_alert(
+    ppr: Ppr, *, title: str, target_kind: Alert.TargetKind, detail: str
+) -> AlertContent:
+    return AlertContent(
+        type=Alert.Type.PPR,
+        idempotency_key=f"{target_kind}/{ppr.id}/{ppr.status}",
+        title=title,
+        body=f"{format_uk_time(ppr.eta)}\n{detail}".strip(),
+        target_kind=target_kind,
+        target_id=ppr.id,
+    )
+
+
+def email_pilot(ppr: Ppr) -> None:
+    heading = f"PPR {get_status_word(ppr)}"
+    queue_email(
+        recipients=[ppr.email],
+        subject=f"{heading}: {ppr.airfield.name}, {format_uk_time(ppr.eta)}",
+        template_name="ppr/email/pilot",
+        context={"ppr": ppr, "heading": heading, "rows": list_ppr_rows(ppr)},
+        reply_to=ppr.airfield.email or "",
+    )
+
+
+def alert_pilot(ppr: Ppr) -> None:
+    if ppr.pilot_id is None:
+        return
+    title = f"PPR {get_status_word(ppr)}: {ppr.airfield.name}"
+    send_alert(
+        [ppr.pilot_id],
+        build_alert(
+            ppr, title=title, target_kind=Alert.TargetKind.PPR, detail=ppr.operator_message
+        ),
+    )
+
+
+def notify_operators(ppr: Ppr) -> None:
+    operators = list(ppr.airfield.operators.all())
+    title = f"{OPERATOR_HEADINGS[ppr.status]}: {ppr.registration}"
+    queue_email(
+        recipients=[operator.email for operator in operators],
+        subject=f"{title}, {format_uk_time(ppr.eta)}",
+        template_name="ppr/email/operator",
+        context={"ppr": ppr, "heading": OPERATOR_HEADINGS[ppr.status], "rows": list_ppr_rows(ppr)},
+        reply_to=ppr.email,
+    )
+    alert = build_alert(
+        ppr, title=title, target_kind=Alert.TargetKind.OPERATOR_PPR, detail=ppr.airfield.name
+    )
+    send_alert([operator.id for operator in operators], alert)
+
+
+def announce_decision(ppr: Ppr) -> None:
+    if ppr.email:
+        email_pilot(ppr)
+    alert_pilot(ppr)
+    send_change_event(ppr)
+
+
+def announce_request(ppr: Ppr) -> None:
+    if ppr.source != Movement.Source.PHONE:
+        notify_operators(ppr)
+    if ppr.status == Ppr.Status.CONFIRMED:
+        announce_decision(ppr)
+    else:
+        send_change_event(ppr)
+
+
+def announce_cancellation(ppr: Ppr) -> None:
+    notify_operators(ppr)
+    send_change_event(ppr)

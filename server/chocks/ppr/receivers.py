@@ -1,0 +1,35 @@
+from typing import Any
+
+from django.db.models.signals import post_save
+from django.dispatch import receiver
+from django.utils import timezone
+
+from chocks.accounts.models import User
+from chocks.accounts.services import account_deleting
+from chocks.notifications.models import Alert
+from chocks.ppr.models import BookOut, Ppr
+from chocks.ppr.notifications import send_change_event
+
+BLANK_TEXT = dict.fromkeys(
+    ["pilot_name", "phone", "email", "registration", "aircraft_type", "notes"], ""
+)
+
+
+@receiver(post_save, sender=User)
+def link_website_pprs(instance: User, created: bool, **kwargs: Any) -> None:
+    """Give a new account the PPRs that its address requested through an embedded form."""
+    if created:
+        Ppr.objects.filter(email=instance.email).update(pilot=instance)
+
+
+@receiver(account_deleting)
+def anonymise_movements(user: User, **kwargs: Any) -> None:
+    """Cancel the user's upcoming PPRs, and leave operators only times and counts."""
+    pprs = Ppr.objects.filter(email=user.email)
+    upcoming_pprs = pprs.filter_active().filter(eta__gt=timezone.now(), landed_at=None)
+    for ppr in upcoming_pprs:
+        send_change_event(ppr)
+    upcoming_pprs.update(status=Ppr.Status.CANCELLED)
+    Alert.objects.filter(target_id__in=pprs.values("id")).delete()
+    pprs.update(**BLANK_TEXT, origin="", operator_message="")
+    BookOut.objects.filter(email=user.email).update(**BLANK_TEXT, destination="")

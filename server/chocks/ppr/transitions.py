@@ -1,0 +1,54 @@
+"""PPR status changes. Each locks the row, and repeating one changes and sends nothing."""
+
+from uuid import UUID
+
+from django.db import transaction
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from chocks.accounts.models import User
+from chocks.ppr import notifications
+from chocks.ppr.errors import PprClosedError
+from chocks.ppr.models import Ppr
+from chocks.ppr.selectors import list_operated_pprs
+from chocks.ppr.time_limits import get_day_start
+
+
+def require_open_ppr(ppr: Ppr) -> None:
+    if ppr.status not in (Ppr.Status.PENDING, Ppr.Status.CONFIRMED):
+        raise PprClosedError(f"The PPR has status {ppr.status!r}.")
+    if ppr.landed_at is not None:
+        raise PprClosedError(f"The aircraft landed at {ppr.landed_at.isoformat()}.")
+
+
+@transaction.atomic
+def decide_ppr(*, operator: User, ppr_id: UUID, status: str, message: str) -> Ppr:
+    """Confirm or decline, until the end of the ETA's day. Declining a confirmation withdraws it."""
+    ppr = get_object_or_404(list_operated_pprs(operator).select_for_update(), id=ppr_id)
+    if ppr.status == status:
+        if ppr.operator_message != message:
+            raise PprClosedError(f"The PPR already has status {status!r}, with another message.")
+        return ppr
+    require_open_ppr(ppr)
+    if ppr.eta < get_day_start():
+        raise PprClosedError(f"eta {ppr.eta.isoformat()} is before today.")
+    ppr.is_withdrawn = ppr.status == Ppr.Status.CONFIRMED
+    ppr.status = status
+    ppr.operator_message = message
+    ppr.save(update_fields=["is_withdrawn", "status", "operator_message"])
+    notifications.announce_decision(ppr)
+    return ppr
+
+
+@transaction.atomic
+def cancel_ppr(*, pilot: User, ppr_id: UUID) -> Ppr:
+    ppr = get_object_or_404(Ppr.objects.select_for_update(), id=ppr_id, pilot=pilot)
+    if ppr.status == Ppr.Status.CANCELLED:
+        return ppr
+    require_open_ppr(ppr)
+    if ppr.eta <= timezone.now():
+        raise PprClosedError(f"eta {ppr.eta.isoformat()} has passed.")
+    ppr.status = Ppr.Status.CANCELLED
+    ppr.save(update_fields=["status"])
+    notifications.announce_cancellation(ppr)
+    return ppr

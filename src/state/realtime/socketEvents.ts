@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { Schemas } from '../../utils/api/types';
+
+export type SocketEvent = Schemas['SocketEvent'];
+type EventOfType<Type> = Extract<SocketEvent, { type: Type }>;
+
+const listeners = new Set<(event: SocketEvent) => void>();
+
+export function dispatchSocketEvent(event: SocketEvent): void {
+  listeners.forEach((listener) => listener(event));
+}
+
+/**
+ * Calls `onEvent` for each event of `type` while the caller is mounted. Events are lost while the
+ * socket is closed, so also refetch on `ready`, which follows every connection.
+ */
+export function useSocketEvent<Type extends SocketEvent['type']>(
+  type: Type,
+  onEvent: (event: EventOfType<Type>) => unknown,
+): void {
+  const handleEvent = useEffectEvent(onEvent);
+  useEffect(() => {
+    const listener = (event: SocketEvent): void => {
+      if (event.type === type) handleEvent(event as EventOfType<Type>);
+    };
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  }, [type]);
+}
