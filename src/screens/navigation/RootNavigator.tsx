@@ -1,14 +1,29 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 
 import { BackgroundWork } from './BackgroundWork';
 import { renderScreens, Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { useTheme } from '../../components/theme/theme';
+import { useHomeAirfield } from '../../state/airfields/myAirfields';
 import { usePreferences } from '../../state/preferences';
 import { WelcomeScreen } from '../welcome/WelcomeScreen';
 
+/** The airfield's page on top of the map, so that Back leads to the map. */
+function createLaunchState(airfieldId: string): InitialState {
+  const routes = [{ name: 'AirfieldMap' }, { name: 'Airfield', params: { airfieldId } }];
+  return {
+    routes: [{ name: 'Tabs', state: { routes: [{ name: 'AirfieldsTab', state: { routes } }] } }],
+  };
+}
+
 export function RootNavigator(): ReactNode {
+  const home = useHomeAirfield();
   const { colors, isDark } = useTheme();
   const hasAcceptedNotice = usePreferences((preferences) => preferences.hasAcceptedNotice);
   const navigationTheme = useMemo(() => {
@@ -20,7 +35,11 @@ export function RootNavigator(): ReactNode {
     <>
       <BackgroundWork />
       {hasAcceptedNotice ? (
-        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+          theme={navigationTheme}
+          initialState={home && createLaunchState(home.id)}
+          documentTitle={{ enabled: false }}
+        >
           <Stack.Navigator screenOptions={STACK_OPTIONS}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             {renderScreens(['page', 'fullScreen', 'modal'])}

@@ -28,6 +28,13 @@ const privateGuide = createPersistedStore({
   initialState: { digest: '', airfields: [] },
 });
 
+const lastSync = createPersistedStore({
+  key: 'lastGuideSync',
+  scope: 'device',
+  schema: z.object({ timestampMs: z.number() }),
+  initialState: { timestampMs: 0 },
+});
+
 interface Guide {
   airfields: Airfield[];
   airfieldsById: Map<string, Airfield>;
@@ -70,6 +77,7 @@ async function syncPrivateGuide({ api, session }: Runtime, signal?: AbortSignal)
 /** A newer sync aborts `signal`, so that a slow response never replaces a later one. */
 export async function syncGuide(runtime: Runtime, signal?: AbortSignal): Promise<null> {
   await Promise.all([syncPublicGuide(runtime, signal), syncPrivateGuide(runtime, signal)]);
+  lastSync.setState({ timestampMs: Date.now() });
   return null;
 }
 
@@ -80,8 +88,10 @@ export function useGuideSyncQuery(): UseQueryResult<null> {
     queryKey: QUERY_KEY,
     queryFn: ({ signal }) => syncGuide(runtime, signal),
     refetchInterval: SYNC_INTERVAL_MS,
-    // Keeps the time of the last sync for the offline banner.
-    meta: { isPersisted: true },
+    // The stored guide counts as the query's data, so the offline banner shows its age.
+    initialData: () => (lastSync.getState().timestampMs === 0 ? undefined : null),
+    initialDataUpdatedAt: () => lastSync.getState().timestampMs,
+    refetchOnMount: 'always',
   });
 }
 

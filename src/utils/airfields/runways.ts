@@ -53,3 +53,18 @@ export function listStrips(runways: Runway[]): RunwayStrip[] {
       (second[0].lengthM ?? 0) - (first[0].lengthM ?? 0),
   );
 }
+
+export function getDefaultEnd(strip: RunwayStrip): Runway {
+  return strip.find((runway) => !runway.isClosed) ?? strip[0];
+}
+
+/** The strip of `runways[landingIndex]`, or else the main strip, with its landing end first. */
+export function orientStrip(runways: Runway[], landingIndex = -1): RunwayStrip | undefined {
+  const strips = listStrips(runways);
+  const landingEnd = runways[landingIndex] ?? (strips[0] && getDefaultEnd(strips[0]));
+  if (!landingEnd) return undefined;
+  const upwindEnd = strips
+    .find((strip) => strip.includes(landingEnd))
+    ?.find((runway) => runway !== landingEnd);
+  return upwindEnd ? [landingEnd, upwindEnd] : [landingEnd];
+}

@@ -1,1 +1,29 @@
-export const operator = {};
+export const operator = {
+  title: 'Operator Console',
+  publicCaption: 'Every pilot can see this airfield',
+  privateCaption: 'Only pilots you approve can see it',
+  viewPage: 'View the page',
+  viewPageCaption: 'As pilots see it',
+  access: {
+    title: 'Private access',
+    waitingCount: '{{count}} waiting',
+    code: 'Access code for {{name}}',
+    copy: 'Copy',
+    copied: 'Access code copied',
+    replace: 'New code',
+    replaceTitle: 'Replace the access code?',
+    replaceMessage: 'The old code will stop working. Pilots you’ve approved keep their access.',
+    replaceConfirm: 'Replace code',
+    emptyTitle: 'No requests yet',
+    emptyMessage:
+      'Give pilots the code. They enter it under Find an airfield, and you approve them here.',
+    approve: 'Approve',
+    approveNamed: 'Approve {{name}}',
+    decline: 'Decline',
+    revoke: 'Revoke',
+    revokeNamed: 'Revoke {{name}}',
+    revokeTitle: 'Revoke access for {{name}}?',
+    revokeMessage: 'The airfield leaves their phone the next time it connects.',
+    decided: { approved: '{{name}} now has access', revoked: '{{name}} has no access' },
+  },
+};

@@ -1,3 +1,0 @@
-export function AirfieldMapScreen(): null {
-  return null;
-}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AirfieldSymbol } from '../../components/airfields/AirfieldSymbol';
+import { Badge } from '../../components/Badge';
+import { IcaoSign } from '../../components/IcaoSign';
+import { Column } from '../../components/layout';
+import { ListRow } from '../../components/ListRow';
+import { Figure } from '../../components/Stat';
+import { Text } from '../../components/Text';
+import { useUnits } from '../../state/preferences';
+import { describeMainRunway } from '../../utils/airfields/labels';
+import { getShortName } from '../../utils/airfields/names';
+import type { Airfield } from '../../utils/airfields/types';
+import { formatBearing } from '../../utils/format/numbers';
+import { joinDetails } from '../../utils/format/text';
+import { formatDistance } from '../../utils/format/units';
+import {
+  computeBearingDeg,
+  computeDistanceNm,
+  type Coordinates,
+} from '../../utils/geo/coordinates';
+
+function DistanceAndBearing({ from, to }: { from: Coordinates; to: Coordinates }): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  return (
+    <Column align="flex-end">
+      <Figure {...formatDistance(computeDistanceNm(from, to), units)} />
+      <Text variant="caption">
+        {formatBearing(computeBearingDeg(from, to)) + t('airfields.degreesTrue')}
+      </Text>
+    </Column>
+  );
+}
+
+function AirfieldTag({ airfield }: { airfield: Airfield }): ReactNode {
+  const { t } = useTranslation();
+  if (airfield.icao) return <IcaoSign code={airfield.icao} />;
+  return airfield.isPrivate && <Badge label={t('airfields.private')} />;
+}
+
+interface AirfieldRowProps {
+  airfield: Airfield;
+  /** Adds the distance and bearing from this position. */
+  origin?: Coordinates;
+  /** Defaults to opening the airfield's page. */
+  onSelect?(airfield: Airfield): void;
+}
+
+export function AirfieldRow({ airfield, origin, onSelect }: AirfieldRowProps): ReactNode {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const town = airfield.town?.split(',')[0];
+  return (
+    <ListRow
+      leading={<AirfieldSymbol airfield={airfield} size={32} />}
+      title={getShortName(airfield)}
+      caption={joinDetails(
+        origin ? (airfield.icao ?? town) : town,
+        describeMainRunway(airfield, units),
+      )}
+      trailing={
+        origin ? (
+          <DistanceAndBearing from={origin} to={airfield} />
+        ) : (
+          <AirfieldTag airfield={airfield} />
+        )
+      }
+      hasChevron={false}
+      onPress={() =>
+        onSelect ? onSelect(airfield) : navigation.navigate('Airfield', { airfieldId: airfield.id })
+      }
+    />
+  );
+}

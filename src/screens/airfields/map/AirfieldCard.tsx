@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IcaoSign } from '../../../components/IcaoSign';
+import { Column, Row } from '../../../components/layout';
+import { StatRow } from '../../../components/Stat';
+import { Text } from '../../../components/Text';
+import { useTheme } from '../../../components/theme/theme';
+import { useHomeAirfield } from '../../../state/airfields/myAirfields';
+import { getShortName } from '../../../utils/airfields/names';
+import type { Airfield } from '../../../utils/airfields/types';
+import { ElevationStat, MainRunwayStats } from '../airfieldStats';
+
+/** Summarises the selected pin. */
+export function AirfieldCard({ airfield }: { airfield: Airfield }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const isHome = useHomeAirfield() === airfield;
+  return (
+    <Card style={{ borderWidth: 1, borderColor: colors.border }}>
+      <Row gap={6}>
+        {airfield.icao && <IcaoSign code={airfield.icao} />}
+        <Column flex={1}>
+          <Text variant="heading" numberOfLines={2}>
+            {getShortName(airfield)}
+          </Text>
+        </Column>
+        {isHome && <Badge icon="home-outline" label={t('airfields.home')} />}
+        {airfield.isPrivate && !isHome && <Badge label={t('airfields.private')} />}
+        {airfield.isPprRequired && <Badge tone="warning" label={t('airfields.ppr')} />}
+      </Row>
+      <StatRow>
+        <MainRunwayStats airfield={airfield} />
+        <ElevationStat airfield={airfield} />
+      </StatRow>
+      <Row>
+        <Button
+          flex={1}
+          variant="secondary"
+          label={t('airfields.map.details')}
+          onPress={() => navigation.navigate('Airfield', { airfieldId: airfield.id })}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAirfieldLinks } from './useAirfieldLinks';
+import { Badge } from '../../../components/Badge';
+import { Card, Divider } from '../../../components/Card';
+import { Column, Row } from '../../../components/layout';
+import { Section } from '../../../components/Section';
+import { Stat } from '../../../components/Stat';
+import { Text } from '../../../components/Text';
+import { isStripClosed, listStrips } from '../../../utils/airfields/runways';
+import type { Airfield, Runway } from '../../../utils/airfields/types';
+import { formatNumber } from '../../../utils/format/numbers';
+import { joinDetails, UNKNOWN_VALUE } from '../../../utils/format/text';
+
+function CircuitStat({ runway, onPress }: { runway: Runway; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { designator, circuitDirection, circuitHeightFt } = runway;
+  return (
+    <Column flex={1}>
+      <Stat
+        label={t('airfields.runways.named', { designator })}
+        value={circuitDirection ? t(`airfields.circuit.${circuitDirection}Short`) : UNKNOWN_VALUE}
+        unit={
+          circuitHeightFt === null
+            ? undefined
+            : `${formatNumber(circuitHeightFt)} ${t('airfields.feetQfe')}`
+        }
+        onPress={onPress}
+      />
+    </Column>
+  );
+}
+
+function OverheadJoinBadge({
+  airfield: { overheadJoin, overheadHeightFt },
+}: {
+  airfield: Airfield;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (overheadJoin === null) return <Badge label={t('common.unknown')} />;
+  if (overheadJoin === 'prohibited')
+    return <Badge tone="danger" label={t('airfields.circuit.prohibited')} />;
+  const height =
+    overheadHeightFt !== null && `${formatNumber(overheadHeightFt)} ${t('airfields.feetQfe')}`;
+  return <Badge tone="success" label={joinDetails(t('airfields.circuit.allowed'), height)} />;
+}
+
+export function CircuitSection({ airfield }: { airfield: Airfield }): ReactNode {
+  const { t } = useTranslation();
+  const { openJoin } = useAirfieldLinks(airfield);
+  const strips = listStrips(airfield.runways).filter(
+    (strip) =>
+      !isStripClosed(strip) &&
+      strip.some((runway) => runway.circuitDirection ?? runway.circuitHeightFt),
+  );
+  if (strips.length === 0 && !airfield.overheadJoin && !airfield.circuitNotes) return null;
+  return (
+    <Section title={t('airfields.circuit.title')}>
+      <Card>
+        {strips.map((strip, index) => (
+          <Row key={index}>
+            {strip.map((runway) => (
+              <CircuitStat
+                key={runway.designator}
+                runway={runway}
+                onPress={() => openJoin(runway)}
+              />
+            ))}
+          </Row>
+        ))}
+        {strips.length > 0 && <Divider />}
+        <Row isWrapping justify="space-between">
+          <Text variant="bodyMedium">{t('airfields.join.title')}</Text>
+          <OverheadJoinBadge airfield={airfield} />
+        </Row>
+        {airfield.circuitNotes ? <Text color="textSecondary">{airfield.circuitNotes}</Text> : null}
+      </Card>
+    </Section>
+  );
+}

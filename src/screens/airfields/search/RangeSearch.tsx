@@ -1,0 +1,80 @@
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OriginChips, OriginPrompt } from './OriginChips';
+import { RangeSlider } from './RangeSlider';
+import type { SearchOrigin } from './useSearchOrigin';
+import { EmptyState } from '../../../components/EmptyState';
+import { createOwnPositionMarker, createWaypointMarker } from '../../../components/map/markers';
+import { SectionHeader } from '../../../components/Section';
+import { useAirfields } from '../../../state/airfields/guide';
+import { useUnits } from '../../../state/preferences';
+import {
+  DEFAULT_RANGE_NM,
+  listAirfieldsInRange,
+  MAX_RANGE_NM,
+} from '../../../utils/airfields/range';
+import { formatDistance, joinMeasurement } from '../../../utils/format/units';
+import { AirfieldList } from '../AirfieldList';
+import { MapCard } from '../MapCard';
+
+// Leaves room around the ring for its label.
+const MAP_RADIUS_PER_RANGE = 1.22;
+
+export function RangeSearch({ origin }: { origin: SearchOrigin }): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const airfields = useAirfields();
+  const [sliderRangeNm, setRangeNm] = useState(DEFAULT_RANGE_NM);
+  const rangeNm = useDeferredValue(sliderRangeNm);
+  const { position, airfield, choice } = origin;
+  const results = useMemo(
+    () => (position ? listAirfieldsInRange(airfields, position, rangeNm) : []),
+    [airfields, position, rangeNm],
+  );
+  const mappedAirfields = useMemo(
+    () => (airfield ? [airfield, ...results] : results),
+    [airfield, results],
+  );
+  if (!position) return <OriginPrompt origin={origin} />;
+
+  const distance = joinMeasurement(formatDistance(rangeNm, units));
+  const centreMarker =
+    choice.kind === 'gps'
+      ? createOwnPositionMarker(position)
+      : createWaypointMarker('origin', position, t('airfields.origin.mapPoint'));
+  const widenAction = {
+    label: t('airfields.range.widen'),
+    onPress: () => setRangeNm(Math.min(rangeNm * 2, MAX_RANGE_NM)),
+  };
+  const header = (
+    <>
+      <OriginChips origin={origin} />
+      <MapCard
+        height={230}
+        centre={position}
+        radiusNm={rangeNm * MAP_RADIUS_PER_RANGE}
+        airfields={mappedAirfields}
+        selectedId={airfield?.id}
+        markers={airfield ? [] : [centreMarker]}
+        ring={{ centre: position, radiusNm: rangeNm, label: distance }}
+      >
+        <RangeSlider rangeNm={sliderRangeNm} onChange={setRangeNm} />
+      </MapCard>
+      {results.length > 0 ? (
+        <SectionHeader
+          title={t('airfields.count', { count: results.length })}
+          detail={t('airfields.range.nearestFirst')}
+        />
+      ) : (
+        <EmptyState
+          icon="radius-outline"
+          title={t('airfields.range.noResultsTitle')}
+          message={t('airfields.range.noResultsMessage', { distance })}
+          action={rangeNm < MAX_RANGE_NM ? widenAction : undefined}
+        />
+      )}
+    </>
+  );
+  return <AirfieldList airfields={results} origin={position} header={header} />;
+}

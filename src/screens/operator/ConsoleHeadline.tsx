@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Divider, SummaryCard } from '../../components/Card';
+import { IcaoSign } from '../../components/IcaoSign';
+import { Column, Row } from '../../components/layout';
+import { StatRow } from '../../components/Stat';
+import { Text } from '../../components/Text';
+import { getShortName } from '../../utils/airfields/names';
+import type { Airfield } from '../../utils/airfields/types';
+import { ElevationStat, MainRunwayStats } from '../airfields/airfieldStats';
+
+export function ConsoleHeadline({ airfield }: { airfield: Airfield }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SummaryCard>
+      <Column>
+        <Row justify="space-between">
+          <Text variant="subtitle">{getShortName(airfield)}</Text>
+          {airfield.icao && <IcaoSign code={airfield.icao} />}
+        </Row>
+        <Text variant="caption">
+          {t(airfield.isPrivate ? 'operator.privateCaption' : 'operator.publicCaption')}
+        </Text>
+      </Column>
+      <Divider />
+      <StatRow>
+        <MainRunwayStats airfield={airfield} />
+        <ElevationStat airfield={airfield} />
+      </StatRow>
+    </SummaryCard>
+  );
+}

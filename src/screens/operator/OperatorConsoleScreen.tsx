@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PrivateAccessRow } from './access/PrivateAccessRow';
+import { ConsoleHeadline } from './ConsoleHeadline';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { useAirfield } from '../../state/airfields/guide';
+import { UnavailableAirfieldScreen } from '../airfields/UnavailableAirfieldScreen';
+import type { ScreenProps } from '../navigation/types';
+
+export function OperatorConsoleScreen({
+  navigation,
+  route,
+}: ScreenProps<'OperatorConsole'>): ReactNode {
+  const { t } = useTranslation();
+  const airfield = useAirfield(route.params.airfieldId);
+  if (!airfield) return <UnavailableAirfieldScreen />;
+  return (
+    <Screen title={t('operator.title')}>
+      <ConsoleHeadline airfield={airfield} />
+      <ListCard>
+        {airfield.isPrivate && <PrivateAccessRow airfield={airfield} />}
+        <ListRow
+          icon="eye-outline"
+          title={t('operator.viewPage')}
+          caption={t('operator.viewPageCaption')}
+          onPress={() => navigation.navigate('Airfield', { airfieldId: airfield.id })}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Airfield, CircuitDirection, Runway } from './types';
+import { formatAltitude, joinMeasurement } from '../format/units';
+import { t } from '../i18n';
+
+export interface JoinProcedure {
+  /** True if the join or the circuit direction is unknown. A generic pattern has no heights. */
+  isGeneric: boolean;
+  hasOverheadJoin: boolean;
+  direction: CircuitDirection;
+  overheadHeightFt: number | null;
+  circuitHeightFt: number | null;
+}
+
+/** `chosenDirection` is the pilot's choice, which applies only to a generic pattern. */
+export function getJoinProcedure(
+  airfield: Airfield,
+  runway: Runway,
+  chosenDirection?: CircuitDirection,
+): JoinProcedure {
+  const hasOverheadJoin = airfield.overheadJoin !== 'prohibited';
+  if (airfield.overheadJoin === null || runway.circuitDirection === null) {
+    return {
+      isGeneric: true,
+      hasOverheadJoin,
+      direction: chosenDirection ?? runway.circuitDirection ?? 'left',
+      overheadHeightFt: null,
+      circuitHeightFt: null,
+    };
+  }
+  return {
+    isGeneric: false,
+    hasOverheadJoin,
+    direction: runway.circuitDirection,
+    overheadHeightFt: hasOverheadJoin ? airfield.overheadHeightFt : null,
+    circuitHeightFt: runway.circuitHeightFt,
+  };
+}
+
+export function getJoinTitle({ isGeneric, hasOverheadJoin }: JoinProcedure): string {
+  if (hasOverheadJoin) return t(isGeneric ? 'airfields.join.genericTitle' : 'airfields.join.title');
+  return t(isGeneric ? 'airfields.join.genericCircuitTitle' : 'airfields.circuit.title');
+}
+
+function describeCrossing(
+  step: 'crossThreshold' | 'crossUpwindEnd',
+  heightFt: number | null,
+): string {
+  if (heightFt === null) return t(`airfields.join.steps.${step}`);
+  return t(`airfields.join.steps.${step}At`, { height: joinMeasurement(formatAltitude(heightFt)) });
+}
+
+export function listJoinSteps({
+  direction,
+  overheadHeightFt,
+  circuitHeightFt,
+}: JoinProcedure): string[] {
+  return [
+    describeCrossing('crossThreshold', overheadHeightFt),
+    t('airfields.join.steps.descend', { direction: t(`airfields.join.directions.${direction}`) }),
+    describeCrossing('crossUpwindEnd', circuitHeightFt),
+    t('airfields.join.steps.joinDownwind'),
+  ];
+}
