@@ -154,6 +154,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /airfield-search/interpretation:
+    post:
+      operationId: airfieldSearchInterpretationCreate
+      tags:
+      - airfield-search
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Description'
+        required: true
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Interpretation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /airfield-search/matches:
+    post:
+      operationId: airfieldSearchMatchesCreate
+      tags:
+      - airfield-search
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AirfieldSearch'
+        required: true
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AirfieldMatches'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /airfields:
     get:
       operationId: airfieldsRetrieve
@@ -781,6 +835,75 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /fuel-prices/{airfieldId}:
+    get:
+      operationId: fuelPricesRetrieve
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fuel-prices
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NearbyFuel'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /hospitality:
+    get:
+      operationId: hospitalityRetrieve
+      description: Omits alike an airfield that is absent, hidden from the user or
+        without venues.
+      parameters:
+      - in: query
+        name: airfieldIds
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 30
+          minItems: 1
+        required: true
+      - in: query
+        name: venueLimit
+        schema:
+          type: integer
+          maximum: 30
+          minimum: 1
+          default: 30
+      tags:
+      - hospitality
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hospitality'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /installations:
     post:
       operationId: installationsCreate
@@ -1390,6 +1513,83 @@ paths:
               schema:
                 $ref: '#/components/schemas/Traffic'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /operator/airfields/{airfieldId}/weather-station:
+    get:
+      operationId: operatorAirfieldsWeatherStationRetrieve
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StationStatus'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: operatorAirfieldsWeatherStationCreate
+      description: Issue a key and revoke the previous one. The key cannot be read
+        again.
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StationKey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: operatorAirfieldsWeatherStationDestroy
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - operator
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -2134,6 +2334,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /weather/{airfieldId}:
+    get:
+      operationId: weatherRetrieve
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - weather
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeatherSnapshot'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AcceptedChange:
@@ -2638,6 +2866,17 @@ components:
           - string
           - 'null'
           maxLength: 200
+    AirfieldMatches:
+      type: object
+      properties:
+        airfieldIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Nearest first, or by name without an origin.
+      required:
+      - airfieldIds
     AirfieldPhoto:
       type: object
       properties:
@@ -2662,6 +2901,18 @@ components:
       required:
       - details
       - kind
+    AirfieldSearch:
+      type: object
+      properties:
+        filters:
+          $ref: '#/components/schemas/SearchFilters'
+        origin:
+          oneOf:
+          - $ref: '#/components/schemas/SearchOrigin'
+          - type: 'null'
+      required:
+      - filters
+      - origin
     AirfieldSource:
       type: object
       properties:
@@ -2682,6 +2933,23 @@ components:
       required:
       - name
       - updatedOn
+    AirfieldVenues:
+      type: object
+      properties:
+        airfieldId:
+          type: string
+          format: uuid
+        venueCount:
+          type: integer
+        venues:
+          type: array
+          items:
+            $ref: '#/components/schemas/Venue'
+          description: Nearest first, up to venueLimit.
+      required:
+      - airfieldId
+      - venueCount
+      - venues
     Alert:
       type: object
       properties:
@@ -2945,6 +3213,47 @@ components:
       - nightMinutes
       - p1Minutes
       - p2Minutes
+    CloudLayer:
+      type: object
+      properties:
+        cover:
+          enum:
+          - FEW
+          - SCT
+          - BKN
+          - OVC
+          - VV
+          type: string
+          x-spec-enum-id: d2f7b70919cfd0de
+        baseFt:
+          type:
+          - integer
+          - 'null'
+          description: Above the aerodrome.
+        convectiveType:
+          enum:
+          - CB
+          - TCU
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: a50c8a8e352b7d52
+      required:
+      - baseFt
+      - convectiveType
+      - cover
+    CloudLevel:
+      type: object
+      properties:
+        heightFt:
+          type: integer
+          description: Above ground.
+        coverPercent:
+          type: integer
+      required:
+      - coverPercent
+      - heightFt
     CodeRequest:
       type: object
       properties:
@@ -2967,6 +3276,48 @@ components:
       required:
       - code
       - email
+    Conditions:
+      type: object
+      properties:
+        wind:
+          oneOf:
+          - $ref: '#/components/schemas/Wind'
+          - type: 'null'
+        qnhHpa:
+          type:
+          - number
+          - 'null'
+          format: double
+        visibilityM:
+          type:
+          - integer
+          - 'null'
+        cloudBaseFt:
+          type:
+          - integer
+          - 'null'
+          description: Above ground.
+        isClearOfLowCloud:
+          type: boolean
+          description: If false, a null cloudBaseFt is unknown.
+        temperatureC:
+          type:
+          - number
+          - 'null'
+          format: double
+        dewPointC:
+          type:
+          - number
+          - 'null'
+          format: double
+      required:
+      - cloudBaseFt
+      - dewPointC
+      - isClearOfLowCloud
+      - qnhHpa
+      - temperatureC
+      - visibilityM
+      - wind
     Contribution:
       type: object
       properties:
@@ -3070,6 +3421,38 @@ components:
       - airfieldId
       - changes
       - kind
+    DecodedMetar:
+      type: object
+      properties:
+        conditions:
+          $ref: '#/components/schemas/Conditions'
+        elements:
+          $ref: '#/components/schemas/ReportElements'
+        trends:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportPeriod'
+      required:
+      - conditions
+      - elements
+      - trends
+    DecodedTaf:
+      type: object
+      properties:
+        periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportPeriod'
+      required:
+      - periods
+    Description:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 200
+      required:
+      - text
     Error:
       type: object
       properties:
@@ -3442,6 +3825,129 @@ components:
       - takeoffAt
       - trackId
       - trainingMark
+    Forecast:
+      type: object
+      properties:
+        fetchedAt:
+          type: string
+          format: date-time
+        conditions:
+          $ref: '#/components/schemas/Conditions'
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/ForecastHour'
+          description: The daylight hours of the first two days.
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/ForecastDay'
+      required:
+      - conditions
+      - days
+      - fetchedAt
+      - hours
+    ForecastDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        weatherCode:
+          type:
+          - integer
+          - 'null'
+          description: WMO code.
+        minTemperatureC:
+          type:
+          - number
+          - 'null'
+          format: double
+        maxTemperatureC:
+          type:
+          - number
+          - 'null'
+          format: double
+        daylightWinds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Wind'
+      required:
+      - date
+      - daylightWinds
+      - maxTemperatureC
+      - minTemperatureC
+      - weatherCode
+    ForecastHour:
+      type: object
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        weatherCode:
+          type:
+          - integer
+          - 'null'
+          description: WMO code.
+        temperatureC:
+          type:
+          - number
+          - 'null'
+          format: double
+        wind:
+          oneOf:
+          - $ref: '#/components/schemas/Wind'
+          - type: 'null'
+        cloudLevels:
+          type: array
+          items:
+            $ref: '#/components/schemas/CloudLevel'
+          description: Ascending. Empty if unknown.
+        thermal:
+          oneOf:
+          - $ref: '#/components/schemas/Thermal'
+          - type: 'null'
+      required:
+      - cloudLevels
+      - startsAt
+      - temperatureC
+      - thermal
+      - weatherCode
+      - wind
+    Forecourt:
+      type: object
+      properties:
+        id:
+          type: string
+          readOnly: true
+          description: Fuel Finder's node_id.
+        name:
+          type: string
+          readOnly: true
+        address:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        latitude:
+          type: number
+          format: double
+          readOnly: true
+        longitude:
+          type: number
+          format: double
+          readOnly: true
+        prices:
+          type: array
+          items:
+            $ref: '#/components/schemas/FuelPrice'
+      required:
+      - address
+      - id
+      - latitude
+      - longitude
+      - name
+      - prices
     Frequency:
       type: object
       properties:
@@ -3481,6 +3987,39 @@ components:
       required:
       - label
       - mhz
+    FuelPrice:
+      type: object
+      properties:
+        grade:
+          enum:
+          - E5
+          - E10
+          - B7_STANDARD
+          - B7_PREMIUM
+          - B10
+          - HVO
+          type: string
+          x-spec-enum-id: 98e37c0f158a73ce
+          readOnly: true
+        pencePerLitre:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,4})?$
+          readOnly: true
+        updatedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          readOnly: true
+        isPlausible:
+          type: boolean
+          readOnly: true
+      required:
+      - grade
+      - isPlausible
+      - pencePerLitre
+      - updatedAt
     GuideChanges:
       type: object
       properties:
@@ -3504,6 +4043,18 @@ components:
       - isComplete
       - removedIds
       - version
+    Hospitality:
+      type: object
+      properties:
+        isSample:
+          type: boolean
+        airfields:
+          type: array
+          items:
+            $ref: '#/components/schemas/AirfieldVenues'
+      required:
+      - airfields
+      - isSample
     InstallationInput:
       type: object
       properties:
@@ -3512,6 +4063,19 @@ components:
           format: uuid
       required:
       - installationId
+    Interpretation:
+      type: object
+      properties:
+        filters:
+          $ref: '#/components/schemas/SearchFilters'
+        ignoredWords:
+          type: array
+          items:
+            type: string
+          description: The words that no filter expresses.
+      required:
+      - filters
+      - ignoredWords
     InviteCode:
       type: object
       description: Accepts a code in either case, with spaces or hyphens.
@@ -3561,6 +4125,36 @@ components:
       - $ref: '#/components/schemas/Expense'
       - $ref: '#/components/schemas/Qualification'
       - $ref: '#/components/schemas/BroughtForward'
+    Metar:
+      type: object
+      properties:
+        icao:
+          type: string
+        stationName:
+          type: string
+        latitude:
+          type: number
+          format: double
+        longitude:
+          type: number
+          format: double
+        rawText:
+          type: string
+        issuedAt:
+          type: string
+          format: date-time
+        decoded:
+          oneOf:
+          - $ref: '#/components/schemas/DecodedMetar'
+          - type: 'null'
+      required:
+      - decoded
+      - icao
+      - issuedAt
+      - latitude
+      - longitude
+      - rawText
+      - stationName
     Movement:
       type: object
       description: A PPR or a book-out. The fields that only the other kind has are
@@ -3669,6 +4263,23 @@ components:
       - favouriteIds
       - homeId
       - operatedIds
+    NearbyFuel:
+      type: object
+      properties:
+        isSample:
+          type: boolean
+        checkedAt:
+          type: string
+          format: date-time
+        forecourts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Forecourt'
+          description: Nearest first.
+      required:
+      - checkedAt
+      - forecourts
+      - isSample
     NewAirfield:
       type: object
       description: The details of an airfield that is not in the guide.
@@ -5088,6 +5699,71 @@ components:
       required:
       - fieldErrors
       - id
+    ReportElements:
+      type: object
+      properties:
+        wind:
+          oneOf:
+          - $ref: '#/components/schemas/Wind'
+          - type: 'null'
+        windRangeDeg:
+          type: array
+          items:
+            type: integer
+          description: The two extremes of a varying direction.
+        visibilityM:
+          type:
+          - integer
+          - 'null'
+        codes:
+          type: array
+          items:
+            type: string
+          description: Groups such as -SHRA, 3000SW and CAVOK.
+        clouds:
+          type: array
+          items:
+            $ref: '#/components/schemas/CloudLayer'
+      required:
+      - clouds
+      - codes
+      - visibilityM
+      - wind
+      - windRangeDeg
+    ReportPeriod:
+      type: object
+      properties:
+        change:
+          enum:
+          - BECMG
+          - TEMPO
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 6a3534089a4a3d5d
+        probabilityPercent:
+          type:
+          - integer
+          - 'null'
+        startsAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        endsAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        elements:
+          $ref: '#/components/schemas/ReportElements'
+      required:
+      - change
+      - elements
+      - endsAt
+      - probabilityPercent
+      - startsAt
     ReviewItem:
       type: object
       properties:
@@ -5274,6 +5950,95 @@ components:
       - surface
       - trueHeadingDeg
       - widthM
+    SearchFilters:
+      type: object
+      properties:
+        surface:
+          enum:
+          - grass
+          - hard
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: db32c7580b149634
+        maxDistanceNm:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 1
+        minRunwayLengthM:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 6000
+          minimum: 1
+        maxRunwayLengthM:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 6000
+          minimum: 1
+        facilities:
+          type: array
+          items:
+            enum:
+            - cafe
+            - toilets
+            - wifi
+            - hangarage
+            - maintenance
+            - training
+            - lighting
+            - customs
+            - camping
+            - accommodation
+            - carHire
+            - bikeHire
+            type: string
+            x-spec-enum-id: 82acb3eab31230f9
+          maxItems: 12
+        fuels:
+          type: array
+          items:
+            enum:
+            - avgas
+            - ul91
+            - mogas
+            - jetA1
+            type: string
+            x-spec-enum-id: 224fbde239bb6476
+          maxItems: 4
+        requiresAnyFuel:
+          type: boolean
+      required:
+      - facilities
+      - fuels
+      - maxDistanceNm
+      - maxRunwayLengthM
+      - minRunwayLengthM
+      - requiresAnyFuel
+      - surface
+    SearchOrigin:
+      type: object
+      properties:
+        latitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        longitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - latitude
+      - longitude
     ServerChange:
       type: object
       properties:
@@ -5373,6 +6138,67 @@ components:
       - dueGbp
       - fuelCreditGbp
       - meterHours
+    StationKey:
+      type: object
+      properties:
+        key:
+          type: string
+      required:
+      - key
+    StationObservation:
+      type: object
+      properties:
+        observedAt:
+          type: string
+          format: date-time
+        reading:
+          $ref: '#/components/schemas/StationReading'
+      required:
+      - observedAt
+      - reading
+    StationReading:
+      type: object
+      properties:
+        wind:
+          oneOf:
+          - $ref: '#/components/schemas/Wind'
+          - type: 'null'
+        temperatureC:
+          type:
+          - number
+          - 'null'
+          format: double
+        dewPointC:
+          type:
+          - number
+          - 'null'
+          format: double
+        pressureHpa:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: 'Uncalibrated: not a QNH.'
+      required:
+      - dewPointC
+      - pressureHpa
+      - temperatureC
+      - wind
+    StationStatus:
+      type: object
+      properties:
+        stationId:
+          type:
+          - string
+          - 'null'
+          description: Null without a station.
+        observation:
+          oneOf:
+          - $ref: '#/components/schemas/StationObservation'
+          - type: 'null'
+      required:
+      - observation
+      - stationId
     Syndicate:
       type: object
       properties:
@@ -5868,6 +6694,52 @@ components:
       - openingEngineHours
       - openingMeterReading
       - registration
+    Taf:
+      type: object
+      properties:
+        icao:
+          type: string
+        stationName:
+          type: string
+        latitude:
+          type: number
+          format: double
+        longitude:
+          type: number
+          format: double
+        rawText:
+          type: string
+        issuedAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+        decoded:
+          oneOf:
+          - $ref: '#/components/schemas/DecodedTaf'
+          - type: 'null'
+      required:
+      - decoded
+      - expiresAt
+      - icao
+      - issuedAt
+      - latitude
+      - longitude
+      - rawText
+      - stationName
+    Thermal:
+      type: object
+      properties:
+        strengthKt:
+          type: number
+          format: double
+        heightFt:
+          type: integer
+          description: Above ground.
+      required:
+      - heightFt
+      - strengthKt
     Track:
       type: object
       properties:
@@ -5974,6 +6846,96 @@ components:
       - estimatedAt
       - kind
       - movement
+    Venue:
+      type: object
+      properties:
+        id:
+          type: string
+          readOnly: true
+          description: The element, such as node/123.
+        kind:
+          enum:
+          - cafe
+          - pub
+          - restaurant
+          type: string
+          x-spec-enum-id: e7505f02a868b3d6
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        latitude:
+          type: number
+          format: double
+          readOnly: true
+        longitude:
+          type: number
+          format: double
+          readOnly: true
+        openingHours:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+          description: In OpenStreetMap's syntax.
+        phone:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+      required:
+      - id
+      - kind
+      - latitude
+      - longitude
+      - name
+      - openingHours
+      - phone
+    WeatherSnapshot:
+      type: object
+      properties:
+        isSample:
+          type: boolean
+        forecast:
+          oneOf:
+          - $ref: '#/components/schemas/Forecast'
+          - type: 'null'
+        metar:
+          oneOf:
+          - $ref: '#/components/schemas/Metar'
+          - type: 'null'
+        taf:
+          oneOf:
+          - $ref: '#/components/schemas/Taf'
+          - type: 'null'
+        station:
+          oneOf:
+          - $ref: '#/components/schemas/StationObservation'
+          - type: 'null'
+      required:
+      - forecast
+      - isSample
+      - metar
+      - station
+      - taf
+    Wind:
+      type: object
+      properties:
+        directionDeg:
+          type:
+          - integer
+          - 'null'
+          description: True. Null if variable.
+        speedKt:
+          type: integer
+        gustKt:
+          type:
+          - integer
+          - 'null'
+      required:
+      - directionDeg
+      - gustKt
+      - speedKt
   securitySchemes:
     jwtAuth:
       type: http

@@ -1,9 +1,19 @@
 """Development settings on a separate database, which each end-to-end run recreates."""
 
 from dev.settings import *  # noqa: F403
-from dev.settings import DATABASES
+from dev.settings import DATABASES, SAMPLE_SOURCES
 
 DATABASES["default"]["NAME"] += "_e2e"
+
+# No outside service is called, whatever the environment selects.
+vars().update(SAMPLE_SOURCES)
+LANGUAGE_MODEL_URL = ""
+SAMPLE_WEATHER_OVERRIDES = {
+    "wind_direction_deg": 270,
+    "wind_speed_kt": 15,
+    "gust_kt": 22,
+    "qnh_hpa": 1020,
+}
 
 LOGGING = {
     "version": 1,

@@ -11,7 +11,7 @@ ROOT_URLCONF = "dev.urls"
 DATABASES = {"default": env.db("DATABASE_URL", default="postgres:///chocks")}
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
-MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE, "dev.scheduler.run_due_tasks"]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 
 CACHES = {
@@ -27,3 +27,12 @@ EMAIL_BACKEND = "dev.mailbox.MailboxBackend"
 DEFAULT_FROM_EMAIL = "Chocks <hello@chocks.example>"
 MAILBOX_DIRECTORY = BASE_DIR / ".data" / "mailbox"
 EMAIL_CODE_GENERATOR = "dev.demo.accounts.generate_demo_code"
+
+SAMPLE_SOURCES = {
+    "FORECAST_SOURCE": "dev.samples.forecasts.SampleForecasts",
+    "REPORT_SOURCE": "dev.samples.reports.SampleReports",
+    "VENUE_SOURCE": "dev.samples.places.SampleVenues",
+    "FUEL_PRICE_SOURCE": "dev.samples.places.SampleFuelPrices",
+}
+if not env.bool("USE_LIVE_SOURCES", default=False):
+    vars().update(SAMPLE_SOURCES)

@@ -16,3 +16,6 @@ STORAGES = {
 }
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_BROKER_URL = "memory://"
+
+# Credentials in the environment must not reach the tests.
+OPEN_METEO_API_KEY = FUEL_FINDER_CLIENT_ID = FUEL_FINDER_CLIENT_SECRET = LANGUAGE_MODEL_URL = ""

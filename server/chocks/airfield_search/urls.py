@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chocks.airfield_search.views import InterpretationView, MatchesView
+
+urlpatterns = [
+    path("airfield-search/interpretation", InterpretationView.as_view()),
+    path("airfield-search/matches", MatchesView.as_view()),
+]

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chocks.fuel_prices.views import FuelPricesView
+
+urlpatterns = [path("fuel-prices/<uuid:airfield_id>", FuelPricesView.as_view())]

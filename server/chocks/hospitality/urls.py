@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chocks.hospitality.views import HospitalityView
+
+urlpatterns = [path("hospitality", HospitalityView.as_view())]

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chocks.weather.stations.views import OperatorStationView, receive_upload
+from chocks.weather.views import WeatherView
+
+urlpatterns = [
+    path("weather/<uuid:airfield_id>", WeatherView.as_view()),
+    path("weatherstation/updateweatherstation.php", receive_upload),
+    path("operator/airfields/<uuid:airfield_id>/weather-station", OperatorStationView.as_view()),
+]

@@ -67,6 +67,20 @@ EMAIL_CODE_GENERATOR = "chocks.accounts.email_codes.generate_random_code"
 
 CELERY_TASK_IGNORE_RESULT = True
 
+FORECAST_SOURCE = "chocks.weather.forecasts.open_meteo.OpenMeteo"
+REPORT_SOURCE = "chocks.weather.reports.aviation_weather.AviationWeather"
+VENUE_SOURCE = "chocks.hospitality.overpass.Overpass"
+FUEL_PRICE_SOURCE = "chocks.fuel_prices.fuel_finder.FuelFinder"
+
+OUTBOUND_USER_AGENT = "Chocks/1.0 (development)"
+OPEN_METEO_API_KEY = env.str("OPEN_METEO_API_KEY", default="")
+OVERPASS_URL = env.str("OVERPASS_URL", default="https://overpass-api.de/api/interpreter")
+FUEL_FINDER_CLIENT_ID = env.str("FUEL_FINDER_CLIENT_ID", default="")
+FUEL_FINDER_CLIENT_SECRET = env.str("FUEL_FINDER_CLIENT_SECRET", default="")
+LANGUAGE_MODEL_URL = env.str("LANGUAGE_MODEL_URL", default="")
+LANGUAGE_MODEL_NAME = env.str("LANGUAGE_MODEL_NAME") if LANGUAGE_MODEL_URL else ""
+LANGUAGE_MODEL_API_KEY = env.str("LANGUAGE_MODEL_API_KEY", default="")
+
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["chocks.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],

@@ -1,5 +1,7 @@
 """The default settings. A missing required variable raises ImproperlyConfigured."""
 
+from email.utils import parseaddr
+
 from config.settings.base import *  # noqa: F403
 from config.settings.base import MIDDLEWARE, REST_FRAMEWORK, env
 
@@ -26,6 +28,7 @@ CELERY_BROKER_URL = REDIS_URL
 
 vars().update(env.email("EMAIL_URL"))
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+OUTBOUND_USER_AGENT = f"Chocks/1.0 ({parseaddr(DEFAULT_FROM_EMAIL)[1]})"
 
 MIDDLEWARE.insert(1, "whitenoise.middleware.WhiteNoiseMiddleware")
 STORAGES = {
@@ -43,7 +46,8 @@ STORAGES = {
 REST_FRAMEWORK["NUM_PROXIES"] = env.int("PROXY_COUNT", default=1)
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True
-SECURE_REDIRECT_EXEMPT = [r"^health$"]
+# Many weather station consoles have no TLS.
+SECURE_REDIRECT_EXEMPT = [r"^health$", r"^api/v1/weatherstation/"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True

@@ -1,0 +1,1 @@
+"""Model conditions and forecasts, fetched on demand."""

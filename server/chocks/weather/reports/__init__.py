@@ -1,0 +1,1 @@
+"""METARs and TAFs, which a periodic task decodes and stores."""

@@ -1,0 +1,1 @@
+"""Airfields' own weather stations, which upload with the Weather Underground protocol."""
