@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { BroughtForward, Expense, Qualification } from '../src/utils/logbook/records';
+import { EMPTY_QUALIFICATION } from '../src/utils/recency/qualificationForm';
 
 /** 100 hours as P1 and 50 dual, for the whole logbook. */
 export function buildBroughtForward(values: Partial<BroughtForward> = {}): BroughtForward {
@@ -37,17 +38,7 @@ export function buildExpense(values: Partial<Expense> = {}): Expense {
 }
 
 export function buildQualification(values: Partial<Qualification>): Qualification {
-  return {
-    id: randomUUID(),
-    kind: 'otherRating',
-    name: '',
-    licenceType: null,
-    aircraftClass: null,
-    issueDate: null,
-    expiryDate: null,
-    isReminderEnabled: true,
-    ...values,
-  };
+  return { ...EMPTY_QUALIFICATION, id: randomUUID(), kind: 'otherRating', ...values };
 }
 
 export function buildLicence(values: Partial<Qualification> = {}): Qualification {

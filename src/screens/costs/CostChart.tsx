@@ -4,13 +4,30 @@ import { useTranslation } from 'react-i18next';
 
 import { BarChart, LegendItem } from '../../components/charts/BarChart';
 import { Column, Row } from '../../components/layout';
+import { useToday } from '../../state/clock';
+import { type CostPeriod, findPeriod } from '../../utils/costs/costPeriods';
 import type { CostSummary } from '../../utils/costs/costSummary';
 import { formatPenceAsWholeGbp, PENCE_PER_POUND } from '../../utils/costs/pence';
 import { formatWholeGbp } from '../../utils/format/money';
+import type { DateRange } from '../../utils/time/dateRanges';
+import { countCalendarMonths } from '../../utils/totals/periods';
 
-export function CostChart({ summary }: { summary: CostSummary }): ReactNode {
+interface CostChartProps {
+  summary: CostSummary;
+  onPeriodChange(period: CostPeriod): void;
+}
+
+export function CostChart({ summary, onPeriodChange }: CostChartProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
+
+  /** A year's bar opens its months, and a month's bar its items. */
+  function openBar(title: string, range: DateRange): void {
+    if (countCalendarMonths(range) > 1) onPeriodChange(findPeriod('year', range.startDate, today));
+    else navigation.navigate('CostItems', { title, filter: { range } });
+  }
+
   return (
     <Column gap={6}>
       <BarChart
@@ -29,7 +46,7 @@ export function CostChart({ summary }: { summary: CostSummary }): ReactNode {
             ],
             isDimmed:
               range.endDate < summary.range.startDate || range.startDate > summary.range.endDate,
-            onPress: () => navigation.navigate('CostItems', { title, filter: { range } }),
+            onPress: () => openBar(title, range),
           }),
         )}
       />

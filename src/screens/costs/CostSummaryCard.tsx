@@ -12,8 +12,15 @@ import { SelectChip } from '../../components/SelectChip';
 import { Figure, Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useToday } from '../../state/clock';
 import { useDurationFormatter } from '../../state/preferences';
-import { type CostPeriod, describePeriod, PERIOD_KINDS } from '../../utils/costs/costPeriods';
+import {
+  type CostPeriod,
+  describePeriod,
+  findPeriod,
+  formatPeriodAmount,
+  PERIOD_KINDS,
+} from '../../utils/costs/costPeriods';
 import type { CostSummary } from '../../utils/costs/costSummary';
 import { formatPenceAsWholeGbp, PENCE_PER_POUND } from '../../utils/costs/pence';
 import { formatWholeGbp } from '../../utils/format/money';
@@ -21,9 +28,9 @@ import { UNKNOWN_VALUE } from '../../utils/format/text';
 
 const TREND_ICONS = { more: 'arrow-top-right', less: 'arrow-bottom-right', same: 'equal' } as const;
 
-interface SummaryProps {
+interface CostSummaryCardProps {
   summary: CostSummary;
-  period: CostPeriod;
+  onPeriodChange(period: CostPeriod): void;
 }
 
 function getTrend(difference: number): keyof typeof TREND_ICONS {
@@ -31,8 +38,9 @@ function getTrend(difference: number): keyof typeof TREND_ICONS {
   return difference > 0 ? 'more' : 'less';
 }
 
-function Comparison({ summary, period }: SummaryProps): ReactNode {
+function Comparison({ summary }: { summary: CostSummary }): ReactNode {
   const { t } = useTranslation();
+  const { period } = summary;
   if (summary.previousTotalPence === null || period.kind === 'allTime') return null;
   const differenceGbp = Math.round(
     (summary.totalPence - summary.previousTotalPence) / PENCE_PER_POUND,
@@ -67,16 +75,13 @@ function HourlyStat({
   );
 }
 
-export function CostSummaryCard({
-  summary,
-  period,
-  onPeriodChange,
-}: SummaryProps & { onPeriodChange(period: CostPeriod): void }): ReactNode {
+export function CostSummaryCard({ summary, onPeriodChange }: CostSummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
   const formatHours = useDurationFormatter();
-  const { range } = summary;
-  const totalText = formatPenceAsWholeGbp(summary.totalPence);
+  const { period, range } = summary;
+  const totalText = formatPeriodAmount(summary.totalPence, period);
   return (
     <Card>
       <View>
@@ -87,7 +92,7 @@ export function CostSummaryCard({
             label={t(`costs.periods.${period.kind}`)}
             options={PERIOD_KINDS.map((value) => ({ value, label: t(`costs.periods.${value}`) }))}
             value={period.kind}
-            onChange={(kind) => onPeriodChange({ kind, offset: 0 })}
+            onChange={(kind) => onPeriodChange(findPeriod(kind, range.endDate, today))}
           />
         </Row>
         <Touchable
@@ -99,7 +104,7 @@ export function CostSummaryCard({
         >
           <Figure size="display" value={totalText} />
         </Touchable>
-        <Comparison summary={summary} period={period} />
+        <Comparison summary={summary} />
       </View>
       <PeriodStepper
         label={describePeriod(period.kind, range)}
@@ -107,7 +112,7 @@ export function CostSummaryCard({
         hasEarlierPeriod={summary.hasEarlierItems}
         onChange={(offset) => onPeriodChange({ ...period, offset })}
       />
-      <CostChart summary={summary} />
+      <CostChart summary={summary} onPeriodChange={onPeriodChange} />
       <Divider />
       <StatRow>
         <Row style={styles.statPair}>

@@ -52,7 +52,7 @@ function CostReport({ items }: { items: CostItem[] }): ReactNode {
   const summary = useMemo(() => computeCostSummary(items, period, today), [items, period, today]);
   return (
     <>
-      <CostSummaryCard summary={summary} period={period} onPeriodChange={setPeriod} />
+      <CostSummaryCard summary={summary} onPeriodChange={setPeriod} />
       <FlightsWithoutCostCard flights={summary.flightsWithoutCost} />
       <CategorySection summary={summary} />
       <AircraftCostsSection summary={summary} />

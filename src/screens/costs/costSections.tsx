@@ -9,12 +9,13 @@ import { ProportionRow } from '../../components/ProportionRow';
 import { Section } from '../../components/Section';
 import { useDurationFormatter } from '../../state/preferences';
 import { sumBy } from '../../utils/collections';
+import { formatPeriodAmount } from '../../utils/costs/costPeriods';
 import type { CostSummary } from '../../utils/costs/costSummary';
 import { formatPenceAsWholeGbp } from '../../utils/costs/pence';
 import { joinDetails } from '../../utils/format/text';
 
 export function CategorySection({
-  summary: { categories, range },
+  summary: { categories, period, range },
 }: {
   summary: CostSummary;
 }): ReactNode {
@@ -38,7 +39,7 @@ export function CategorySection({
               key={category}
               icon={CATEGORY_ICONS[category]}
               title={title}
-              value={formatPenceAsWholeGbp(amountPence)}
+              value={formatPeriodAmount(amountPence, period)}
               fraction={amountPence / grossPence}
               onPress={() =>
                 navigation.navigate('CostItems', { title, filter: { range, category } })
@@ -52,7 +53,7 @@ export function CategorySection({
 }
 
 export function AircraftCostsSection({
-  summary: { aircraft, range },
+  summary: { aircraft, period, range },
 }: {
   summary: CostSummary;
 }): ReactNode {
@@ -77,7 +78,7 @@ export function AircraftCostsSection({
                       t('costs.hourlyCost', { amount: formatPenceAsWholeGbp(directHourlyPence) }),
                     )
               }
-              value={formatPenceAsWholeGbp(totalPence)}
+              value={formatPeriodAmount(totalPence, period)}
               onPress={() =>
                 navigation.navigate('CostItems', { title, filter: { range, registration } })
               }

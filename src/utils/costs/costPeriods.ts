@@ -1,6 +1,8 @@
+import { formatPence, formatPenceAsWholeGbp } from './pence';
 import { type DateRange, getYearRange } from '../time/dateRanges';
 import { addDays, addMonths } from '../time/plainDates';
 import {
+  countCalendarMonths,
   describeMonthsRange,
   getCalendarMonthsRange,
   getTwelveMonthsRange,
@@ -42,6 +44,23 @@ export function getPreviousRange(kind: PeriodKind, range: DateRange, today: stri
     startDate: addMonths(range.startDate, -monthCount),
     endDate: range.endDate > today ? addMonths(today, -monthCount) : addDays(range.startDate, -1),
   };
+}
+
+/** The period of `kind` that contains `date`, or the current one for a future `date`. */
+export function findPeriod(kind: PeriodKind, date: string, today: string): CostPeriod {
+  const monthOffset = countCalendarMonths({ startDate: date, endDate: today }) - 1;
+  const offsets = {
+    month: monthOffset,
+    year: Number(getYear(today)) - Number(getYear(date)),
+    twelveMonths: Math.floor(monthOffset / MONTHS_PER_YEAR),
+    allTime: 0,
+  };
+  return { kind, offset: Math.max(0, offsets[kind]) };
+}
+
+/** A month's amounts are shown to the penny, and those of longer periods in whole pounds. */
+export function formatPeriodAmount(amountPence: number, { kind }: CostPeriod): string {
+  return kind === 'month' ? formatPence(amountPence) : formatPenceAsWholeGbp(amountPence);
 }
 
 export function describePeriod(kind: PeriodKind, range: DateRange): string {

@@ -34,6 +34,7 @@ export type CostBucket = Bucket<CostItem> & CostTotals;
 export type AircraftCosts = CostTotals & { registration: string };
 
 export interface CostSummary extends CostTotals {
+  period: CostPeriod;
   range: DateRange;
   /** The average over the months from the first recorded cost to today. */
   monthlyPence: number;
@@ -137,6 +138,7 @@ export function computeCostSummary(
   const firstCostDate = findFirstDate(allItems.filter(hasCost), today);
   return {
     ...totals,
+    period,
     range,
     monthlyPence: Math.round(totals.totalPence / countRecordedMonths(range, firstCostDate, today)),
     hasEarlierItems: firstDate < range.startDate,

@@ -52,11 +52,13 @@ export function computeInstructionCost(flight: Flight): string | null {
 
 /** The recorded lines. The passengers' contribution is negative. */
 export function listCostLines(flight: Flight): { name: CostLineName; amountGbp: string }[] {
-  return COST_LINES.flatMap((name) => {
+  const lines = [];
+  for (const name of COST_LINES) {
     const amount = flight[name];
-    if (amount === null) return [];
-    return [{ name, amountGbp: name === 'passengerContributionGbp' ? `-${amount}` : amount }];
-  });
+    if (amount === null) continue;
+    lines.push({ name, amountGbp: name === 'passengerContributionGbp' ? `-${amount}` : amount });
+  }
+  return lines;
 }
 
 /** Null if no cost is recorded, which differs from flying for free. */
