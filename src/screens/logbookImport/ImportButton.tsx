@@ -6,20 +6,21 @@ import { useImportUndo } from './useImportUndo';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { attemptLocalSave, showToast } from '../../components/toast';
+import { type ImportDraft, rememberChoices } from '../../state/logbookImport/importDraft';
 import { saveImport } from '../../state/logbookImport/savedImport';
 import { useRuntime } from '../../state/runtimeContext';
 import type { ImportPlan } from '../../utils/logbookImport/importPlan';
 
 interface ImportButtonProps {
   plan: ImportPlan;
-  fileName: string;
+  draft: ImportDraft;
   isSaving: boolean;
   onSavingChange(isSaving: boolean): void;
 }
 
 export function ImportButton({
   plan,
-  fileName,
+  draft,
   isSaving,
   onSavingChange,
 }: ImportButtonProps): ReactNode {
@@ -31,7 +32,12 @@ export function ImportButton({
   const count = plan.newFlights.length;
 
   async function importFlights(): Promise<void> {
-    const savedImport = await saveImport(runtime, { plan, fileName }, setSavedFraction);
+    const savedImport = await saveImport(
+      runtime,
+      { plan, fileName: draft.fileName },
+      setSavedFraction,
+    );
+    rememberChoices(draft);
     navigation.dispatch(StackActions.popToTop());
     showToast(t('logbookImport.preview.imported', { count }), {
       action: { label: t('common.undo'), onPress: () => undoImport(savedImport) },

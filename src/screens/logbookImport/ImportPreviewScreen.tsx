@@ -47,7 +47,7 @@ function ImportPreview({ draft }: { draft: ImportDraft }): ReactNode {
       footer={
         <ImportButton
           plan={classifiedPlan}
-          fileName={draft.fileName}
+          draft={draft}
           isSaving={submittedPlan !== null}
           onSavingChange={(isSaving) => setSubmittedPlan(isSaving ? plan : null)}
         />

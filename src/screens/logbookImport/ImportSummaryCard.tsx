@@ -11,6 +11,7 @@ import { useDurationFormatter } from '../../state/preferences';
 import { sumFlightCosts } from '../../utils/costs/flightCost';
 import { formatWholeGbp } from '../../utils/format/money';
 import { formatNumber } from '../../utils/format/numbers';
+import { joinDetails } from '../../utils/format/text';
 import { describeDateRange, getCoveredRange } from '../../utils/logbookExport/period';
 import { type ImportPlan, summariseFlights } from '../../utils/logbookImport/importPlan';
 
@@ -41,15 +42,20 @@ export function ImportSummaryCard({
             {t('logbookImport.preview.newFlights', { count: flightCount })}
           </Text>
         </Text>
-        {range && <Text variant="caption">{describeDateRange(range)}</Text>}
+        {range && (
+          <Text variant="caption">
+            {joinDetails(
+              describeDateRange(range),
+              costGbp && t('logbookImport.preview.cost', { amount: formatWholeGbp(costGbp) }),
+            )}
+          </Text>
+        )}
       </Column>
       <Divider />
       <StatRow>
         <Stat label={t('logbookImport.preview.totalTime')} value={formatHours(totalMinutes)} />
         <Stat label={t('logbookImport.preview.landings')} value={formatNumber(landingCount)} />
-        {costGbp !== null && (
-          <Stat label={t('logbookImport.preview.cost')} value={formatWholeGbp(costGbp)} />
-        )}
+
         <Stat
           label={t('logbookImport.preview.duplicates')}
           value={formatNumber(plan.duplicateFlights.length)}

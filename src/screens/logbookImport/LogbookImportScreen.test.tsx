@@ -73,3 +73,15 @@ test('a failed import can be tried again', async () => {
 
   expect((await importFlight(runtime)).blockMinutes).toBe(60);
 });
+
+test('the same file is read with the earlier answers, and so adds nothing', async () => {
+  const runtime = await chooseFile('Date,Hours\n03/04/2026,1');
+  await pressControl('tab', 'Month first');
+  await importFlight(runtime);
+
+  await pressButton('More options');
+  await pressButton(/^Import a logbook/);
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText('You’re up to date')).toBeOnTheScreen();
+});

@@ -1,10 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { LastImportCard } from './LastImportCard';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -44,15 +46,17 @@ export function LogbookImportScreen({ navigation }: ScreenProps<'LogbookImport'>
         />
       }
     >
-      {refusal ? (
-        <EmptyState icon="file-alert-outline" {...describeRefusal(refusal)} />
-      ) : (
-        <EmptyState
-          icon="file-import-outline"
-          title={t('logbookImport.start.title')}
-          message={t('logbookImport.start.message')}
-        />
-      )}
+      <Column style={styles.introduction}>
+        {refusal ? (
+          <EmptyState icon="file-alert-outline" {...describeRefusal(refusal)} />
+        ) : (
+          <EmptyState
+            icon="file-import-outline"
+            title={t('logbookImport.start.title')}
+            message={t('logbookImport.start.message')}
+          />
+        )}
+      </Column>
       <LastImportCard />
       <Section title={t('logbookImport.start.sources')}>
         <ListCard>
@@ -71,3 +75,7 @@ export function LogbookImportScreen({ navigation }: ScreenProps<'LogbookImport'>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 1, justifyContent: 'center', paddingBottom: 16 },
+});

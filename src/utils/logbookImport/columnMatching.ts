@@ -1,3 +1,4 @@
+import { parseCellDuration } from './cellFigures';
 import {
   AMBIGUOUS_HEADINGS,
   FIELD_HEADINGS,
@@ -24,8 +25,10 @@ interface Match {
 
 const MAX_HEADING_LENGTH = 80;
 const LOWEST_PRIORITY_RANK = 100;
+const MIN_RUNNING_TOTAL_COUNT = 5;
 const CURRENCY = /[£\uFFFD]|\bgbp\b/g;
-const UNITS = /\(.*\)|\[.*\]|\b(utc|gmt|z|zulu|local|lt|hrs|hours|mins?|minutes|decimal|h+:mm)\b/g;
+const UNITS =
+  /\(.*\)|\[.*\]|\b(utc|gmt|z|zulu|local|lt|hrs|hours|mins?|minutes|decimal|h+:mm|sep)\b/g;
 
 const MATCHES_BY_KEY = new Map<string, Match>(
   IMPORT_FIELDS.flatMap((field) =>
@@ -71,11 +74,29 @@ function matchKey(key: string, sampleValues: string[]): Match | undefined {
     : listedMatch;
 }
 
-function matchColumn(column: TableColumn): Match | undefined {
+function matchHeading(column: TableColumn): Match | undefined {
   return [getFullHeading(column), column.heading, column.groupHeading]
     .flatMap(listHeadingKeys)
     .map((key) => matchKey(key, column.sampleValues))
     .find(Boolean);
+}
+
+function isRunningTotal({ sampleValues }: TableColumn): boolean {
+  const totals = sampleValues.map((value) => parseCellDuration(value, 'hours') ?? NaN);
+  const isIncreasing = totals.every((total, index) => total > (totals[index - 1] ?? 0));
+  // Whole numbers may be minutes, which are this large for a single flight.
+  const hasLongTotal = sampleValues.some((value) => /^([5-9]|[1-9]\d+)[:.,]/.test(value));
+  return totals.length >= MIN_RUNNING_TOTAL_COUNT && isIncreasing && hasLongTotal;
+}
+
+/** In `From, Time, To, Time`, each time takes its meaning from the place before it. */
+function matchPairedTime(columns: TableColumn[], columnIndex: number): Match | undefined {
+  const isTime = (column?: TableColumn): boolean =>
+    listHeadingKeys(column?.heading ?? '').includes('time');
+  const placeColumn = columns[columnIndex - 1];
+  if (!placeColumn || !isTime(columns[columnIndex]) || columns.filter(isTime).length < 2)
+    return undefined;
+  return MATCHES_BY_KEY.get(`${matchHeading(placeColumn)?.field}time`);
 }
 
 export function getFullHeading({ groupHeading, heading }: TableColumn): string {
@@ -85,8 +106,9 @@ export function getFullHeading({ groupHeading, heading }: TableColumn): string {
 /** Gives each field its best column. A column with values is preferred to an empty one. */
 export function matchColumns(columns: TableColumn[]): ColumnFields {
   const matches = columns.flatMap((column, columnIndex) => {
-    const match = matchColumn(column);
-    return match ? [{ ...match, columnIndex, isEmpty: column.sampleValues.length === 0 }] : [];
+    const match = matchPairedTime(columns, columnIndex) ?? matchHeading(column);
+    if (!match || (match.field === 'total' && isRunningTotal(column))) return [];
+    return [{ ...match, columnIndex, isEmpty: column.sampleValues.length === 0 }];
   });
   matches.sort(
     (first, second) => Number(first.isEmpty) - Number(second.isEmpty) || first.rank - second.rank,

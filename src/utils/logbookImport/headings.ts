@@ -5,27 +5,28 @@
 export const FIELD_HEADINGS = {
   date: 'date flightdate dateofflight pilotlogdate mccdate flightflightdate departuredate depdate dateflown logdate datetime',
   registration:
-    'registration reg regn rego regno aircraftreg aircraftregn aircraftregistration acreg acregn acregistration tailnumber tailno tail aircraftid aircraftaircraftid aircraftident ident callsign',
+    'registration reg regn rego regno aircraftreg aircraftregn aircraftregistration acreg acregn acregistration tailnumber aircrafttailnumber tailno tail aircraftid aircraftaircraftid aircraftident ident callsign',
   aircraftType:
     'aircrafttype actype typecode icaomodel aircrafttypetype typeofaircraft type aircraftmodel acmodel makemodelvariant makemodel makeandmodel model',
   departure:
-    'from departureplace departureairfield departureairport departureaerodrome placeofdeparture depplace depairfield afdep flightfrom fromicao adep origin',
+    'from departureplace departureairfield departureairport departureaerodrome placeofdeparture depplace depairport depairfield afdep flightfrom fromicao adep origin',
   arrival:
-    'arrivalplace arrivalairfield arrivalairport arrivalaerodrome placeofarrival arrplace arrairfield afarr flightto toicao ades destination dest',
+    'arrivalplace arrivalairfield arrivalairport arrivalaerodrome placeofarrival arrplace arrairport arrairfield afarr flightto toicao ades destination dest',
   route: 'route flightroute fromto journey routeofflight via',
   offBlocks:
-    'offblocks offblock offblocktime offblockstime blocksoff blockoff brakesoff brakeoff brakesofftime chocksoff offchocks chocksaway timeout out blockout blockouttime departuretime deptime timedep timeofdeparture flightactualdeparturetime starttime enginestart',
+    'offblocks offblock offblocktime offblockstime blocksoff blockoff brakesoff brakeoff brakesofftime chocksoff offchocks chocksaway timeout out blockout blockouttime departuretime deptime timedep timeofdeparture flightactualdeparturetime timeblockstart starttime enginestart',
   onBlocks:
-    'onblocks onblock onblocktime onblockstime blockson blockon brakeson brakeon brakesontime chockson onchocks timein in blockin blockintime arrivaltime arrtime timearr timeofarrival flightactualarrivaltime endtime finishtime engineend enginestop shutdown',
-  takeoff: 'takeofftime timeoff timeto totime flighttakeofftime flightstart wheelsoff',
-  landing: 'landingtime timeon timeldg ldgtime flightlandingtime flightend wheelson touchdown',
+    'onblocks onblock onblocktime onblockstime blockson blockon brakeson brakeon brakesontime chockson onchocks timein in blockin blockintime arrivaltime arrtime timearr timeofarrival flightactualarrivaltime timeblockend parkingtime endtime finishtime engineend enginestop shutdown',
+  takeoff: 'takeofftime timetakeoff timeoff timeto totime flighttakeofftime flightstart wheelsoff',
+  landing:
+    'landingtime timelanding timeon timeldg ldgtime flightlandingtime flightend wheelson touchdown',
   total:
     'totaltime totalflighttime totaltimeofflight timetotal totalduration flighttotaltime blocktime block durationblock blockhours duration flighttime flttime flightduration flyingtime total totalhours totalhrs flighthours hoursflown hours hrs time',
   minutes: 'blockminutes totalminutes flightminutes minutes mins min',
   capacity:
     'capacity holdersoperatingcapacity operatingcapacity holderscapacity opcapacity hoc role pilotfunction function',
   captain:
-    'captain capt captainsname captainname picname namepic nameofpic namespic p1name nameofpilotincommand picp1crew flightselectedcrewpic pilot1name commander',
+    'captain capt captainsname captainname picname namepic nameofpic namespic p1name nameofpilotincommand picp1crew flightselectedcrewpic pilot1name pilotname1 commander',
   p1: 'p1time pictime timepic picduration durationpic flightpic p1hours pichours p1pic picp1',
   solo: 'solo solotime soloduration flightsolo',
   p1s: 'p1s p1us picus p1stime picustime timepicus durationpicus flightp1us spic',
@@ -41,11 +42,11 @@ export const FIELD_HEADINGS = {
   night: 'nighttime timenight night nightduration durationnight flightnight nighthours nightflying',
   ifr: 'ifr ifrtime timeifr durationifr flightifr',
   instrument:
-    'instrument instrumenttime instrumentflying if actualinstrument actualinst actualinstrumentduration flightactualinstrument timeactual imc',
+    'instrument instrumenttime instrumentflying if actualinstrument actualinst actualinstrumentduration flightactualinstrument timeactual actualinstrumenttime durationifractual imc',
   simulatedInstrument:
-    'simulatedinstrument siminst simulatedinstrumentduration flightsimulatedinstrument timehood hood',
+    'simulatedinstrument siminst simulatedinstrumentduration flightsimulatedinstrument timehood simulatedinstrumenttime durationifrsimulated hood',
   simulator:
-    'simulator sim simtime simulatortime simulatedflight groundsimulator simulatorduration durationsimulator flightsimulator timetotalsim fstd fstdtime fstdtotaltime fstdsessiontotaltime totaltimeofsession',
+    'simulator sim simtime simulatortime simulatedflight groundsimulator simulatorduration durationsimulator flightsimulator timetotalsim simtraineetime fstd fstdtime fstdtotaltime fstdsessiontotaltime totaltimeofsession',
   groundTraining: 'groundtraining ground groundschool groundinstructionduration flightground',
   landings:
     'landings alllandings totallandings ldgs lndgs lndg noldgs nooflandings numberoflandings nolandings landingcount toldg toldgs takeoffslandings takeoffsandlandings',
@@ -59,12 +60,13 @@ export const FIELD_HEADINGS = {
   remarks:
     'remarks remark comments comment notes note pilotcomments instructorcomments flightremarks remarksandendorsements remarksendorsements details detailsofflight description exercise exercises ex lesson instructiontraining',
   trainingMark: 'trainingortest',
-  instructorName: 'instructorname instructorsname cfiname flightselectedcrewinstructor',
+  instructorName:
+    'instructorname instructorsname nameinstructor cfiname flightselectedcrewinstructor',
   crew: 'person1 person2 person3 person4 person5 person6',
   aircraftClass:
-    'class aircraftclass categoryclass equiptype equipmenttype enginetype turbine acissim acclass acspse acspme acsea actmg acglider acultralight acengtype aircrafttypeselectedaircraftclass aircrafttypeselectedenginetype',
+    'class aircraftclass categoryclass equiptype equipmenttype enginetype turbine acissim issimulator acclass acspse acspme acsea actmg acglider acultralight acengtype aircrafttypeselectedaircraftclass aircrafttypeselectedenginetype',
   simulatorType: 'simtype simulatortype fstdtype fstdsessiontype',
-  isBroughtForward: 'isprevexp',
+  isBroughtForward: 'isprevexp ispreviousexperience',
   aircraftCostGbp:
     'aircraftcost hirecost aircrafthire hire rental cost costs flightcost price charge amount paid',
   instructionCostGbp: 'instructioncost instructorcost instructorfee instructionfee tuition',

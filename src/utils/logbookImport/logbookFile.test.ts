@@ -103,3 +103,10 @@ test('a file of 50,001 rows is refused', () => {
     refusalReason: 'tooManyRows',
   });
 });
+
+test('a file of 50,000 rows keeps every row and its line number', () => {
+  const { flights, issues } = importText(`Date,Total\n${'2026-06-14,"1"\n'.repeat(49_999)}soon,1`);
+
+  expect(flights).toHaveLength(49_999);
+  expect(issues).toMatchObject([{ lineNumber: 50_001 }]);
+});

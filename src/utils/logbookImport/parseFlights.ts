@@ -7,7 +7,7 @@ import { readAircraftTable } from './rowAircraft';
 import { readFlight, type RowContext } from './rowFlight';
 import type { RowIssue, SkipReason } from './rowIssues';
 import { createTableLayout, RowReader } from './rowReader';
-import { getDateText, readFlightTimes } from './rowTimes';
+import { readFlightTimes } from './rowTimes';
 import { countLandings } from '../logbook/flights';
 import type { Flight } from '../logbook/records';
 
@@ -45,7 +45,7 @@ function isBroughtForwardRow(reader: RowReader): boolean {
 
 function isSummaryRow(reader: RowReader, hasDate: boolean, isLastRow: boolean): boolean {
   if (hasDate) return hasLabel(reader, /^\s*(sub|grand )?totals?:?\s*$/i);
-  const dateText = getDateText(reader);
+  const dateText = reader.getDateText();
   const isRepeatedHeader = dateText !== '' && countKnownHeadings([dateText]) > 0;
   const hasOnlyFigures = !reader.row.cells.some((cell) => /[a-z]/i.test(cell));
   const isNote =
@@ -74,7 +74,9 @@ function flagDamagedRow(reader: RowReader, flight: Flight, columnCount: number):
   const { cells, hasStrayQuote } = reader.row;
   if (flight.blockMinutes === 0) reader.flagRow('noDuration');
   if (hasStrayQuote) reader.flagRow('strayQuote');
-  if (cells.slice(columnCount).some((cell) => cell.trim() !== '')) reader.flagRow('extraCells');
+  const hasExtraCells =
+    cells.length > columnCount && cells.slice(columnCount).join('').trim() !== '';
+  if (hasExtraCells) reader.flagRow('extraCells');
 }
 
 function parseRow(
@@ -85,7 +87,7 @@ function parseRow(
   if (isBroughtForwardRow(reader)) return 'broughtForward';
   const times = readFlightTimes(reader, context);
   if (isSummaryRow(reader, times !== null, isLastRow)) return 'summary';
-  if (!times) return getDateText(reader) === '' ? 'noDate' : 'unreadableDate';
+  if (!times) return reader.getDateText() === '' ? 'noDate' : 'unreadableDate';
   const flight = readFlight(reader, times, context);
   flagDamagedRow(reader, flight, context.fields.length);
   return findSkipReason(reader, flight) ?? flight;
@@ -96,13 +98,13 @@ export function parseFlights(
   choices: ImportChoices,
   today: string,
 ): ParsedLogbook {
-  const layout = createTableLayout(file.columns, choices.fields, choices.durationUnit);
+  const options = { ...choices, today };
+  const layout = createTableLayout(file.columns, choices.fields, options);
   const context: RowContext = {
-    ...choices,
+    ...options,
     format: file.format,
-    aircraftTable: readAircraftTable(file),
+    aircraftTable: readAircraftTable(file, options),
     hasRoleColumn: hasFieldGroup(choices.fields, 'role'),
-    today,
   };
 
   const logbook: ParsedLogbook = { flights: [], issues: [], summaryLineNumbers: [] };
@@ -112,7 +114,7 @@ export function parseFlights(
     if (result === 'summary') {
       logbook.summaryLineNumbers.push(row.lineNumber);
     } else if (typeof result === 'string') {
-      logbook.issues.push(reader.createSkipIssue(result, getDateText(reader)));
+      logbook.issues.push(reader.createSkipIssue(result, reader.getDateText()));
     } else {
       logbook.flights.push(result);
       logbook.issues.push(...reader.issues);

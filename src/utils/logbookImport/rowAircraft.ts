@@ -1,7 +1,7 @@
 import { isTrueText, parseAircraftClass } from './cellTerms';
 import { matchColumns } from './columnMatching';
 import type { LogbookFile } from './logbookFile';
-import { createTableLayout, RowReader } from './rowReader';
+import { type CellOptions, createTableLayout, RowReader } from './rowReader';
 import { findTable } from './tableHeader';
 import { type Flight, MAX_TEXT_LENGTHS } from '../logbook/records';
 import { normaliseRegistration } from '../logbook/registrations';
@@ -31,10 +31,13 @@ export function readAircraft(reader: RowReader): AircraftDetails {
 }
 
 /** ForeFlight keeps each aircraft's type and class in a table above the flights. */
-export function readAircraftTable({ format, preambleRows }: LogbookFile): AircraftTable {
+export function readAircraftTable(
+  { format, preambleRows }: LogbookFile,
+  options: CellOptions,
+): AircraftTable {
   const table = format.name === 'foreflight' ? findTable(preambleRows) : null;
   if (!table) return new Map();
-  const layout = createTableLayout(table.columns, matchColumns(table.columns), 'hours');
+  const layout = createTableLayout(table.columns, matchColumns(table.columns), options);
   return new Map(
     table.rows
       .map((row) => new RowReader(row, layout))

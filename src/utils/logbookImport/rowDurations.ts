@@ -3,7 +3,6 @@ import type { ImportField } from './headings';
 import type { RowReader } from './rowReader';
 import { sumRoleMinutes } from './rowRole';
 import type { FlightTimes } from './rowTimes';
-import { sumBy } from '../collections';
 import { formatDuration } from '../format/durations';
 import { type Flight, MAX_BLOCK_MINUTES } from '../logbook/records';
 import { countMinutesBetween } from '../time/clockTimes';
@@ -65,7 +64,8 @@ export function readBlockMinutes(
 
 /** Sums `fields`, up to the flight's total. */
 function readPartMinutes(reader: RowReader, fields: ImportField[], blockMinutes: number): number {
-  const minutes = sumBy(fields, (field) => reader.readMinutes(field, blockMinutes));
+  let minutes = 0;
+  for (const field of fields) minutes += reader.readMinutes(field, blockMinutes);
   if (minutes <= blockMinutes) return minutes;
   const filledField = fields.find((field) => reader.readMinutes(field, blockMinutes) > 0);
   reader.flagRow('aboveTotal', filledField, formatDuration(minutes));

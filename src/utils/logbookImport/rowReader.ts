@@ -1,3 +1,4 @@
+import { type CellTime, type DateOptions, parseCellDate, parseCellTime } from './cellDates';
 import {
   type DurationUnit,
   parseCellAmount,
@@ -15,17 +16,21 @@ import { removeFormulaEscape } from '../logbookExport/csv';
 
 type CellParser<Value> = (text: string) => Value | null;
 
+export type CellOptions = DateOptions & { durationUnit: DurationUnit };
+
 /** What the readers of all rows of a table share. */
 interface TableLayout {
   headings: string[];
   columnIndexByField: Map<ImportField | null, number>;
   columnIndexesByField: Map<ImportField | null | undefined, number[]>;
+  parseDate: CellParser<string>;
+  parseTime: CellParser<CellTime>;
   parseMinutes: CellParser<number>;
   parseCount: CellParser<number>;
   parseAmount: CellParser<string>;
 }
 
-/** A logbook repeats few distinct figures, so each is parsed once. */
+/** A logbook repeats few distinct values, so each is parsed once. */
 function cacheResults<Value>(parse: CellParser<Value>): CellParser<Value> {
   const results = new Map<string, Value | null>();
   return (text) => {
@@ -40,14 +45,16 @@ function cacheResults<Value>(parse: CellParser<Value>): CellParser<Value> {
 export function createTableLayout(
   columns: TableColumn[],
   fields: ColumnFields,
-  durationUnit: DurationUnit,
+  options: CellOptions,
 ): TableLayout {
   return {
     headings: columns.map(getFullHeading),
     columnIndexByField: new Map(fields.map((field) => [field, fields.indexOf(field)])),
     columnIndexesByField: groupBy(fields.keys(), (index) => fields[index]),
+    parseDate: cacheResults((text) => parseCellDate(text, options)),
+    parseTime: cacheResults((text) => parseCellTime(text, options)),
     parseMinutes: cacheResults((text) => {
-      const minutes = parseCellDuration(text, durationUnit);
+      const minutes = parseCellDuration(text, options.durationUnit);
       return minutes !== null && minutes <= MAX_BLOCK_MINUTES ? minutes : null;
     }),
     parseCount: cacheResults(parseCellCount),
@@ -98,6 +105,20 @@ export class RowReader {
     const value = parse(text);
     if (value === null && !isPlaceholderText(text)) this.flagRow(flagReason, field);
     return value;
+  }
+
+  /** Without a date column, the date is part of the first timestamp. */
+  getDateText(): string {
+    if (this.hasColumn('date')) return this.getText('date');
+    return this.getText('offBlocks') || this.getText('takeoff');
+  }
+
+  readDate(): string | null {
+    return this.layout.parseDate(this.getDateText());
+  }
+
+  readTime(field: ImportField): CellTime | null {
+    return this.readValue(field, this.layout.parseTime);
   }
 
   /** Zero if the cell has no duration. With `tickMinutes`, a tick such as `x` stands for those. */

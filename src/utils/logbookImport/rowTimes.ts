@@ -1,6 +1,7 @@
-import { type CellTime, type DateOptions, parseCellDate, parseCellTime } from './cellDates';
+import type { CellTime } from './cellDates';
 import type { ImportField } from './headings';
 import type { RowReader } from './rowReader';
+import { formatDuration } from '../format/durations';
 import type { Flight } from '../logbook/records';
 import { type ClockZone, convertToTimestampMs, formatIsoInstant } from '../time/clockTimes';
 import { addDays, countDaysBetween, getUtcDate, MS_PER_MINUTE } from '../time/plainDates';
@@ -10,22 +11,13 @@ export type FlightTimes = Pick<
   'date' | 'offBlocksAt' | 'takeoffAt' | 'landingAt' | 'onBlocksAt'
 >;
 
-interface TimeOptions extends DateOptions {
+interface TimeOptions {
+  today: string;
   clockZone: ClockZone;
 }
 
-export function getDateText(reader: RowReader): string {
-  if (reader.hasColumn('date')) return reader.getText('date');
-  return reader.getText('offBlocks') || reader.getText('takeoff');
-}
-
-function readTime(
-  reader: RowReader,
-  field: ImportField,
-  date: string,
-  options: DateOptions,
-): CellTime | null {
-  const time = reader.readValue(field, (text) => parseCellTime(text, options));
+function readTimeOnDate(reader: RowReader, field: ImportField, date: string): CellTime | null {
+  const time = reader.readTime(field);
   if (!time?.date || Math.abs(countDaysBetween(date, time.date)) <= 1) return time;
   reader.flagRow('timeOnAnotherDate', field);
   return null;
@@ -47,6 +39,11 @@ function convertToInstant(
   const { secondOfDay, utcOffsetMinutes } = time;
   const isNextDay = start !== null && secondOfDay < start.secondOfDay;
   const date = time.date ?? (isNextDay ? addDays(flightDate, 1) : flightDate);
+  const isUtc = utcOffsetMinutes === null ? clockZone === 'utc' : utcOffsetMinutes === 0;
+  // Formatting a Date is the slowest step of reading a row, and the usual time needs none.
+  if (isUtc && secondOfDay % 60 === 0 && secondOfDay < 24 * 3600) {
+    return `${date}T${formatDuration(secondOfDay / 60).padStart(5, '0')}:00Z`;
+  }
   const zone = utcOffsetMinutes === null ? clockZone : 'utc';
   const minuteMs = convertToTimestampMs(date, Math.floor(secondOfDay / 60), zone);
   const offsetMs = (utcOffsetMinutes ?? 0) * MS_PER_MINUTE;
@@ -55,14 +52,14 @@ function convertToInstant(
 
 /** Null if the row has no valid date. */
 export function readFlightTimes(reader: RowReader, options: TimeOptions): FlightTimes | null {
-  const date = parseCellDate(getDateText(reader), options);
+  const date = reader.readDate();
   if (date === null) return null;
-  if (date > options.today) reader.flagRow('futureDate', 'date', getDateText(reader));
+  if (date > options.today) reader.flagRow('futureDate', 'date', reader.getDateText());
 
-  let offBlocks = readTime(reader, 'offBlocks', date, options);
-  let takeoff = readTime(reader, 'takeoff', date, options);
-  let landing = readTime(reader, 'landing', date, options);
-  let onBlocks = readTime(reader, 'onBlocks', date, options);
+  let offBlocks = readTimeOnDate(reader, 'offBlocks', date);
+  let takeoff = readTimeOnDate(reader, 'takeoff', date);
+  let landing = readTimeOnDate(reader, 'landing', date);
+  let onBlocks = readTimeOnDate(reader, 'onBlocks', date);
   if (isUnrecordedPair(offBlocks, onBlocks)) offBlocks = onBlocks = null;
   if (isUnrecordedPair(takeoff, landing)) takeoff = landing = null;
 

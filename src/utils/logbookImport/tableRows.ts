@@ -16,6 +16,7 @@ export const MAX_PREAMBLE_ROW_COUNT = 2000;
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 32_000;
 const SAMPLE_ROW_COUNT = 20;
+const ROWS_PER_BATCH = 5000;
 // Each repair restarts the parser, so an unlimited number would take quadratic time.
 const MAX_QUOTE_REPAIR_COUNT = 50;
 
@@ -43,59 +44,64 @@ function removeSpacesBeforeQuotedCells(text: string, delimiter: string): string 
   return text.replace(quotedCell, '$1$2');
 }
 
-function findLineEnd(text: string, startIndex: number): number {
-  const index = text.indexOf('\n', startIndex);
-  return index === -1 ? text.length : index + 1;
+function countLines(cells: string[]): number {
+  let lineCount = 1;
+  for (const cell of cells) {
+    if (cell !== '' && cell.includes('\n')) lineCount += cell.split('\n').length - 1;
+  }
+  return lineCount;
 }
 
-function countLines(text: string, startIndex: number, endIndex: number): number {
-  let lineCount = 0;
-  for (let index = startIndex; index < endIndex; index = findLineEnd(text, index)) lineCount += 1;
-  return lineCount;
+/** The index that follows `lineCount` lines from `startIndex`. */
+function skipLines(text: string, startIndex: number, lineCount: number): number {
+  let index = startIndex;
+  for (let line = 0; line < lineCount; line += 1)
+    index = text.indexOf('\n', index) + 1 || text.length;
+  return index;
 }
 
 function splitIgnoringQuotes(line: string, delimiter: string): string[] {
   return line.split(delimiter).map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
 }
 
+function isFilled(cell: string): boolean {
+  return cell.trim() !== '';
+}
+
+/** An unmatched quote makes a cell absorb later lines, so parsing restarts after its own line. */
 function splitRows(text: string, delimiter: string): TableRow[] | Refusal {
   const rows: TableRow[] = [];
-  const hasTooManyRows = (): boolean => rows.length > MAX_ROW_COUNT + MAX_PREAMBLE_ROW_COUNT;
+  const repairedLineNumbers: number[] = [];
   let rowStart = 0;
   let lineNumber = 1;
 
-  function addRow(cells: string[], rowEnd: number, hasStrayQuote: boolean): void {
-    if (cells.some((cell) => cell.trim() !== '')) rows.push({ lineNumber, cells, hasStrayQuote });
-    lineNumber += countLines(text, rowStart, rowEnd);
-    rowStart = rowEnd;
-  }
+  while (rowStart < text.length) {
+    const config = { delimiter, newline: '\n', preview: ROWS_PER_BATCH, fastMode: false } as const;
+    const { data, errors } = Papa.parse<string[]>(text.slice(rowStart), config);
+    const damagedIndexes = new Set(errors.map((error) => error.row));
 
-  /** Stops after a line with an unmatched quote, whose cell would otherwise absorb later rows. */
-  function parseFrom(offset: number): void {
-    Papa.parse<string[]>(text.slice(offset), {
-      delimiter,
-      newline: '\n',
-      step: ({ data, errors, meta }, parser) => {
-        const rowEnd = offset + meta.cursor;
-        const lineEnd = findLineEnd(text, rowStart);
-        if (errors.some(({ code }) => code === 'MissingQuotes' || rowEnd > lineEnd)) {
-          addRow(splitIgnoringQuotes(text.slice(rowStart, lineEnd), delimiter), lineEnd, true);
-          parser.abort();
-        } else {
-          addRow(data, rowEnd, errors.length > 0);
-          if (hasTooManyRows()) parser.abort();
-        }
-      },
-    });
-  }
+    for (const [index, parsedCells] of data.entries()) {
+      const hasStrayQuote = damagedIndexes.has(index);
+      const needsRepair = hasStrayQuote && countLines(parsedCells) > 1;
+      const lineCount = needsRepair ? 1 : countLines(parsedCells);
+      const rowEnd = skipLines(text, rowStart, lineCount);
+      const cells = needsRepair
+        ? splitIgnoringQuotes(text.slice(rowStart, rowEnd), delimiter)
+        : parsedCells;
+      if (cells.some(isFilled)) rows.push({ lineNumber, cells, hasStrayQuote });
+      if (needsRepair) repairedLineNumbers.push(lineNumber);
+      rowStart = rowEnd;
+      lineNumber += lineCount;
+      if (needsRepair) break;
+    }
 
-  for (let repairCount = 0; repairCount <= MAX_QUOTE_REPAIR_COUNT; repairCount += 1) {
-    parseFrom(rowStart);
-    if (hasTooManyRows()) return { refusalReason: 'tooManyRows' };
-    if (rowStart >= text.length) return rows;
+    if (rows.length > MAX_ROW_COUNT + MAX_PREAMBLE_ROW_COUNT)
+      return { refusalReason: 'tooManyRows' };
+    if (repairedLineNumbers.length > MAX_QUOTE_REPAIR_COUNT) {
+      return { refusalReason: 'strayQuotes', lineNumber: repairedLineNumbers[0] };
+    }
   }
-  const firstDamagedRow = rows.find((row) => row.hasStrayQuote);
-  return { refusalReason: 'strayQuotes', lineNumber: firstDamagedRow?.lineNumber };
+  return rows;
 }
 
 /** Splits delimited text into its non-empty rows. */

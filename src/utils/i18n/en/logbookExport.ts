@@ -16,7 +16,7 @@ export const logbookExport = {
   formats: {
     pdf: {
       title: 'Printable logbook',
-      caption: 'PDF in the FCL.050 layout, with page totals, ready to sign',
+      caption: 'FCL.050 pages as a PDF, totalled and ready to sign',
       action: 'Share PDF',
     },
     flights: {

@@ -1,15 +1,15 @@
 export const logbookImport = {
   title: 'Import a logbook',
   start: {
-    title: 'Bring your flying with you',
+    title: 'Bring your hours in',
     message: 'Pick a CSV file. You’ll see what’s in it before anything is saved.',
     chooseFile: 'Choose a file',
     chooseAnother: 'Choose another file',
     sources: 'Works with',
     apps: 'Other logbook apps',
-    appsCaption: 'SkyDemon, ForeFlight, LogTen, MyFlightbook, CrewLounge PILOTLOG and more',
+    appsCaption: 'SkyDemon, ForeFlight, LogTen, MyFlightbook, PILOTLOG and more',
     spreadsheet: 'Your own spreadsheet',
-    spreadsheetCaption: 'Any columns, in any order. Save it as CSV UTF-8.',
+    spreadsheetCaption: 'Your columns, in your order, saved as a CSV UTF-8 file',
   },
   lastImport: {
     title: 'Last import',
@@ -38,7 +38,7 @@ export const logbookImport = {
     totalTime: 'Total time',
     landings: 'Landings',
     duplicates: 'Duplicates',
-    cost: 'Cost',
+    cost: '{{amount}} spent',
     import_zero: 'Nothing to import',
     import_one: 'Import 1 flight',
     import_other: 'Import {{count, number}} flights',
@@ -93,7 +93,7 @@ export const logbookImport = {
     question: 'What’s in “{{heading}}”?',
     unmatched: 'Not imported',
     unnamed: 'Column {{number}}',
-    missingTitle: 'Which column is which?',
+    missingTitle: 'Match your columns',
     missing: {
       date: 'No column is matched to the date. Choose the one that holds it.',
       duration: 'No column is matched to the flight time. Choose the total, or off and on blocks.',
