@@ -5,7 +5,12 @@ import { createPinMarker } from './airfieldMarkers';
 import { MapView } from './MapView';
 import { MapLabel } from './markers';
 import type { MapMarker, MapViewProps } from './types';
-import { type AirfieldPin, createClusterIndex, listPins } from '../../utils/airfields/pins';
+import {
+  type AirfieldPin,
+  createClusterIndex,
+  listCompactPins,
+  listPins,
+} from '../../utils/airfields/pins';
 import type { Airfield } from '../../utils/airfields/types';
 import type { Bounds } from '../../utils/geo/bounds';
 import { computeDestination, type Coordinates } from '../../utils/geo/coordinates';
@@ -31,6 +36,7 @@ interface AirfieldMapProps extends Omit<
   /** After the selected airfield, these stand for their clusters. */
   preferredIds?: string[];
   ring?: RangeRing;
+  isCompact?: boolean;
   onPinPress?(pin: AirfieldPin): void;
 }
 
@@ -63,6 +69,7 @@ export function AirfieldMap({
   selectedId,
   preferredIds = [],
   ring,
+  isCompact,
   markers = [],
   onPinPress,
   ...mapProps
@@ -77,7 +84,7 @@ export function AirfieldMap({
   const zoom = computeZoom(visibleBounds, size.width);
   // The top padding lies under floating controls, where a pin could not be read or pressed.
   const pinBounds = trimTop(visibleBounds, (mapProps.padding?.top ?? 0) / size.height);
-  const pins = listPins(index, pinBounds, zoom, leadingIds);
+  const pins = (isCompact ? listCompactPins : listPins)(index, pinBounds, zoom, leadingIds);
   const pinMarkers = pins.map((pin) => ({
     ...createPinMarker(pin, pin.airfield.id === selectedId),
     onPress: onPinPress && (() => onPinPress(pin)),

@@ -1,4 +1,4 @@
-import { computeJoinGeometry, RUNWAY_LENGTH } from './joinGeometry';
+import { computeJoinGeometry, DIAGRAM_WIDTH, RUNWAY_LENGTH } from './joinGeometry';
 
 /** The distinct directions of the turns along `points`, on a drawing whose y axis points down. */
 function listTurnDirections(points) {
@@ -38,6 +38,15 @@ describe.each([
   test('shows north 100° to the right of runway 26', () => {
     expect(northArrow.headingDeg).toBe(100);
   });
+
+  test.each([true, false])(
+    'keeps north in a corner when hasOverheadJoin is %s',
+    (hasOverheadJoin) => {
+      const { x } = computeJoinGeometry({ direction, hasOverheadJoin }, 260).northArrow;
+
+      expect(Math.min(x, DIAGRAM_WIDTH - x)).toBe(36);
+    },
+  );
 
   test('is drawn alone where the overhead join is prohibited', () => {
     const alone = computeJoinGeometry({ direction, hasOverheadJoin: false }, 260);

@@ -123,7 +123,10 @@ export function computeJoinGeometry(
       },
       final: { arrow: createPoint(0, FINAL_END_Y), label: createPoint(26, 322) },
     },
-    northArrow: { ...createPoint(126, BASE_Y), headingDeg: (360 - runwayHeadingDeg) % 360 },
+    northArrow: {
+      ...createPoint(centreOffset + 143, BASE_Y),
+      headingDeg: (360 - runwayHeadingDeg) % 360,
+    },
     overhead: hasOverheadJoin ? computeOverheadGeometry(createPoint) : null,
   };
 }

@@ -95,3 +95,26 @@ export function listPins(
   }
   return pins;
 }
+
+/** For a small map: as many pins as fit without touching, with neither names nor counts. */
+export function listCompactPins(
+  index: ClusterIndex,
+  bounds: Bounds,
+  zoom: number,
+  preferredIds: string[],
+): AirfieldPin[] {
+  // One zoom level closer halves the spacing that a pin needs.
+  const spacingZoom = zoom + 1;
+  const pins: AirfieldPin[] = [];
+  for (const { airfield } of listClusters(index, bounds, Math.ceil(spacingZoom), preferredIds)) {
+    const pin = {
+      airfield,
+      members: [airfield],
+      position: airfield,
+      isCountOnly: false,
+      label: '',
+    };
+    if (!pins.some((other) => arePinsOverlapping(pin, other, spacingZoom))) pins.push(pin);
+  }
+  return pins;
+}

@@ -52,6 +52,7 @@ export function RangeSearch({ origin }: { origin: SearchOrigin }): ReactNode {
       <OriginChips origin={origin} />
       <MapCard
         height={230}
+        isCompact
         centre={position}
         radiusNm={rangeNm * MAP_RADIUS_PER_RANGE}
         airfields={mappedAirfields}
