@@ -44,7 +44,7 @@ def get_target_airfield(proposal: dict[str, Any]) -> Airfield:
 
 
 def read_corrected_values(airfield: Airfield, proposal: dict[str, Any]) -> dict[str, Any]:
-    """Return the serialised value that `airfield` now has for each field that `proposal` changes."""
+    """Return the serialised current value of each field that `proposal` changes."""
     values = {name: getattr(airfield, name) for name in proposal.get("changes", {})}
     return {
         name: None if value is None else DETAIL_FIELDS[name].to_representation(value)

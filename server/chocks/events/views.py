@@ -16,6 +16,7 @@ from chocks.events.calendar_file import render_calendar_file
 from chocks.events.models import Event
 from chocks.events.selectors import list_public_events, list_removable_events
 from chocks.events.serializers import EventSerializer
+from chocks.events.services import remove_event
 
 
 class EventsView(TokenlessView, ListAPIView):
@@ -28,7 +29,8 @@ class EventsView(TokenlessView, ListAPIView):
 class EventView(APIView):
     @extend_schema(responses={204: None})
     def delete(self, request: Request, event_id: UUID) -> Response:
-        get_object_or_404(list_removable_events(get_request_user(request)), id=event_id).delete()
+        events = list_removable_events(get_request_user(request))
+        remove_event(get_object_or_404(events, id=event_id))
         return Response(status=204)
 
 

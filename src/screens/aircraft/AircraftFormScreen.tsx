@@ -1,17 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
+import { SelectField } from '../../components/forms/choiceFields';
 import { MoneyField } from '../../components/forms/figureFields';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { SelectRow } from '../../components/forms/SelectRow';
 import { TextField } from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { Column } from '../../components/layout';
 import { Section } from '../../components/Section';
 import { attemptLocalSave, showToast } from '../../components/toast';
 import { saveAircraft } from '../../state/logbook/aircraft';
@@ -25,6 +26,7 @@ import {
   MAX_TEXT_LENGTHS,
   RATE_BASES,
 } from '../../utils/logbook/records';
+import { AircraftTypeSuggestions } from '../contributions/AircraftTypeSuggestions';
 import { useUndoableDeletion } from '../logbook/useUndoableDeletion';
 import type { ScreenProps } from '../navigation/types';
 
@@ -48,13 +50,14 @@ export function AircraftFormScreen({ route }: ScreenProps<'AircraftForm'>): Reac
   const logbook = useLogbook();
   const existing = useRecord('aircraft', route.params?.aircraftId);
   const deleteAircraft = useUndoableDeletion('aircraft');
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, setValue, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       ...(existing ?? NEW_AIRCRAFT),
       hourlyRateGbp: formatAmountInput(existing?.hourlyRateGbp ?? null),
     },
   });
+  const [typeName, aircraftClass] = useWatch({ control, name: ['aircraftType', 'aircraftClass'] });
   const leaveForm = useDiscardGuard(formState.isDirty);
 
   const submitAircraft = handleSubmit(async (values) => {
@@ -97,29 +100,32 @@ export function AircraftFormScreen({ route }: ScreenProps<'AircraftForm'>): Reac
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <TextField
-          control={control}
-          name="aircraftType"
-          label={t('aircraft.type')}
-          isFigure
-          autoCorrect={false}
-          maxLength={MAX_TEXT_LENGTHS.aircraftType}
-        />
-        <Controller
+        <Column>
+          <TextField
+            control={control}
+            name="aircraftType"
+            label={t('aircraft.type')}
+            isFigure
+            autoCorrect={false}
+            maxLength={MAX_TEXT_LENGTHS.aircraftType}
+          />
+          <AircraftTypeSuggestions
+            typed={{ name: typeName, aircraftClass: aircraftClass ?? 'other' }}
+            onSelect={(type) => {
+              setValue('aircraftType', type.name, { shouldDirty: true, shouldValidate: true });
+              setValue('aircraftClass', type.aircraftClass);
+            }}
+          />
+        </Column>
+        <SelectField
           control={control}
           name="aircraftClass"
-          render={({ field }) => (
-            <SelectRow
-              title={t('aircraft.class')}
-              options={AIRCRAFT_CLASSES.map((value) => ({
-                value,
-                label: t(`aircraft.classes.${value}`),
-              }))}
-              placeholder={t('aircraft.classUnknown')}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          title={t('aircraft.class')}
+          options={AIRCRAFT_CLASSES.map((value) => ({
+            value,
+            label: t(`aircraft.classes.${value}`),
+          }))}
+          placeholder={t('aircraft.classUnknown')}
         />
       </ListCard>
       <Section title={t('aircraft.cost')}>
@@ -130,20 +136,14 @@ export function AircraftFormScreen({ route }: ScreenProps<'AircraftForm'>): Reac
             label={t('aircraft.hourlyRate')}
             hint={t('aircraft.rateHint')}
           />
-          <Controller
+          <SelectField
             control={control}
             name="rateBasis"
-            render={({ field }) => (
-              <SelectRow
-                title={t('aircraft.rateBasis')}
-                options={RATE_BASES.map((value) => ({
-                  value,
-                  label: t(`aircraft.rateBases.${value}`),
-                }))}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
+            title={t('aircraft.rateBasis')}
+            options={RATE_BASES.map((value) => ({
+              value,
+              label: t(`aircraft.rateBases.${value}`),
+            }))}
           />
         </ListCard>
       </Section>

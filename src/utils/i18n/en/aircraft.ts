@@ -15,6 +15,7 @@ export const aircraft = {
   duplicate: 'That one is already in your aircraft',
   type: 'Type',
   typeRequired: 'Enter the type, like PA-28',
+  suggestType: 'Suggest it for the list',
   class: 'Class',
   classUnknown: 'Class not set',
   cost: 'What it costs you',

@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { NoticeValiditySection } from './NoticeValiditySection';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { requestConfirmation } from '../../components/confirmation';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { showErrorToast, showToast } from '../../components/toast';
+import {
+  useDeleteNoticeMutation,
+  useSaveNoticeMutation,
+} from '../../state/airfieldEditing/airfieldEdits';
+import { useToday } from '../../state/clock';
+import { createNoticeValues, noticeSchema } from '../../utils/airfieldEditing/noticeForm';
+import type { ScreenProps } from '../navigation/types';
+
+export function NoticeFormScreen({ route }: ScreenProps<'NoticeForm'>): ReactNode {
+  const { t } = useTranslation();
+  const { airfieldId, notice } = route.params;
+  const [id] = useState(() => notice?.id ?? randomUUID());
+  const saveNotice = useSaveNoticeMutation(airfieldId);
+  const deleteNotice = useDeleteNoticeMutation(airfieldId);
+  const form = useForm({
+    resolver: zodResolver(noticeSchema),
+    defaultValues: createNoticeValues(notice, useToday()),
+  });
+  const leaveForm = useDiscardGuard(form.formState.isDirty);
+
+  function finishForm(message: string): void {
+    showToast(message);
+    leaveForm();
+  }
+
+  const publishNotice = form.handleSubmit((values) =>
+    saveNotice.mutate(
+      { id, ...values },
+      { onSuccess: () => finishForm(t('airfieldEditing.notices.published')) },
+    ),
+  );
+
+  async function removeNotice(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('airfieldEditing.notices.removeTitle'),
+      message: t('airfieldEditing.removeMessage'),
+      confirmLabel: t('airfieldEditing.notices.remove'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteNotice.mutate(id, {
+      onSuccess: () => finishForm(t('airfieldEditing.notices.removed')),
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <FormScreen
+      title={t(notice ? 'airfieldEditing.notices.edit' : 'airfieldEditing.notices.add')}
+      submit={{
+        label: t('airfieldEditing.notices.publish'),
+        onPress: publishNotice,
+        isBusy: saveNotice.isPending,
+      }}
+      submitCount={form.formState.submitCount}
+      error={saveNotice.error}
+    >
+      <ListCard>
+        <TextField
+          control={form.control}
+          name="text"
+          label={t('airfieldEditing.notices.text')}
+          placeholder={t('airfieldEditing.notices.textPlaceholder')}
+          multiline
+          maxLength={500}
+        />
+      </ListCard>
+      <FormProvider {...form}>
+        <NoticeValiditySection />
+      </FormProvider>
+      {notice && (
+        <Button
+          variant="destructive"
+          label={t('airfieldEditing.notices.remove')}
+          isBusy={deleteNotice.isPending}
+          onPress={removeNotice}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { DetailField } from './DetailField';
+import { Card, ListCard } from '../../../components/Card';
+import { Chip, ChipRow } from '../../../components/Chip';
+import { SelectField } from '../../../components/forms/choiceFields';
+import type { AirfieldFormValues } from '../../../utils/airfieldEditing/airfieldForm';
+import { FORM_URL_PLACEHOLDERS } from '../../../utils/ppr/formUrl';
+
+export function PprFields(): ReactNode {
+  const { t } = useTranslation();
+  const { control, getValues, setValue } = useFormContext<AirfieldFormValues>();
+
+  function appendToTemplate(text: string): void {
+    setValue('pprFormUrlTemplate', getValues('pprFormUrlTemplate') + text, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <ListCard>
+        <SelectField
+          control={control}
+          name="isPprRequired"
+          title={t('airfieldEditing.fields.isPprRequired')}
+          options={[
+            { value: true, label: t('common.yes') },
+            { value: false, label: t('common.no') },
+            { value: null, label: t('common.unknown') },
+          ]}
+        />
+        <DetailField name="pprNotes" placeholder={t('airfieldEditing.placeholders.pprNotes')} />
+      </ListCard>
+      <Card gap={0} style={styles.templateCard}>
+        <DetailField
+          name="pprFormUrlTemplate"
+          placeholder={t('airfieldEditing.placeholders.url')}
+          hint={t('airfieldEditing.hints.pprFormUrlTemplate')}
+        />
+        <ChipRow>
+          {FORM_URL_PLACEHOLDERS.map((name) => (
+            <Chip key={name} label={`{${name}}`} onPress={() => appendToTemplate(`{${name}}`)} />
+          ))}
+        </ChipRow>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ templateCard: { paddingTop: 0 } });

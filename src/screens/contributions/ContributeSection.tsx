@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { KIND_ICONS } from './ContributionRow';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { AirfieldSheet } from '../airfields/AirfieldSheet';
+
+/** `name` starts the form off, such as the text of a search that found nothing. */
+export function NewAirfieldRow({ name }: { name?: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={KIND_ICONS.airfield}
+      title={t('contributions.actions.airfield')}
+      caption={t('contributions.airfield.caption')}
+      onPress={() => navigation.navigate('NewAirfieldForm', { name })}
+    />
+  );
+}
+
+export function ContributeSection(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isChoosingAirfield, setIsChoosingAirfield] = useState(false);
+  return (
+    <Section title={t('contributions.add')}>
+      <ListCard>
+        <ListRow
+          icon={KIND_ICONS.correction}
+          title={t('contributions.actions.correction')}
+          caption={t('contributions.correction.caption')}
+          onPress={() => setIsChoosingAirfield(true)}
+        />
+        <NewAirfieldRow />
+        <ListRow
+          icon={KIND_ICONS.event}
+          title={t('contributions.actions.event')}
+          onPress={() => navigation.navigate('EventForm')}
+        />
+        <ListRow
+          icon={KIND_ICONS.aircraftType}
+          title={t('contributions.actions.aircraftType')}
+          onPress={() => navigation.navigate('AircraftTypeForm')}
+        />
+        <ListRow
+          icon={KIND_ICONS.operatorClaim}
+          title={t('contributions.claim.menuLabel')}
+          onPress={() => navigation.navigate('OperatorClaimForm')}
+        />
+      </ListCard>
+      {isChoosingAirfield && (
+        <AirfieldSheet
+          title={t('airfields.choose')}
+          onSelect={({ id }) => navigation.navigate('AirfieldEditor', { airfieldId: id })}
+          onClose={() => setIsChoosingAirfield(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChangeCard } from './ChangeCard';
+import { StatusBadge } from './ContributionRow';
+import { EventView, FactsCard, NewAirfieldView } from './proposalViews';
+import { Divider, ListCard, SummaryCard } from '../../components/Card';
+import { Column, Row } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { useAirfield, useGuideSyncQuery } from '../../state/airfields/guide';
+import { getContributionTitle, listDetailNames } from '../../utils/contributions/labels';
+import type { Contribution, ReviewItem } from '../../utils/contributions/types';
+import { joinDetails } from '../../utils/format/text';
+import { formatDate } from '../../utils/time/plainDates';
+import { getUkDate } from '../../utils/time/ukTime';
+import { AirfieldRow } from '../airfields/AirfieldRow';
+
+interface ContributionProps {
+  contribution: Contribution & Partial<ReviewItem>;
+}
+
+function Headline({ contribution }: ContributionProps): ReactNode {
+  const { t } = useTranslation();
+  const { proposal, status, createdAt, note, contributor } = contribution;
+  return (
+    <SummaryCard>
+      <Column gap={2}>
+        <Row justify="space-between">
+          <Text variant="caption">
+            {joinDetails(
+              t(`contributions.kinds.${proposal.kind}`),
+              formatDate(getUkDate(createdAt)),
+            )}
+          </Text>
+          {!contributor && <StatusBadge status={status} />}
+        </Row>
+        <Text variant="subtitle">{getContributionTitle(contribution)}</Text>
+        {contributor && (
+          <Text selectable variant="caption">
+            {joinDetails(contributor.name, contributor.email)}
+          </Text>
+        )}
+      </Column>
+      {note !== '' && <Divider />}
+      {note !== '' && <Text selectable>“{note}”</Text>}
+    </SummaryCard>
+  );
+}
+
+function ProposalView({ contribution }: ContributionProps): ReactNode {
+  const { t } = useTranslation();
+  const { proposal, previousValues, currentValues } = contribution;
+  switch (proposal.kind) {
+    case 'correction':
+      return listDetailNames(proposal.changes).map((name) => (
+        <ChangeCard
+          key={name}
+          name={name}
+          previousValues={previousValues}
+          currentValues={currentValues}
+          changes={proposal.changes}
+        />
+      ));
+    case 'airfield':
+      return <NewAirfieldView {...proposal} />;
+    case 'event':
+      return <EventView {...proposal} />;
+    case 'aircraftType': {
+      const value = t(`aircraft.classes.${proposal.aircraftClass}`);
+      return <FactsCard facts={[{ label: t('aircraft.class'), value }]} />;
+    }
+    case 'operatorClaim': {
+      const label = t('contributions.claim.reviewedRole');
+      return <FactsCard facts={[{ label, value: proposal.role }]} />;
+    }
+  }
+}
+
+/** `children` go between the headline and the proposal. */
+export function ContributionDetails({
+  contribution,
+  children,
+}: ContributionProps & { children: ReactNode }): ReactNode {
+  // An approval may have added the airfield since the last sync.
+  useGuideSyncQuery();
+  const airfield = useAirfield(contribution.airfieldId);
+  return (
+    <>
+      <Headline contribution={contribution} />
+      {children}
+      <ProposalView contribution={contribution} />
+      {airfield && (
+        <ListCard>
+          <AirfieldRow airfield={airfield} />
+        </ListCard>
+      )}
+    </>
+  );
+}

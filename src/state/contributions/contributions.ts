@@ -1,0 +1,54 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import type { Contribution, ContributionDraft } from '../../utils/contributions/types';
+import { useIsSignedIn } from '../account/profile';
+import { readAllPages } from '../api/pages';
+import { useRuntime } from '../runtimeContext';
+
+const QUERY_KEY = ['contributions'];
+
+/** Newest first. */
+export function useMyContributionsQuery(): UseQueryResult<Contribution[]> {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: QUERY_KEY,
+    enabled: useIsSignedIn(),
+    queryFn: () => readAllPages((query) => api.GET('/contributions', { params: { query } })),
+    meta: { isPersisted: true },
+  });
+}
+
+/** A retry of the same draft reuses its ID, so that the server stores it once. */
+export function useSubmitContributionMutation(): UseMutationResult<
+  unknown,
+  Error,
+  ContributionDraft
+> {
+  const { api, queryClient } = useRuntime();
+  const [idsByDraft] = useState(() => new Map<string, string>());
+  return useMutation({
+    mutationFn: (draft) => {
+      const draftJson = JSON.stringify(draft);
+      const id = idsByDraft.get(draftJson) ?? randomUUID();
+      idsByDraft.set(draftJson, id);
+      return api.POST('/contributions', { body: { id, ...draft } });
+    },
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
+  });
+}
+
+export function useWithdrawContributionMutation(): UseMutationResult<unknown, Error, string> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (contributionId) =>
+      api.DELETE('/contributions/{contributionId}', { params: { path: { contributionId } } }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
+  });
+}
