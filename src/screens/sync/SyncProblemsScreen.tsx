@@ -35,6 +35,11 @@ export function SyncProblemsScreen({ navigation }: ScreenProps<'SyncProblems'>):
   function editRecord({ kind, id }: StoredRecord): void {
     if (kind === 'flight') navigation.navigate('FlightForm', { flightId: id });
     if (kind === 'aircraft') navigation.navigate('AircraftForm', { aircraftId: id });
+    if (kind === 'expense') navigation.navigate('ExpenseForm', { expenseId: id });
+    if (kind === 'qualification') navigation.navigate('QualificationForm', { qualificationId: id });
+    if (kind === 'broughtForward') {
+      navigation.navigate('BroughtForwardForm', { broughtForwardId: id });
+    }
   }
 
   return (

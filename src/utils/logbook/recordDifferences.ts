@@ -18,7 +18,11 @@ const CHOICE_FIELD_NAMES = [
   'trainingMark',
 ];
 const CHOICE_LABELS: Record<string, string> = {
-  ...en.sync.choices,
+  ...en.costs.categories,
+  ...en.costs.recurrences,
+  ...en.recency.kinds,
+  ...en.recency.licences,
+  ...en.logbook.trainingMarks,
   ...en.aircraft.classes,
   ...en.aircraft.rateBases,
   ...en.logbook.capacities,
