@@ -42,3 +42,12 @@ export function useUpdateProfileMutation(): UseMutationResult<
     },
   });
 }
+
+/** Returns a function that saves `name` to the profile, unless the profile already has one. */
+export function useMissingNameSaver(): (name: string) => Promise<void> {
+  const profile = useProfile();
+  const updateProfile = useUpdateProfileMutation();
+  return async (name) => {
+    if (profile?.name === '') await updateProfile.mutateAsync({ name, phone: profile.phone });
+  };
+}

@@ -3,6 +3,7 @@ import { airfieldsErrors } from './airfields';
 import { contributionsErrors } from './contributions';
 import { eventsErrors } from './events';
 import { flyOutsErrors } from './flyOuts';
+import { invitesErrors } from './invites';
 import { nearbyErrors } from './nearby';
 import { positionsErrors } from './positions';
 import { pprErrors } from './ppr';
@@ -30,6 +31,7 @@ export const errors = {
   ...contributionsErrors,
   ...eventsErrors,
   ...flyOutsErrors,
+  ...invitesErrors,
   ...nearbyErrors,
   ...positionsErrors,
   ...pprErrors,

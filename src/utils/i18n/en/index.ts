@@ -11,6 +11,7 @@ import { flightForm } from './flightForm';
 import { flightLogger } from './flightLogger';
 import { flyOuts } from './flyOuts';
 import { inbound } from './inbound';
+import { invites } from './invites';
 import { logbook } from './logbook';
 import { logbookExport } from './logbookExport';
 import { logbookImport } from './logbookImport';
@@ -41,6 +42,7 @@ export const en = {
   flightLogger,
   flyOuts,
   inbound,
+  invites,
   logbook,
   logbookExport,
   logbookImport,

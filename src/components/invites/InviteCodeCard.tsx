@@ -1,0 +1,55 @@
+import * as Clipboard from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Share, StyleSheet } from 'react-native';
+
+import { Button } from '../Button';
+import { SummaryCard } from '../Card';
+import { Column, Row } from '../layout';
+import { Text } from '../Text';
+import { showErrorToast, showToast } from '../toast';
+
+interface InviteCodeCardProps {
+  code: string;
+  caption: string;
+  /** The text for the share sheet. It should contain `code`. */
+  shareMessage: string;
+}
+
+export function InviteCodeCard({ code, caption, shareMessage }: InviteCodeCardProps): ReactNode {
+  const { t } = useTranslation();
+  const halfLength = code.length / 2;
+
+  function copyCode(): void {
+    Clipboard.setStringAsync(code).then(() => showToast(t('invites.copied')), showErrorToast);
+  }
+
+  function shareCode(): void {
+    Share.share({ message: shareMessage }).catch(copyCode);
+  }
+
+  return (
+    <SummaryCard>
+      <Column align="center" gap={2}>
+        <Text variant="title" style={styles.code}>
+          {code.slice(0, halfLength)} {code.slice(halfLength)}
+        </Text>
+        <Text variant="caption" align="center">
+          {caption}
+        </Text>
+      </Column>
+      <Row>
+        <Button
+          flex={1}
+          variant="secondary"
+          icon="content-copy"
+          label={t('invites.copy')}
+          onPress={copyCode}
+        />
+        <Button flex={1} icon="export-variant" label={t('invites.share')} onPress={shareCode} />
+      </Row>
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({ code: { letterSpacing: 4 } });
