@@ -19,8 +19,8 @@ const ROLE_TIME_FIELDS: ImportField[] = [
 const FIELD_GROUPS = {
   date: ['date', 'offBlocks', 'takeoff'],
   clockTime: ['offBlocks', 'takeoff', 'landing', 'onBlocks'],
-  statedDuration: ['total', ...ROLE_TIME_FIELDS],
-  duration: ['total', 'minutes', 'onBlocks', 'landing', 'simulator', ...ROLE_TIME_FIELDS],
+  statedDuration: ['total', 'day', ...ROLE_TIME_FIELDS],
+  duration: ['total', 'minutes', 'day', 'onBlocks', 'landing', 'simulator', ...ROLE_TIME_FIELDS],
   role: ['capacity', ...ROLE_TIME_FIELDS],
   landings: ['landings', 'dayLandings', 'nightLandings'],
 } satisfies Record<string, ImportField[]>;

@@ -74,6 +74,12 @@ describe('ForeFlight', () => {
     ]);
   });
 
+  test('a model name that looks like a date does not hide the flights table', () => {
+    const text = buildForeFlightFile([{ Date: '2026-06-14', TotalTime: '1' }]);
+
+    expect(importText(text.replace('Cessna,152', 'Bellanca,14-19-20')).flights).toHaveLength(1);
+  });
+
   test('touch-and-goes count as day landings', () => {
     const { flights } = importForeFlightRow({
       TotalTime: '1',

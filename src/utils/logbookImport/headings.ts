@@ -39,6 +39,7 @@ export const FIELD_HEADINGS = {
   dayPut: 'dayput putday daydual dualday daydualorp2 daydualp2',
   nightP1: 'nightp1 p1night nightpic picnight nightincommand incommandnight',
   nightPut: 'nightput putnight nightdual dualnight nightdualorp2 nightdualp2',
+  day: 'daytime dayhours dayflying',
   night: 'nighttime timenight night nightduration durationnight flightnight nighthours nightflying',
   ifr: 'ifr ifrtime timeifr durationifr flightifr',
   instrument:
@@ -113,6 +114,7 @@ export const AMBIGUOUS_HEADINGS: Record<string, Partial<Record<ImportField, RegE
   'p2 copilot': { p2: /^\d/ },
   'instructor fi cfi': { instructionCostGbp: AMOUNT, instructorName: NAME, instructor: ANY_VALUE },
   examiner: { examiner: /^\d/ },
+  day: { day: /^\d?\d?[:.,]\d\d?$/ },
   pilot: { captain: NAME },
   'aircraft ac plane aeroplane': { registration: REGISTRATION, aircraftType: ANY_VALUE },
   instruction: { instructionCostGbp: AMOUNT, remarks: NAME },

@@ -110,3 +110,14 @@ test('a file of 50,000 rows keeps every row and its line number', () => {
   expect(flights).toHaveLength(49_999);
   expect(issues).toMatchObject([{ lineNumber: 50_001 }]);
 });
+
+test('each pair of hours and minutes columns is one duration', () => {
+  const { flights } = importText(
+    'Date,Dual,,Solo,\n,Hrs,Mins,Hrs,Mins\n14/06/2026,1,5,,\n15/06/2026,,,,45',
+  );
+
+  expect(flights).toMatchObject([
+    { capacity: 'put', blockMinutes: 65 },
+    { capacity: 'p1', blockMinutes: 45 },
+  ]);
+});

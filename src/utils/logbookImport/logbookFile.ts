@@ -1,6 +1,7 @@
 import { isDateText } from './cellDates';
 import { detectFormat, type LogbookFormat } from './formats';
 import { findFileRefusal, MAX_ROW_COUNT, type Refusal } from './refusals';
+import { joinSplitDurations } from './splitDurations';
 import { findTable, type Table } from './tableHeader';
 import { readTableRows, type TableRow } from './tableRows';
 
@@ -39,5 +40,5 @@ export function openLogbookFile(bytes: Uint8Array): LogbookFile | Refusal {
   const format = detectFormat(table.columns.map((column) => column.heading));
   const rows =
     format.name === 'logten' ? joinSplitRows(table.rows, table.columns.length) : table.rows;
-  return { ...table, rows, format };
+  return { ...joinSplitDurations({ ...table, rows }), format };
 }

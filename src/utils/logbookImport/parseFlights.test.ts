@@ -18,6 +18,7 @@ test.each([
     { blockMinutes: 70, onBlocksAt: '2026-06-15T00:40:00Z' },
   ],
   ['hours and minutes columns are added', { Hrs: '1', Mins: '25' }, { blockMinutes: 85 }],
+  ['day and night time are added', { Day: '0:20', Night: '0:30' }, { blockMinutes: 50 }],
   ['a tick gives the role', { Total: '1', Dual: 'x' }, { capacity: 'put' }],
   [
     'a P1 column of names gives the captain',

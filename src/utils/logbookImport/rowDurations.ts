@@ -17,22 +17,19 @@ function measureInterval(startAt: string | null, endAt: string | null): number {
   return minutes > 0 && minutes <= MAX_BLOCK_MINUTES ? minutes : 0;
 }
 
-/** A minutes column is either the whole total or, as on paper, the part after the whole hours. */
-function readStatedTotal(reader: RowReader): number {
-  const total = reader.readMinutes('total');
-  const minutes = reader.readCount('minutes') ?? 0;
-  const isSplit = total % 60 === 0 && minutes < 60 && total < MAX_BLOCK_MINUTES;
-  return isSplit ? total + minutes : total || minutes;
+function sumDayAndNightMinutes(reader: RowReader): number {
+  return reader.hasColumn('day') ? reader.readMinutes('day') + reader.readMinutes('night', 0) : 0;
 }
 
 function deriveTotal(reader: RowReader, times: FlightTimes, format: LogbookFormat): number {
-  const roleMinutes = sumRoleMinutes(reader);
+  const summedMinutes = sumRoleMinutes(reader) || sumDayAndNightMinutes(reader);
   const clockMinutes =
     measureInterval(times.offBlocksAt, times.onBlocksAt) ||
     measureInterval(times.takeoffAt, times.landingAt);
   // SkyDemon's own total is the interval between its timestamps.
   const prefersClock = format.name === 'skydemon' && clockMinutes > 0;
-  if (roleMinutes > 0 && roleMinutes <= MAX_BLOCK_MINUTES && !prefersClock) return roleMinutes;
+  if (summedMinutes > 0 && summedMinutes <= MAX_BLOCK_MINUTES && !prefersClock)
+    return summedMinutes;
 
   const endsAtMidnight = (times.onBlocksAt ?? times.landingAt)?.endsWith('T00:00:00Z');
   if (clockMinutes > MAX_PLAUSIBLE_MINUTES || (clockMinutes > 0 && endsAtMidnight)) {
@@ -47,7 +44,10 @@ export function readBlockMinutes(
   times: FlightTimes,
   format: LogbookFormat,
 ): number {
-  const statedMinutes = readStatedTotal(reader) || reader.readMinutes('simulator', 0);
+  const statedMinutes =
+    reader.readMinutes('total') ||
+    reader.readCount('minutes') ||
+    reader.readMinutes('simulator', 0);
   if (statedMinutes === 0) {
     const minutes = deriveTotal(reader, times, format);
     if (minutes > 0 && reader.hasColumn('total')) {

@@ -22,7 +22,13 @@ function hasDate({ cells }: TableRow): boolean {
 function findHeaderIndex(rows: TableRow[]): number {
   let headerIndex = -1;
   let bestCount = MIN_KNOWN_HEADING_COUNT - 1;
-  for (const [index, row] of rows.slice(0, MAX_PREAMBLE_ROW_COUNT).entries()) {
+  const candidateRows = rows.slice(0, MAX_PREAMBLE_ROW_COUNT);
+  // ForeFlight's aircraft table, above this marker, has known headings too.
+  const markerIndex = candidateRows.findIndex(({ cells }) =>
+    /^\s*flights table/i.test(cells[0] ?? ''),
+  );
+  for (const [index, row] of candidateRows.entries()) {
+    if (index <= markerIndex) continue;
     if (bestCount >= CERTAIN_HEADING_COUNT && hasDate(row)) break;
     const headingCount = countKnownHeadings(row.cells.slice(0, MAX_COLUMN_COUNT));
     if (headingCount > bestCount && !hasDate(row)) {
@@ -34,7 +40,7 @@ function findHeaderIndex(rows: TableRow[]): number {
 }
 
 /** The first non-empty values of each column. */
-function collectSampleValues(rows: TableRow[], columnCount: number): string[][] {
+export function collectSampleValues(rows: TableRow[], columnCount: number): string[][] {
   const samples = Array.from({ length: columnCount }, (): string[] => []);
   for (const { cells } of rows) {
     for (let index = 0; index < cells.length; index += 1) {
