@@ -35,3 +35,9 @@ export function compareStrings(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+/** The first item with the largest value. Undefined if `items` is empty. */
+export function findMaxBy<Item>(items: Item[], getValue: (item: Item) => number): Item | undefined {
+  const values = items.map(getValue);
+  return items[values.indexOf(Math.max(...values))];
+}

@@ -57,7 +57,8 @@ test('a refused position offers Settings', async () => {
 
 test('range search lists what is within range of home, with distance and bearing', async () => {
   await openMap({ isSignedIn: true, homeId: POPHAM.id });
-  await pressButton('Search by range');
+  await pressButton('Airfield name or ICAO code');
+  await pressControl('tab', 'Range');
 
   fireEvent(await screen.findByLabelText('Range'), 'valueChange', 35);
 

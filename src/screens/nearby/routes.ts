@@ -1,5 +1,13 @@
+import { FoodScreen } from './food/FoodScreen';
+import { FuelScreen } from './fuel/FuelScreen';
 import type { Routes } from '../navigation/types';
 
-export type NearbyParamList = Record<never, never>;
+export type NearbyParamList = {
+  Food: { airfieldId: string };
+  Fuel: { airfieldId: string };
+};
 
-export const nearbyRoutes: Routes<NearbyParamList> = {};
+export const nearbyRoutes: Routes<NearbyParamList> = {
+  Food: { component: FoodScreen, presentation: 'page' },
+  Fuel: { component: FuelScreen, presentation: 'page' },
+};

@@ -7,12 +7,14 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IcaoSign } from '../../../components/IcaoSign';
 import { Column, Row } from '../../../components/layout';
-import { StatRow } from '../../../components/Stat';
+import { Stat, StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../components/theme/theme';
 import { useHomeAirfield } from '../../../state/airfields/myAirfields';
 import { getShortName } from '../../../utils/airfields/names';
 import type { Airfield } from '../../../utils/airfields/types';
+import { joinDetails } from '../../../utils/format/text';
+import { useWindSummary } from '../../weather/useWindSummary';
 import { ElevationStat, MainRunwayStats } from '../airfieldStats';
 
 /** Summarises the selected pin. */
@@ -20,6 +22,7 @@ export function AirfieldCard({ airfield }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const windSummary = useWindSummary(airfield);
   const isHome = useHomeAirfield() === airfield;
   return (
     <Card style={{ borderWidth: 1, borderColor: colors.border }}>
@@ -36,7 +39,11 @@ export function AirfieldCard({ airfield }: { airfield: Airfield }): ReactNode {
       </Row>
       <StatRow>
         <MainRunwayStats airfield={airfield} />
-        <ElevationStat airfield={airfield} />
+        {windSummary ? (
+          <Stat label={joinDetails(windSummary.source, windSummary.age)} {...windSummary.wind} />
+        ) : (
+          <ElevationStat airfield={airfield} />
+        )}
       </StatRow>
       <Row>
         <Button

@@ -32,10 +32,10 @@ export function SearchButton(): ReactNode {
         </Text>
       </Touchable>
       <IconButton
-        icon="radius-outline"
+        icon="creation-outline"
         color="link"
-        label={t('airfields.search.byRange')}
-        onPress={() => navigation.navigate('AirfieldSearch', { tab: 'range' })}
+        label={t('nearby.describe.label')}
+        onPress={() => navigation.navigate('AirfieldSearch', { tab: 'describe' })}
       />
     </Row>
   );

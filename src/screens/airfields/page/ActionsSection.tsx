@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,18 +10,30 @@ import type { Airfield } from '../../../utils/airfields/types';
 
 export function ActionsSection({ airfield }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();
-  const { openJoin, showOnMap, searchNearby } = useAirfieldLinks(airfield);
-  const { phone, runways } = airfield;
+  const navigation = useNavigation();
+  const { searchNearby } = useAirfieldLinks(airfield);
+  const { id: airfieldId, phone } = airfield;
   return (
     <Row>
-      {runways.length > 0 && (
-        <ActionTile icon="rotate-left" label={t('airfields.actions.join')} onPress={openJoin} />
-      )}
-      <ActionTile icon="map-outline" label={t('airfields.actions.map')} onPress={showOnMap} />
+      <ActionTile
+        icon="weather-partly-cloudy"
+        label={t('weather.action')}
+        onPress={() => navigation.navigate('Weather', { airfieldId })}
+      />
       <ActionTile
         icon="radius-outline"
         label={t('airfields.actions.nearby')}
         onPress={searchNearby}
+      />
+      <ActionTile
+        icon="silverware-fork-knife"
+        label={t('nearby.food.action')}
+        onPress={() => navigation.navigate('Food', { airfieldId })}
+      />
+      <ActionTile
+        icon="gas-station-outline"
+        label={t('nearby.fuel.action')}
+        onPress={() => navigation.navigate('Fuel', { airfieldId })}
       />
       {phone ? (
         <ActionTile

@@ -19,8 +19,10 @@ import {
   listStrips,
   type RunwayStrip,
 } from '../../../utils/airfields/runways';
-import type { Airfield } from '../../../utils/airfields/types';
+import type { Airfield, Runway } from '../../../utils/airfields/types';
 import { joinDetails } from '../../../utils/format/text';
+import { joinMeasurement } from '../../../utils/format/units';
+import { useWindSummary } from '../../weather/useWindSummary';
 
 function ClosureBadge({ strip }: { strip: RunwayStrip }): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +34,13 @@ function ClosureBadge({ strip }: { strip: RunwayStrip }): ReactNode {
   return <Badge tone="danger" label={label} />;
 }
 
-function StripRow({ airfield, strip }: { airfield: Airfield; strip: RunwayStrip }): ReactNode {
+interface StripRowProps {
+  airfield: Airfield;
+  strip: RunwayStrip;
+  intoWindEnd: Runway | undefined;
+}
+
+function StripRow({ airfield, strip, intoWindEnd }: StripRowProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const { openJoin } = useAirfieldLinks(airfield);
@@ -42,7 +50,7 @@ function StripRow({ airfield, strip }: { airfield: Airfield; strip: RunwayStrip 
     surface ? `airfields.surfaces.${surface}` : 'airfields.runways.unknownSurface',
   );
   return (
-    <Touchable onPress={() => openJoin(getDefaultEnd(strip))} style={styles.row}>
+    <Touchable onPress={() => openJoin(intoWindEnd ?? getDefaultEnd(strip))} style={styles.row}>
       <Text variant="numericValue" style={hasSuffixes ? styles.longName : styles.name}>
         {getStripName(strip)}
       </Text>
@@ -51,6 +59,12 @@ function StripRow({ airfield, strip }: { airfield: Airfield; strip: RunwayStrip 
           <Text>{describeDimensions(strip[0], units)}</Text>
           <Text variant="caption">{joinDetails(surfaceName, describeHeadings(strip))}</Text>
         </Column>
+        {intoWindEnd && (
+          <Badge
+            tone="success"
+            label={t('weather.wind.intoWind', { designator: intoWindEnd.designator })}
+          />
+        )}
         <ClosureBadge strip={strip} />
       </Row>
       <Icon name="chevron-right" color="textSecondary" />
@@ -60,12 +74,21 @@ function StripRow({ airfield, strip }: { airfield: Airfield; strip: RunwayStrip 
 
 export function RunwaysSection({ airfield }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();
+  const summary = useWindSummary(airfield);
   if (airfield.runways.length === 0) return null;
+  const windDetail = summary
+    ? joinDetails(`${summary.source} ${joinMeasurement(summary.wind)}`, summary.age)
+    : undefined;
   return (
-    <Section title={t('airfields.runways.title')}>
+    <Section title={t('airfields.runways.title')} detail={windDetail}>
       <ListCard>
         {listStrips(airfield.runways).map((strip, index) => (
-          <StripRow key={index} airfield={airfield} strip={strip} />
+          <StripRow
+            key={index}
+            airfield={airfield}
+            strip={strip}
+            intoWindEnd={strip.find((runway) => runway === summary?.intoWindRunway)}
+          />
         ))}
       </ListCard>
     </Section>

@@ -8,12 +8,16 @@ import { Screen, ScrollContent } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useAirfields, useGuideSyncQuery } from '../../../state/airfields/guide';
 import type { ScreenProps } from '../../navigation/types';
+import { DescribeSearch } from '../../nearby/describe/DescribeSearch';
+import { FoodSearch } from '../../nearby/food/FoodSearch';
 import { MissingGuideCard } from '../MissingGuideCard';
 
 /** Each component scrolls itself and receives the SearchOrigin that the tabs share. */
 const TABS = [
   { name: 'name', labelKey: 'airfields.search.nameTab', Component: NameSearch },
+  { name: 'describe', labelKey: 'nearby.describe.tab', Component: DescribeSearch },
   { name: 'range', labelKey: 'airfields.search.rangeTab', Component: RangeSearch },
+  { name: 'food', labelKey: 'nearby.food.action', Component: FoodSearch },
 ] as const;
 
 export type SearchTabName = (typeof TABS)[number]['name'];

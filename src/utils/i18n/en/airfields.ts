@@ -40,7 +40,6 @@ export const airfields = {
     label: 'Airfield name or ICAO code',
     nameTab: 'Name',
     rangeTab: 'Range',
-    byRange: 'Search by range',
     recent: 'Recent',
     hintTitle: 'Where to?',
     hintMessage: 'Search by name, town or ICAO code. It works without signal.',
@@ -74,7 +73,7 @@ export const airfields = {
     unavailableTitle: 'Airfield not available',
     unavailableMessage: 'It has left the guide, or it’s private and you don’t have access.',
   },
-  actions: { join: 'Join', map: 'Map', nearby: 'Nearby', call: 'Call' },
+  actions: { nearby: 'Nearby', call: 'Call' },
   notices: {
     source: 'From the airfield',
     until: 'until {{end}}',

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ListCard } from '../../../components/Card';
+import { Column, Row } from '../../../components/layout';
+import { Section } from '../../../components/Section';
+import { Stat } from '../../../components/Stat';
+import { Text } from '../../../components/Text';
+import { radii } from '../../../components/theme/metrics';
+import { useTheme } from '../../../components/theme/theme';
+import { useUnits } from '../../../state/preferences';
+import type { Runway } from '../../../utils/airfields/types';
+import { formatCrosswind, formatHeadwind } from '../../../utils/weather/labels';
+import { listRunwayWinds, type RunwayWind } from '../../../utils/weather/runwayWind';
+import type { Wind } from '../../../utils/weather/types';
+
+function RunwayWindRow({ runwayWind }: { runwayWind: RunwayWind }): ReactNode {
+  const { colors } = useTheme();
+  const units = useUnits();
+  return (
+    <Row style={styles.row}>
+      <View style={[styles.designator, { backgroundColor: colors.surfaceMuted }]}>
+        <Text variant="numericValue">{runwayWind.runway.designator}</Text>
+      </View>
+      <Row flex={1} gap={0} isWrapping>
+        <Column style={styles.component}>
+          <Stat {...formatHeadwind(runwayWind, units)} />
+        </Column>
+        <Column style={styles.component}>
+          <Stat {...formatCrosswind(runwayWind, units)} />
+        </Column>
+      </Row>
+    </Row>
+  );
+}
+
+export function RunwayWindsSection({
+  runways,
+  wind,
+}: {
+  runways: Runway[];
+  wind: Wind;
+}): ReactNode {
+  const { t } = useTranslation();
+  const runwayWinds = listRunwayWinds(runways, wind);
+  if (runwayWinds.length === 0) return null;
+  const isApproximate = runwayWinds.some(({ runway }) => runway.trueHeadingDeg === null);
+  const closedDesignators = runways
+    .filter(({ isClosed }) => isClosed)
+    .map(({ designator }) => designator);
+  return (
+    <Section
+      title={t('weather.wind.everyRunway')}
+      detail={t(`weather.wind.${isApproximate ? 'approximateHeadings' : 'trueHeadings'}`)}
+    >
+      <ListCard>
+        {runwayWinds.map((runwayWind, index) => (
+          <RunwayWindRow key={index} runwayWind={runwayWind} />
+        ))}
+        {closedDesignators.length > 0 && (
+          <Text variant="caption" color="danger" style={styles.row}>
+            {t('airfields.runways.endClosed', { designator: closedDesignators.join(', ') })}
+          </Text>
+        )}
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 11 },
+  designator: {
+    minWidth: 40,
+    minHeight: 40,
+    marginRight: 2,
+    paddingHorizontal: 3,
+    borderRadius: radii.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  component: { flexGrow: 1, minWidth: '48%' },
+});

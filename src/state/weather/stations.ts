@@ -1,0 +1,50 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Schemas } from '../../utils/api/types';
+import { readData } from '../api/client';
+import { useRuntime } from '../runtimeContext';
+
+const QUERY_KEY = 'weatherStation';
+const STATION_PATH = '/operator/airfields/{airfieldId}/weather-station';
+const REFRESH_INTERVAL_MS = 15_000;
+
+/** Where a station sends its readings. A console appends its parameters directly to `path`. */
+export function useUploadAddress(): { host: string; path: string } {
+  const { serverUrl } = useRuntime().services;
+  const { host, pathname } = new URL(`${serverUrl}/api/v1/weatherstation/updateweatherstation.php`);
+  return { host, path: `${pathname}?` };
+}
+
+export function useStationQuery(airfieldId: string): UseQueryResult<Schemas['StationStatus']> {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: [QUERY_KEY, airfieldId],
+    queryFn: () => readData(api.GET(STATION_PATH, { params: { path: { airfieldId } } })),
+    refetchInterval: REFRESH_INTERVAL_MS,
+  });
+}
+
+export function useIssueStationKeyMutation(
+  airfieldId: string,
+): UseMutationResult<Schemas['StationKey'], Error, void> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: () => readData(api.POST(STATION_PATH, { params: { path: { airfieldId } } })),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: [QUERY_KEY, airfieldId] }),
+  });
+}
+
+export function useDisconnectStationMutation(
+  airfieldId: string,
+): UseMutationResult<unknown, Error, void> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: () => api.DELETE(STATION_PATH, { params: { path: { airfieldId } } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: [QUERY_KEY, airfieldId] }),
+  });
+}
