@@ -15,7 +15,7 @@ class OutboxEmail(models.Model):
     text_body = models.TextField()
     html_body = models.TextField()
     attempt_count = models.PositiveIntegerField(default=0)
-    next_attempt_at = models.DateTimeField(default=timezone.now, db_index=True)
+    retry_at = models.DateTimeField(null=True)
     created_at = models.DateTimeField(auto_now_add=True)
 
 

@@ -6,14 +6,14 @@ from smtplib import SMTPDataError, SMTPRecipientsRefused
 
 from django.core.mail import EmailMultiAlternatives
 from django.db import transaction
-from django.db.models import Exists, OuterRef
+from django.db.models import Exists, F, OuterRef
 from django.utils import timezone
 
 from chocks.notifications.models import OutboxEmail
 
 logger = logging.getLogger(__name__)
 
-RETRY_DELAY_STEP = timedelta(seconds=30)
+RETRY_DELAY_STEP = timedelta(seconds=20)
 MAX_RETRY_DELAY = timedelta(minutes=5)
 MAX_EMAIL_AGE = timedelta(days=7)
 MIN_PERMANENT_SMTP_CODE = 500
@@ -47,8 +47,8 @@ def record_failure(email: OutboxEmail, error: Exception) -> None:
         return
     logger.warning("Deferring email %s after %s.", email.id, type(error).__name__)
     email.attempt_count += 1
-    email.next_attempt_at = now + min(RETRY_DELAY_STEP * email.attempt_count, MAX_RETRY_DELAY)
-    email.save(update_fields=["attempt_count", "next_attempt_at"])
+    email.retry_at = now + min(RETRY_DELAY_STEP * email.attempt_count, MAX_RETRY_DELAY)
+    email.save(update_fields=["attempt_count", "retry_at"])
 
 
 @transaction.atomic
@@ -58,8 +58,9 @@ def send_next_email() -> bool:
     earlier = OutboxEmail.objects.filter(recipient=OuterRef("recipient"), id__lt=OuterRef("id"))
     email = (
         OutboxEmail.objects.select_for_update(skip_locked=True)
-        .filter(~Exists(earlier), next_attempt_at__lte=timezone.now())
-        .order_by("next_attempt_at", "id")
+        .exclude(Exists(earlier))
+        .exclude(retry_at__gt=timezone.now())
+        .order_by(F("retry_at").asc(nulls_first=True), "id")
         .first()
     )
     if email is None:

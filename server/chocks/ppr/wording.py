@@ -15,6 +15,10 @@ def format_uk_time(instant: datetime) -> str:
     return f"{format_date(instant.astimezone(UK_TIME_ZONE), 'D j M, H:i')} UK time"
 
 
+def format_duration(minutes: int) -> str:
+    return f"{minutes // 60}:{minutes % 60:02d}"
+
+
 def get_status_word(ppr: Ppr) -> str:
     return "withdrawn" if ppr.is_withdrawn else str(ppr.status)
 
@@ -50,7 +54,7 @@ def list_book_out_rows(book_out: BookOut) -> list[Row]:
         [
             ("Depart", format_uk_time(book_out.etd)),
             ("To", book_out.destination),
-            ("Endurance", f"{minutes // 60}:{minutes % 60:02d}" if minutes else ""),
+            ("Endurance", format_duration(minutes) if minutes else ""),
             *list_aircraft_rows(book_out),
         ]
     )
