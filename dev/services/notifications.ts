@@ -5,10 +5,11 @@ import type {
 } from '../../src/state/device/notifications';
 
 interface RecordingNotifications extends NotificationService {
-  shown: LocalNotification[];
+  /** What the PushGateway was asked to send. */
+  shown: (Omit<LocalNotification, 'id'> & { userId: string })[];
   scheduled: (LocalNotification & { dueAt: Date })[];
   isPermitted: boolean;
-  pressNotification(notification: LocalNotification): void;
+  pressNotification(notification: Pick<LocalNotification, 'target'>): void;
 }
 
 /** Records notifications instead of showing them. */
@@ -20,9 +21,13 @@ export function createRecordingNotifications(): RecordingNotifications {
     isPermitted: true,
     hasPermission: async () => service.isPermitted,
     requestPermission: async () => service.isPermitted,
-    async showNotification(notification) {
-      service.shown.push(notification);
-    },
+    createPushGateway: (registerInstallation) => ({
+      register: registerInstallation,
+      async send(userId, title, body, target) {
+        console.info(`Alert for ${userId}: ${title}`);
+        service.shown.push({ userId, title, body, target });
+      },
+    }),
     async setScheduledNotifications(notifications) {
       service.scheduled = notifications;
     },

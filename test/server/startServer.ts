@@ -1,14 +1,20 @@
 import { OXFORD, POPHAM, SANDOWN } from '../airfields';
 import { addAccountRoutes } from './accountRoutes';
 import { addAirfieldRoutes } from './airfieldRoutes';
+import { addAlertRoutes } from './alertRoutes';
 import { InMemoryServer } from './inMemoryServer';
 import { addLogbookRoutes } from './logbookRoutes';
+import { addPprRoutes } from './pprRoutes';
+import { installSockets } from './sockets';
 
-/** A server with accounts, logbook sync and airfields. Tests add other routes with `addRoute`. */
+/** A server with everything that the app calls at launch. Tests add other routes with `addRoute`. */
 export function startServer({ airfields = [POPHAM, SANDOWN, OXFORD] } = {}) {
   const server = new InMemoryServer();
   const accounts = addAccountRoutes(server);
   const logbooks = addLogbookRoutes(server, accounts.getProfile);
   addAirfieldRoutes(server, airfields);
-  return Object.assign(server, { accounts, logbooks });
+  const alerts = addAlertRoutes(server);
+  const pprs = addPprRoutes(server);
+  const sockets = installSockets(accounts.getProfile);
+  return Object.assign(server, { accounts, logbooks, alerts, pprs, sockets });
 }

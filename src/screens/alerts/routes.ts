@@ -1,5 +1,8 @@
+import { AlertsScreen } from './AlertsScreen';
 import type { Routes } from '../navigation/types';
 
-export type AlertsParamList = Record<never, never>;
+export type AlertsParamList = { Alerts: undefined };
 
-export const alertsRoutes: Routes<AlertsParamList> = {};
+export const alertsRoutes: Routes<AlertsParamList> = {
+  Alerts: { component: AlertsScreen, presentation: 'page' },
+};

@@ -4,6 +4,8 @@ import { useMyAirfieldsSync } from '../../state/airfields/myAirfields';
 import { useAlertDelivery } from '../../state/alerts/alertDelivery';
 import { useRefetchTriggers } from '../../state/api/queryClient';
 import { useAutomaticLogbookSync } from '../../state/logbook/syncQuery';
+import { useMovementUpdates } from '../../state/ppr/movementUpdates';
+import { useSocketConnection } from '../../state/realtime/useSocketConnection';
 import { useExpiryReminders } from '../../state/recency/expiryReminders';
 import { useSyndicateSync } from '../../state/syndicates/syndicateSync';
 
@@ -15,7 +17,9 @@ export function BackgroundWork(): null {
   useMyAirfieldsSync();
   useAutomaticLogbookSync();
   useExpiryReminders();
+  useSocketConnection();
   useAlertDelivery();
+  useMovementUpdates();
   useSyndicateSync();
   return null;
 }

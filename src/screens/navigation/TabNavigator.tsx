@@ -1,15 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
-import { RecordingBar } from '../flightLogger/RecordingBar';
 import { renderScreens, Stack, STACK_OPTIONS } from './stack';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import type { TabParamList } from './types';
+import { useNotificationPresses } from '../alerts/notificationTargets';
+import { RecordingBar } from '../flightLogger/RecordingBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  useNotificationPresses();
   return (
     <Tab.Navigator
       backBehavior="history"

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Divider, SummaryCard } from '../../components/Card';
 import { IcaoSign } from '../../components/IcaoSign';
 import { Column, Row } from '../../components/layout';
-import { StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
-import { ElevationStat, MainRunwayStats } from '../airfields/airfieldStats';
+import { TodayStats } from '../traffic/consoleParts';
 
 export function ConsoleHeadline({ airfield }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();
@@ -24,10 +23,7 @@ export function ConsoleHeadline({ airfield }: { airfield: Airfield }): ReactNode
         </Text>
       </Column>
       <Divider />
-      <StatRow>
-        <MainRunwayStats airfield={airfield} />
-        <ElevationStat airfield={airfield} />
-      </StatRow>
+      <TodayStats airfield={airfield} />
     </SummaryCard>
   );
 }

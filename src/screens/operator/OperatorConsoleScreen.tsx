@@ -7,8 +7,10 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useAirfield } from '../../state/airfields/guide';
+import { OperatorEditingRows } from '../airfieldEditing/entryRows';
 import { UnavailableAirfieldScreen } from '../airfields/UnavailableAirfieldScreen';
 import type { ScreenProps } from '../navigation/types';
+import { TrafficLinksCard } from '../traffic/consoleParts';
 
 export function OperatorConsoleScreen({
   navigation,
@@ -20,7 +22,9 @@ export function OperatorConsoleScreen({
   return (
     <Screen title={t('operator.title')}>
       <ConsoleHeadline airfield={airfield} />
+      <TrafficLinksCard airfield={airfield} />
       <ListCard>
+        <OperatorEditingRows airfield={airfield} />
         {airfield.isPrivate && <PrivateAccessRow airfield={airfield} />}
         <ListRow
           icon="eye-outline"

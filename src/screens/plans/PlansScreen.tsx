@@ -1,3 +1,48 @@
-export function PlansScreen(): null {
-  return null;
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlansHeadline } from './PlansHeadline';
+import { PlanTiles } from './PlanTiles';
+import { useAllPlanItems } from './useAllPlanItems';
+import { Badge } from '../../components/Badge';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useUpcomingPprs } from '../../state/ppr/pprs';
+import { isActive } from '../../utils/ppr/pprStates';
+import { AlertsButton } from '../alerts/AlertsButton';
+
+export function PlansScreen(): ReactNode {
+  const { t } = useTranslation();
+  const nextPpr = useUpcomingPprs().find(isActive);
+  const items = useAllPlanItems().filter(({ id }) => id !== nextPpr?.id);
+  return (
+    <Screen kind="tab" title={t('common.tabs.plans')} actions={<AlertsButton />}>
+      <PlansHeadline nextPpr={nextPpr} />
+      <PlanTiles />
+      <Section title={t('plans.comingUp')} detail={t('ppr.ukTime')}>
+        <ListCard>
+          {items.map(({ id, icon, title, caption, badge, onPress }) => (
+            <ListRow
+              key={id}
+              icon={icon}
+              title={title}
+              caption={caption}
+              trailing={badge && <Badge {...badge} />}
+              hasChevron={!badge}
+              onPress={onPress}
+            />
+          ))}
+          {items.length === 0 && (
+            <ListRow
+              icon="calendar-blank-outline"
+              title={t(nextPpr ? 'plans.nothingElse' : 'plans.nothing')}
+              caption={t('plans.nothingCaption')}
+            />
+          )}
+        </ListCard>
+      </Section>
+    </Screen>
+  );
 }

@@ -2,6 +2,8 @@
 export interface NotificationTarget {
   screen: string;
   params?: Record<string, string>;
+  /** The alert that a press marks as read. */
+  alertId?: string;
 }
 
 export interface LocalNotification {
@@ -12,10 +14,18 @@ export interface LocalNotification {
   target: NotificationTarget;
 }
 
+/** Delivers the server's alerts to this phone. There is no push vendor. */
+export interface PushGateway {
+  /** Records the installation with the server and resolves to its push token. Idempotent. */
+  register(): Promise<string>;
+  /** Shows an alert that the server holds for `userId`. */
+  send(userId: string, title: string, body: string, target: NotificationTarget): Promise<void>;
+}
+
 export interface NotificationService {
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
-  showNotification(notification: LocalNotification): Promise<void>;
+  createPushGateway(registerInstallation: () => Promise<string>): PushGateway;
   /** Replaces every scheduled notification. */
   setScheduledNotifications(notifications: (LocalNotification & { dueAt: Date })[]): Promise<void>;
   /** Also reports the press that launched the app. Returns the unsubscribe function. */

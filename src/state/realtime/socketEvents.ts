@@ -1,3 +1,4 @@
+import { type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { Schemas } from '../../utils/api/types';
@@ -27,4 +28,12 @@ export function useSocketEvent<Type extends SocketEvent['type']>(
     listeners.add(listener);
     return () => void listeners.delete(listener);
   }, [type]);
+}
+
+/** Refetches the queries under `queryKey` on each event of `type` and after each connection. */
+export function useRefetchOnEvent(type: SocketEvent['type'], queryKey: QueryKey): void {
+  const queryClient = useQueryClient();
+  const refetchQueries = (): Promise<void> => queryClient.invalidateQueries({ queryKey });
+  useSocketEvent(type, refetchQueries);
+  useSocketEvent('ready', refetchQueries);
 }

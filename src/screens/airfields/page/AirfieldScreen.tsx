@@ -19,6 +19,7 @@ import { StaleDataBanner } from '../../../components/QueryContent';
 import { useAirfield, useGuideSyncQuery } from '../../../state/airfields/guide';
 import { addRecentAirfield } from '../../../state/airfields/myAirfields';
 import type { ScreenProps } from '../../navigation/types';
+import { MovementButtons } from '../../ppr/airfieldButtons';
 import { UnavailableAirfieldScreen } from '../UnavailableAirfieldScreen';
 
 /** Each section renders nothing if the guide has no data for it. */
@@ -32,6 +33,7 @@ export function AirfieldScreen({ route }: ScreenProps<'Airfield'>): ReactNode {
   return (
     <AirfieldPageFrame airfield={airfield}>
       <StaleDataBanner query={syncQuery} />
+      <MovementButtons airfieldId={airfieldId} />
       <ActionsSection airfield={airfield} />
       <NoticesSection airfield={airfield} />
       <RunwaysSection airfield={airfield} />

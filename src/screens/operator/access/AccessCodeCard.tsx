@@ -1,13 +1,13 @@
-import { setStringAsync as copyToClipboard } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { SummaryCard } from '../../../components/Card';
+import { copyText } from '../../../components/clipboard';
 import { requestConfirmation } from '../../../components/confirmation';
 import { Row } from '../../../components/layout';
 import { Stat } from '../../../components/Stat';
-import { showErrorToast, showToast } from '../../../components/toast';
+import { showErrorToast } from '../../../components/toast';
 import {
   useAccessCodeQuery,
   useReplaceAccessCodeMutation,
@@ -22,10 +22,6 @@ export function AccessCodeCard({ airfield }: { airfield: Airfield }): ReactNode 
   const { data } = useAccessCodeQuery(airfield.id);
   const replaceCode = useReplaceAccessCodeMutation(airfield.id);
   const code = data ? formatAccessCode(data.accessCode) : UNKNOWN_VALUE;
-
-  function copyCode(): void {
-    copyToClipboard(code).then(() => showToast(t('operator.access.copied')), showErrorToast);
-  }
 
   async function confirmReplacement(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -50,7 +46,7 @@ export function AccessCodeCard({ airfield }: { airfield: Airfield }): ReactNode 
           icon="content-copy"
           label={t('operator.access.copy')}
           isDisabled={!data}
-          onPress={copyCode}
+          onPress={() => copyText(code, t('operator.access.copied'))}
         />
         <Button
           flex={1}

@@ -1,12 +1,27 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
+import { scheduleAlertTask } from './alertTask';
+import { t } from '../../../utils/i18n';
 import type { LocalNotification, NotificationService, NotificationTarget } from '../notifications';
+
+const CHANNEL_ID = 'alerts';
+
+/** Android shows no permission prompt until a channel exists. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: t('alerts.channelName'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
 
 async function scheduleNotification(
   { id, title, body, target }: LocalNotification,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
-  const content = { title, body, data: { target } };
+  await createChannel();
+  const content = { title, body, sound: true, data: { target } };
   await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger });
 }
 
@@ -22,14 +37,33 @@ export function createNativeNotifications(): NotificationService {
 
   return {
     hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
-    requestPermission: async () => (await Notifications.requestPermissionsAsync()).granted,
-    showNotification: (notification) => scheduleNotification(notification, null),
+
+    async requestPermission() {
+      await createChannel();
+      return (await Notifications.requestPermissionsAsync()).granted;
+    },
+
+    createPushGateway: (registerInstallation) => ({
+      async register() {
+        await scheduleAlertTask();
+        return registerInstallation();
+      },
+      send: (userId, title, body, target) =>
+        scheduleNotification(
+          { id: `${userId}/${target.alertId}`, title, body, target },
+          { channelId: CHANNEL_ID },
+        ),
+    }),
 
     async setScheduledNotifications(notifications) {
       await Notifications.cancelAllScheduledNotificationsAsync();
       for (const notification of notifications) {
         const type = Notifications.SchedulableTriggerInputTypes.DATE;
-        await scheduleNotification(notification, { type, date: notification.dueAt });
+        await scheduleNotification(notification, {
+          type,
+          date: notification.dueAt,
+          channelId: CHANNEL_ID,
+        });
       }
     },
 

@@ -1,0 +1,7 @@
+import type { IconName } from '../../components/Icon';
+import type { Alert } from '../../state/alerts/alerts';
+
+export const ALERT_ICONS: Record<Alert['type'], IconName> = {
+  ppr: 'clipboard-text-outline',
+  events: 'flag-outline',
+};

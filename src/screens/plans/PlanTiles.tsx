@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '../../components/layout';
+import { ActionTile } from '../airfields/page/ActionTile';
+
+export function PlanTiles(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row>
+      <ActionTile
+        icon="clipboard-check-outline"
+        label={t('ppr.list.title')}
+        onPress={() => navigation.navigate('MyPprs')}
+      />
+      <ActionTile
+        icon="flag-outline"
+        label={t('events.title')}
+        onPress={() => navigation.navigate('Events')}
+      />
+    </Row>
+  );
+}

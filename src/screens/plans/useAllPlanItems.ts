@@ -1,0 +1,9 @@
+import type { PlanItem } from './planItem';
+import { usePlanItems as useEventItems } from '../events/usePlanItems';
+import { usePlanItems as usePprItems } from '../ppr/usePlanItems';
+
+/** The items of every area, soonest first. */
+export function useAllPlanItems(): PlanItem[] {
+  const items = [...usePprItems(), ...useEventItems()];
+  return items.sort((first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt));
+}

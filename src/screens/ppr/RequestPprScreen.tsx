@@ -1,0 +1,70 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AirfieldSummary } from './form/AirfieldSummary';
+import { ContactCard } from './form/ContactCard';
+import { FlightSection } from './form/FlightSection';
+import { MovementForm } from './form/MovementForm';
+import { VisitTimesSection } from './form/timeSections';
+import { MovementGate } from './MovementGate';
+import { Banner } from '../../components/Banner';
+import { usePilotFormValues, useProfileCompletion } from '../../state/ppr/formDefaults';
+import { useRequestPprMutation } from '../../state/ppr/pprs';
+import type { Airfield } from '../../utils/airfields/types';
+import { pprSchema } from '../../utils/ppr/formSchemas';
+import { BriefingSection } from '../airfields/page/BriefingSection';
+import { NoticesSection } from '../airfields/page/NoticesSection';
+import { VisitingSection } from '../airfields/page/VisitingSection';
+import type { ScreenProps } from '../navigation/types';
+
+function PprForm({ airfield, date }: { airfield: Airfield; date?: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const defaultValues = usePilotFormValues('ppr', airfield.id, date);
+  const mutation = useRequestPprMutation(airfield.id);
+  const completeProfile = useProfileCompletion();
+  const isClosed =
+    airfield.runways.length > 0 && airfield.runways.every((runway) => runway.isClosed);
+  const isInstant = airfield.autoAcceptsPpr && !isClosed;
+  return (
+    <MovementForm
+      title={t('ppr.titles.ppr')}
+      submitLabel={t('ppr.request.send')}
+      defaultValues={defaultValues}
+      schema={pprSchema}
+      mutation={mutation}
+      recipient={airfield}
+      onSent={(details, ppr) => {
+        completeProfile(details);
+        navigation.dispatch(StackActions.replace('Ppr', { pprId: ppr.id }));
+      }}
+    >
+      <AirfieldSummary
+        airfield={airfield}
+        caption={t(isInstant ? 'ppr.request.usuallyInstant' : 'ppr.request.repliesLater')}
+      />
+      {isClosed && (
+        <Banner
+          tone="danger"
+          icon="close-octagon-outline"
+          title={t('ppr.request.allRunwaysClosed')}
+        />
+      )}
+      {airfield.notices.length > 0 && <NoticesSection airfield={airfield} />}
+      <VisitTimesSection />
+      <FlightSection placeName="origin" />
+      <ContactCard />
+      <BriefingSection airfield={airfield} />
+      <VisitingSection airfield={airfield} />
+    </MovementForm>
+  );
+}
+
+export function RequestPprScreen({ route: { params } }: ScreenProps<'RequestPpr'>): ReactNode {
+  return (
+    <MovementGate kind="ppr" {...params}>
+      {(airfield) => <PprForm airfield={airfield} date={params.date} />}
+    </MovementGate>
+  );
+}

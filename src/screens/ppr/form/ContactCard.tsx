@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DividedRows, ListCard } from '../../../components/Card';
+import { ExpandingRows } from '../../../components/forms/ExpandingRows';
+import { TextField } from '../../../components/forms/TextField';
+import { joinDetails } from '../../../utils/format/text';
+import { MAX_MESSAGE_LENGTH, type MovementFormValues } from '../../../utils/ppr/formSchemas';
+
+/** The fields are folded away if the profile supplied both the name and the number. */
+export function ContactCard(): ReactNode {
+  const { t } = useTranslation();
+  const { control } = useFormContext<MovementFormValues>();
+  const { errors } = useFormState({ control });
+  const [pilotName, phone] = useWatch({ control, name: ['pilotName', 'phone'] });
+  const [isPrefilled] = useState(pilotName !== '' && phone !== '');
+  const fields = (
+    <DividedRows>
+      <TextField
+        control={control}
+        name="pilotName"
+        label={t('ppr.fields.pilotName')}
+        autoCapitalize="words"
+        maxLength={100}
+      />
+      <TextField control={control} name="phone" label={t('ppr.fields.phone')} inputMode="tel" />
+      <TextField
+        multiline
+        control={control}
+        name="notes"
+        label={t('ppr.fields.notes')}
+        placeholder={t('ppr.fields.notesPlaceholder')}
+        maxLength={MAX_MESSAGE_LENGTH}
+      />
+    </DividedRows>
+  );
+  if (!isPrefilled) return <ListCard>{fields}</ListCard>;
+  return (
+    <ListCard>
+      <ExpandingRows
+        title={t('ppr.fields.contact')}
+        caption={joinDetails(pilotName, phone)}
+        hasError={Boolean(errors.pilotName ?? errors.phone)}
+      >
+        {fields}
+      </ExpandingRows>
+    </ListCard>
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { requestConfirmation } from '../../components/confirmation';
+import { Row } from '../../components/layout';
+import { callPhone } from '../../components/links';
+import { showErrorToast, showToast } from '../../components/toast';
+import { useNowMs } from '../../state/clock';
+import { useCancelPprMutation } from '../../state/ppr/pprs';
+import { getShortName } from '../../utils/airfields/names';
+import { canCancel } from '../../utils/ppr/pprStates';
+import type { Ppr } from '../../utils/ppr/types';
+import { ActionTile } from '../airfields/page/ActionTile';
+
+export function PprTiles({ ppr }: { ppr: Ppr }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: airfieldId, phone } = ppr.airfield;
+  return (
+    <Row>
+      <ActionTile
+        icon="map-marker-radius-outline"
+        label={t('ppr.detail.airfield')}
+        onPress={() => navigation.navigate('Airfield', { airfieldId })}
+      />
+      {phone ? (
+        <ActionTile
+          icon="phone-outline"
+          label={t('ppr.detail.call')}
+          onPress={() => callPhone(phone)}
+        />
+      ) : null}
+      {ppr.status === 'confirmed' && (
+        <ActionTile
+          icon="airplane-takeoff"
+          label={t('ppr.titles.bookOut')}
+          onPress={() => navigation.navigate('BookOut', { airfieldId })}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** Cancels the PPR while that is possible, and afterwards starts a new request. */
+export function CancelOrRepeatButton({ ppr }: { ppr: Ppr }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nowMs = useNowMs();
+  const cancellation = useCancelPprMutation(ppr.id);
+  const name = getShortName(ppr.airfield);
+
+  async function confirmCancellation(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('ppr.detail.cancelTitle'),
+      message: t('ppr.detail.cancelMessage', { name }),
+      confirmLabel: t('ppr.detail.cancel'),
+      cancelLabel: t('ppr.detail.keep'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    cancellation.mutate(undefined, {
+      onSuccess: () => showToast(t('ppr.detail.cancelled', { name })),
+      onError: showErrorToast,
+    });
+  }
+
+  return canCancel(ppr, nowMs) ? (
+    <Button
+      variant="destructive"
+      label={t('ppr.detail.cancel')}
+      isBusy={cancellation.isPending}
+      onPress={confirmCancellation}
+    />
+  ) : (
+    <Button
+      label={t('ppr.detail.requestAgain')}
+      onPress={() => navigation.navigate('RequestPpr', { airfieldId: ppr.airfield.id })}
+    />
+  );
+}

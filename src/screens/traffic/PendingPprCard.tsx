@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DecisionButtons } from './DecisionButtons';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/layout';
+import { Stat, StatRow } from '../../components/Stat';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { describeMovement } from '../../utils/ppr/labels';
+import type { Ppr } from '../../utils/ppr/types';
+import { formatDate } from '../../utils/time/plainDates';
+import { getUkDate } from '../../utils/time/ukTime';
+import { PprTimeStats } from '../ppr/PprCard';
+
+export function PendingPprCard({ ppr, today }: { ppr: Ppr; today: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const date = getUkDate(ppr.eta);
+  return (
+    <Card role="group" aria-label={ppr.registration}>
+      <Touchable
+        onPress={() => navigation.navigate('OperatorPpr', { pprId: ppr.id })}
+        style={{ gap: 10 }}
+      >
+        <Row>
+          <Column flex={1}>
+            <Text variant="subtitle">{ppr.registration}</Text>
+            <Text variant="caption">{describeMovement(ppr)}</Text>
+          </Column>
+          <Icon name="chevron-right" color="textSecondary" />
+        </Row>
+        <StatRow>
+          <Stat
+            label={t('traffic.inbox.day')}
+            value={date === today ? t('common.today') : formatDate(date, 'weekdayDayMonth')}
+          />
+          <PprTimeStats ppr={ppr} />
+        </StatRow>
+        {ppr.notes !== '' && <Text>{t('ppr.quotedMessage', { message: ppr.notes })}</Text>}
+      </Touchable>
+      <DecisionButtons ppr={ppr} />
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { Linking } from 'react-native';
+
+import type { Schemas } from '../../utils/api/types';
+import { readData } from '../api/client';
+import { useRuntime } from '../runtimeContext';
+
+export type AlertSettings = Schemas['AlertSettings'];
+
+const SETTINGS_KEY = ['alertSettings'];
+
+export function useAlertSettingsQuery(): UseQueryResult<AlertSettings> {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: SETTINGS_KEY,
+    queryFn: () => readData(api.GET('/alerts/settings')),
+    meta: { isPersisted: true },
+  });
+}
+
+export function useAlertSwitchMutation(
+  type: keyof AlertSettings,
+): UseMutationResult<AlertSettings, Error, boolean> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    // Mutations in one scope run in order, so the last response is the latest state.
+    scope: { id: 'alertSettings' },
+    mutationFn: (isEnabled) =>
+      readData(api.PATCH('/alerts/settings', { body: { [type]: isEnabled } })),
+    onSuccess: async (settings) => {
+      await queryClient.cancelQueries({ queryKey: SETTINGS_KEY });
+      queryClient.setQueryData(SETTINGS_KEY, settings);
+    },
+  });
+}
+
+/** `requestPermission` opens the phone's Settings if the system does not grant it. */
+export function useNotificationPermission(): {
+  isMissing: boolean;
+  requestPermission(): Promise<void>;
+} {
+  const { notifications } = useRuntime().services;
+  const { data: isGranted, refetch } = useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: () => notifications.hasPermission(),
+  });
+  return {
+    isMissing: isGranted === false,
+    async requestPermission() {
+      if (await notifications.requestPermission()) await refetch();
+      else await Linking.openSettings();
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Schemas } from '../../utils/api/types';
+import { useIsSignedIn } from '../account/profile';
+import { readData } from '../api/client';
+import type { NotificationTarget } from '../device/notifications';
+import { useRuntime } from '../runtimeContext';
+
+export type Alert = Schemas['Alert'];
+
+export const ALERTS_KEY = 'alerts';
+
+export function getAlertTarget({ id, targetKind, targetId }: Alert): NotificationTarget {
+  const targets: Record<Alert['targetKind'], NotificationTarget> = {
+    ppr: { screen: 'Ppr', params: { pprId: targetId } },
+    operatorPpr: { screen: 'OperatorPpr', params: { pprId: targetId } },
+    event: { screen: 'Event', params: { eventId: targetId } },
+  };
+  // A newer server can send a kind that this version of the app does not know.
+  return { ...(targets[targetKind] ?? { screen: 'Alerts' }), alertId: id };
+}
+
+/** The newest page of alerts. */
+export function useAlertsQuery(): UseQueryResult<Alert[]> {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: [ALERTS_KEY, 'list'],
+    enabled: useIsSignedIn(),
+    queryFn: async () => (await readData(api.GET('/alerts'))).results,
+    meta: { isPersisted: true },
+  });
+}
+
+export function useUnreadAlertIds(): string[] {
+  const { data: alerts = [] } = useAlertsQuery();
+  return alerts.filter(({ isRead }) => !isRead).map(({ id }) => id);
+}
+
+export function useMarkAlertsReadMutation(): UseMutationResult<unknown, Error, string[]> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (alertIds) => api.POST('/alerts/read', { body: { alertIds } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: [ALERTS_KEY, 'list'] }),
+  });
+}

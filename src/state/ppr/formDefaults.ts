@@ -1,0 +1,71 @@
+import { usePprsQuery } from './pprs';
+import { getShortName } from '../../utils/airfields/names';
+import { t } from '../../utils/i18n';
+import type { Aircraft } from '../../utils/logbook/records';
+import type { MovementFormValues } from '../../utils/ppr/formSchemas';
+import { suggestDepartureTime } from '../../utils/ppr/formTimes';
+import type { MovementKind } from '../../utils/ppr/types';
+import { getUkDate } from '../../utils/time/ukTime';
+import { useProfile, useUpdateProfileMutation } from '../account/profile';
+import { useHomeAirfield } from '../airfields/myAirfields';
+import { useNowMs } from '../clock';
+import { useAircraftByRecentUse } from '../logbook/aircraft';
+
+const DEFAULT_DEPARTURE_DELAY_MINUTES = 15;
+
+/** The pilot's aircraft other than simulators, the most recently flown first. */
+export function useFlyableAircraft(): Aircraft[] {
+  return useAircraftByRecentUse().filter(({ aircraftClass }) => aircraftClass !== 'simulator');
+}
+
+/** A `date` that has passed, such as the first day of a running fly-in, becomes today. */
+export function useBlankFormValues(kind: MovementKind, date = ''): MovementFormValues {
+  const nowMs = useNowMs();
+  const today = getUkDate(nowMs);
+  return {
+    date: date > today ? date : today,
+    arrivalTime: '',
+    departureTime:
+      kind === 'bookOut' ? suggestDepartureTime(nowMs, DEFAULT_DEPARTURE_DELAY_MINUTES) : '',
+    nightCount: 0,
+    origin: '',
+    destination: t('ppr.fields.local'),
+    endurance: '',
+    registration: '',
+    aircraftType: '',
+    personsOnBoard: 1,
+    pilotName: '',
+    phone: '',
+    notes: '',
+  };
+}
+
+/** Filled from the profile, the last aircraft and the home airfield. */
+export function usePilotFormValues(
+  kind: MovementKind,
+  airfieldId: string,
+  date?: string,
+): MovementFormValues {
+  const profile = useProfile();
+  const home = useHomeAirfield();
+  const lastPpr = usePprsQuery().data?.[0];
+  const aircraft = useFlyableAircraft()[0] ?? lastPpr;
+  return {
+    ...useBlankFormValues(kind, date),
+    origin: home && home.id !== airfieldId ? getShortName(home) : '',
+    registration: aircraft?.registration ?? '',
+    aircraftType: aircraft?.aircraftType ?? '',
+    pilotName: profile?.name ?? '',
+    phone: profile?.phone ?? '',
+  };
+}
+
+/** Returns a function that fills the gaps in the profile, so that the next form has them. */
+export function useProfileCompletion(): (contact: { pilotName: string; phone: string }) => void {
+  const profile = useProfile();
+  const { mutate: updateProfile } = useUpdateProfileMutation();
+  return ({ pilotName, phone }) => {
+    if (!profile || (profile.name && profile.phone)) return;
+    updateProfile({ name: profile.name || pilotName, phone: profile.phone || phone });
+  };
+}

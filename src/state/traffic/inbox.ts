@@ -1,0 +1,46 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Ppr, PprDecision } from '../../utils/ppr/types';
+import { readData } from '../api/client';
+import { readAllPages } from '../api/pages';
+import { MOVEMENT_QUERY_OPTIONS, MOVEMENTS_KEY, refreshMovements } from '../ppr/movementUpdates';
+import { useRuntime } from '../runtimeContext';
+
+/** The airfield's PPRs from today onwards, soonest first. */
+export function useInboxQuery(airfieldId: string): UseQueryResult<Ppr[]> {
+  const { api } = useRuntime();
+  return useQuery({
+    ...MOVEMENT_QUERY_OPTIONS,
+    queryKey: [MOVEMENTS_KEY, 'inbox', airfieldId],
+    queryFn: () =>
+      readAllPages((query) =>
+        api.GET('/operator/airfields/{airfieldId}/ppr', {
+          params: { path: { airfieldId }, query },
+        }),
+      ),
+  });
+}
+
+export function useOperatorPprQuery(pprId: string): UseQueryResult<Ppr> {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: [MOVEMENTS_KEY, 'operatorPpr', pprId],
+    queryFn: () => readData(api.GET('/operator/ppr/{pprId}', { params: { path: { pprId } } })),
+  });
+}
+
+export function useDecidePprMutation(
+  pprId: string,
+): UseMutationResult<unknown, Error, PprDecision> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (body) =>
+      api.PUT('/operator/ppr/{pprId}/decision', { params: { path: { pprId } }, body }),
+    onSettled: () => void refreshMovements(queryClient),
+  });
+}

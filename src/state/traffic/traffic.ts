@@ -1,0 +1,63 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { getEmbedUrl } from '../../utils/ppr/embedCode';
+import type { PhonedBookOutDetails, PprDetails } from '../../utils/ppr/formSchemas';
+import type { MovementKind, Traffic, TrafficEntry } from '../../utils/ppr/types';
+import { readData } from '../api/client';
+import { MOVEMENT_QUERY_OPTIONS, MOVEMENTS_KEY, refreshMovements } from '../ppr/movementUpdates';
+import type { MovementMutation } from '../ppr/pprs';
+import { useRuntime } from '../runtimeContext';
+
+export function useTrafficQuery(airfieldId: string): UseQueryResult<Traffic> {
+  const { api } = useRuntime();
+  const params = { path: { airfieldId } };
+  return useQuery({
+    ...MOVEMENT_QUERY_OPTIONS,
+    queryKey: [MOVEMENTS_KEY, 'traffic', airfieldId],
+    queryFn: () => readData(api.GET('/operator/airfields/{airfieldId}/traffic', { params })),
+  });
+}
+
+/** Records or clears the entry's landing or departure. */
+export function useCompletionMutation({
+  kind,
+  movement,
+}: TrafficEntry): UseMutationResult<unknown, Error, boolean> {
+  const { api, queryClient } = useRuntime();
+  const params = { path: { movementId: movement.id } };
+  return useMutation({
+    scope: { id: movement.id },
+    mutationFn: (isCompleted) =>
+      api.PUT('/operator/traffic/{movementId}', { params, body: { kind, isCompleted } }),
+    onSuccess: () => refreshMovements(queryClient),
+  });
+}
+
+export function usePhonedPprMutation(airfieldId: string): MovementMutation<PprDetails> {
+  const { api, queryClient } = useRuntime();
+  const params = { path: { airfieldId } };
+  return useMutation({
+    mutationFn: (body) => api.POST('/operator/airfields/{airfieldId}/ppr', { params, body }),
+    onSuccess: () => void refreshMovements(queryClient),
+  });
+}
+
+export function usePhonedBookOutMutation(
+  airfieldId: string,
+): MovementMutation<PhonedBookOutDetails> {
+  const { api, queryClient } = useRuntime();
+  const params = { path: { airfieldId } };
+  return useMutation({
+    mutationFn: (body) => api.POST('/operator/airfields/{airfieldId}/book-outs', { params, body }),
+    onSuccess: () => void refreshMovements(queryClient),
+  });
+}
+
+export function useEmbedUrl(airfieldId: string, kind: MovementKind): string {
+  return getEmbedUrl(useRuntime().services.serverUrl, airfieldId, kind);
+}
