@@ -50,7 +50,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission:
           'Chocks uses your location to record your flights, find nearby airfields and share your position when you choose to.',
         locationAlwaysAndWhenInUsePermission:
-          'Chocks can then carry on recording a flight that you started, even if your phone closes the app.',
+          'Chocks can then carry on recording a flight or sharing your position, once you have turned that on, even if your phone closes the app.',
         locationAlwaysPermission: false,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,

@@ -3,9 +3,14 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { LOCATION_STATUSES, type LocationStatus } from '../../src/state/device/location';
 import { getRuntime } from '../../src/state/runtime';
-import type { Fix } from '../../src/utils/geo/fixes';
 import { previewServices } from '../services/previewServices';
-import { connectReplay, selectTrack, useReplay } from '../services/replay/replay';
+import {
+  connectReplay,
+  getReplayFix,
+  type ReplayReceiver,
+  selectTrack,
+  useReplay,
+} from '../services/replay/replay';
 
 const SPEED_FACTORS = [0, 1, 10, 60, 300, 1200];
 
@@ -19,9 +24,15 @@ const STATUS_LABELS: Record<LocationStatus, string> = {
 };
 
 /** Does the job of the phone's location task. */
-async function deliverFixes(fixes: Fix[]): Promise<void> {
-  await (await getRuntime(previewServices)).locationSubscription.deliverFixes(fixes);
-}
+const replayReceiver: ReplayReceiver = {
+  isRecording: async () => (await getRuntime(previewServices)).flightRecorder.needsFixes(),
+  async deliverFixes(fixes) {
+    const { locationSubscription, positionSharer } = await getRuntime(previewServices);
+    // The track is dated in the past, and sharing discards old fixes, so it gets a present copy.
+    if (positionSharer.needsFixes()) void positionSharer.handleFixes([getReplayFix()]);
+    await locationSubscription.deliverFixes(fixes);
+  },
+};
 
 async function countRecordedFixes(): Promise<number> {
   return (await (await getRuntime(previewServices)).flightRecorder.listFixes()).length;
@@ -40,7 +51,7 @@ export function LocationSection(): ReactNode {
   const { status, speedFactor, fileName, startedAtMs } = useReplay();
   const [errorMessage, setErrorMessage] = useState('');
   const isRunning = startedAtMs !== null;
-  useEffect(() => connectReplay(deliverFixes), []);
+  useEffect(() => connectReplay(replayReceiver), []);
 
   async function loadFile(input: HTMLInputElement): Promise<void> {
     const file = input.files?.[0];
@@ -98,8 +109,8 @@ export function LocationSection(): ReactNode {
       </div>
       <small>
         {isRunning
-          ? 'End the flight to choose another track.'
-          : 'Press Start flight on the Fly tab to play it.'}
+          ? 'End the flight and any sharing to choose another track.'
+          : 'Press Start flight on the Fly tab to play it. Sharing a position plays it at 1×.'}
       </small>
     </section>
   );

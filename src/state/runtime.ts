@@ -11,6 +11,7 @@ import { LocationSubscription } from './location/locationSubscription';
 import { Logbook } from './logbook/logbook';
 import { LogbookSync } from './logbook/logbookSync';
 import { hydratePersistedStores } from './persistedStore';
+import { PositionSharer } from './positions/positionSharer';
 
 /** The long-lived objects that screens and background tasks share. */
 export interface Runtime {
@@ -22,6 +23,7 @@ export interface Runtime {
   logbook: Logbook;
   logbookSync: LogbookSync;
   flightRecorder: FlightRecorder;
+  positionSharer: PositionSharer;
   locationSubscription: LocationSubscription;
 }
 
@@ -36,6 +38,7 @@ export async function createRuntime(services: DeviceServices): Promise<Runtime> 
   const api = createApiClient(serverUrl, (request) => session.sendAuthorisedRequest(request));
   const logbook = new Logbook(database);
   const flightRecorder = new FlightRecorder(database);
+  const positionSharer = new PositionSharer(api);
   const runtime: Runtime = {
     services,
     database,
@@ -45,8 +48,10 @@ export async function createRuntime(services: DeviceServices): Promise<Runtime> 
     logbook,
     logbookSync: new LogbookSync(api, database, logbook, session),
     flightRecorder,
+    positionSharer,
     locationSubscription: new LocationSubscription(services.location, {
       recording: flightRecorder,
+      sharing: positionSharer,
     }),
   };
   await Promise.all([

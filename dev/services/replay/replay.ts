@@ -79,7 +79,14 @@ export function getReplayFix(): Fix {
   return { ...(latestFix ?? convertStateToFix(parkAtPopham(0))), timestampMs: Date.now() };
 }
 
-async function playTick(deliverFixes: (fixes: Fix[]) => Promise<void>): Promise<void> {
+export interface ReplayReceiver {
+  /** Only a recording is played faster than real time. */
+  isRecording(): Promise<boolean>;
+  deliverFixes(fixes: Fix[]): Promise<void>;
+}
+
+async function playTick(receiver: ReplayReceiver): Promise<void> {
+  const isRecording = await receiver.isRecording();
   const { speedFactor, elapsedMs, limitMs } = useReplay.getState();
   const [first, last] = [track[0], track.at(-1)];
   if (!first || !last || speedFactor === 0) return;
@@ -90,7 +97,7 @@ async function playTick(deliverFixes: (fixes: Fix[]) => Promise<void>): Promise<
   const nextElapsedMs = hasEnded
     ? elapsedMs + TICK_INTERVAL_MS
     : Math.min(
-        elapsedMs + TICK_INTERVAL_MS * speedFactor,
+        elapsedMs + TICK_INTERVAL_MS * (isRecording ? speedFactor : 1),
         last.timestampMs - first.timestampMs + 1,
         limitMs ?? Infinity,
       );
@@ -101,15 +108,15 @@ async function playTick(deliverFixes: (fixes: Fix[]) => Promise<void>): Promise<
           timestampMs >= startMs && timestampMs < first.timestampMs + nextElapsedMs,
       );
   latestFix = fixes.at(-1) ?? latestFix;
-  await deliverFixes(fixes);
+  await receiver.deliverFixes(fixes);
   if (track[0] === first) useReplay.setState({ elapsedMs: nextElapsedMs });
 }
 
 /** Delivers fixes whenever the replay is running. Returns a function that disconnects. */
-export function connectReplay(deliverFixes: (fixes: Fix[]) => Promise<void>): () => void {
+export function connectReplay(receiver: ReplayReceiver): () => void {
   let pendingTick: Promise<void> | null = null;
   const timer = setInterval(() => {
-    pendingTick ??= playTick(deliverFixes).finally(() => (pendingTick = null));
+    pendingTick ??= playTick(receiver).finally(() => (pendingTick = null));
   }, TICK_INTERVAL_MS);
   return () => clearInterval(timer);
 }

@@ -1,5 +1,8 @@
+import { InboundScreen } from './InboundScreen';
 import type { Routes } from '../navigation/types';
 
-export type InboundParamList = Record<never, never>;
+export type InboundParamList = { Inbound: { airfieldId: string } };
 
-export const inboundRoutes: Routes<InboundParamList> = {};
+export const inboundRoutes: Routes<InboundParamList> = {
+  Inbound: { component: InboundScreen, presentation: 'page' },
+};

@@ -2,6 +2,7 @@ import type { Schemas } from '../../utils/api/types';
 import { readData } from '../api/client';
 import { discardRecording } from '../flightLogger/recordingActions';
 import { resetPersistedStores } from '../persistedStore';
+import { stopSharing } from '../positions/sharingActions';
 import type { Runtime } from '../runtime';
 
 /** Removes everything that the phone holds for the account. */
@@ -30,6 +31,7 @@ export async function signIn(runtime: Runtime, body: Schemas['CodeVerification']
 }
 
 export async function signOut(runtime: Runtime): Promise<void> {
+  await stopSharing(runtime);
   const credentials = runtime.session.getCredentials();
   await runtime.session.endSession();
   await clearAccountData(runtime);

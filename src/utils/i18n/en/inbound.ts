@@ -1,1 +1,20 @@
-export const inbound = {};
+export const inbound = {
+  title: 'Inbound today',
+  rowCaption: 'Who’s due, and where they are',
+  expected: 'Expected',
+  arrivals: 'Arrivals',
+  ukTime: 'UK time',
+  now: 'Now',
+  landed: 'Landed',
+  unknownAircraft: 'Aircraft',
+  from: 'From {{origin}}',
+  onBoard: '{{count}} on board',
+  call: 'Call {{phone}}',
+  footnotes: {
+    operator: 'The map shows only pilots who share their position.',
+    visitor: 'Only pilots sharing within 15 nm are on the map. It isn’t a traffic service.',
+    observer: 'With a confirmed PPR here today, you’d also see registrations and nearby positions.',
+  },
+  empty: { title: 'Nobody’s due yet', message: 'Today’s confirmed PPRs for {{name}} appear here.' },
+  signIn: { title: 'See who’s flying in', message: 'Sign in to see today’s arrivals at {{name}}.' },
+};

@@ -1,0 +1,87 @@
+from typing import Any
+from uuid import UUID
+
+from django.db import IntegrityError, transaction
+
+from chocks.accounts.models import User
+from chocks.core.errors import ApiError
+from chocks.core.uk_time import get_uk_today
+from chocks.flyouts.models import Member
+from chocks.positions.audiences import Audience, get_audience
+from chocks.positions.models import Position
+from chocks.ppr.models import Ppr
+
+Fix = dict[str, Any]
+
+
+class SharingEndedError(ApiError):
+    status_code = 409
+    default_code = "sharing_ended"
+    default_detail = "contextId is not one of the user's Fly-Outs or inbound PPRs today."
+
+
+def delete_position(user: User) -> None:
+    position = Position.objects.filter(user=user).select_related("member__fly_out", "ppr").first()
+    if position:
+        Position.objects.filter(user=user).delete()
+        get_audience(position).send_removal(position)
+
+
+@transaction.atomic
+def replace_position(position: Position) -> bool:
+    """Replace whatever the user shares, unless it is newer. Return whether it was replaced."""
+    # The user's row serves as the lock, since they may have no position yet.
+    User.objects.select_for_update(no_key=True).filter(id=position.user_id).first()
+    if Position.objects.filter(user=position.user, recorded_at__gte=position.recorded_at).exists():
+        return False
+    delete_position(position.user)
+    position.save(force_insert=True)
+    return True
+
+
+def store_position(position: Position, fix: Fix) -> bool:
+    """Return False for a late fix. After a user's first fix, one UPDATE is enough."""
+    older_positions = Position.objects.filter(
+        member=position.member, ppr=position.ppr, recorded_at__lt=position.recorded_at
+    )
+    try:
+        return older_positions.update(**fix) > 0 or replace_position(position)
+    except IntegrityError as error:
+        # The member or the PPR was deleted during this request.
+        raise SharingEndedError from error
+
+
+def publish_position(position: Position, fix: Fix) -> Audience | None:
+    """Store and send `position`. Return its audience, or None for a late fix."""
+    audience = get_audience(position)
+    if position.user_id not in audience.user_ids:
+        raise SharingEndedError
+    if not store_position(position, fix):
+        return None
+    audience.send_position(position)
+    return audience
+
+
+def share_with_fly_out(*, user: User, fly_out_id: UUID, fix: Fix) -> None:
+    member = (
+        Member.objects.filter(user=user, fly_out_id=fly_out_id, fly_out__date=get_uk_today())
+        .select_related("fly_out__destination")
+        .only("fly_out__destination__is_private", "fly_out__destination__is_removed")
+        .first()
+    )
+    if member is None:
+        raise SharingEndedError
+    publish_position(Position(user=user, member=member, **fix), fix)
+
+
+def share_for_ppr(*, user: User, ppr_id: UUID, fix: Fix) -> None:
+    pprs = Ppr.objects.filter_inbound_on(get_uk_today()).select_related("airfield")
+    ppr = pprs.filter(id=ppr_id, pilot=user, landed_at=None).first()
+    if ppr is None:
+        raise SharingEndedError
+    previous = Position.objects.filter(ppr=ppr).select_related("ppr__airfield").first()
+    audience = publish_position(Position(user=user, ppr=ppr, **fix), fix)
+    if audience and previous:
+        # An aircraft that flies out of the visitors' radius leaves their maps.
+        former_user_ids = get_audience(previous).user_ids - audience.user_ids
+        Audience(audience.map_id, former_user_ids).send_removal(previous)

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DestinationCard } from './DestinationCard';
+import { FlyOutGate, type FlyOutProps } from './FlyOutGate';
+import { FlyOutInviteCard } from './FlyOutInviteCard';
+import { FlyOutMenu } from './FlyOutMenu';
+import { MemberAircraftRow } from './MemberAircraftRow';
+import { Banner } from '../../components/Banner';
+import { ListCard } from '../../components/Card';
+import { StaleDataBanner } from '../../components/QueryContent';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useNowMs } from '../../state/clock';
+import { useFlyOutPositionsQuery } from '../../state/flyOuts/flyOuts';
+import { REPORT_INTERVAL_MS } from '../../state/positions/positionSharer';
+import { formatFlyOutDate, listMemberAircraft } from '../../utils/flyOuts/flyOuts';
+import { joinDetails } from '../../utils/format/text';
+import { findNextEtaMs } from '../../utils/positions/progress';
+import { formatClockTime } from '../../utils/time/clockTimes';
+import { getUkDate } from '../../utils/time/ukTime';
+import type { ScreenProps } from '../navigation/types';
+import { LiveMapScreen } from '../positions/LiveMapScreen';
+import { SharingRow } from '../positions/SharingRow';
+
+function LiveFlyOut(props: FlyOutProps): ReactNode {
+  const { flyOut, destination, ownMember } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nowMs = useNowMs(REPORT_INTERVAL_MS);
+  const query = useFlyOutPositionsQuery(flyOut.id);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  const today = getUkDate(nowMs);
+  const isToday = flyOut.date === today;
+  const fleet = listMemberAircraft(flyOut, {
+    positions: query.data ?? [],
+    destination,
+    userId: ownMember.userId,
+    nowMs,
+  });
+  const nextEtaMs = findNextEtaMs(fleet);
+  const figure =
+    nextEtaMs === null
+      ? { label: t('flyOuts.pilots'), value: String(fleet.length) }
+      : { label: t('flyOuts.nextArrival'), value: formatClockTime(nextEtaMs, 'uk') };
+  const inviteAction = {
+    label: t('flyOuts.invite'),
+    onPress: () => navigation.navigate('FlyOutMembers', { flyOutId: flyOut.id }),
+  };
+
+  return (
+    <LiveMapScreen
+      destination={destination}
+      fleet={fleet}
+      selectedId={selectedId}
+      onSelect={setSelectedId}
+      actions={<FlyOutMenu {...props} />}
+      caption={joinDetails(t('flyOuts.flyOut'), formatFlyOutDate(flyOut.date, today))}
+      figure={figure}
+    >
+      {query.data && <StaleDataBanner query={query} />}
+      {query.isLoadingError && (
+        <Banner
+          icon="cloud-off-outline"
+          message={t('flyOuts.positionsFailed')}
+          action={{ label: t('common.retry'), onPress: query.refetch }}
+        />
+      )}
+      {fleet.length === 1 && <FlyOutInviteCard {...props} />}
+      {isToday && (
+        <ListCard>
+          <SharingRow target={{ kind: 'flyOut', contextId: flyOut.id, date: today, destination }} />
+        </ListCard>
+      )}
+      <Section title={t('flyOuts.aircraft')} action={inviteAction}>
+        <ListCard>
+          {fleet.map((aircraft) => (
+            <MemberAircraftRow
+              key={aircraft.id}
+              aircraft={aircraft}
+              isSharingKnown={isToday && query.data !== undefined}
+              isSelected={aircraft.id === selectedId}
+              onSelect={setSelectedId}
+            />
+          ))}
+        </ListCard>
+        <Text variant="caption" align="center">
+          {t(isToday ? 'positions.footnote' : 'flyOuts.notYetLive')}
+        </Text>
+      </Section>
+      <DestinationCard {...props} />
+    </LiveMapScreen>
+  );
+}
+
+export function FlyOutScreen({ route }: ScreenProps<'FlyOut'>): ReactNode {
+  return (
+    <FlyOutGate flyOutId={route.params.flyOutId}>{(props) => <LiveFlyOut {...props} />}</FlyOutGate>
+  );
+}

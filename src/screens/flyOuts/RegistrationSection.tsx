@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '../../components/Card';
+import { TextField, type TextFieldProps } from '../../components/forms/TextField';
+import { Section } from '../../components/Section';
+import { useAircraftByRecentUse } from '../../state/logbook/aircraft';
+import { MAX_TEXT_LENGTHS } from '../../utils/logbook/records';
+import { AircraftChips } from '../aircraft/AircraftChips';
+
+export function useDefaultRegistration(): string {
+  return useAircraftByRecentUse()[0]?.registration ?? '';
+}
+
+/** Picks one of the pilot's aircraft, or takes any other registration. */
+export function RegistrationSection<Values extends FieldValues, Output>(
+  props: Pick<TextFieldProps<Values, Output>, 'control' | 'name'>,
+): ReactNode {
+  const { t } = useTranslation();
+  const { field } = useController(props);
+  const hasAircraft = useDefaultRegistration() !== '';
+  return (
+    <Section title={t('flyOuts.yourAircraft')}>
+      {hasAircraft && (
+        <AircraftChips
+          selectedRegistration={field.value}
+          onSelect={({ registration }) => field.onChange(registration)}
+        />
+      )}
+      <ListCard>
+        <TextField
+          {...props}
+          label={t('aircraft.registration')}
+          hint={t('flyOuts.registrationHint')}
+          isFigure
+          placeholder="G-ABCD"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={MAX_TEXT_LENGTHS.registration}
+        />
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActivityBar } from '../../components/ActivityBar';
+import { useSharingHealth, useSharingTarget } from '../../state/positions/sharing';
+import type { SharingTarget } from '../../state/positions/sharingStore';
+
+function ActiveSharingBar({ target }: { target: SharingTarget }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const health = useSharingHealth();
+
+  function openTarget(): void {
+    const route =
+      target.kind === 'flyOut'
+        ? ({ screen: 'FlyOut', params: { flyOutId: target.contextId } } as const)
+        : ({ screen: 'Inbound', params: { airfieldId: target.destination.id } } as const);
+    navigation.navigate('Tabs', {
+      screen: 'PlansTab',
+      params: { ...route, initial: false, pop: true },
+    });
+  }
+
+  return (
+    <ActivityBar
+      tone={health === 'sharing' ? 'success' : 'warning'}
+      icon="access-point"
+      label={t(`positions.health.${health}`)}
+      onPress={openTarget}
+    />
+  );
+}
+
+/** Shown for as long as sharing is on. It leads to the screen that can turn it off. */
+export function SharingBar(): ReactNode {
+  const target = useSharingTarget();
+  return target && <ActiveSharingBar target={target} />;
+}

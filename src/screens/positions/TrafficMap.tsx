@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { createAircraftMarker, createCourseLine, isLocated } from './trafficOverlays';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/layout';
+import { MapView } from '../../components/map/MapView';
+import { createWaypointMarker } from '../../components/map/markers';
+import { BackButton } from '../../components/Screen';
+import { radii, SCREEN_MARGIN } from '../../components/theme/metrics';
+import { useTheme } from '../../components/theme/theme';
+import { useScreenInsets } from '../../components/useScreenInsets';
+import { getShortName } from '../../utils/airfields/names';
+import type { Airfield } from '../../utils/airfields/types';
+import { type Bounds, computeBounds } from '../../utils/geo/bounds';
+import type { Coordinates } from '../../utils/geo/coordinates';
+import type { TrackedAircraft } from '../../utils/positions/progress';
+
+const EMPTY_MAP_RADIUS_NM = 16;
+
+/** Frames `points` when `fitKey` changes. In between, the camera is the user's to move. */
+function useFittedBounds(points: Coordinates[], fitKey: string): Bounds {
+  const bounds = computeBounds(points, points.length > 1 ? 1 : EMPTY_MAP_RADIUS_NM);
+  const [fit, setFit] = useState({ fitKey, bounds });
+  if (fit.fitKey !== fitKey) setFit({ fitKey, bounds });
+  return fit.bounds;
+}
+
+export interface TrafficMapProps {
+  destination: Airfield;
+  fleet: TrackedAircraft[];
+  selectedId: string | null;
+  onSelect(aircraftId: string | null): void;
+  /** Buttons at the top right. */
+  actions?: ReactNode;
+}
+
+export function TrafficMap({
+  destination,
+  fleet,
+  selectedId,
+  onSelect,
+  actions,
+}: TrafficMapProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useScreenInsets();
+  const [fitCount, setFitCount] = useState(0);
+  const fitCamera = (): void => setFitCount((count) => count + 1);
+
+  const located = fleet.filter(isLocated);
+  const bounds = useFittedBounds(
+    [destination, ...located.map(({ progress }) => progress.position)],
+    [fitCount, destination.id, ...located.map(({ id }) => id).sort()].join(),
+  );
+  const markers = located.map((aircraft) => ({
+    ...createAircraftMarker(aircraft, aircraft.id === selectedId),
+    onPress: () => onSelect(aircraft.id),
+  }));
+  const lines = located.map((aircraft) =>
+    createCourseLine(aircraft, { destination, isSelected: aircraft.id === selectedId, colors }),
+  );
+
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={fitCamera}>
+      <MapView
+        accessibilityLabel={t('positions.map')}
+        bounds={bounds}
+        padding={{ top: insets.top + 60, right: 44, bottom: radii.sheet + 30, left: 44 }}
+        lines={lines}
+        markers={[
+          createWaypointMarker(destination.id, destination, getShortName(destination)),
+          ...markers,
+        ]}
+        onPress={() => onSelect(null)}
+      />
+      <Row style={[styles.controls, { top: insets.top, left: SCREEN_MARGIN }]}>
+        <BackButton isFloating />
+      </Row>
+      <Row style={[styles.controls, { top: insets.top, right: SCREEN_MARGIN }]}>
+        <IconButton
+          variant="floating"
+          icon="fit-to-screen-outline"
+          label={t('positions.fitMap')}
+          onPress={fitCamera}
+        />
+        {actions}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { position: 'absolute' } });

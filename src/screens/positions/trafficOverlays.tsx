@@ -1,0 +1,51 @@
+import { AircraftSymbol } from './AircraftSymbol';
+import { LabelledMarker } from '../../components/map/markers';
+import type { MapLine, MapMarker } from '../../components/map/types';
+import type { Colors } from '../../components/theme/colors';
+import type { Coordinates } from '../../utils/geo/coordinates';
+import { truncateLabel } from '../../utils/geo/mapLabels';
+import { t } from '../../utils/i18n';
+import type { Progress, TrackedAircraft } from '../../utils/positions/progress';
+
+export type LocatedAircraft = TrackedAircraft & { progress: Progress };
+
+export function isLocated(aircraft: TrackedAircraft): aircraft is LocatedAircraft {
+  return aircraft.progress !== null;
+}
+
+export function createAircraftMarker(aircraft: LocatedAircraft, isSelected: boolean): MapMarker {
+  const { id, label, progress } = aircraft;
+  return {
+    id,
+    position: progress.position,
+    accessibilityLabel: t(progress.isStale ? 'positions.staleMarker' : 'positions.marker', {
+      label,
+    }),
+    zIndex: isSelected ? 2 : 1,
+    contentKey: [label, progress.position.trackDeg, progress.isStale, isSelected].join(),
+    content: (
+      <LabelledMarker label={truncateLabel(label)}>
+        <AircraftSymbol aircraft={aircraft} size={isSelected ? 42 : 32} />
+      </LabelledMarker>
+    ),
+  };
+}
+
+interface CourseLineOptions {
+  destination: Coordinates;
+  isSelected: boolean;
+  colors: Colors;
+}
+
+export function createCourseLine(
+  { id, progress }: LocatedAircraft,
+  { destination, isSelected, colors }: CourseLineOptions,
+): MapLine {
+  return {
+    id,
+    points: [destination, progress.position],
+    color: progress.isStale ? colors.textSecondary : colors.track,
+    width: isSelected ? 3.5 : 1.5,
+    isDashed: !isSelected,
+  };
+}

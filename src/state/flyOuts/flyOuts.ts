@@ -1,0 +1,129 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Schemas } from '../../utils/api/types';
+import { compareStrings } from '../../utils/collections';
+import type { FlyOut } from '../../utils/flyOuts/flyOuts';
+import type { Position } from '../../utils/positions/positions';
+import { useIsSignedIn, useMissingNameSaver } from '../account/profile';
+import { type ApiClient, readData } from '../api/client';
+import { useToday } from '../clock';
+import { useLivePositionsQuery } from '../positions/livePositions';
+import { stopSharingWith } from '../positions/sharingActions';
+import { useSocketEvent } from '../realtime/socketEvents';
+import type { Runtime } from '../runtime';
+import { useRuntime } from '../runtimeContext';
+
+const QUERY_KEY = ['flyOuts'];
+const MEMBER_PATH = '/fly-outs/{flyOutId}/members/{memberId}';
+
+type SaveMutation<Input> = UseMutationResult<FlyOut, Error, Input>;
+type ExitMutation<Input> = UseMutationResult<unknown, Error, Input>;
+
+/** The user's Fly-Outs from today on, the soonest first. */
+export function useFlyOutsQuery(): UseQueryResult<FlyOut[]> {
+  const { api } = useRuntime();
+  const today = useToday();
+  const query = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => readData(api.GET('/fly-outs')),
+    select: (flyOuts) =>
+      flyOuts
+        .filter(({ date }) => date >= today)
+        .sort((first, second) => compareStrings(first.date, second.date)),
+    enabled: useIsSignedIn(),
+    meta: { isPersisted: true },
+  });
+  useSocketEvent('ready', () => query.refetch());
+  useSocketEvent('flyOutsChanged', () => query.refetch());
+  return query;
+}
+
+export function useFlyOutPositionsQuery(flyOutId: string): UseQueryResult<Position[]> {
+  return useLivePositionsQuery(flyOutId, (api) =>
+    api.GET('/fly-outs/{flyOutId}/positions', { params: { path: { flyOutId } } }),
+  );
+}
+
+/** A null `flyOut` removes it from the list. */
+function updateList({ queryClient }: Runtime, flyOutId: string, flyOut: FlyOut | null): void {
+  queryClient.setQueryData<FlyOut[]>(QUERY_KEY, (flyOuts = []) =>
+    flyOuts.filter(({ id }) => id !== flyOutId).concat(flyOut ?? []),
+  );
+  void queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+}
+
+function useSaveMutation<Input>(
+  sendInput: (api: ApiClient, input: Input) => Promise<{ data?: FlyOut }>,
+): SaveMutation<Input> {
+  const runtime = useRuntime();
+  return useMutation({
+    mutationFn: (input) => readData(sendInput(runtime.api, input)),
+    onSuccess: (flyOut) => updateList(runtime, flyOut.id, flyOut),
+  });
+}
+
+export function useCreateFlyOutMutation(): SaveMutation<Schemas['NewFlyOut']> {
+  return useSaveMutation((api, body) => api.POST('/fly-outs', { body }));
+}
+
+export function useEditFlyOutMutation(flyOutId: string): SaveMutation<Schemas['FlyOutDetails']> {
+  return useSaveMutation((api, body) =>
+    api.PUT('/fly-outs/{flyOutId}', { params: { path: { flyOutId } }, body }),
+  );
+}
+
+export function useJoinFlyOutMutation(): SaveMutation<
+  Schemas['FlyOutJoin'] & { userName: string }
+> {
+  const saveMissingName = useMissingNameSaver();
+  return useSaveMutation(async (api, { userName, ...body }) => {
+    await saveMissingName(userName);
+    return api.POST('/fly-outs/join', { body });
+  });
+}
+
+export function useSetAircraftMutation(flyOutId: string): SaveMutation<Schemas['FlyOutAircraft']> {
+  return useSaveMutation((api, body) =>
+    api.PUT('/fly-outs/{flyOutId}/aircraft', { params: { path: { flyOutId } }, body }),
+  );
+}
+
+function useExitMutation<Input>(
+  flyOutId: string,
+  sendInput: (api: ApiClient, input: Input) => Promise<unknown>,
+): ExitMutation<Input> {
+  const runtime = useRuntime();
+  return useMutation({
+    mutationFn: (input) => sendInput(runtime.api, input),
+    onSuccess: () => {
+      updateList(runtime, flyOutId, null);
+      void stopSharingWith(runtime, flyOutId);
+    },
+  });
+}
+
+export function useCancelFlyOutMutation(flyOutId: string): ExitMutation<void> {
+  return useExitMutation(flyOutId, (api) =>
+    api.DELETE('/fly-outs/{flyOutId}', { params: { path: { flyOutId } } }),
+  );
+}
+
+/** Its input is the user's own member ID. */
+export function useLeaveFlyOutMutation(flyOutId: string): ExitMutation<string> {
+  return useExitMutation(flyOutId, (api, memberId) =>
+    api.DELETE(MEMBER_PATH, { params: { path: { flyOutId, memberId } } }),
+  );
+}
+
+export function useRemoveMemberMutation(flyOutId: string): ExitMutation<string> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (memberId) => api.DELETE(MEMBER_PATH, { params: { path: { flyOutId, memberId } } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
+  });
+}
