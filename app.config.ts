@@ -39,6 +39,14 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
     [
+      'expo-image-picker',
+      {
+        photosPermission: 'Chocks uses the photo you choose for your airfield’s page.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 200, backgroundColor: NAVY },
     ],

@@ -235,6 +235,62 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /airfields/{airfieldId}/inbound:
+    get:
+      operationId: airfieldsInboundRetrieve
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - airfields
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboundSchedule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /airfields/{airfieldId}/inbound/positions:
+    get:
+      operationId: airfieldsInboundPositionsList
+      parameters:
+      - in: path
+        name: airfieldId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - airfields
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Position'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /airfields/{airfieldId}/photo:
     get:
       operationId: airfieldsPhotoRetrieve
@@ -828,6 +884,225 @@ paths:
             text/calendar:
               schema:
                 type: string
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /fly-outs:
+    get:
+      operationId: flyOutsList
+      tags:
+      - fly-outs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FlyOut'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: flyOutsCreate
+      tags:
+      - fly-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewFlyOut'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlyOut'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /fly-outs/{flyOutId}:
+    put:
+      operationId: flyOutsUpdate
+      parameters:
+      - in: path
+        name: flyOutId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fly-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FlyOutDetails'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlyOut'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: flyOutsDestroy
+      parameters:
+      - in: path
+        name: flyOutId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fly-outs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /fly-outs/{flyOutId}/aircraft:
+    put:
+      operationId: flyOutsAircraftUpdate
+      parameters:
+      - in: path
+        name: flyOutId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fly-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FlyOutAircraft'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlyOut'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /fly-outs/{flyOutId}/members/{memberId}:
+    delete:
+      operationId: flyOutsMembersDestroy
+      parameters:
+      - in: path
+        name: flyOutId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fly-outs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /fly-outs/{flyOutId}/positions:
+    get:
+      operationId: flyOutsPositionsList
+      parameters:
+      - in: path
+        name: flyOutId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fly-outs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Position'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /fly-outs/join:
+    post:
+      operationId: flyOutsJoinCreate
+      tags:
+      - fly-outs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FlyOutJoin'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlyOut'
           description: ''
         default:
           description: Error
@@ -1674,6 +1949,45 @@ paths:
             schema:
               $ref: '#/components/schemas/TrafficCompletion'
         required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /positions:
+    post:
+      operationId: positionsCreate
+      description: Share a fix. One that is no newer than the stored position is accepted
+        and ignored.
+      tags:
+      - positions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionInput'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: positionsDestroy
+      tags:
+      - positions
       security:
       - jwtAuth: []
       responses:
@@ -3034,6 +3348,42 @@ components:
       required:
       - amountGbp
       - fromDate
+    Arrival:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        eta:
+          type: string
+          format: date-time
+        landedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        aircraftType:
+          type: string
+        isOwn:
+          type: boolean
+        registration:
+          type:
+          - string
+          - 'null'
+          description: Null for an observer.
+        details:
+          oneOf:
+          - $ref: '#/components/schemas/Movement'
+          - type: 'null'
+          description: Null except for an operator.
+      required:
+      - aircraftType
+      - details
+      - eta
+      - id
+      - isOwn
+      - landedAt
+      - registration
     BookOutInput:
       type: object
       properties:
@@ -3825,6 +4175,111 @@ components:
       - takeoffAt
       - trackId
       - trainingMark
+    FlyOut:
+      type: object
+      properties:
+        destinationId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+          description: In UK local time.
+        note:
+          type: string
+          maxLength: 200
+        id:
+          type: string
+          format: uuid
+        organiserId:
+          type: string
+          format: uuid
+          description: A member's userId.
+        inviteCode:
+          type: string
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlyOutMember'
+      required:
+      - date
+      - destinationId
+      - id
+      - inviteCode
+      - members
+      - note
+      - organiserId
+    FlyOutAircraft:
+      type: object
+      properties:
+        registration:
+          type: string
+          maxLength: 20
+      required:
+      - registration
+    FlyOutDetails:
+      type: object
+      properties:
+        destinationId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+          description: In UK local time.
+        note:
+          type: string
+          maxLength: 200
+      required:
+      - date
+      - destinationId
+      - note
+    FlyOutJoin:
+      type: object
+      description: An invite code, in either case, and the aircraft of the user who
+        joins.
+      properties:
+        inviteCode:
+          type: string
+          maxLength: 30
+        registration:
+          type: string
+          maxLength: 20
+      required:
+      - inviteCode
+      - registration
+    FlyOutMember:
+      type: object
+      properties:
+        registration:
+          type: string
+          maxLength: 20
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+      - registration
+      - userId
+    FlyOutsChangedEvent:
+      type: object
+      description: One of the user's Fly-Outs has changed, or is no longer theirs.
+      properties:
+        type:
+          enum:
+          - flyOutsChanged
+          type: string
+          x-spec-enum-id: 0a0d42adef10232e
+          readOnly: true
+          default: flyOutsChanged
+      required:
+      - type
     Forecast:
       type: object
       properties:
@@ -4055,6 +4510,27 @@ components:
       required:
       - airfields
       - isSample
+    InboundSchedule:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        role:
+          enum:
+          - operator
+          - visitor
+          - observer
+          type: string
+          x-spec-enum-id: 0d7f9bf997adf832
+        arrivals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Arrival'
+      required:
+      - arrivals
+      - date
+      - role
     InstallationInput:
       type: object
       properties:
@@ -4466,6 +4942,31 @@ components:
       - note
       - startsAt
       - syndicateId
+    NewFlyOut:
+      type: object
+      properties:
+        destinationId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+          description: In UK local time.
+        note:
+          type: string
+          maxLength: 200
+        registration:
+          type: string
+          maxLength: 20
+        id:
+          type: string
+          format: uuid
+      required:
+      - date
+      - destinationId
+      - id
+      - note
+      - registration
     NewSyndicate:
       type: object
       properties:
@@ -5264,6 +5765,132 @@ components:
       - createdAt
       - id
       - status
+    Position:
+      type: object
+      properties:
+        latitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        longitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        altitudeFt:
+          type:
+          - integer
+          - 'null'
+          maximum: 100000
+          minimum: -5000
+        speedKt:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000
+          minimum: 0
+        trackDeg:
+          type:
+          - integer
+          - 'null'
+          maximum: 360
+          minimum: 0
+        recordedAt:
+          type: string
+          format: date-time
+        aircraftId:
+          type: string
+          format: uuid
+          description: The ID of the Fly-Out member or the PPR.
+      required:
+      - aircraftId
+      - altitudeFt
+      - latitude
+      - longitude
+      - recordedAt
+      - speedKt
+      - trackDeg
+    PositionEvent:
+      type: object
+      description: An aircraft has moved. A null `position` removes it from the map.
+      properties:
+        type:
+          enum:
+          - position
+          type: string
+          x-spec-enum-id: 50f9792a7ecc9af6
+          readOnly: true
+          default: position
+        mapId:
+          type: string
+          format: uuid
+          description: The ID of the Fly-Out, or of a PPR's airfield.
+        aircraftId:
+          type: string
+          format: uuid
+        position:
+          oneOf:
+          - $ref: '#/components/schemas/Position'
+          - type: 'null'
+      required:
+      - aircraftId
+      - mapId
+      - position
+      - type
+    PositionInput:
+      type: object
+      properties:
+        latitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        longitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        altitudeFt:
+          type:
+          - integer
+          - 'null'
+          maximum: 100000
+          minimum: -5000
+        speedKt:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000
+          minimum: 0
+        trackDeg:
+          type:
+          - integer
+          - 'null'
+          maximum: 360
+          minimum: 0
+        recordedAt:
+          type: string
+          format: date-time
+        kind:
+          enum:
+          - flyOut
+          - ppr
+          type: string
+          x-spec-enum-id: bd306a601df6d11c
+        contextId:
+          type: string
+          format: uuid
+          description: The ID of the Fly-Out or the PPR.
+      required:
+      - altitudeFt
+      - contextId
+      - kind
+      - latitude
+      - longitude
+      - recordedAt
+      - speedKt
+      - trackDeg
     Ppr:
       type: object
       properties:
@@ -6083,7 +6710,9 @@ components:
     SocketEvent:
       oneOf:
       - $ref: '#/components/schemas/AlertsChangedEvent'
+      - $ref: '#/components/schemas/FlyOutsChangedEvent'
       - $ref: '#/components/schemas/MovementChangedEvent'
+      - $ref: '#/components/schemas/PositionEvent'
       - $ref: '#/components/schemas/ReadyEvent'
     Statement:
       type: object

@@ -16,14 +16,15 @@ test('iOS has the background modes for location and for alert checks', () => {
   expect(infoPlist.UIBackgroundModes.sort()).toEqual(['fetch', 'location', 'processing']);
 });
 
-test('iOS explains location and asks for nothing else', () => {
+test('iOS explains location and photos, and asks for nothing else', () => {
   const descriptions = Object.entries(infoPlist).filter(([key]) =>
     key.endsWith('UsageDescription'),
   );
 
   expect(Object.fromEntries(descriptions)).toEqual({
     NSLocationWhenInUseUsageDescription: expect.stringContaining('to record your flights'),
-    NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('carry on recording'),
+    NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('or sharing'),
+    NSPhotoLibraryUsageDescription: expect.stringContaining('the photo you choose'),
     // expo-dev-client removes its own entry from a release build.
     NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
   });
