@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+
+import { addContributionRoutes } from '../../../test/contributions';
+import { fillField, pressButton, renderApp } from '../../../test/renderApp';
+import { startServer } from '../../../test/server/startServer';
+
+async function openMyContributions() {
+  const server = startServer();
+  const bodies = addContributionRoutes(server);
+  await renderApp({ server, isSignedIn: true, tab: 'Account' });
+  await pressButton(/^My contributions/);
+  return { server, bodies };
+}
+
+async function openFeesCorrection() {
+  await pressButton(/^Suggest a correction/);
+  await fillField('Airfield name or ICAO code', 'EGHP');
+  await pressButton(/^Popham/);
+  await pressButton(/^Fees and hours/);
+}
+
+test('a correction sends only the changed field', async () => {
+  const { bodies } = await openMyContributions();
+  await openFeesCorrection();
+
+  await fillField('Landing fee', '12.5');
+  await pressButton('Send for review');
+
+  await screen.findByText('Thank you. Sent for review.');
+  expect(bodies[0].proposal.changes).toEqual({ landingFeeGbp: '12.50' });
+});
+
+test('a correction without a change is not sent', async () => {
+  const { bodies } = await openMyContributions();
+  await openFeesCorrection();
+
+  await pressButton('Send for review');
+
+  await screen.findByText('Change something first.');
+  expect(bodies).toEqual([]);
+});
+
+test('a retry after a lost response repeats the ID', async () => {
+  const { server, bodies } = await openMyContributions();
+  await pressButton('Add an aircraft type');
+  await fillField('Type', 'Sonex');
+  server.interceptRequest = (sendRequest) => sendRequest().then(() => Promise.reject(new Error()));
+  await pressButton('Send for review');
+  await screen.findByRole('alert');
+
+  server.setOffline(false);
+  await pressButton('Send for review');
+
+  await screen.findByText('Thank you. Sent for review.');
+  expect(bodies[1].id).toBe(bodies[0].id);
+});
+
+test('a new airfield needs a position, a name and a runway number', async () => {
+  await openMyContributions();
+  await pressButton(/^Add a missing airfield/);
+
+  await pressButton('Send for review');
+
+  expect((await screen.findAllByRole('alert')).map((alert) => alert.props.children)).toEqual([
+    'Place the airfield on the map',
+    'Enter the airfield’s name',
+    'Enter 01 to 36',
+  ]);
+});
+
+test('a suggested type fills in its class', async () => {
+  await renderApp({ tab: 'Account' });
+  await pressButton(/^My aircraft/);
+  await pressButton('Add aircraft');
+
+  await fillField('Type', 'c42');
+  await pressButton('Ikarus C42');
+
+  expect(await screen.findByText('Three-axis microlight')).toBeOnTheScreen();
+});
+
+test('an aircraft is saved with a type that is still under review', async () => {
+  const server = startServer();
+  addContributionRoutes(server);
+  const { runtime } = await renderApp({ server, isSignedIn: true, tab: 'Account' });
+  await pressButton(/^My aircraft/);
+  await pressButton('Add aircraft');
+  await fillField('Registration', 'G-SONX');
+  await fillField('Type', 'Sonex');
+  await pressButton('Suggest it for the list');
+  await pressButton('Send for review');
+
+  await pressButton('Save aircraft');
+
+  await screen.findByText('G-SONX saved');
+  expect(runtime.logbook.getRecords('aircraft')).toMatchObject([{ aircraftType: 'Sonex' }]);
+});
