@@ -5,6 +5,7 @@ import { OperatorSettings } from './OperatorSettings';
 import { PhotoEditor } from './PhotoEditor';
 import { SECTIONS } from './sections';
 import { ListCard, SummaryCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { IcaoSign } from '../../components/IcaoSign';
 import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
@@ -38,6 +39,17 @@ export function AirfieldEditorScreen({
     return (
       <Screen title={title}>
         <ContributorSignInPrompt />
+      </Screen>
+    );
+  }
+  if (airfield.isPrivate && !isOperator) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon="lock-outline"
+          title={t('contributions.correction.privateTitle')}
+          message={t('contributions.correction.privateMessage')}
+        />
       </Screen>
     );
   }

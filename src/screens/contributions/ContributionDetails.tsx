@@ -7,7 +7,7 @@ import { EventView, FactsCard, NewAirfieldView } from './proposalViews';
 import { Divider, ListCard, SummaryCard } from '../../components/Card';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { useAirfield, useGuideSyncQuery } from '../../state/airfields/guide';
+import { useAirfield } from '../../state/airfields/guide';
 import { getContributionTitle, listDetailNames } from '../../utils/contributions/labels';
 import type { Contribution, ReviewItem } from '../../utils/contributions/types';
 import { joinDetails } from '../../utils/format/text';
@@ -81,8 +81,6 @@ export function ContributionDetails({
   contribution,
   children,
 }: ContributionProps & { children: ReactNode }): ReactNode {
-  // An approval may have added the airfield since the last sync.
-  useGuideSyncQuery();
   const airfield = useAirfield(contribution.airfieldId);
   return (
     <>

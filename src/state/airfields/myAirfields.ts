@@ -1,6 +1,6 @@
 /** The home, favourite, recent and operated airfields. Changes apply at once and sync later. */
 
-import { useQuery } from '@tanstack/react-query';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { z } from 'zod';
 
@@ -14,6 +14,7 @@ import { createPersistedStore } from '../persistedStore';
 import type { Runtime } from '../runtime';
 import { useRuntime } from '../runtimeContext';
 
+const QUERY_KEY = ['myAirfields'];
 const MAX_RECENT_COUNT = 5;
 
 const idsSchema = z.array(z.string());
@@ -88,7 +89,7 @@ export function useMyAirfieldsSync(): void {
   const [enqueueSync] = useState(createTaskQueue);
   const pending = useMyAirfields((state) => state.pending);
   const { refetch } = useQuery({
-    queryKey: ['myAirfields'],
+    queryKey: QUERY_KEY,
     enabled: useIsSignedIn(),
     queryFn: () => enqueueSync(() => exchangeChanges(runtime)),
     // With data present, `refetch` starts a new sync instead of joining the one in progress.
@@ -97,6 +98,10 @@ export function useMyAirfieldsSync(): void {
   useEffect(() => {
     if (pending) void refetch();
   }, [pending, refetch]);
+}
+
+export function refreshMyAirfields(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: QUERY_KEY });
 }
 
 function useSortedAirfields(airfieldIds: string[]): Airfield[] {

@@ -9,18 +9,34 @@ import { useState } from 'react';
 
 import type { Contribution, ContributionDraft } from '../../utils/contributions/types';
 import { useIsSignedIn } from '../account/profile';
+import { refreshGuide } from '../airfields/guide';
+import { refreshMyAirfields } from '../airfields/myAirfields';
 import { readAllPages } from '../api/pages';
 import { useRuntime } from '../runtimeContext';
 
 const QUERY_KEY = ['contributions'];
 
+function countApprovals(contributions: Contribution[] = []): number {
+  return contributions.filter(({ status }) => status === 'approved').length;
+}
+
 /** Newest first. */
 export function useMyContributionsQuery(): UseQueryResult<Contribution[]> {
-  const { api } = useRuntime();
+  const { api, queryClient } = useRuntime();
   return useQuery({
     queryKey: QUERY_KEY,
     enabled: useIsSignedIn(),
-    queryFn: () => readAllPages((query) => api.GET('/contributions', { params: { query } })),
+    queryFn: async () => {
+      const contributions = await readAllPages((query) =>
+        api.GET('/contributions', { params: { query } }),
+      );
+      // A new approval may have changed an airfield or made the user its operator.
+      if (countApprovals(contributions) > countApprovals(queryClient.getQueryData(QUERY_KEY))) {
+        void refreshGuide(queryClient);
+        void refreshMyAirfields(queryClient);
+      }
+      return contributions;
+    },
     meta: { isPersisted: true },
   });
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,10 +12,18 @@ import type { Airfield } from '../../../utils/airfields/types';
 
 export function MissingDetailsSection({ airfield }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const names = listMissingDetails(airfield);
   if (names.length === 0) return null;
+  const addAction = {
+    label: t('contributions.correction.addDetails'),
+    onPress: () => navigation.navigate('AirfieldEditor', { airfieldId: airfield.id }),
+  };
   return (
-    <Section title={t('airfields.missing.title')}>
+    <Section
+      title={t('airfields.missing.title')}
+      action={airfield.isPrivate ? undefined : addAction}
+    >
       <Card>
         <Row gap={6} isWrapping>
           {names.map((name) => (

@@ -12,6 +12,7 @@ import { SectionHeader } from '../../../components/Section';
 import { CARD_GAP, SCREEN_MARGIN } from '../../../components/theme/metrics';
 import { useAirfields } from '../../../state/airfields/guide';
 import { searchAirfields } from '../../../utils/airfields/search';
+import { NewAirfieldRow } from '../../contributions/ContributeSection';
 import { AirfieldList } from '../AirfieldList';
 import { AirfieldSuggestions } from '../AirfieldSuggestions';
 
@@ -49,6 +50,7 @@ export function NameSearch(): ReactNode {
               caption={t('airfields.access.promptCaption')}
               onPress={() => navigation.navigate('AirfieldAccess')}
             />
+            {query.trim() !== '' && <NewAirfieldRow name={query.trim()} />}
           </ListCard>
         </ScrollContent>
       )}

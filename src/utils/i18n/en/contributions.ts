@@ -43,7 +43,10 @@ export const contributions = {
   },
   correction: {
     caption: 'Something wrong or missing?',
+    addDetails: 'Add details',
     unchanged: 'Change something first.',
+    privateTitle: 'This airfield is private',
+    privateMessage: 'Its owner keeps the page, so tell them what’s changed.',
   },
   airfield: {
     caption: 'Public, or just for you',
@@ -80,7 +83,7 @@ export const contributions = {
   review: {
     title: 'Review Queue',
     itemTitle: 'Review',
-    caption: 'Check what pilots have sent',
+
     waitingCount: '{{count}} waiting',
     oldestFirst: 'Oldest first',
     emptyTitle: 'All clear',
