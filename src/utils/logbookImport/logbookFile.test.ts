@@ -113,7 +113,7 @@ test('a file of 50,000 rows keeps every row and its line number', () => {
 
 test('each pair of hours and minutes columns is one duration', () => {
   const { flights } = importText(
-    'Date,Dual,,Solo,\n,Hrs,Mins,Hrs,Mins\n14/06/2026,1,5,,\n15/06/2026,,,,45',
+    'Date,Dual,,Solo,,Reg,Type\n,Hrs,Mins,Hrs,Mins\n14/06/2026,1,5,,\n15/06/2026,,,,45',
   );
 
   expect(flights).toMatchObject([

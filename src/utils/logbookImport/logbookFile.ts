@@ -32,7 +32,9 @@ export function openLogbookFile(bytes: Uint8Array): LogbookFile | Refusal {
   if ('refusalReason' in allRows) return allRows;
   if (allRows.length === 0) return { refusalReason: 'noFlights' };
 
-  const table = findTable(allRows);
+  // ForeFlight's aircraft table, above this marker, has known headings too.
+  const markerIndex = allRows.findIndex(({ cells }) => /^\s*flights table/i.test(cells[0] ?? ''));
+  const table = findTable(allRows, markerIndex + 1);
   if (!table) return { refusalReason: 'notALogbook' };
   if (table.rows.length === 0) return { refusalReason: 'noFlights' };
   if (table.rows.length > MAX_ROW_COUNT) return { refusalReason: 'tooManyRows' };

@@ -24,8 +24,8 @@ export function readAircraft(reader: RowReader): AircraftDetails {
   const registration = normaliseRegistration(reader.getText('registration').replace(/^#\d+$/, ''));
   const aircraftType = reader.getText('aircraftType') || reader.getText('simulatorType');
   return {
-    registration: reader.limitText('registration', registration, MAX_TEXT_LENGTHS.registration),
-    aircraftType: reader.limitText('aircraftType', aircraftType, MAX_TEXT_LENGTHS.aircraftType),
+    registration: reader.cleanText('registration', registration, MAX_TEXT_LENGTHS.registration),
+    aircraftType: reader.cleanText('aircraftType', aircraftType, MAX_TEXT_LENGTHS.aircraftType),
     aircraftClass: parseAircraftClass(describeClass(reader)),
   };
 }

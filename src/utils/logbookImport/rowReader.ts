@@ -143,8 +143,9 @@ export class RowReader {
     return this.readValue(field, this.layout.parseAmount);
   }
 
-  /** Flags undecodable characters in `text`, and truncates it to `maxLength` with a flag. */
-  limitText(field: ImportField, text: string, maxLength: number): string {
+  /** Prepares text for saving. Undecodable characters and truncation to `maxLength` are flagged. */
+  cleanText(field: ImportField, cellText: string, maxLength: number): string {
+    const text = removeFormulaEscape(cellText);
     if (text.includes('\uFFFD')) this.flagRow('unreadableCharacters', field, text);
     if (text.length <= maxLength) return text;
     this.flagRow('shortened', field, text);
@@ -164,6 +165,6 @@ export class RowReader {
 
   private getCellText(columnIndex: number): string {
     const cell = this.row.cells[columnIndex];
-    return cell ? removeFormulaEscape(cell.trim()) : '';
+    return cell ? cell.trim() : '';
   }
 }

@@ -63,5 +63,5 @@ export function readCaptain(reader: RowReader, capacity: Capacity): string {
   if (name === '' && (capacity === 'put' || capacity === 'p1s')) {
     name = reader.getText('instructorName') || findCrewName(reader, /instructor|examiner/i);
   }
-  return reader.limitText('captain', name, MAX_TEXT_LENGTHS.captain);
+  return reader.cleanText('captain', name, MAX_TEXT_LENGTHS.captain);
 }

@@ -44,8 +44,8 @@ export function readRouteAndRemarks(
   const remarks = listRemarks(reader, format);
   if (places.some((place) => place !== departure && place !== arrival)) remarks.push(route);
   return {
-    departure: reader.limitText('departure', departure, MAX_TEXT_LENGTHS.departure),
-    arrival: reader.limitText('arrival', arrival, MAX_TEXT_LENGTHS.arrival),
-    remarks: reader.limitText('remarks', remarks.join('\n').trim(), MAX_TEXT_LENGTHS.remarks),
+    departure: reader.cleanText('departure', departure, MAX_TEXT_LENGTHS.departure),
+    arrival: reader.cleanText('arrival', arrival, MAX_TEXT_LENGTHS.arrival),
+    remarks: reader.cleanText('remarks', remarks.join('\n').trim(), MAX_TEXT_LENGTHS.remarks),
   };
 }

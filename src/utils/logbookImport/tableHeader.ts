@@ -19,16 +19,11 @@ function hasDate({ cells }: TableRow): boolean {
 }
 
 /** The row with the most known headings above the flights, or -1. */
-function findHeaderIndex(rows: TableRow[]): number {
+function findHeaderIndex(rows: TableRow[], startIndex: number): number {
   let headerIndex = -1;
   let bestCount = MIN_KNOWN_HEADING_COUNT - 1;
-  const candidateRows = rows.slice(0, MAX_PREAMBLE_ROW_COUNT);
-  // ForeFlight's aircraft table, above this marker, has known headings too.
-  const markerIndex = candidateRows.findIndex(({ cells }) =>
-    /^\s*flights table/i.test(cells[0] ?? ''),
-  );
-  for (const [index, row] of candidateRows.entries()) {
-    if (index <= markerIndex) continue;
+  for (const [index, row] of rows.slice(0, MAX_PREAMBLE_ROW_COUNT).entries()) {
+    if (index < startIndex) continue;
     if (bestCount >= CERTAIN_HEADING_COUNT && hasDate(row)) break;
     const headingCount = countKnownHeadings(row.cells.slice(0, MAX_COLUMN_COUNT));
     if (headingCount > bestCount && !hasDate(row)) {
@@ -91,19 +86,21 @@ function findUnlabelledTable(rows: TableRow[]): Table | null {
     : createTable(rows, firstIndex, 0);
 }
 
-function countMatchedFields({ columns }: Table): number {
-  return new Set(matchColumns(columns).filter(Boolean)).size;
+/** A minutes column counts too: it has no field of its own, but is joined to its hours. */
+function scoreHeader({ columns }: Table): number {
+  const minutesColumns = columns.filter(({ heading }) => /^(m|mins?|minutes)\.?$/i.test(heading));
+  return new Set(matchColumns(columns).filter(Boolean)).size + minutesColumns.length;
 }
 
 /** Locates the header, which has two rows in a sheet that copies a paper logbook. */
-export function findTable(rows: TableRow[]): Table | null {
-  const headerIndex = findHeaderIndex(rows);
+export function findTable(rows: TableRow[], startIndex = 0): Table | null {
+  const headerIndex = findHeaderIndex(rows, startIndex);
   if (headerIndex === -1) return findUnlabelledTable(rows);
   return [headerIndex, headerIndex - 1]
     .filter((index) => isHeadingRow(rows[index]) && isHeadingRow(rows[index + 1]))
     .map((index) => createTable(rows, index, 2))
     .reduce(
-      (best, table) => (countMatchedFields(table) > countMatchedFields(best) ? table : best),
+      (best, table) => (scoreHeader(table) > scoreHeader(best) ? table : best),
       createTable(rows, headerIndex, 1),
     );
 }
