@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/Card';
 import { requestConfirmation } from '../../components/confirmation';
 import { SwitchRow } from '../../components/forms/SwitchRow';
+import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { showErrorToast, showToast } from '../../components/toast';
 import { useEditAirfieldMutation } from '../../state/airfieldEditing/airfieldEdits';
@@ -12,6 +14,7 @@ import type { Airfield } from '../../utils/airfields/types';
 
 export function OperatorSettings({ airfield }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { mutate, isPending, variables } = useEditAirfieldMutation(airfield.id);
   const shown = isPending ? { ...airfield, ...variables } : airfield;
   const feedback = {
@@ -47,6 +50,12 @@ export function OperatorSettings({ airfield }: { airfield: Airfield }): ReactNod
           value={shown.isPrivate}
           isDisabled={isPending}
           onChange={changePrivacy}
+        />
+        <ListRow
+          icon="windsock"
+          title={t('weather.station.title')}
+          caption={t('airfieldEditing.settings.stationCaption')}
+          onPress={() => navigation.navigate('WeatherStation', { airfieldId: airfield.id })}
         />
       </ListCard>
     </Section>

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RemoveFlyInButton } from './RemoveFlyInButton';
 import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { Card, Divider, ListCard, SummaryCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/layout';
@@ -14,10 +16,15 @@ import { Section } from '../../components/Section';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
-import { useNowMs } from '../../state/clock';
+import { useNowMs, useToday } from '../../state/clock';
 import { useCalendarFileUrl, useFlyInsQuery } from '../../state/events/events';
 import { useUnits } from '../../state/preferences';
-import { describeCountdown, describeDates, type FlyIn } from '../../utils/events/flyIns';
+import {
+  describeCountdown,
+  describeDates,
+  type FlyIn,
+  getFirstVisit,
+} from '../../utils/events/flyIns';
 import { formatDistance } from '../../utils/format/units';
 import { formatClockTime } from '../../utils/time/clockTimes';
 import { AirfieldRow } from '../airfields/AirfieldRow';
@@ -60,6 +67,8 @@ function FlyInHeadline({ flyIn }: { flyIn: FlyIn }): ReactNode {
 
 function FlyInDetails({ flyIn }: { flyIn: FlyIn }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
   const calendarFileUrl = useCalendarFileUrl(flyIn.id);
   return (
     <>
@@ -76,6 +85,11 @@ function FlyInDetails({ flyIn }: { flyIn: FlyIn }): ReactNode {
       )}
       <ListCard>
         <ListRow
+          icon="map-marker-multiple-outline"
+          title={t('events.detail.startFlyOut')}
+          onPress={() => navigation.navigate('FlyOutForm', getFirstVisit(flyIn, today))}
+        />
+        <ListRow
           icon="calendar-plus"
           title={t('events.detail.addToCalendar')}
           onPress={() => openLink(calendarFileUrl)}
@@ -86,8 +100,9 @@ function FlyInDetails({ flyIn }: { flyIn: FlyIn }): ReactNode {
   );
 }
 
-export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
+export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const query = useFlyInsQuery();
   const flyIn = query.data?.find(({ id }) => id === route.params.eventId);
 
@@ -105,7 +120,17 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
   }
 
   return (
-    <Screen title={t('contributions.kinds.event')}>
+    <Screen
+      title={t('contributions.kinds.event')}
+      footer={
+        flyIn && (
+          <Button
+            label={t('events.detail.requestPpr')}
+            onPress={() => navigation.navigate('RequestPpr', getFirstVisit(flyIn, today))}
+          />
+        )
+      }
+    >
       <QueryContent query={query}>{renderContent}</QueryContent>
     </Screen>
   );

@@ -39,6 +39,14 @@ export function listCoveredDates({ startDate, endDate }: DateRange): string[] {
   return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
 }
 
+/** The airfield of `flyIn`, and the first of its dates that has not passed. */
+export function getFirstVisit(
+  { airfieldId, startDate }: FlyIn,
+  today: string,
+): { airfieldId: string; date: string } {
+  return { airfieldId, date: startDate < today ? today : startDate };
+}
+
 /** `Sat 6 Feb`, or `Sat 6 Feb – Sun 7 Feb`. */
 export function describeDates({ startDate, endDate }: DateRange): string {
   return [...new Set([startDate, endDate])]

@@ -18,6 +18,9 @@ import { VisitingSection } from './VisitingSection';
 import { StaleDataBanner } from '../../../components/QueryContent';
 import { useAirfield, useGuideSyncQuery } from '../../../state/airfields/guide';
 import { addRecentAirfield } from '../../../state/airfields/myAirfields';
+import { AirfieldPhoto } from '../../airfieldEditing/AirfieldPhoto';
+import { EditingSection } from '../../airfieldEditing/entryRows';
+import { AirfieldFlyInsSection } from '../../events/AirfieldFlyInsSection';
 import type { ScreenProps } from '../../navigation/types';
 import { MovementButtons } from '../../ppr/airfieldButtons';
 import { UnavailableAirfieldScreen } from '../UnavailableAirfieldScreen';
@@ -39,14 +42,17 @@ export function AirfieldScreen({ route }: ScreenProps<'Airfield'>): ReactNode {
       <RunwaysSection airfield={airfield} />
       <RadioSection airfield={airfield} />
       <CircuitSection airfield={airfield} />
+      <AirfieldPhoto airfield={airfield} />
       <BriefingSection airfield={airfield} />
       <VisitingSection airfield={airfield} />
       <FacilitiesSection airfield={airfield} />
+      <AirfieldFlyInsSection airfield={airfield} />
       <ContactSection airfield={airfield} />
       <LocationSection airfield={airfield} />
       <MissingDetailsSection airfield={airfield} />
       <DaylightSection airfield={airfield} />
       <MyVisitsSection airfield={airfield} />
+      <EditingSection airfield={airfield} />
       <SourcesSection airfield={airfield} />
     </AirfieldPageFrame>
   );

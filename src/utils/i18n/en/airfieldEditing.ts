@@ -92,7 +92,7 @@ export const airfieldEditing = {
     autoAcceptCaption: 'Paused while every runway is closed',
     private: 'Private airfield',
     privateCaption: 'Only pilots you approve can see it',
-    station: 'Weather station',
+
     stationCaption: 'Show live readings from your own',
     makePrivate: {
       title: 'Make {{name}} private?',
