@@ -26,7 +26,7 @@ import {
   useUnreadAlertIds,
 } from '../../state/alerts/alerts';
 import { useNowMs } from '../../state/clock';
-import { formatUpdateTime } from '../../utils/time/relativeTimes';
+import { describeAge } from '../../utils/time/ages';
 import type { ScreenProps } from '../navigation/types';
 
 function AlertRow({ alert, nowMs }: { alert: Alert; nowMs: number }): ReactNode {
@@ -41,9 +41,7 @@ function AlertRow({ alert, nowMs }: { alert: Alert; nowMs: number }): ReactNode 
           <Text variant="caption" color="text" numberOfLines={4}>
             {alert.body}
           </Text>
-          <Text variant="caption">
-            {t('alerts.received', { time: formatUpdateTime(alert.createdAt, nowMs) })}
-          </Text>
+          <Text variant="caption">{describeAge(alert.createdAt, nowMs)}</Text>
         </Column>
         {!alert.isRead && <UnreadDot role="img" aria-label={t('alerts.new')} />}
       </Row>

@@ -14,6 +14,7 @@ import { useHomeAirfield } from '../../../state/airfields/myAirfields';
 import { getShortName } from '../../../utils/airfields/names';
 import type { Airfield } from '../../../utils/airfields/types';
 import { joinDetails } from '../../../utils/format/text';
+import { RequestPprButton } from '../../ppr/airfieldButtons';
 import { useWindSummary } from '../../weather/useWindSummary';
 import { ElevationStat, MainRunwayStats } from '../airfieldStats';
 
@@ -52,6 +53,7 @@ export function AirfieldCard({ airfield }: { airfield: Airfield }): ReactNode {
           label={t('airfields.map.details')}
           onPress={() => navigation.navigate('Airfield', { airfieldId: airfield.id })}
         />
+        <RequestPprButton airfieldId={airfield.id} />
       </Row>
     </Card>
   );

@@ -5,7 +5,6 @@ export const alerts = {
   settings: 'Alert settings',
   emptyTitle: 'All quiet',
   emptyMessage: 'Answers to your PPR requests and news of fly-ins appear here.',
-  received: 'Received {{time}}',
   signInTitle: 'Hear it first',
   signIn: 'Sign in to hear about PPR answers and new fly-ins.',
   types: {
