@@ -7,6 +7,7 @@ DEBUG = True
 SECRET_KEY = "development-only-secret-key-that-is-not-secret"
 ALLOWED_HOSTS = ["*"]
 ROOT_URLCONF = "dev.urls"
+ASGI_APPLICATION = "dev.asgi.application"
 
 DATABASES = {"default": env.db("DATABASE_URL", default="postgres:///chocks")}
 

@@ -3,7 +3,9 @@ import { useGuideSyncQuery } from '../../state/airfields/guide';
 import { useMyAirfieldsSync } from '../../state/airfields/myAirfields';
 import { useAlertDelivery } from '../../state/alerts/alertDelivery';
 import { useRefetchTriggers } from '../../state/api/queryClient';
+import { useFlyOutUpdates } from '../../state/flyOuts/flyOuts';
 import { useAutomaticLogbookSync } from '../../state/logbook/syncQuery';
+import { useSharingLifecycle } from '../../state/positions/sharing';
 import { useMovementUpdates } from '../../state/ppr/movementUpdates';
 import { useSocketConnection } from '../../state/realtime/useSocketConnection';
 import { useExpiryReminders } from '../../state/recency/expiryReminders';
@@ -21,5 +23,7 @@ export function BackgroundWork(): null {
   useAlertDelivery();
   useMovementUpdates();
   useSyndicateSync();
+  useFlyOutUpdates();
+  useSharingLifecycle();
   return null;
 }

@@ -7,6 +7,7 @@ import { TABS } from './tabs';
 import type { TabParamList } from './types';
 import { useNotificationPresses } from '../alerts/notificationTargets';
 import { RecordingBar } from '../flightLogger/RecordingBar';
+import { SharingBar } from '../positions/SharingBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactNode {
       tabBar={(props) => (
         <>
           <RecordingBar />
+          <SharingBar />
           <TabBar {...props} />
         </>
       )}

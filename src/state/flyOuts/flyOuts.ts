@@ -4,6 +4,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Schemas } from '../../utils/api/types';
 import { compareStrings } from '../../utils/collections';
@@ -13,8 +14,9 @@ import { useIsSignedIn, useMissingNameSaver } from '../account/profile';
 import { type ApiClient, readData } from '../api/client';
 import { useToday } from '../clock';
 import { useLivePositionsQuery } from '../positions/livePositions';
-import { stopSharingWith } from '../positions/sharingActions';
-import { useSocketEvent } from '../realtime/socketEvents';
+import { useSharingTarget } from '../positions/sharing';
+import { stopSharing } from '../positions/sharingActions';
+import { useRefetchOnEvent } from '../realtime/socketEvents';
 import type { Runtime } from '../runtime';
 import { useRuntime } from '../runtimeContext';
 
@@ -28,7 +30,7 @@ type ExitMutation<Input> = UseMutationResult<unknown, Error, Input>;
 export function useFlyOutsQuery(): UseQueryResult<FlyOut[]> {
   const { api } = useRuntime();
   const today = useToday();
-  const query = useQuery({
+  return useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => readData(api.GET('/fly-outs')),
     select: (flyOuts) =>
@@ -38,9 +40,21 @@ export function useFlyOutsQuery(): UseQueryResult<FlyOut[]> {
     enabled: useIsSignedIn(),
     meta: { isPersisted: true },
   });
-  useSocketEvent('ready', () => query.refetch());
-  useSocketEvent('flyOutsChanged', () => query.refetch());
-  return query;
+}
+
+/** Keeps the list current, and stops sharing with a Fly-Out that has closed or moved date. */
+export function useFlyOutUpdates(): void {
+  const runtime = useRuntime();
+  const target = useSharingTarget();
+  const { data: flyOuts } = useFlyOutsQuery();
+  const isTargetClosed =
+    target?.kind === 'flyOut' &&
+    flyOuts?.every(({ id, date }) => id !== target.contextId || date !== target.date);
+
+  useRefetchOnEvent('flyOutsChanged', QUERY_KEY);
+  useEffect(() => {
+    if (isTargetClosed) void stopSharing(runtime);
+  }, [isTargetClosed, runtime]);
 }
 
 export function useFlyOutPositionsQuery(flyOutId: string): UseQueryResult<Position[]> {
@@ -100,10 +114,7 @@ function useExitMutation<Input>(
   const runtime = useRuntime();
   return useMutation({
     mutationFn: (input) => sendInput(runtime.api, input),
-    onSuccess: () => {
-      updateList(runtime, flyOutId, null);
-      void stopSharingWith(runtime, flyOutId);
-    },
+    onSuccess: () => updateList(runtime, flyOutId, null),
   });
 }
 

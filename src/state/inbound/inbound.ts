@@ -5,20 +5,17 @@ import type { Position } from '../../utils/positions/positions';
 import { readData } from '../api/client';
 import { useToday } from '../clock';
 import { LIVE_REFETCH_INTERVAL_MS, useLivePositionsQuery } from '../positions/livePositions';
-import { useSocketEvent } from '../realtime/socketEvents';
+import { MOVEMENTS_KEY } from '../ppr/movementUpdates';
 import { useRuntime } from '../runtimeContext';
 
 export function useInboundScheduleQuery(airfieldId: string): UseQueryResult<InboundSchedule> {
   const { api } = useRuntime();
-  const query = useQuery({
-    queryKey: ['inbound', airfieldId, useToday()],
+  return useQuery({
+    queryKey: [MOVEMENTS_KEY, 'inbound', airfieldId, useToday()],
     queryFn: () =>
       readData(api.GET('/airfields/{airfieldId}/inbound', { params: { path: { airfieldId } } })),
     refetchInterval: LIVE_REFETCH_INTERVAL_MS,
   });
-  useSocketEvent('ready', () => query.refetch());
-  useSocketEvent('movementChanged', () => query.refetch());
-  return query;
 }
 
 export function useInboundPositionsQuery(airfieldId: string): UseQueryResult<Position[]> {

@@ -1,4 +1,4 @@
-import { type SharingTarget, useSharingStore } from './sharingStore';
+import type { SharingTarget } from './sharingStore';
 import type { Runtime } from '../runtime';
 
 /** A flight that is being recorded keeps the location updates. */
@@ -24,8 +24,4 @@ export async function startSharing(runtime: Runtime, target: SharingTarget): Pro
 export async function resumeSharing(runtime: Runtime): Promise<void> {
   if (runtime.positionSharer.needsFixes())
     await runtime.locationSubscription.startUpdates().catch(() => stopSharing(runtime));
-}
-
-export async function stopSharingWith(runtime: Runtime, contextId: string): Promise<void> {
-  if (useSharingStore.getState().target?.contextId === contextId) await stopSharing(runtime);
 }

@@ -20,11 +20,19 @@ export function ActionsSection({ airfield }: { airfield: Airfield }): ReactNode 
         label={t('weather.action')}
         onPress={() => navigation.navigate('Weather', { airfieldId })}
       />
-      <ActionTile
-        icon="radius-outline"
-        label={t('airfields.actions.nearby')}
-        onPress={searchNearby}
-      />
+      {airfield.hasOperator ? (
+        <ActionTile
+          icon="airplane-landing"
+          label={t('inbound.action')}
+          onPress={() => navigation.navigate('Inbound', { airfieldId })}
+        />
+      ) : (
+        <ActionTile
+          icon="radius-outline"
+          label={t('airfields.actions.nearby')}
+          onPress={searchNearby}
+        />
+      )}
       <ActionTile
         icon="silverware-fork-knife"
         label={t('nearby.food.action')}

@@ -42,6 +42,7 @@ export const flyOuts = {
   notYetLive: 'Live positions start on the day.',
   positionsFailed: 'Positions couldn’t be loaded',
   airfieldCaption: 'Runways, radio and weather',
+  ppr: { request: 'Request PPR', caption: 'Each aircraft needs its own', own: 'Your PPR' },
   options: 'Fly-Out options',
   invite: 'Invite',
   inviteCaption: 'Anyone with this code can join and see the map',

@@ -1,5 +1,6 @@
 export const inbound = {
   title: 'Inbound today',
+  action: 'Inbound',
   rowCaption: 'Who’s due, and where they are',
   expected: 'Expected',
   arrivals: 'Arrivals',

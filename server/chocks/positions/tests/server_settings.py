@@ -1,0 +1,15 @@
+"""A server process on the test database, with production's channel layer and connection pool."""
+
+from config.settings.base import env
+from tests.settings import *  # noqa: F403
+from tests.settings import DATABASES
+
+ALLOWED_HOSTS = ["127.0.0.1"]
+DATABASES["default"]["NAME"] = env.str("TEST_DATABASE_NAME")
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {"min_size": 2, "max_size": 16}
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [env.str("TEST_REDIS_URL")]},
+    }
+}

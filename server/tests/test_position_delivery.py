@@ -1,0 +1,42 @@
+import asyncio
+import json
+
+import httpx
+import pytest
+from django.utils import timezone
+from rest_framework_simplejwt.tokens import AccessToken
+
+from chocks.flyouts.tests.factories import FlyOutFactory
+from chocks.notifications.tests.processes import HOST
+from chocks.positions.tests.cluster import connect_socket, run_cluster
+from chocks.positions.tests.requests import build_position_body
+
+pytestmark = [pytest.mark.integration, pytest.mark.django_db(transaction=True)]
+
+TIMEOUT_SECONDS = 60
+
+
+@pytest.fixture
+def ports(transactional_db):
+    with run_cluster(process_count=2) as ports:
+        yield ports
+
+
+@pytest.fixture
+def fly_out(pilot):
+    return FlyOutFactory(users=[pilot])
+
+
+async def test_position_posted_to_one_process_reaches_a_socket_on_another(ports, fly_out, pilot):
+    async with (
+        await connect_socket(ports[0], str(AccessToken.for_user(fly_out.organiser))) as socket,
+        httpx.AsyncClient(timeout=TIMEOUT_SECONDS, trust_env=False) as client,
+    ):
+        await client.post(
+            f"http://{HOST}:{ports[1]}/api/v1/positions",
+            json=build_position_body(fly_out, recordedAt=timezone.now().isoformat()),
+            headers={"Authorization": f"Bearer {AccessToken.for_user(pilot)}"},
+        )
+        event = json.loads(await asyncio.wait_for(socket.recv(), TIMEOUT_SECONDS))
+
+    assert event["position"]["latitude"] == 51.1
