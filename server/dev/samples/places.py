@@ -87,6 +87,7 @@ class SampleVenues(Overpass):
 
 def build_forecourt_record(airfield: Airfield, name: str, index: int) -> Record:
     random = Random(airfield.name + name)
+    grade_count = random.choice([2, 3, 3, 4, 4, 4, 4, 4]) if index else 4
     markup_pence = random.randint(-5, 8)
     updated_at = timezone.now() - timedelta(hours=random.randint(2, 120))
     point = pick_point(random, airfield, 2 * index + random.uniform(0.8, 2.6))
@@ -100,7 +101,7 @@ def build_forecourt_record(airfield: Airfield, name: str, index: int) -> Record:
                 "price": round(pence + markup_pence, 1),
                 "price_last_updated": updated_at.isoformat(),
             }
-            for grade, pence in list(TYPICAL_PENCE.items())[: 4 - index]
+            for grade, pence in list(TYPICAL_PENCE.items())[:grade_count]
         ],
     }
 

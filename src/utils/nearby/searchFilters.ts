@@ -1,3 +1,5 @@
+import { isHardRunway } from '../airfields/runways';
+import type { Airfield } from '../airfields/types';
 import type { Schemas } from '../api/types';
 import { formatDistance, formatRunwayLength, joinMeasurement, type Units } from '../format/units';
 import { t } from '../i18n';
@@ -43,4 +45,13 @@ export function listFilterChips(filters: SearchFilters, units: Units): FilterChi
     addChip(t('nearby.describe.maxDistance', { distance }), { maxDistanceNm: null });
   }
   return chips;
+}
+
+/** Omits the runways of `airfield` that are too long or of another surface. */
+export function keepMatchingRunways(airfield: Airfield, filters: SearchFilters): Airfield {
+  const runways = airfield.runways
+    .filter((runway) => filters.surface !== 'grass' || runway.surface === 'grass')
+    .filter((runway) => filters.surface !== 'hard' || isHardRunway(runway))
+    .filter(({ lengthM }) => (lengthM ?? 0) <= (filters.maxRunwayLengthM ?? Infinity));
+  return { ...airfield, runways };
 }

@@ -31,27 +31,28 @@ export function describeWind(wind: Wind | null, units: Units): string {
   return t('weather.wind.gusting', { wind: steadyWind, gust: formatSpeed(gustKt, units).value });
 }
 
-/** `15G22` */
-export function formatSpeedCode({ speedKt, gustKt }: WindComponent, units: Units): Measurement {
-  const { value, unit } = formatSpeed(Math.abs(speedKt), units);
-  const gust = gustKt === null ? value : formatSpeed(Math.abs(gustKt), units).value;
-  return { value: gust === value ? value : `${value}G${gust}`, unit };
+/** The magnitudes of `component`. `gust` is null unless it differs from `value` once rounded. */
+export function formatSpeeds(
+  { speedKt, gustKt }: WindComponent,
+  units: Units,
+): Measurement & { gust: string | null } {
+  const speed = formatSpeed(Math.abs(speedKt), units);
+  const gust = formatSpeed(Math.abs(gustKt ?? speedKt), units).value;
+  return { ...speed, gust: gust === speed.value ? null : gust };
 }
 
 /** `290/15G22` */
 export function formatWindCode(wind: Wind, units: Units): Measurement {
-  const speed = formatSpeedCode(wind, units);
-  if (wind.speedKt === 0) return speed;
+  const { value, unit, gust } = formatSpeeds(wind, units);
+  const speeds = gust ? `${value}G${gust}` : value;
   const direction = wind.directionDeg === null ? 'VRB' : formatBearing(wind.directionDeg);
-  return { ...speed, value: `${direction}/${speed.value}` };
+  return { value: wind.speedKt === 0 ? speeds : `${direction}/${speeds}`, unit };
 }
 
 /** The value `8` with the unit `kt, gusts 11`. */
-function formatComponent({ speedKt, gustKt }: WindComponent, units: Units): Measurement {
-  const { value, unit } = formatSpeed(Math.abs(speedKt), units);
-  if (!gustKt) return { value, unit };
-  const gust = formatSpeed(Math.abs(gustKt), units).value;
-  return { value, unit: `${unit}, ${t('weather.wind.gusts', { gust })}` };
+function formatComponent(component: WindComponent, units: Units): Measurement {
+  const { value, unit, gust } = formatSpeeds(component, units);
+  return { value, unit: gust ? `${unit}, ${t('weather.wind.gusts', { gust })}` : unit };
 }
 
 export function formatHeadwind({ headwind }: RunwayWind, units: Units): LabelledMeasurement {

@@ -31,7 +31,15 @@ function Examples({ onSelect }: { onSelect(text: string): void }): ReactNode {
       <ListCard>
         {EXAMPLES.map(({ name, icon }) => {
           const text = t(`nearby.describe.examples.${name}`);
-          return <ListRow key={name} icon={icon} title={text} onPress={() => onSelect(text)} />;
+          return (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={text}
+              hasChevron={false}
+              onPress={() => onSelect(text)}
+            />
+          );
         })}
       </ListCard>
     </Section>

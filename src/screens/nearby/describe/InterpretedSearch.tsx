@@ -33,7 +33,7 @@ export function InterpretedSearch({
   return (
     <>
       <Column style={styles.filters}>
-        <Row isWrapping gap={0} style={styles.chips}>
+        <Row isWrapping gap={0} style={{ columnGap: 8 }}>
           {chips.map(({ label, remainingFilters }) => (
             <Chip
               key={label}
@@ -61,6 +61,5 @@ export function InterpretedSearch({
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: SCREEN_MARGIN, marginTop: -4, paddingBottom: 8 },
-  chips: { columnGap: 8 },
   ignored: { padding: 4 },
 });

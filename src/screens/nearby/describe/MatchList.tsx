@@ -7,7 +7,7 @@ import { SectionHeader } from '../../../components/Section';
 import { useAirfieldsById } from '../../../state/airfields/guide';
 import { useMatchesQuery } from '../../../state/nearby/describedSearch';
 import { getShortName } from '../../../utils/airfields/names';
-import type { SearchFilters } from '../../../utils/nearby/searchFilters';
+import { keepMatchingRunways, type SearchFilters } from '../../../utils/nearby/searchFilters';
 import { AirfieldList } from '../../airfields/AirfieldList';
 import { OriginChips } from '../../airfields/search/OriginChips';
 import type { SearchOrigin } from '../../airfields/search/useSearchOrigin';
@@ -26,6 +26,8 @@ export function MatchList({
   const airfields = useAirfieldsById(query.data?.airfieldIds ?? NO_IDS).filter(
     (airfield) => airfield !== origin.airfield,
   );
+  // Each row describes its airfield's main runway, which may not be the one that matched.
+  const rows = airfields.map((airfield) => keepMatchingRunways(airfield, filters));
   const header = (
     <>
       <OriginChips origin={origin} />
@@ -50,7 +52,5 @@ export function MatchList({
       </QueryContent>
     </>
   );
-  return (
-    <AirfieldList airfields={airfields} origin={origin.position ?? undefined} header={header} />
-  );
+  return <AirfieldList airfields={rows} origin={origin.position ?? undefined} header={header} />;
 }

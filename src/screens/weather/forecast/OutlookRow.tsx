@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { CrosswindGauge } from './CrosswindGauge';
 import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/layout';
-import { Figure } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../components/theme/colors';
 import { useTheme } from '../../../components/theme/theme';
@@ -14,7 +14,7 @@ import { useUnits } from '../../../state/preferences';
 import type { Runway } from '../../../utils/airfields/types';
 import { joinDetails } from '../../../utils/format/text';
 import { joinMeasurement } from '../../../utils/format/units';
-import { formatSpeedCode, formatWindCode } from '../../../utils/weather/labels';
+import { formatWindCode } from '../../../utils/weather/labels';
 import { findStrongestWind, findWorstCrosswind } from '../../../utils/weather/runwayWind';
 import type { Wind } from '../../../utils/weather/types';
 import { classifySky, type Sky } from '../../../utils/weather/weatherCodes';
@@ -69,7 +69,7 @@ export function OutlookRow({
     <Row accessible gap={10} style={styles.row}>
       <IconTile {...SKY_ICONS[sky]} />
       <Column flex={1}>
-        <Row isWrapping gap={0} align="baseline" style={styles.heading}>
+        <Row isWrapping gap={0} align="baseline" style={{ columnGap: 6 }}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption">{joinDetails(t(`weather.sky.${sky}`), temperature)}</Text>
         </Row>
@@ -82,16 +82,9 @@ export function OutlookRow({
           </Text>
         </Row>
       </Column>
-      {runwayWind && (
-        <Column align="flex-end">
-          <Figure {...formatSpeedCode(runwayWind.crosswind, units)} />
-          <Text variant="caption">
-            {t('weather.outlook.onRunway', { designator: runwayWind.runway.designator })}
-          </Text>
-        </Column>
-      )}
+      {runwayWind && <CrosswindGauge runwayWind={runwayWind} />}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: 11 }, heading: { columnGap: 6 } });
+const styles = StyleSheet.create({ row: { paddingVertical: 11 } });

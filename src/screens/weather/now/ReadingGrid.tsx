@@ -30,13 +30,12 @@ export function Reading({ label, value, formatValue, nullText }: ReadingProps): 
 /** Readings in three columns, or two on a narrow phone. */
 export function ReadingGrid({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Row isWrapping gap={0} align="flex-start" style={styles.grid}>
+    <Row isWrapping gap={12} align="flex-start" style={{ columnGap: 0 }}>
       {children}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: 12 },
   cell: { flexGrow: 1, flexBasis: '33%', minWidth: 96 },
 });

@@ -71,13 +71,12 @@ export function RunwayWindsSection({
 const styles = StyleSheet.create({
   row: { paddingVertical: 11 },
   designator: {
-    minWidth: 40,
-    minHeight: 40,
-    marginRight: 2,
+    minWidth: 36,
+    minHeight: 36,
     paddingHorizontal: 3,
     borderRadius: radii.tile,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  component: { flexGrow: 1, minWidth: '48%' },
+  component: { flexGrow: 1, minWidth: '50%' },
 });

@@ -66,10 +66,10 @@ export function WindRose({ runways, wind }: { runways: Runway[]; wind: Wind | nu
     <View accessible role="img" aria-label={label} style={styles.rose}>
       <Svg width="100%" height="100%" viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
         <CompassShape />
-        <RunwayPlanShape runways={runways} diameter={122} />
+        <RunwayPlanShape runways={runways} diameter={112} />
         {wind && wind.directionDeg !== null && wind.speedKt > 0 && (
           <WindArrowShape
-            transform={`rotate(${wind.directionDeg}) translate(0 ${24 - RADIUS})`}
+            transform={`rotate(${wind.directionDeg}) translate(0 ${17 - RADIUS}) scale(1 0.75)`}
             fill={colors.accent}
             stroke={colors.onAccent}
             strokeWidth={1.3}

@@ -69,9 +69,9 @@ export const nearby = {
     submit: 'Search',
     examplesTitle: 'Try asking for',
     examples: {
-      lunch: 'Grass strip with a café within 40 miles',
-      fuel: 'Hard runway over 800 m with avgas',
-      camping: 'Somewhere to camp within 100 nm',
+      lunch: 'Grass with a café within 40 miles',
+      fuel: 'Tarmac over 800 m with avgas',
+      camping: 'Camping within 100 nm',
     },
     remove: 'Remove {{label}}',
     maxDistance: 'Within {{distance}}',

@@ -1,0 +1,55 @@
+import { DEMO_DOMAIN } from '../../dev/demoAccounts';
+import { openAirfield } from '../support/airfields';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/phone';
+
+test('food and fuel', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await openAirfield(phone, 'Popham');
+  await phone.pressButton('Food');
+  await phone.getText('Within a mile').waitFor();
+  await captureScreen(phone, 'food');
+  await phone.getText(/^Café/).click();
+  await captureScreen(phone, 'food-venue');
+  await phone.pressSheetButton('Close');
+  await phone.pressButton('Back');
+
+  await phone.goOffline();
+  await phone.pressButton('Fuel');
+  await captureScreen(phone, 'fuel-unavailable');
+  await phone.goOnline();
+  await phone.getText('Cheapest E5').waitFor();
+  await captureScreen(phone, 'fuel');
+  await phone.getText('E5').click();
+  await captureScreen(phone, 'fuel-forecourt');
+});
+
+test('no food', async ({ openPhone }) => {
+  const phone = await openPhone({ email: `admin@${DEMO_DOMAIN}` });
+  await openAirfield(phone, 'Larkwhistle Meadow');
+  await phone.pressButton('Food');
+  await phone.getText('Bring sandwiches').waitFor();
+  await captureScreen(phone, 'food-empty');
+});
+
+test('search tabs', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await openAirfield(phone, 'Popham');
+  await phone.pressButton('Set as home');
+  await phone.pressButton('Back');
+  await phone.selectTab('Describe');
+  await captureScreen(phone, 'describe');
+  await phone.pressButton(/^Grass with/);
+  await phone.getText('From Popham').waitFor();
+  await captureScreen(phone, 'describe-results');
+  await phone.fillField('Describe an airfield', 'grass over 3000 m by the sea');
+  await phone.pressButton('Search');
+  await phone.getText('No airfield matches').waitFor();
+  await captureScreen(phone, 'describe-no-match');
+  await phone.fillField('Describe an airfield', 'somewhere sunny');
+  await phone.pressButton('Search');
+  await captureScreen(phone, 'describe-not-understood');
+  await phone.selectTab('Food');
+  await phone.getText('Nearest first').waitFor();
+  await captureScreen(phone, 'food-search');
+});

@@ -1,0 +1,73 @@
+import { createAirfield, openAirfield } from '../support/airfields';
+import { captureScreen, scrollScreen } from '../support/captureScreen';
+import { type Phone, test } from '../support/phone';
+
+/** Passes each later weather response through `editSnapshot`. */
+async function interceptWeather(phone: Phone, editSnapshot) {
+  await phone.page.route('**/api/v1/weather/*', async (route) => {
+    const response = await route.fetch();
+    const snapshot = await response.json();
+    editSnapshot(snapshot);
+    await route.fulfill({ response, json: snapshot });
+  });
+  await phone.returnToForeground();
+}
+
+test('weather views', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await openAirfield(phone, 'Popham');
+  await phone.getText('26 into wind').waitFor();
+  await captureScreen(phone, 'weather-airfield');
+  await phone.pressButton('Weather');
+  await captureScreen(phone, 'weather-now');
+  await phone.pressButton('In plain English');
+  await scrollScreen(phone, 480);
+  await captureScreen(phone, 'weather-plain-english');
+  await phone.selectTab('Today');
+  await captureScreen(phone, 'weather-today');
+  await scrollScreen(phone);
+  await captureScreen(phone, 'weather-today-wind');
+  await phone.selectTab('7 days');
+  await captureScreen(phone, 'weather-week');
+  await phone.pressButton('Back');
+  await phone.pressButton(/^Show on/);
+  await captureScreen(phone, 'weather-map-card');
+});
+
+test('weather states', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await openAirfield(phone, 'Compton Abbas');
+  await phone.pressButton('Weather');
+  await phone.getText('Suggested runway').waitFor();
+  await scrollScreen(phone);
+  await captureScreen(phone, 'weather-own-station');
+
+  await interceptWeather(phone, (snapshot) => {
+    snapshot.station.reading.wind = { directionDeg: 40, speedKt: 2, gustKt: null };
+    snapshot.metar.issuedAt = new Date(Date.now() - 100 * 60_000).toISOString();
+    snapshot.taf = null;
+  });
+  await phone.getText(/^Calm/).waitFor();
+  await phone.goOffline();
+  await phone.returnToForeground();
+  await phone.getText(/^Offline/).waitFor();
+  await scrollScreen(phone, -5000);
+  await captureScreen(phone, 'weather-calm-offline');
+
+  await interceptWeather(phone, (snapshot) =>
+    Object.assign(snapshot, { forecast: null, station: null }),
+  );
+  await phone.getText('No forecast just now').waitFor();
+  await captureScreen(phone, 'weather-reports-only');
+  await phone.selectTab('Today');
+  await captureScreen(phone, 'weather-no-forecast');
+});
+
+test('weather without runways or elevation', async ({ openPhone }) => {
+  const airfield = await createAirfield({ runways: [], elevationFt: null });
+  const phone = await openPhone();
+  await openAirfield(phone, airfield.name);
+  await phone.pressButton('Weather');
+  await phone.getText('Suggested runway').waitFor();
+  await captureScreen(phone, 'weather-sparse');
+});

@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildStrip, POPHAM } from '../../../test/airfields';
+import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { startServer } from '../../../test/server/startServer';
+import {
+  buildConditions,
+  buildForecast,
+  buildHour,
+  buildMetar,
+  buildObservation,
+  buildSnapshot,
+  buildTaf,
+  buildWind,
+} from '../../../test/weather';
+
+async function selectPin(snapshotValues = {}, airfieldValues = {}) {
+  const server = startServer({
+    airfields: [{ ...POPHAM, runways: buildStrip('08/26'), ...airfieldValues }],
+  });
+  server.addRoute('get', '/weather/{airfieldId}', () => buildSnapshot(snapshotValues));
+  await renderApp({ server });
+  await pressButton('Popham');
+}
+
+async function openWeather(snapshotValues = {}, airfieldValues = {}) {
+  await selectPin(snapshotValues, airfieldValues);
+  await pressButton('Details');
+  await pressButton('Weather');
+  await screen.findByText('METAR');
+}
+
+test('the map card gives the wind with its gust, source and age', async () => {
+  await selectPin();
+
+  expect(await screen.findByLabelText('Forecast · 12 min ago 270/15G22 kt')).toBeOnTheScreen();
+});
+
+test('the airfield page marks no runway for a stale wind', async () => {
+  await selectPin({ forecast: buildForecast({ fetchedAt: '2027-01-08T07:00:00Z' }) });
+  await pressButton('Details');
+  await screen.findByText('Forecast 270/15G22 kt · 5 h ago');
+
+  expect(screen.queryByText('26 into wind')).toBeNull();
+});
+
+test('a calm wind refers the pilot to the published runway', async () => {
+  await openWeather({
+    forecast: buildForecast({ conditions: buildConditions({ wind: buildWind(90, 2) }) }),
+  });
+
+  expect(screen.getByText('Calm – use the published runway')).toBeOnTheScreen();
+});
+
+test('the QNH of the airfield’s own METAR is not called an estimate', async () => {
+  await openWeather({ metar: buildMetar({ icao: 'EGHP' }) });
+
+  expect(screen.getByLabelText('QNH 1020 hPa')).toBeOnTheScreen();
+});
+
+test('a station’s pressure does not replace the QNH', async () => {
+  await openWeather({ station: buildObservation('2027-01-08T11:58:00Z') });
+
+  expect(screen.getByLabelText('Barometer 1003 hPa')).toBeOnTheScreen();
+  expect(screen.getByLabelText('QNH estimate 1020 hPa')).toBeOnTheScreen();
+});
+
+test('an old METAR is marked stale', async () => {
+  await openWeather({ metar: buildMetar({ issuedAt: '2027-01-08T10:20:00Z' }) });
+
+  expect(screen.getByText('Stale · 100 min ago')).toBeOnTheScreen();
+});
+
+test('a TAF from another station gives its own distance', async () => {
+  await openWeather({
+    taf: { ...buildTaf(), icao: 'EGLF', stationName: 'Farnborough', longitude: -0.776 },
+  });
+
+  expect(screen.getByText('Issued 60 min ago · Farnborough · 17 nm east')).toBeOnTheScreen();
+});
+
+test('reports remain when there is no forecast', async () => {
+  await openWeather({ forecast: null });
+
+  expect(screen.getByText('No forecast just now')).toBeOnTheScreen();
+  expect(screen.getByText('Odiham · 11 nm east')).toBeOnTheScreen();
+});
+
+test('missing cloud and thermal data is not shown as a clear, still day', async () => {
+  await openWeather({ forecast: buildForecast({ hours: [buildHour('2027-01-08T13:00:00Z')] }) });
+
+  await pressControl('tab', 'Today');
+
+  expect(screen.getAllByText(/^No (cloud|thermal) forecast is available/)).toHaveLength(2);
+});
+
+test('a webcam image is shown', async () => {
+  await openWeather({}, { webcamUrl: 'https://popham.example/cam.jpg' });
+
+  expect(screen.getByLabelText('Webcam').props.source.uri).toBe('https://popham.example/cam.jpg');
+});

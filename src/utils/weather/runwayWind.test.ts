@@ -1,0 +1,87 @@
+import { formatCrosswind, formatHeadwind } from './labels';
+import {
+  findIntoWindRunway,
+  findWorstCrosswind,
+  listRunwayWinds,
+  suggestRunway,
+} from './runwayWind';
+import { buildRunway, buildStrip } from '../../../test/airfields';
+import { buildWind } from '../../../test/weather';
+import { DEFAULT_UNITS } from '../format/units';
+
+const RUNWAYS = buildStrip('06/24');
+
+test.each([
+  [270, 'Crosswind, right'],
+  [210, 'Crosswind, left'],
+])('15 kt from %d° is 8 kt across runway 24', (directionDeg, label) => {
+  const suggestion = suggestRunway(RUNWAYS, buildWind(directionDeg, 15));
+
+  expect(suggestion.runway.designator).toBe('24');
+  expect(formatCrosswind(suggestion, DEFAULT_UNITS)).toEqual({ label, value: '8', unit: 'kt' });
+});
+
+test('the reciprocal runway has a tailwind, with its gust', () => {
+  const [runway06] = listRunwayWinds(RUNWAYS, buildWind(270, 15, 22));
+
+  expect(formatHeadwind(runway06, DEFAULT_UNITS)).toEqual({
+    label: 'Tailwind',
+    value: '13',
+    unit: 'kt, gusts 19',
+  });
+});
+
+test('the side is right across north', () => {
+  const suggestion = suggestRunway(buildStrip('17/35'), buildWind(20, 10));
+
+  expect(formatCrosswind(suggestion, DEFAULT_UNITS).label).toBe('Crosswind, right');
+});
+
+test('the true heading is used instead of the designator', () => {
+  const suggestion = suggestRunway(
+    [buildRunway('24', { trueHeadingDeg: 234 })],
+    buildWind(234, 20),
+  );
+
+  expect(formatCrosswind(suggestion, DEFAULT_UNITS)).toEqual({
+    label: 'Crosswind',
+    value: '0',
+    unit: 'kt',
+  });
+});
+
+test.each([
+  [buildWind(240, 2), 'calm'],
+  [buildWind(null, 3), 'variable'],
+  [null, 'unknownWind'],
+])('%j suggests no runway', (wind, expected) => {
+  expect(suggestRunway(RUNWAYS, wind)).toBe(expected);
+});
+
+test('a closed runway is never suggested', () => {
+  const runways = [...buildStrip('06/24', { isClosed: true }), ...buildStrip('18/36')];
+
+  expect(suggestRunway(runways, buildWind(240, 10)).runway.designator).toBe('18');
+});
+
+test('the longer of two parallel runways is suggested', () => {
+  const runways = [
+    ...buildStrip('06L/24R', { lengthM: 600 }),
+    ...buildStrip('06R/24L', { lengthM: 1200 }),
+  ];
+
+  expect(suggestRunway(runways, buildWind(240, 10)).runway.designator).toBe('24L');
+});
+
+test('a one-way strip with a tailwind is not into wind', () => {
+  expect(findIntoWindRunway([buildRunway('06')], buildWind(240, 10))).toBeUndefined();
+});
+
+test('the worst crosswind of a day need not come from its strongest wind', () => {
+  const winds = [buildWind(240, 25), buildWind(90, 12)];
+
+  expect(findWorstCrosswind(RUNWAYS, winds)).toMatchObject({
+    runway: { designator: '06' },
+    crosswind: { speedKt: 6 },
+  });
+});
