@@ -6,6 +6,7 @@ import { InMemoryServer } from './inMemoryServer';
 import { addLogbookRoutes } from './logbookRoutes';
 import { addPprRoutes } from './pprRoutes';
 import { installSockets } from './sockets';
+import { addSyndicateRoutes } from './syndicateRoutes';
 
 /** A server with everything that the app calls at launch. Tests add other routes with `addRoute`. */
 export function startServer({ airfields = [POPHAM, SANDOWN, OXFORD] } = {}) {
@@ -16,5 +17,6 @@ export function startServer({ airfields = [POPHAM, SANDOWN, OXFORD] } = {}) {
   const alerts = addAlertRoutes(server);
   const pprs = addPprRoutes(server);
   const sockets = installSockets(accounts.getProfile);
-  return Object.assign(server, { accounts, logbooks, alerts, pprs, sockets });
+  const syndicateData = addSyndicateRoutes(server);
+  return Object.assign(server, { accounts, logbooks, alerts, pprs, sockets, syndicateData });
 }

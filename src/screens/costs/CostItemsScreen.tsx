@@ -38,6 +38,21 @@ function CostItemRow({ item }: { item: CostItem }): ReactNode {
           {...amountProps}
         />
       );
+    case 'charge':
+      return (
+        <ListRow
+          icon="account-group-outline"
+          title={record.syndicateName}
+          caption={joinDetails(formatDate(item.date), t('syndicates.link.noEntry'))}
+          onPress={() =>
+            navigation.navigate('SyndicateFlight', {
+              syndicateId: record.syndicateId,
+              flightId: record.id,
+            })
+          }
+          {...amountProps}
+        />
+      );
     case 'expense':
       return (
         <ListRow

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { useToday } from '../../state/clock';
 import { useAirfieldFinder } from '../../state/logbook/airfieldFinder';
 import { useRecords } from '../../state/logbook/records';
+import { useCharge, useChargeStatus } from '../../state/syndicates/charges';
 import { createRepeatFlight, reverseRoute } from '../../utils/logbook/flightDrafts';
 import { describeRoute } from '../../utils/logbook/flightLabels';
 import type { Flight, TrackPoint } from '../../utils/logbook/records';
@@ -28,6 +29,8 @@ export function FlightActions({
   const findAirfield = useAirfieldFinder();
   const history = { flights: useRecords('flight'), fleet: useRecords('aircraft') };
   const deleteWithUndo = useUndoableDeletion('flight');
+  const charge = useCharge(flight.syndicateFlightId);
+  const chargeStatus = useChargeStatus(flight.syndicateFlightId);
 
   function repeatFlight(source: Flight, date: string): void {
     navigation.navigate('FlightForm', {
@@ -36,7 +39,9 @@ export function FlightActions({
   }
 
   async function deleteFlight(): Promise<void> {
-    const message = t('logbook.detail.deleted', {
+    const isStillCharged = chargeStatus === 'sent' && charge?.isVoid === false;
+    const message = t(isStillCharged ? 'syndicates.link.entryDeleted' : 'logbook.detail.deleted', {
+      name: charge?.syndicateName,
       route: describeRoute(flight, findAirfield),
       date: formatDate(flight.date, 'dayMonth'),
     });

@@ -24,6 +24,7 @@ export function AircraftSection({ form }: FlightSectionProps): ReactNode {
       hourlyRateGbp: formatAmountInput(hourlyRateGbp),
       meterStart: formatMeterInput(meterStart),
       meterEnd: '',
+      ...(form.flight.syndicateFlightId !== null && { aircraftCostGbp: '' }),
     });
   }
 

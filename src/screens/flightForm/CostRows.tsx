@@ -10,15 +10,30 @@ import { splitIntoChunks } from '../../utils/collections';
 import {
   computeFlightCost,
   COST_LINES,
+  type CostLineName,
   describeAircraftCost,
   listCostLines,
 } from '../../utils/costs/flightCost';
 import { formatAmountInput, formatGbp } from '../../utils/format/money';
 import { UNKNOWN_VALUE } from '../../utils/format/text';
+import type { Flight } from '../../utils/logbook/records';
 
-export function CostRows({ form }: FlightSectionProps): ReactNode {
+const SYNDICATE_LINES: CostLineName[] = ['aircraftCostGbp', 'fuelCostGbp'];
+
+interface CostRowsProps extends FlightSectionProps {
+  /** The form's flight with its share of any syndicate charge. */
+  flight: Flight;
+  /** The syndicate then sets the rate and SYNDICATE_LINES. */
+  isSyndicateFlight: boolean;
+}
+
+export function CostRows({ form, flight, isSyndicateFlight }: CostRowsProps): ReactNode {
   const { t } = useTranslation();
-  const { control, flight } = form;
+  const { control } = form;
+  const { errors } = form.formState;
+  const lineNames = COST_LINES.filter(
+    (name) => !isSyndicateFlight || !SYNDICATE_LINES.includes(name) || name in errors,
+  );
   const costGbp = computeFlightCost(flight);
 
   function describeCost(): string {
@@ -34,15 +49,17 @@ export function CostRows({ form }: FlightSectionProps): ReactNode {
       title={t('flightForm.cost')}
       caption={describeCost()}
       trailing={costGbp !== null && <Figure value={formatGbp(costGbp)} />}
-      hasError={['hourlyRateGbp', ...COST_LINES].some((name) => name in form.formState.errors)}
+      hasError={['hourlyRateGbp', ...COST_LINES].some((name) => name in errors)}
     >
-      <MoneyField
-        control={control}
-        name="hourlyRateGbp"
-        label={t('aircraft.hourlyRate')}
-        suffix={t(`aircraft.rateUnits.${flight.rateBasis}`)}
-      />
-      {splitIntoChunks([...COST_LINES], 2).map((names) => (
+      {(!isSyndicateFlight || 'hourlyRateGbp' in errors) && (
+        <MoneyField
+          control={control}
+          name="hourlyRateGbp"
+          label={t('aircraft.hourlyRate')}
+          suffix={t(`aircraft.rateUnits.${flight.rateBasis}`)}
+        />
+      )}
+      {splitIntoChunks(lineNames, 2).map((names) => (
         <FieldRow key={names.join()}>
           {names.map((name) => (
             <MoneyField

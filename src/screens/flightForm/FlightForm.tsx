@@ -21,6 +21,8 @@ import { useToday } from '../../state/clock';
 import { useRecord } from '../../state/logbook/records';
 import type { Flight } from '../../utils/logbook/records';
 import { addDays } from '../../utils/time/plainDates';
+import { SyndicateSection } from '../syndicates/logbookLink/SyndicateSection';
+import { useSyndicateLink } from '../syndicates/logbookLink/useSyndicateLink';
 
 interface FlightFormProps {
   title: string;
@@ -53,15 +55,17 @@ export function FlightForm({
   const isNew = useRecord('flight', initialFlight.id) === undefined;
   const form = useFlightForm(initialFlight, isNew);
   const { values, flight, formState, updateValues } = form;
-  const leaveForm = useDiscardGuard(formState.isDirty);
+  const link = useSyndicateLink(flight, initialFlight, isNew);
+  const leaveForm = useDiscardGuard(formState.isDirty || link.isDirty);
   const confirmFlight = useFlightConfirmation();
 
   function submitFlight(onSuccess: () => void): Promise<void> {
     return form.handleSubmit(async () => {
-      if (!(await confirmFlight(flight)) || !(await attemptLocalSave(saveFlight(flight)))) return;
+      if (!(await link.validateReadings()) || !(await confirmFlight(flight))) return;
+      if (!(await attemptLocalSave(link.saveLinkedFlight(saveFlight)))) return;
       showToast(t('flightForm.saved'));
       onSuccess();
-    })();
+    }, link.validateReadings)();
   }
 
   async function requestDiscard(): Promise<void> {
@@ -95,7 +99,8 @@ export function FlightForm({
       />
       <FieldError message={formState.errors.date?.message} />
       <AircraftSection form={form} />
-      <RouteSection form={form} />
+      <RouteSection form={form} isSyndicateFlight={link.isLinked} />
+      <SyndicateSection link={link} />
       <RoleSection form={form} />
       <ListCard>
         <StepperRow
@@ -108,7 +113,7 @@ export function FlightForm({
           value={values.landingCount}
           onChange={(landingCount) => updateValues({ landingCount })}
         />
-        <CostRows form={form} />
+        <CostRows form={form} flight={link.flight} isSyndicateFlight={link.isLinked} />
         <DetailRows form={form} />
       </ListCard>
       {onAddAnother && (

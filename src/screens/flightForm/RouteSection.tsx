@@ -13,11 +13,17 @@ import { usePreferences } from '../../state/preferences';
 import { isMeterBasis } from '../../utils/costs/flightCost';
 import { formatFormTimes } from '../../utils/flightForm/formTimes';
 
-export function RouteSection({ form }: FlightSectionProps): ReactNode {
+interface RouteSectionProps extends FlightSectionProps {
+  /** The syndicate's section then has the meter readings. */
+  isSyndicateFlight: boolean;
+}
+
+export function RouteSection({ form, isSyndicateFlight }: RouteSectionProps): ReactNode {
   const { t } = useTranslation();
   const { control, values, flight, updateValues, setFocus } = form;
   const { errors } = form.formState;
   const { rateBasis } = flight;
+  const showsMeter = !isSyndicateFlight || 'meterStart' in errors || 'meterEnd' in errors;
   // An imported flight can have block times and a duration that differs from them.
   const [showsDuration, setShowsDuration] = useState(values.duration !== '');
   const showsBlockTimes = !showsDuration || values.offBlocks !== '' || values.onBlocks !== '';
@@ -70,7 +76,7 @@ export function RouteSection({ form }: FlightSectionProps): ReactNode {
           <DurationField control={control} name="duration" label={t('flightForm.duration')} />
         )}
         {rateBasis === 'airborne' && <AirborneTimeFields form={form} />}
-        {isMeterBasis(rateBasis) && (
+        {showsMeter && isMeterBasis(rateBasis) && (
           <FieldRow>
             <NumberField
               control={control}

@@ -1,10 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { planTaxi } from '../../../dev/services/replay/sampleFlight';
 import { buildAircraft } from '../../../test/builders';
-import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { signInPhone } from '../../../test/phones';
+import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { startServer } from '../../../test/server/startServer';
 import { createTestServices } from '../../../test/services';
+import { buildSyndicate } from '../../../test/syndicates';
 import {
   buildTrack,
   DAY_OUT,
@@ -17,14 +20,14 @@ import {
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
-function openFlyTab(locationStatus) {
+function openFlyTab(locationStatus, server = startServer()) {
   const services = createTestServices();
   services.location.getStatus.mockResolvedValue(locationStatus);
-  return renderApp({ tab: 'Fly', services, records: { aircraft: [buildAircraft()] } });
+  return renderApp({ tab: 'Fly', server, services, records: { aircraft: [buildAircraft()] } });
 }
 
-async function recordFlight(segments) {
-  const { runtime } = await openFlyTab('full');
+async function recordFlight(segments, server = startServer()) {
+  const { runtime } = await openFlyTab('full', server);
   await screen.findByText('Finding GPS');
   await pressButton('Start flight');
   await screen.findByText('Recording · G-TEST');
@@ -90,6 +93,19 @@ test('two taps save a recorded flight', async () => {
       trackId: expect.any(String),
     },
   ]);
+});
+
+test('a recorded flight in a shared aircraft reaches the syndicate', async () => {
+  const server = startServer();
+  server.syndicateData.syndicates.push(buildSyndicate());
+  const runtime = await recordFlight(OUTBOUND_FLIGHT, server);
+  await act(() => signInPhone(runtime));
+
+  await pressButton('End flight');
+  await fillField('Tacho end', '100.4');
+  await saveFlight();
+
+  await waitFor(() => expect(server.syndicateData.charges).toMatchObject([{ costGbp: '60.00' }]));
 });
 
 test('a day out is saved as one entry a leg', async () => {

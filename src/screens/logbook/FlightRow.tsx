@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAirfieldFinder } from '../../state/logbook/airfieldFinder';
 import { useDurationFormatter } from '../../state/preferences';
+import { useChargedFlight } from '../../state/syndicates/charges';
 import { computeFlightCost } from '../../utils/costs/flightCost';
 import { formatGbp } from '../../utils/format/money';
 import { describeAircraftAndRole, describeRoute } from '../../utils/logbook/flightLabels';
@@ -22,7 +23,7 @@ export function FlightRow({ flight }: { flight: Flight }): ReactNode {
   const navigation = useNavigation();
   const findAirfield = useAirfieldFinder();
   const formatHours = useDurationFormatter();
-  const costGbp = computeFlightCost(flight);
+  const costGbp = computeFlightCost(useChargedFlight(flight));
   return (
     <Touchable
       onPress={() => navigation.navigate('FlightDetail', { flightId: flight.id })}

@@ -9,8 +9,8 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Stat, StatRow } from '../../components/Stat';
 import { useAirfieldFinder } from '../../state/logbook/airfieldFinder';
-import { useRecords } from '../../state/logbook/records';
 import { useDurationFormatter } from '../../state/preferences';
+import { useChargedFlights } from '../../state/syndicates/charges';
 import { sumBy } from '../../utils/collections';
 import { sumFlightCosts } from '../../utils/costs/flightCost';
 import { formatWholeGbp } from '../../utils/format/money';
@@ -47,7 +47,7 @@ function MatchTotalsCard({ flights }: { flights: Flight[] }): ReactNode {
 
 export function FlightSearchScreen({ route }: ScreenProps<'FlightSearch'>): ReactNode {
   const { t } = useTranslation();
-  const allFlights = useRecords('flight');
+  const allFlights = useChargedFlights();
   const findAirfield = useAirfieldFinder();
   const [filter, setFilter] = useState(NO_FILTER);
   const deferredFilter = useDeferredValue(filter);

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,17 +13,12 @@ import { Screen } from '../../components/Screen';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { useProfile } from '../../state/account/profile';
-import { useToday } from '../../state/clock';
+import { useCostItems } from '../../state/costs/costItems';
 import { useRecords } from '../../state/logbook/records';
 import { type ExportFormat, useShareLogbookMutation } from '../../state/logbookExport/sharing';
 import { useDurationFormatter } from '../../state/preferences';
 import { sumBy } from '../../utils/collections';
-import {
-  type CostItem,
-  filterCostItems,
-  listCostItems,
-  sumItemPence,
-} from '../../utils/costs/costItems';
+import { type CostItem, filterCostItems, sumItemPence } from '../../utils/costs/costItems';
 import { formatPenceAsWholeGbp } from '../../utils/costs/pence';
 import { formatNumber } from '../../utils/format/numbers';
 import { UNKNOWN_VALUE } from '../../utils/format/text';
@@ -108,10 +103,7 @@ function ExportForm({ items, fullRange }: { items: CostItem[]; fullRange: DateRa
 
 export function LogbookExportScreen(): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
-  const flights = useRecords('flight');
-  const expenses = useRecords('expense');
-  const items = useMemo(() => listCostItems(flights, expenses, today), [flights, expenses, today]);
+  const items = useCostItems();
   const fullRange = getCoveredRange(items);
   if (fullRange) return <ExportForm items={items} fullRange={fullRange} />;
   return (

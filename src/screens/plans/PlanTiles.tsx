@@ -16,6 +16,11 @@ export function PlanTiles(): ReactNode {
         onPress={() => navigation.navigate('MyPprs')}
       />
       <ActionTile
+        icon="account-group-outline"
+        label={t('syndicates.title')}
+        onPress={() => navigation.navigate('Syndicates')}
+      />
+      <ActionTile
         icon="flag-outline"
         label={t('events.title')}
         onPress={() => navigation.navigate('Events')}

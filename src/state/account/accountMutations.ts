@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Schemas } from '../../utils/api/types';
 import { useRuntime } from '../runtimeContext';
 import { deleteAccount, signIn, signOut } from './accountActions';
+import { getUnsentCharges, sendUnsentCharges } from '../syndicates/syndicateSync';
 
 export function useRequestCodeMutation(): UseMutationResult<unknown, Error, string> {
   const { api } = useRuntime();
@@ -23,8 +24,10 @@ export function useSignOutMutation(
   const runtime = useRuntime();
   return useMutation({
     mutationFn: async () => {
-      await runtime.logbookSync.syncLogbook().catch(() => undefined);
-      if (await confirmSignOut(await runtime.logbook.countUnsentChanges())) await signOut(runtime);
+      await Promise.allSettled([runtime.logbookSync.syncLogbook(), sendUnsentCharges(runtime)]);
+      const unsentCount =
+        (await runtime.logbook.countUnsentChanges()) + getUnsentCharges(runtime).length;
+      if (await confirmSignOut(unsentCount)) await signOut(runtime);
     },
   });
 }

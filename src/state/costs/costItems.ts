@@ -5,13 +5,20 @@ import type { Flight } from '../../utils/logbook/records';
 import { useToday } from '../clock';
 import type { Logbook } from '../logbook/logbook';
 import { useRecords } from '../logbook/records';
+import { useCharges } from '../syndicates/charges';
+import { useChargeSyncQuery } from '../syndicates/syndicateSync';
 
 /** Everything that the pilot has spent. Every cost screen reads its items from this hook. */
 export function useCostItems(): CostItem[] {
   const flights = useRecords('flight');
   const expenses = useRecords('expense');
   const today = useToday();
-  return useMemo(() => listCostItems(flights, expenses, today), [flights, expenses, today]);
+  const charges = useCharges();
+  useChargeSyncQuery();
+  return useMemo(
+    () => listCostItems(flights, expenses, today, charges),
+    [flights, expenses, today, charges],
+  );
 }
 
 /** Saves `flights` in one transaction. */

@@ -1,6 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { listCostItems } from '../../utils/costs/costItems';
 import { joinDetails } from '../../utils/format/text';
 import { describeRoute } from '../../utils/logbook/flightLabels';
 import type { Flight, TrackPoint } from '../../utils/logbook/records';
@@ -8,12 +7,14 @@ import { formatCostsCsv } from '../../utils/logbookExport/costsCsv';
 import { formatFlightsCsv } from '../../utils/logbookExport/flightsCsv';
 import { formatGpx } from '../../utils/logbookExport/gpx';
 import { renderLogbookHtml } from '../../utils/logbookExport/printHtml';
+import { deductCreditFromFuel } from '../../utils/syndicates/charges';
 import type { DateRange } from '../../utils/time/dateRanges';
 import { formatDate } from '../../utils/time/plainDates';
-import { getUkDate } from '../../utils/time/ukTime';
 import { filterByRange } from '../../utils/totals/periods';
+import { useCostItems } from '../costs/costItems';
 import { useAirfieldFinder } from '../logbook/airfieldFinder';
 import { useRuntime } from '../runtimeContext';
+import { useChargedFlights } from '../syndicates/charges';
 
 export const EXPORT_FORMATS = ['pdf', 'flights', 'costs'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
@@ -26,24 +27,22 @@ interface ExportRequest {
 
 export function useShareLogbookMutation(): UseMutationResult<void, Error, ExportRequest> {
   const { logbook, services } = useRuntime();
+  const chargedFlights = useChargedFlights();
+  const costItems = useCostItems();
   const findAirfield = useAirfieldFinder();
   return useMutation({
     mutationFn: ({ format, range, pilotName }) => {
-      const flights = [...logbook.getRecords('flight')].reverse();
+      const flights = chargedFlights.map(deductCreditFromFuel).reverse();
       const period = `${range.startDate}-to-${range.endDate}`;
       if (format === 'pdf') {
         const broughtForward = logbook.getRecords('broughtForward');
         const html = renderLogbookHtml({ pilotName, flights, broughtForward, range });
         return services.files.sharePdf({ name: `logbook-${period}.pdf`, html });
       }
-      const expenses = logbook.getRecords('expense');
       const text =
         format === 'flights'
           ? formatFlightsCsv(filterByRange(flights, range))
-          : formatCostsCsv(
-              filterByRange(listCostItems(flights, expenses, getUkDate(Date.now())), range),
-              findAirfield,
-            );
+          : formatCostsCsv(filterByRange(costItems, range), findAirfield);
       return services.files.shareTextFile({
         name: `${format}-${period}.csv`,
         mimeType: 'text/csv',

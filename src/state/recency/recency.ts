@@ -5,6 +5,7 @@ import { findLicence } from '../../utils/recency/qualifications';
 import { type ClassRecency, computeRecency } from '../../utils/recency/recency';
 import { useToday } from '../clock';
 import { useRecords } from '../logbook/records';
+import { useChargedFlights } from '../syndicates/charges';
 
 export function useLicence(): Qualification | undefined {
   return findLicence(useRecords('qualification'));
@@ -12,7 +13,7 @@ export function useLicence(): Qualification | undefined {
 
 /** Today's recency in each class, the most recently flown first. */
 export function useRecency(): ClassRecency[] {
-  const flights = useRecords('flight');
+  const flights = useChargedFlights();
   const qualifications = useRecords('qualification');
   const today = useToday();
   return useMemo(

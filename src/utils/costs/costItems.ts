@@ -6,6 +6,8 @@ import { convertToPence } from './pence';
 import { sumBy } from '../collections';
 import { countsAsFlightTime } from '../logbook/flights';
 import type { Expense, Flight } from '../logbook/records';
+import { applyCharges, listUnlinkedCharges } from '../syndicates/charges';
+import type { Charge } from '../syndicates/types';
 import type { DateRange } from '../time/dateRanges';
 import { filterByRange } from '../totals/periods';
 
@@ -27,7 +29,10 @@ export interface CostLine {
   amountPence: number;
 }
 
-export type CostSource = { kind: 'flight'; record: Flight } | { kind: 'expense'; record: Expense };
+export type CostSource =
+  | { kind: 'flight'; record: Flight }
+  | { kind: 'expense'; record: Expense }
+  | { kind: 'charge'; record: Charge };
 
 export interface CostItem {
   source: CostSource;
@@ -72,9 +77,32 @@ function listExpenseItems(expense: Expense, today: string): CostItem[] {
   }));
 }
 
-export function listCostItems(flights: Flight[], expenses: Expense[], today: string): CostItem[] {
+/** A syndicate flight without a logbook entry. Its meter hours are not flight time. */
+function createChargeItem(charge: Charge): CostItem {
+  const lines: CostLine[] = [
+    { category: 'aircraft', amountPence: convertToPence(charge.costGbp) },
+    { category: 'fuel', amountPence: convertToPence(charge.fuelPaidGbp) },
+  ];
+  return {
+    source: { kind: 'charge', record: charge },
+    date: charge.date,
+    registration: charge.registration,
+    flightMinutes: 0,
+    isDirect: true,
+    lines: lines.filter((line) => line.amountPence !== 0),
+  };
+}
+
+/** Each of `charges` counts once: in the flights that refer to it, or else as its own item. */
+export function listCostItems(
+  flights: Flight[],
+  expenses: Expense[],
+  today: string,
+  charges: Charge[] = [],
+): CostItem[] {
   return [
-    ...flights.map(createFlightItem),
+    ...applyCharges(flights, charges).map(createFlightItem),
+    ...listUnlinkedCharges(charges, flights).map(createChargeItem),
     ...expenses.flatMap((expense) => listExpenseItems(expense, today)),
   ];
 }

@@ -9,8 +9,11 @@ import type { FindAirfield } from '../logbook/routeEnds';
 
 /** One row for each cost line and each payment of an expense, oldest first. */
 export function formatCostsCsv(items: CostItem[], findAirfield: FindAirfield): string {
-  const describeSource = ({ kind, record }: CostSource): string =>
-    kind === 'flight' ? describeRoute(record, findAirfield) : getExpenseTitle(record);
+  function describeSource({ kind, record }: CostSource): string {
+    if (kind === 'flight') return describeRoute(record, findAirfield);
+    return kind === 'charge' ? record.syndicateName : getExpenseTitle(record);
+  }
+
   const columns: CsvColumn<CostItem & CostLine>[] = [
     [t('logbookExport.costColumns.date'), (row) => row.date],
     [t('logbookExport.costColumns.kind'), (row) => t(`logbookExport.costKinds.${row.source.kind}`)],

@@ -39,7 +39,7 @@ export const logbookExport = {
     aircraft: 'Aircraft',
     amount: 'Amount (GBP)',
   },
-  costKinds: { flight: 'Flight', expense: 'Expense' },
+  costKinds: { flight: 'Flight', expense: 'Expense', charge: 'Syndicate flight' },
   print: {
     title: 'Pilot logbook',
     pageNumber: 'Page {{pageNumber}} of {{pageCount}}',
