@@ -1,0 +1,137 @@
+import { getDemoEmail } from '../../dev/demoAccounts';
+import { SERVER_URL } from '../support/addresses';
+import { createOperatedAirfield, openAirfield } from '../support/airfields';
+import { captureScreen, scrollScreen } from '../support/captureScreen';
+import { Phone, test } from '../support/phone';
+import { createPpr, fillEmbeddedPprForm, openConsolePage } from '../support/ppr';
+import { callApi, createUniqueEmail, fetchMessages, readEmailedCode } from '../support/server';
+
+/** Presses `button`, captures the screen that opens, and leaves it with `exitButton`. */
+async function captureVisit(
+  phone: Phone,
+  button: string | RegExp,
+  name: string,
+  exitButton = 'Back',
+) {
+  await phone.pressButton(button);
+  await captureScreen(phone, `ppr/${name}`);
+  await phone.pressButton(exitButton);
+}
+
+test('plans and alerts', async ({ openPhone }) => {
+  const phone = await openPhone({ email: getDemoEmail('pilot'), tab: 'Plans' });
+  await phone.getText('PPR confirmed').waitFor();
+  await captureScreen(phone, 'ppr/plans');
+  await captureVisit(phone, /PPR confirmed/, 'confirmed');
+  await captureVisit(phone, /^PPR for Kemble/, 'pending');
+  await phone.pressButton('My PPRs');
+  await captureScreen(phone, 'ppr/list');
+  await phone.selectTab('History');
+  await captureVisit(phone, /Declined/, 'declined');
+  await phone.pressButton('Back');
+  await phone.page.evaluate('previewServices.notifications.isPermitted = false');
+  await phone.pressButton(/^Alerts/);
+  await captureScreen(phone, 'ppr/alerts');
+  await phone.pressButton('Alert settings');
+  await phone.getText(/^While Chocks is closed/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'ppr/alert-settings');
+  await phone.selectTab('Plans');
+  await phone.goOffline();
+  await phone.returnToForeground();
+  await captureScreen(phone, 'ppr/plans-offline');
+});
+
+test('pilot forms', async ({ openPhone }) => {
+  const phone = await openPhone({ email: getDemoEmail('pilot') });
+  await openAirfield(phone, 'Kemble');
+  await captureScreen(phone, 'ppr/airfield');
+  await phone.pressButton('Request PPR');
+  await captureScreen(phone, 'ppr/request');
+  await phone.pressButton('Send request');
+  await captureScreen(phone, 'ppr/request-invalid');
+  await scrollScreen(phone);
+  await captureScreen(phone, 'ppr/request-end');
+  await phone.pressButton('Close');
+  await phone.pressButton('Book out');
+  await phone.fillField('Endurance', '3:30');
+  await captureScreen(phone, 'ppr/book-out');
+  await phone.goOffline();
+  await phone.pressButton('Send book-out');
+  await captureScreen(phone, 'ppr/not-sent');
+});
+
+test('guest', async ({ openPhone }) => {
+  const phone = await openPhone({ tab: 'Plans' });
+  await captureScreen(phone, 'ppr/plans-guest');
+  for (const [airfieldName, name] of [
+    ['Popham', 'request-guest'],
+    ['Goodwood', 'no-operator'],
+  ]) {
+    await phone.selectTab('Airfields');
+    await openAirfield(phone, airfieldName);
+    await captureVisit(phone, 'Request PPR', name, 'Close');
+  }
+});
+
+test('operator', async ({ openPhone }) => {
+  const phone = await openPhone({ email: getDemoEmail('operator'), tab: 'Account' });
+  await phone.pressButton(/Popham/);
+  await captureScreen(phone, 'ppr/console');
+  await captureVisit(phone, /^Website forms/, 'embed-code');
+  await phone.pressButton(/^Today’s traffic/);
+  await captureScreen(phone, 'ppr/inbound');
+  await captureVisit(phone, 'Add an arrival', 'phoned-arrival', 'Close');
+  await phone.selectTab('Outbound');
+  await phone.getControl('checkbox', 'G-DMBA Departed').check();
+  await captureScreen(phone, 'ppr/outbound');
+  await phone.pressButton('Back');
+  await phone.pressButton(/^PPR inbox/);
+  await captureScreen(phone, 'ppr/inbox');
+  await phone.pressButton(/^G-DMAD/);
+  await captureScreen(phone, 'ppr/operator-request');
+  await captureVisit(phone, 'Decline', 'decision', 'Close');
+});
+
+test('empty states', async ({ openPhone }) => {
+  const { airfield, operatorEmail } = await createOperatedAirfield();
+  const phone = await openPhone({ email: operatorEmail, tab: 'Plans' });
+  await captureScreen(phone, 'ppr/plans-empty');
+  await captureVisit(phone, 'My PPRs', 'list-empty');
+  await captureVisit(phone, /^Alerts/, 'alerts-empty');
+  await phone.selectTab('Account');
+  await openConsolePage(phone, airfield.name, 'PPR inbox');
+  await captureScreen(phone, 'ppr/inbox-empty');
+  await phone.pressButton('Back');
+  await captureVisit(phone, /^Today’s traffic/, 'traffic-empty');
+});
+
+test('embedded forms', async ({ page }) => {
+  const { airfield } = await createOperatedAirfield({
+    landingFeeGbp: 12,
+    briefing: 'Keep clear of the village.',
+  });
+  const phone = new Phone(page, undefined);
+  const email = createUniqueEmail();
+  await page.goto(`${SERVER_URL}/embed/${airfield.id}/book-out`);
+  await captureScreen(phone, 'ppr/embed-book-out');
+  await page.goto(`${SERVER_URL}/embed/${airfield.id}/ppr`);
+  await fillEmbeddedPprForm(page, email);
+  await page.getByLabel('Departure time').fill('09:00');
+  await phone.pressButton('Continue');
+  await captureScreen(phone, 'ppr/embed-invalid');
+  await page.getByLabel('Departure time').fill('14:00');
+  await phone.pressButton('Continue');
+  await captureScreen(phone, 'ppr/embed-verification');
+  await phone.fillField('Six-digit code', await readEmailedCode(email));
+  await phone.pressButton('Send to the airfield');
+  await captureScreen(phone, 'ppr/embed-sent');
+});
+
+test('email', async ({ page }) => {
+  const { airfield, operatorEmail, operatorSession: session } = await createOperatedAirfield();
+  const { id } = await createPpr(airfield, session);
+  const body = { status: 'confirmed', message: 'Park on the front row, past the pumps.' };
+  await callApi('PUT', `/operator/ppr/${id}/decision`, { body, session });
+  await page.setContent((await fetchMessages(operatorEmail))[0].html);
+  await captureScreen(new Phone(page, undefined), 'ppr/email');
+});

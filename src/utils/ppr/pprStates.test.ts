@@ -1,0 +1,30 @@
+import { canCancel, getPprState, isUpcoming } from './pprStates';
+import { buildPpr } from '../../../test/pprs';
+
+const TODAY = '2027-01-08';
+
+test.each([
+  [{ eta: '2027-01-08T09:00:00Z' }, 'pending'],
+  [{ eta: '2027-01-07T09:00:00Z' }, 'unanswered'],
+  [{ status: 'declined', isWithdrawn: true }, 'withdrawn'],
+  [{ status: 'confirmed', landedAt: '2027-01-08T09:00:00Z' }, 'landed'],
+] as const)('a PPR with %j is shown as %s', (values, expected) => {
+  expect(getPprState(buildPpr(values), TODAY)).toBe(expected);
+});
+
+test.each([
+  [{ eta: '2027-01-08T00:00:00Z' }, true],
+  [{ eta: '2027-01-07T23:59:00Z' }, false],
+  [{ eta: '2027-01-06T10:00:00Z', etd: '2027-01-08T10:00:00Z' }, true],
+  [{ status: 'declined' }, true],
+  [{ status: 'cancelled' }, false],
+] as const)('a PPR with %j is upcoming: %s', (values, expected) => {
+  expect(isUpcoming(buildPpr(values), TODAY)).toBe(expected);
+});
+
+test.each([
+  ['2027-01-09T10:34:00Z', true],
+  ['2027-01-09T10:35:00Z', false],
+])('at %s a PPR for 10:35 can be cancelled: %s', (now, expected) => {
+  expect(canCancel(buildPpr(), Date.parse(now))).toBe(expected);
+});
