@@ -51,7 +51,7 @@ test('an accepted request is confirmed on screen, by email and by one alert', as
   await expect.poll(() => readLastSubject(pilot)).toContain(`PPR confirmed: ${airfield.name}`);
   await expect
     .poll(() => pilot.page.evaluate('previewServices.notifications.shown'))
-    .toMatchObject([{ title: `PPR confirmed: ${airfield.name}` }]);
+    .toMatchObject([{ title: 'PPR confirmed', target: { screen: 'Ppr' } }]);
 });
 
 test('a decline reaches the pilot’s alerts with its reason', async ({ openPhone }) => {

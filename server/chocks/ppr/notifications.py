@@ -31,13 +31,13 @@ def send_change_event(movement: Movement) -> None:
 
 
 def build_alert(
-    ppr: Ppr, *, title: str, target_kind: Alert.TargetKind, detail: str
+    ppr: Ppr, *, title: str, target_kind: Alert.TargetKind, message: str = ""
 ) -> AlertContent:
     return AlertContent(
         type=Alert.Type.PPR,
         idempotency_key=f"{target_kind}/{ppr.id}/{ppr.status}",
         title=title,
-        body=f"{format_uk_time(ppr.eta)}\n{detail}".strip(),
+        body=f"{ppr.airfield.name}\n{format_uk_time(ppr.eta)}\n{message}".strip(),
         target_kind=target_kind,
         target_id=ppr.id,
     )
@@ -57,11 +57,11 @@ def email_pilot(ppr: Ppr) -> None:
 def alert_pilot(ppr: Ppr) -> None:
     if ppr.pilot_id is None:
         return
-    title = f"PPR {get_status_word(ppr)}: {ppr.airfield.name}"
+    title = f"PPR {get_status_word(ppr)}"
     send_alert(
         [ppr.pilot_id],
         build_alert(
-            ppr, title=title, target_kind=Alert.TargetKind.PPR, detail=ppr.operator_message
+            ppr, title=title, target_kind=Alert.TargetKind.PPR, message=ppr.operator_message
         ),
     )
 
@@ -76,9 +76,7 @@ def notify_operators(ppr: Ppr) -> None:
         context={"ppr": ppr, "heading": OPERATOR_HEADINGS[ppr.status], "rows": list_ppr_rows(ppr)},
         reply_to=ppr.email,
     )
-    alert = build_alert(
-        ppr, title=title, target_kind=Alert.TargetKind.OPERATOR_PPR, detail=ppr.airfield.name
-    )
+    alert = build_alert(ppr, title=title, target_kind=Alert.TargetKind.OPERATOR_PPR)
     send_alert([operator.id for operator in operators], alert)
 
 

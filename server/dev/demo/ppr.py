@@ -90,6 +90,7 @@ def load_pilot_pprs() -> None:
         if status != Ppr.Status.PENDING and ppr.status == status:
             alert_pilot(ppr)
         if days_ahead < 0:
+            Ppr.objects.filter(id=ppr.id).update(created_at=ppr.eta - timedelta(hours=20))
             alerts = pilot.alerts.filter(target_id=ppr.id)
             alerts.update(is_read=True, created_at=ppr.eta - timedelta(hours=18))
 

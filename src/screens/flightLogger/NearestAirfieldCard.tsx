@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { Card } from '../../components/Card';
 import { IcaoSign } from '../../components/IcaoSign';
 import { Column, Row } from '../../components/layout';
 import { Figure } from '../../components/Stat';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useUnits } from '../../state/preferences';
 import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FlightClock } from './FlightClock';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useUnits } from '../../state/preferences';
 import { isMoving } from '../../utils/flightDetection/movements';
 import type { FlightPhase, FlightStatus, Progress } from '../../utils/flightDetection/progress';

@@ -21,6 +21,11 @@ export function PlanTiles(): ReactNode {
         onPress={() => navigation.navigate('Syndicates')}
       />
       <ActionTile
+        icon="map-marker-path"
+        label={t('flyOuts.title')}
+        onPress={() => navigation.navigate('FlyOuts')}
+      />
+      <ActionTile
         icon="flag-outline"
         label={t('events.title')}
         onPress={() => navigation.navigate('Events')}

@@ -9,13 +9,14 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useNowMs } from '../../state/clock';
 import { useUpcomingPprs } from '../../state/ppr/pprs';
-import { isActive } from '../../utils/ppr/pprStates';
+import { findNextPpr } from '../../utils/ppr/pprStates';
 import { AlertsButton } from '../alerts/AlertsButton';
 
 export function PlansScreen(): ReactNode {
   const { t } = useTranslation();
-  const nextPpr = useUpcomingPprs().find(isActive);
+  const nextPpr = findNextPpr(useUpcomingPprs(), useNowMs());
   const items = useAllPlanItems().filter(({ id }) => id !== nextPpr?.id);
   return (
     <Screen kind="tab" title={t('common.tabs.plans')} actions={<AlertsButton />}>

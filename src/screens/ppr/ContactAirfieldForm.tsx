@@ -21,6 +21,7 @@ import { buildEmailUrl, composeDetails, getFormUrlValues } from '../../utils/ppr
 import type { MovementFormValues } from '../../utils/ppr/formSchemas';
 import { fillFormUrl } from '../../utils/ppr/formUrl';
 import type { MovementKind } from '../../utils/ppr/types';
+import { VisitingSection } from '../airfields/page/VisitingSection';
 
 interface ContactProps {
   kind: MovementKind;
@@ -109,6 +110,7 @@ export function ContactAirfieldForm({
         </Section>
         <FlightSection placeName={kind === 'ppr' ? 'origin' : 'destination'} />
         <ContactCard />
+        {kind === 'ppr' && <VisitingSection airfield={airfield} />}
       </FormScreen>
     </FormProvider>
   );

@@ -10,6 +10,7 @@ import { Row } from '../../components/layout';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme/theme';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useToday } from '../../state/clock';
 import { UNKNOWN_VALUE } from '../../utils/format/text';
 import { describeDay } from '../../utils/ppr/labels';
@@ -53,18 +54,22 @@ export function PprTimeStats({ ppr: { eta, etd } }: { ppr: Ppr }): ReactNode {
 export function PprCard({ ppr }: { ppr: Ppr }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { tone, badgeIcon, cardLabel } = getPprAppearance(ppr, today);
+  const isNarrow = useIsNarrowScreen();
+  const { tone, badgeIcon, label, cardLabel } = getPprAppearance(ppr, today);
   return (
     <SummaryCard gap={10}>
       <Row justify="space-between">
         <Text variant="caption">{describeDay(getUkDate(ppr.eta), today)}</Text>
-        <Badge tone={tone} icon={badgeIcon} label={cardLabel} />
+        <Badge tone={tone} icon={badgeIcon} label={isNarrow ? label : cardLabel} />
       </Row>
       <AirfieldTitle airfield={ppr.airfield} />
       <StatRow>
         <PprTimeStats ppr={ppr} />
         <Stat label={t('ppr.fields.aircraft')} value={ppr.registration || UNKNOWN_VALUE} />
-        <Stat label={t('ppr.fields.onBoard')} value={String(ppr.personsOnBoard)} />
+        <Stat
+          label={t(isNarrow ? 'ppr.fields.onBoardShort' : 'ppr.fields.onBoard')}
+          value={String(ppr.personsOnBoard)}
+        />
       </StatRow>
       {ppr.operatorMessage !== '' && (
         <>

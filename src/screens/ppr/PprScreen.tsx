@@ -20,6 +20,7 @@ import type { Ppr } from '../../utils/ppr/types';
 import { BriefingSection } from '../airfields/page/BriefingSection';
 import { NoticesSection } from '../airfields/page/NoticesSection';
 import { NotificationPermissionBanner } from '../alerts/NotificationPermissionBanner';
+import { PprSharingCard } from '../inbound/PprSharingCard';
 import type { ScreenProps } from '../navigation/types';
 
 function PermissionBanners({ ppr }: { ppr: Ppr }): ReactNode {
@@ -53,6 +54,7 @@ function PprDetails({ ppr }: { ppr: Ppr }): ReactNode {
       <PprCard ppr={ppr} />
       {isCurrent && <PermissionBanners ppr={ppr} />}
       <PprTiles ppr={ppr} />
+      <PprSharingCard ppr={ppr} />
       {needsBriefing && <NoticesSection airfield={airfield} />}
       {needsBriefing && <BriefingSection airfield={airfield} />}
       <PprFacts title={t('ppr.detail.request')} ppr={ppr} />

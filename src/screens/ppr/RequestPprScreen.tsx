@@ -12,6 +12,8 @@ import { Banner } from '../../components/Banner';
 import { usePilotFormValues, useProfileCompletion } from '../../state/ppr/formDefaults';
 import { useRequestPprMutation } from '../../state/ppr/pprs';
 import type { Airfield } from '../../utils/airfields/types';
+import { formatCompactGbp } from '../../utils/format/money';
+import { joinDetails } from '../../utils/format/text';
 import { pprSchema } from '../../utils/ppr/formSchemas';
 import { BriefingSection } from '../airfields/page/BriefingSection';
 import { NoticesSection } from '../airfields/page/NoticesSection';
@@ -26,7 +28,15 @@ function PprForm({ airfield, date }: { airfield: Airfield; date?: string }): Rea
   const completeProfile = useProfileCompletion();
   const isClosed =
     airfield.runways.length > 0 && airfield.runways.every((runway) => runway.isClosed);
-  const isInstant = airfield.autoAcceptsPpr && !isClosed;
+  const caption = joinDetails(
+    airfield.landingFeeGbp &&
+      t('ppr.request.fee', { amount: formatCompactGbp(airfield.landingFeeGbp) }),
+    t(
+      airfield.autoAcceptsPpr && !isClosed
+        ? 'ppr.request.usuallyInstant'
+        : 'ppr.request.repliesLater',
+    ),
+  );
   return (
     <MovementForm
       title={t('ppr.titles.ppr')}
@@ -40,10 +50,7 @@ function PprForm({ airfield, date }: { airfield: Airfield; date?: string }): Rea
         navigation.dispatch(StackActions.replace('Ppr', { pprId: ppr.id }));
       }}
     >
-      <AirfieldSummary
-        airfield={airfield}
-        caption={t(isInstant ? 'ppr.request.usuallyInstant' : 'ppr.request.repliesLater')}
-      />
+      <AirfieldSummary airfield={airfield} caption={caption} />
       {isClosed && (
         <Banner
           tone="danger"

@@ -25,6 +25,11 @@ export function PprTiles({ ppr }: { ppr: Ppr }): ReactNode {
         label={t('ppr.detail.airfield')}
         onPress={() => navigation.navigate('Airfield', { airfieldId })}
       />
+      <ActionTile
+        icon="weather-partly-cloudy"
+        label={t('weather.action')}
+        onPress={() => navigation.navigate('Weather', { airfieldId })}
+      />
       {phone ? (
         <ActionTile
           icon="phone-outline"

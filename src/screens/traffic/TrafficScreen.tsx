@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TrafficRow } from './TrafficRow';
 import { TrafficStats } from './TrafficStats';
-import { SummaryCard } from '../../components/Card';
+import { ListCard, SummaryCard } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -19,6 +19,7 @@ import { getShortName } from '../../utils/airfields/names';
 import { joinDetails } from '../../utils/format/text';
 import { type Traffic, TRAFFIC_DIRECTIONS, type TrafficDirection } from '../../utils/ppr/types';
 import { formatDate } from '../../utils/time/plainDates';
+import { InboundRow } from '../inbound/InboundRow';
 import type { ScreenProps } from '../navigation/types';
 
 function TrafficSummary({
@@ -63,6 +64,11 @@ export function TrafficScreen({ navigation, route }: ScreenProps<'Traffic'>): Re
       <QueryContent query={query}>
         {(traffic) => <TrafficSummary airfieldId={airfieldId} traffic={traffic} />}
       </QueryContent>
+      {isInbound && entries.length > 0 && (
+        <ListCard>
+          <InboundRow airfieldId={airfieldId} />
+        </ListCard>
+      )}
       {query.data && entries.length === 0 && (
         <EmptyState
           icon={isInbound ? 'airplane-landing' : 'airplane-takeoff'}

@@ -63,8 +63,6 @@ export function useAlertDelivery(): void {
     enabled: useIsSignedIn(),
     queryFn: () => deliverAlerts(runtime).then(() => null),
     refetchInterval: POLL_INTERVAL_MS,
-    // With data present, an event starts a new delivery instead of joining the one in progress.
-    initialData: null,
   });
   useRefetchOnEvent('alertsChanged', [ALERTS_KEY]);
 }

@@ -33,7 +33,16 @@ export function useSocketEvent<Type extends SocketEvent['type']>(
 /** Refetches the queries under `queryKey` on each event of `type` and after each connection. */
 export function useRefetchOnEvent(type: SocketEvent['type'], queryKey: QueryKey): void {
   const queryClient = useQueryClient();
-  const refetchQueries = (): Promise<void> => queryClient.invalidateQueries({ queryKey });
+
+  async function refetchQueries(): Promise<void> {
+    // Invalidation does not restart a first load, whose response may predate the event.
+    await queryClient.cancelQueries({
+      queryKey,
+      predicate: ({ state }) => state.data === undefined,
+    });
+    await queryClient.invalidateQueries({ queryKey });
+  }
+
   useSocketEvent(type, refetchQueries);
   useSocketEvent('ready', refetchQueries);
 }

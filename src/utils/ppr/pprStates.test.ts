@@ -1,4 +1,4 @@
-import { canCancel, getPprState, isUpcoming } from './pprStates';
+import { canCancel, findNextPpr, getPprState, isUpcoming } from './pprStates';
 import { buildPpr } from '../../../test/pprs';
 
 const TODAY = '2027-01-08';
@@ -27,4 +27,16 @@ test.each([
   ['2027-01-09T10:35:00Z', false],
 ])('at %s a PPR for 10:35 can be cancelled: %s', (now, expected) => {
   expect(canCancel(buildPpr(), Date.parse(now))).toBe(expected);
+});
+
+test.each([
+  ['2027-01-08T10:20:00Z', 'breakfast'],
+  ['2027-01-08T10:40:00Z', 'lunch'],
+  ['2027-01-08T18:00:00Z', 'lunch'],
+])('at %s the next PPR is %s', (now, expected) => {
+  const pprs = [
+    buildPpr({ id: 'breakfast', eta: '2027-01-08T09:00:00Z', etd: '2027-01-08T10:00:00Z' }),
+    buildPpr({ id: 'lunch', eta: '2027-01-08T12:00:00Z' }),
+  ];
+  expect(findNextPpr(pprs, Date.parse(now)).id).toBe(expected);
 });

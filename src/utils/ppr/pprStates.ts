@@ -1,5 +1,8 @@
 import type { Ppr } from './types';
+import { MS_PER_MINUTE } from '../time/plainDates';
 import { getUkDate } from '../time/ukTime';
+
+const LATE_RUNNING_ALLOWANCE_MS = 30 * MS_PER_MINUTE;
 
 /** The server's status, refined for display. */
 export type PprState = Ppr['status'] | 'withdrawn' | 'unanswered' | 'landed';
@@ -35,4 +38,12 @@ export function listUpcomingPprs(pprs: Ppr[], today: string): Ppr[] {
   return pprs
     .filter((ppr) => isUpcoming(ppr, today))
     .sort((first, second) => Date.parse(first.eta) - Date.parse(second.eta));
+}
+
+/** On a day with several stops, a visit gives way to the next one soon after its planned end. */
+export function findNextPpr(upcomingPprs: Ppr[], nowMs: number): Ppr | undefined {
+  const activePprs = upcomingPprs.filter(isActive);
+  const isUnfinished = ({ eta, etd }: Ppr): boolean =>
+    Date.parse(etd ?? eta) + LATE_RUNNING_ALLOWANCE_MS > nowMs;
+  return activePprs.find(isUnfinished) ?? activePprs.at(-1);
 }

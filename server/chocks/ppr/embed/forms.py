@@ -48,7 +48,7 @@ class MovementForm(forms.Form):
     details: dict[str, Any]
 
     registration = build_text_field("Registration", autocapitalize="characters")
-    aircraft_type = build_text_field("Type", required=False)
+    aircraft_type = build_text_field("Type (optional)", required=False)
     persons_on_board = build_choice_field(
         "People on board", [(count, str(count)) for count in range(1, MAX_PERSONS_ON_BOARD + 1)]
     )
@@ -60,7 +60,9 @@ class MovementForm(forms.Form):
         widget=forms.EmailInput({"autocomplete": "email"}),
         error_messages={"required": "Fill this in"},
     )
-    notes = forms.CharField(label="Notes", required=False, widget=forms.Textarea({"rows": 3}))
+    notes = forms.CharField(
+        label="Notes (optional)", required=False, widget=forms.Textarea({"rows": 3})
+    )
 
     def list_sections(self) -> list[tuple[str, list[list[forms.BoundField]]]]:
         sections = [

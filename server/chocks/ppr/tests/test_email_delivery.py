@@ -18,10 +18,13 @@ SUBJECT = "PPR confirmed: Popham, Fri 8 Jan, 13:00 UK time"
 
 @pytest.fixture
 def redis_port(settings, monkeypatch):
-    """The broker's port, for this process and its children. The test starts Redis on it."""
+    """The port of the broker and the channel layer. The test starts Redis on it."""
     port = find_free_port()
+    url = f"redis://{HOST}:{port}"
+    backend = "channels_redis.pubsub.RedisPubSubChannelLayer"
+    settings.CHANNEL_LAYERS = {"default": {"BACKEND": backend, "CONFIG": {"hosts": [url]}}}
     settings.CELERY_TASK_ALWAYS_EAGER = False
-    monkeypatch.setenv("CELERY_BROKER_URL", f"redis://{HOST}:{port}")
+    monkeypatch.setenv("CELERY_BROKER_URL", url)
     return port
 
 

@@ -40,7 +40,7 @@ def test_withdrawal_is_named_in_its_email(pilot, operator_client, ppr, read_emai
 def test_decision_alerts_the_pilot(pilot, operator_client, ppr):
     send_decision(operator_client, ppr, "declined", "Waterlogged")
     assert list(pilot.alerts.values_list("title", "body", "target_id")) == [
-        ("PPR declined: Popham", "Fri 8 Jan, 13:00 UK time\nWaterlogged", ppr.id)
+        ("PPR declined", "Popham\nFri 8 Jan, 13:00 UK time\nWaterlogged", ppr.id)
     ]
 
 

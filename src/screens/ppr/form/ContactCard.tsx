@@ -20,11 +20,18 @@ export function ContactCard(): ReactNode {
       <TextField
         control={control}
         name="pilotName"
+        placeholder={t('ppr.fields.pilotNamePlaceholder')}
         label={t('ppr.fields.pilotName')}
         autoCapitalize="words"
         maxLength={100}
       />
-      <TextField control={control} name="phone" label={t('ppr.fields.phone')} inputMode="tel" />
+      <TextField
+        control={control}
+        name="phone"
+        placeholder={t('ppr.fields.phonePlaceholder')}
+        label={t('ppr.fields.phone')}
+        inputMode="tel"
+      />
       <TextField
         multiline
         control={control}
