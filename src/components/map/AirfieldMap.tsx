@@ -27,10 +27,8 @@ interface RangeRing {
   label: string;
 }
 
-interface AirfieldMapProps extends Omit<
-  MapViewProps,
-  'accessibilityLabel' | 'circles' | 'onBoundsChange'
-> {
+interface AirfieldMapProps extends Omit<MapViewProps, 'accessibilityLabel' | 'circles'> {
+  accessibilityLabel?: string;
   airfields: Airfield[];
   selectedId?: string;
   /** After the selected airfield, these stand for their clusters. */
@@ -71,7 +69,9 @@ export function AirfieldMap({
   ring,
   isCompact,
   markers = [],
+  accessibilityLabel = t('airfields.map.label'),
   onPinPress,
+  onBoundsChange,
   ...mapProps
 }: AirfieldMapProps): ReactNode {
   const { colors } = useTheme();
@@ -98,12 +98,15 @@ export function AirfieldMap({
     >
       <MapView
         {...mapProps}
-        accessibilityLabel={t('airfields.map.label')}
+        accessibilityLabel={accessibilityLabel}
         markers={[...(ring ? listRingMarkers(ring, pins, zoom) : []), ...markers, ...pinMarkers]}
         circles={
           ring && [{ id: 'ring', centre: ring.centre, radiusNm: ring.radiusNm, color: colors.link }]
         }
-        onBoundsChange={setReportedBounds}
+        onBoundsChange={(bounds) => {
+          setReportedBounds(bounds);
+          onBoundsChange?.(bounds);
+        }}
       />
     </View>
   );

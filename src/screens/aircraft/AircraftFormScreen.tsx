@@ -105,6 +105,7 @@ export function AircraftFormScreen({ route }: ScreenProps<'AircraftForm'>): Reac
             control={control}
             name="aircraftType"
             label={t('aircraft.type')}
+            placeholder={t('contributions.aircraftType.placeholder')}
             isFigure
             autoCorrect={false}
             maxLength={MAX_TEXT_LENGTHS.aircraftType}

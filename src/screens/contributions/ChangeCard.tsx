@@ -10,17 +10,41 @@ import { type Tone, TONE_COLORS } from '../../components/theme/colors';
 import { radii } from '../../components/theme/metrics';
 import { useTheme } from '../../components/theme/theme';
 import { type AirfieldDetails, hasSameValue } from '../../utils/airfieldEditing/details';
-import { describeDetail, type ShownDetailName } from '../../utils/contributions/labels';
+import {
+  type ChangedEntry,
+  describeDetail,
+  formatEntry,
+  listChangedEntries,
+  type ShownDetailName,
+} from '../../utils/contributions/labels';
 import { UNKNOWN_VALUE } from '../../utils/format/text';
+
+function EntryLines({ text, attributes, changedAttributes }: ChangedEntry): ReactNode {
+  return (
+    <Column>
+      <Text selectable variant="bodyMedium">
+        {text}
+      </Text>
+      {attributes.map((attribute) => (
+        <Text
+          key={attribute}
+          variant={changedAttributes.includes(attribute) ? 'bodyStrong' : 'caption'}
+        >
+          {attribute}
+        </Text>
+      ))}
+    </Column>
+  );
+}
 
 interface ValueColumnProps {
   label: string;
   tone: Tone;
-  lines: string[];
+  entries: ChangedEntry[];
   emptyText: string;
 }
 
-function ValueColumn({ label, tone, lines, emptyText }: ValueColumnProps): ReactNode {
+function ValueColumn({ label, tone, entries, emptyText }: ValueColumnProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
@@ -34,11 +58,9 @@ function ValueColumn({ label, tone, lines, emptyText }: ValueColumnProps): React
       <Text variant="captionStrong" color={foreground}>
         {label}
       </Text>
-      {lines.length === 0 && <Text color="textSecondary">{emptyText}</Text>}
-      {lines.map((line, index) => (
-        <Text key={index} selectable variant="bodyMedium">
-          {line}
-        </Text>
+      {entries.length === 0 && <Text color="textSecondary">{emptyText}</Text>}
+      {entries.map((entry, index) => (
+        <EntryLines key={index} {...entry} />
       ))}
     </Column>
   );
@@ -53,7 +75,7 @@ interface ChangeCardProps {
   changes: AirfieldDetails;
 }
 
-/** One field's old and new values side by side. The entries that a list keeps are only counted. */
+/** One field's old and new values side by side. Unchanged entries are only counted. */
 export function ChangeCard({
   name,
   previousValues,
@@ -61,20 +83,19 @@ export function ChangeCard({
   changes,
 }: ChangeCardProps): ReactNode {
   const { t } = useTranslation();
-  const oldLines = describeDetail(name, currentValues ?? previousValues);
-  const newLines = describeDetail(name, changes);
-  const isList = Array.isArray(changes[name]);
-  const keptLines = isList ? oldLines.filter((line) => newLines.includes(line)) : [];
-  const isChanged = (line: string): boolean => !keptLines.includes(line);
+  const oldEntries = describeDetail(name, currentValues ?? previousValues);
+  const newEntries = describeDetail(name, changes);
+  const removedEntries = listChangedEntries(oldEntries, newEntries);
+  const keptCount = oldEntries.length - removedEntries.length;
   const notSet = t('contributions.detail.notSet');
-  const emptyText = keptLines.length > 0 ? UNKNOWN_VALUE : notSet;
+  const emptyText = keptCount > 0 ? UNKNOWN_VALUE : notSet;
   return (
     <Card gap={8}>
       <Row justify="space-between">
         <Text variant="bodyStrong">{t(`airfieldEditing.fields.${name}`)}</Text>
-        {keptLines.length > 0 && (
+        {keptCount > 0 && (
           <Text variant="caption">
-            {t('contributions.detail.unchangedCount', { count: keptLines.length })}
+            {t('contributions.detail.unchangedCount', { count: keptCount })}
           </Text>
         )}
       </Row>
@@ -82,13 +103,13 @@ export function ChangeCard({
         <ValueColumn
           label={t(currentValues ? 'contributions.detail.now' : 'contributions.detail.before')}
           tone="neutral"
-          lines={oldLines.filter(isChanged)}
+          entries={removedEntries}
           emptyText={emptyText}
         />
         <ValueColumn
           label={t('contributions.detail.suggested')}
           tone="success"
-          lines={newLines.filter(isChanged)}
+          entries={listChangedEntries(newEntries, oldEntries)}
           emptyText={emptyText}
         />
       </Row>
@@ -98,7 +119,7 @@ export function ChangeCard({
           icon="alert-outline"
           title={t('contributions.review.changedTitle')}
           message={t('contributions.review.changedMessage', {
-            value: describeDetail(name, previousValues).join(', ') || notSet,
+            value: describeDetail(name, previousValues).map(formatEntry).join(', ') || notSet,
           })}
         />
       )}

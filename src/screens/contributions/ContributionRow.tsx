@@ -29,7 +29,7 @@ interface ContributionRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'
   contribution: Contribution;
 }
 
-/** A rejection's reason takes the place of the date. */
+/** A rejection's reason takes the place of the kind and date. */
 export function ContributionRow({ contribution, ...row }: ContributionRowProps): ReactNode {
   const { t } = useTranslation();
   const { proposal, reason, createdAt } = contribution;
@@ -37,10 +37,13 @@ export function ContributionRow({ contribution, ...row }: ContributionRowProps):
     <ListRow
       icon={KIND_ICONS[proposal.kind]}
       title={getContributionTitle(contribution)}
-      caption={joinDetails(
-        t(`contributions.kinds.${proposal.kind}`),
-        reason || formatDate(getUkDate(createdAt), 'dayMonth'),
-      )}
+      caption={
+        reason ||
+        joinDetails(
+          t(`contributions.kinds.${proposal.kind}`),
+          formatDate(getUkDate(createdAt), 'dayMonth'),
+        )
+      }
       hasChevron={!row.trailing}
       {...row}
     />

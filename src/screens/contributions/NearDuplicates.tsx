@@ -18,7 +18,7 @@ export function NearDuplicates({ candidate }: { candidate: AirfieldCandidate }):
         tone="warning"
         icon="alert-outline"
         title={t('contributions.airfield.duplicateTitle')}
-        message={t('contributions.airfield.duplicateMessage', { count: duplicates.length })}
+        message={t('contributions.airfield.duplicateMessage')}
       />
       <ListCard>
         {duplicates.map((airfield) => (

@@ -11,7 +11,7 @@ import { createWaypointMarker } from '../../components/map/markers';
 import { useBoundsAround } from '../../components/map/useBoundsAround';
 import { Text } from '../../components/Text';
 import type { Schemas } from '../../utils/api/types';
-import { describeDetail, listDetailNames } from '../../utils/contributions/labels';
+import { describeDetail, formatEntry, listDetailNames } from '../../utils/contributions/labels';
 import { formatClockTime } from '../../utils/time/clockTimes';
 import { formatDate } from '../../utils/time/plainDates';
 import { getUkDate } from '../../utils/time/ukTime';
@@ -48,7 +48,7 @@ export function NewAirfieldView({ details }: Schemas['AirfieldProposal']): React
     .filter((name) => name !== 'name')
     .map((name) => ({
       label: t(`airfieldEditing.fields.${name}`),
-      value: describeDetail(name, details).join('\n'),
+      value: describeDetail(name, details).map(formatEntry).join('\n'),
     }));
   const visibility = {
     label: t('contributions.airfield.visibility'),

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PprButton } from './PprButton';
 import { RemoveFlyInButton } from './RemoveFlyInButton';
 import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
 import { Card, Divider, ListCard, SummaryCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/layout';
@@ -34,7 +34,7 @@ function FlyInHeadline({ flyIn }: { flyIn: FlyIn }): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const nowMs = useNowMs();
-  const zone = t('events.local');
+  const zone = t('events.ukZone');
   return (
     <SummaryCard>
       <Column gap={4}>
@@ -100,9 +100,8 @@ function FlyInDetails({ flyIn }: { flyIn: FlyIn }): ReactNode {
   );
 }
 
-export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactNode {
+export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
   const query = useFlyInsQuery();
   const flyIn = query.data?.find(({ id }) => id === route.params.eventId);
 
@@ -120,17 +119,7 @@ export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactN
   }
 
   return (
-    <Screen
-      title={t('contributions.kinds.event')}
-      footer={
-        flyIn && (
-          <Button
-            label={t('events.detail.requestPpr')}
-            onPress={() => navigation.navigate('RequestPpr', getFirstVisit(flyIn, today))}
-          />
-        )
-      }
-    >
+    <Screen title={t('contributions.kinds.event')} footer={flyIn && <PprButton flyIn={flyIn} />}>
       <QueryContent query={query}>{renderContent}</QueryContent>
     </Screen>
   );

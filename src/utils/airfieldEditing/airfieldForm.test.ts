@@ -65,6 +65,12 @@ test('a strip entered from both ends is reported on the second', () => {
   expect(error.issues).toMatchObject([{ path: [1, 'designator'], message: 'Already listed' }]);
 });
 
+test('the hidden end of a one-way strip is not validated', () => {
+  const values = createStripValues([buildRunway('08'), buildRunway('26', { circuitHeightFt: 5 })]);
+
+  expect(parseStrips({ ...values, isOneWay: true }).data).toEqual([buildRunway('08')]);
+});
+
 test('the heading of the opposite end is refused', () => {
   const { error } = parseStrips(createStripValues([buildRunway('08', { trueHeadingDeg: 259 })]));
 

@@ -51,18 +51,25 @@ function hasPlausibleHeading({ designator, trueHeadingDeg }: Runway): boolean {
   return Math.min(differenceDeg, 360 - differenceDeg) <= MAX_HEADING_DEVIATION_DEG;
 }
 
+const stripFieldsSchema = z.object({
+  designator: requireValue(
+    z.string().transform(parseDesignator),
+    t('airfieldEditing.validation.designator'),
+  ),
+  isOneWay: z.boolean(),
+  lengthM: createOptionalIntegerSchema(20, 6000),
+  widthM: createOptionalIntegerSchema(1, 1000),
+  surface: z.enum(SURFACES).nullable(),
+  ends: z.array(endSchema),
+});
+
+export type StripValues = z.input<typeof stripFieldsSchema>;
+
 const stripSchema = z
-  .object({
-    designator: requireValue(
-      z.string().transform(parseDesignator),
-      t('airfieldEditing.validation.designator'),
-    ),
-    isOneWay: z.boolean(),
-    lengthM: createOptionalIntegerSchema(20, 6000),
-    widthM: createOptionalIntegerSchema(1, 1000),
-    surface: z.enum(SURFACES).nullable(),
-    ends: z.array(endSchema),
-  })
+  .custom<StripValues>()
+  // The form hides the second end of a one-way strip, where an error could not be corrected.
+  .transform((strip) => ({ ...strip, ends: strip.ends.slice(0, strip.isOneWay ? 1 : 2) }))
+  .pipe(stripFieldsSchema)
   .transform(({ designator: firstDesignator, isOneWay, ends, ...shared }, context) => {
     const designators = listEndDesignators({ designator: firstDesignator, isOneWay });
     return ends.flatMap((end, index): Runway[] => {
@@ -90,8 +97,6 @@ export const runwaysSchema = z.array(stripSchema).transform((strips, context) =>
   });
   return strips.flat();
 });
-
-export type StripValues = z.input<typeof stripSchema>;
 
 /** Without `strip`, the values of a new one. */
 export function createStripValues(strip?: RunwayStrip): StripValues {

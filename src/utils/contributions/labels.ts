@@ -13,6 +13,14 @@ import { t } from '../i18n';
 /** `latitude` stands for the whole position. */
 export type ShownDetailName = Exclude<DetailName, 'longitude'>;
 
+/** A value in words. Only a runway has `attributes`, such as its surface. */
+interface DetailEntry {
+  text: string;
+  attributes: string[];
+}
+
+export type ChangedEntry = DetailEntry & { changedAttributes: string[] };
+
 export function listDetailNames(details: AirfieldDetails): ShownDetailName[] {
   return DETAIL_NAMES.filter((name) => name !== 'longitude').filter((name) => name in details);
 }
@@ -21,20 +29,23 @@ function describeHeight(heightFt: number | null | undefined): string | null {
   return typeof heightFt === 'number' ? joinMeasurement(formatAltitude(heightFt)) : null;
 }
 
-function describeRunway(runway: Runway): string {
-  return joinDetails(
-    runway.designator,
+function describeRunway(runway: Runway): DetailEntry {
+  const attributes = [
     runway.isClosed && t('airfields.runways.closed'),
     runway.lengthM !== null && describeDimensions(runway, DEFAULT_UNITS),
     runway.surface && t(`airfields.surfaces.${runway.surface}`),
     runway.trueHeadingDeg !== null && describeHeadings([runway]),
     runway.circuitDirection && t(`airfields.circuit.${runway.circuitDirection}`),
     describeHeight(runway.circuitHeightFt),
-  );
+  ];
+  return {
+    text: t('airfields.runways.named', { designator: runway.designator }),
+    attributes: attributes.filter((attribute) => typeof attribute === 'string'),
+  };
 }
 
 function describeValue(
-  name: ShownDetailName,
+  name: Exclude<ShownDetailName, 'runways'>,
   details: AirfieldDetails,
 ): string | string[] | null | undefined {
   const { latitude = 0, longitude = 0, overheadJoin, landingFeeGbp, isPprRequired } = details;
@@ -44,10 +55,7 @@ function describeValue(
     case 'elevationFt':
     case 'overheadHeightFt':
       return describeHeight(details[name]);
-    case 'runways':
-      return listStrips(details.runways ?? [])
-        .flat()
-        .map(describeRunway);
+
     case 'frequencies':
       return details.frequencies?.map(({ label, mhz }) => joinDetails(mhz, label));
     case 'overheadJoin':
@@ -65,9 +73,32 @@ function describeValue(
   }
 }
 
-/** One line for each entry of a list, one for any other value, and none for an unknown value. */
-export function describeDetail(name: ShownDetailName, details: AirfieldDetails): string[] {
-  return [describeValue(name, details) ?? []].flat();
+/** One entry for each item of a list, one for any other value, and none for an unknown value. */
+export function describeDetail(name: ShownDetailName, details: AirfieldDetails): DetailEntry[] {
+  if (name === 'runways')
+    return listStrips(details.runways ?? []).flatMap((strip) => strip.map(describeRunway));
+  return [describeValue(name, details) ?? []].flat().map((text) => ({ text, attributes: [] }));
+}
+
+export function formatEntry({ text, attributes }: DetailEntry): string {
+  return joinDetails(text, ...attributes);
+}
+
+/** The `entries` that `otherEntries` lacks, each with the attributes that differ there. */
+export function listChangedEntries(
+  entries: DetailEntry[],
+  otherEntries: DetailEntry[],
+): ChangedEntry[] {
+  const otherLines = otherEntries.map(formatEntry);
+  return entries
+    .filter((entry) => !otherLines.includes(formatEntry(entry)))
+    .map((entry) => {
+      const counterpart = otherEntries.find(({ text }) => text === entry.text);
+      const changedAttributes = entry.attributes.filter(
+        (attribute) => !counterpart?.attributes.includes(attribute),
+      );
+      return { ...entry, changedAttributes };
+    });
 }
 
 export function getContributionTitle({ proposal, airfieldName }: Contribution): string {

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { ChipGrid } from './ChipGrid';
 import { Chip } from '../../../components/Chip';
-import { Row } from '../../../components/layout';
 import type { Option } from '../../../components/OptionSheet';
 import { Section } from '../../../components/Section';
 import { FACILITIES, FUELS } from '../../../utils/airfieldEditing/details';
@@ -16,7 +15,7 @@ function ChipsField({ name, options }: { name: ListName; options: Option<string>
   const { field } = useController<Record<ListName, string[]>, ListName>({ name });
   return (
     <Section title={t(`airfieldEditing.fields.${name}`)}>
-      <Row isWrapping style={styles.chips}>
+      <ChipGrid>
         {options.map(({ value, label }) => {
           const isSelected = field.value.includes(value);
           const others = field.value.filter((other) => other !== value);
@@ -30,7 +29,7 @@ function ChipsField({ name, options }: { name: ListName; options: Option<string>
             />
           );
         })}
-      </Row>
+      </ChipGrid>
     </Section>
   );
 }
@@ -50,5 +49,3 @@ export function FacilityFields(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

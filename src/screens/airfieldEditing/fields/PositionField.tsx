@@ -7,10 +7,11 @@ import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/forms/FieldError';
 import { IconButton } from '../../../components/IconButton';
 import { Column } from '../../../components/layout';
-import { MapView } from '../../../components/map/MapView';
+import { AirfieldMap } from '../../../components/map/AirfieldMap';
 import { createWaypointMarker } from '../../../components/map/markers';
 import { Text } from '../../../components/Text';
 import { CARD_PADDING } from '../../../components/theme/metrics';
+import { useAirfields } from '../../../state/airfields/guide';
 import { useHomeAirfield } from '../../../state/airfields/myAirfields';
 import type { AirfieldFormValues } from '../../../utils/airfieldEditing/airfieldForm';
 import { formatCoordinates } from '../../../utils/airfields/labels';
@@ -31,10 +32,11 @@ export function useFormPosition(): Coordinates | null {
 }
 
 /** Each tap moves the pin and zooms towards it, until the map shows a single site. */
-export function PositionField(): ReactNode {
+export function PositionField({ showsAirfields }: { showsAirfields?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { control, setValue, clearErrors } = useFormContext<AirfieldFormValues>();
   const { errors } = useFormState({ control });
+  const airfields = useAirfields();
   const home = useHomeAirfield();
   const position = useFormPosition();
   const [isSatellite, setIsSatellite] = useState(false);
@@ -61,12 +63,14 @@ export function PositionField(): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.map}>
-        <MapView
+        <AirfieldMap
+          airfields={showsAirfields ? airfields : []}
           accessibilityLabel={t('airfieldEditing.position.mapLabel')}
           bounds={bounds}
           isSatellite={isSatellite}
           markers={position ? [createWaypointMarker('position', position, label)] : []}
           onPress={placePin}
+          onPinPress={(pin) => placePin(pin.position)}
           onBoundsChange={(newBounds) => (visibleBounds.current = newBounds)}
         />
         <Column gap={8} style={styles.buttons}>

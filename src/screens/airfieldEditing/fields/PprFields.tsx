@@ -3,9 +3,10 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ChipGrid } from './ChipGrid';
 import { DetailField } from './DetailField';
 import { Card, ListCard } from '../../../components/Card';
-import { Chip, ChipRow } from '../../../components/Chip';
+import { Chip } from '../../../components/Chip';
 import { SelectField } from '../../../components/forms/choiceFields';
 import type { AirfieldFormValues } from '../../../utils/airfieldEditing/airfieldForm';
 import { FORM_URL_PLACEHOLDERS } from '../../../utils/ppr/formUrl';
@@ -39,11 +40,11 @@ export function PprFields(): ReactNode {
           placeholder={t('airfieldEditing.placeholders.url')}
           hint={t('airfieldEditing.hints.pprFormUrlTemplate')}
         />
-        <ChipRow>
+        <ChipGrid>
           {FORM_URL_PLACEHOLDERS.map((name) => (
             <Chip key={name} label={`{${name}}`} onPress={() => appendToTemplate(`{${name}}`)} />
           ))}
-        </ChipRow>
+        </ChipGrid>
       </Card>
     </>
   );

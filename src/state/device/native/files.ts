@@ -1,11 +1,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileService } from '../files';
 
 const A4_LANDSCAPE_POINTS = { width: 842, height: 595 };
+
+const IMAGE_PICKER_OPTIONS = {
+  // Compression lets a camera photo upload within the request timeout.
+  quality: 0.6,
+  // Converts an iPhone's HEIC photo to JPEG.
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
 
 export const nativeFiles: FileService = {
   async pickFile() {
@@ -16,7 +27,7 @@ export const nativeFiles: FileService = {
   },
 
   async pickImage() {
-    const asset = (await getDocumentAsync({ type: ['image/jpeg', 'image/png'] })).assets?.[0];
+    const asset = (await launchImageLibraryAsync(IMAGE_PICKER_OPTIONS)).assets?.[0];
     return asset ? new File(asset.uri) : null;
   },
 

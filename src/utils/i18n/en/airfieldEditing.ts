@@ -53,13 +53,13 @@ export const airfieldEditing = {
   },
   hints: {
     landingFeeGbp: 'For a light single. Enter 0 if it’s free.',
-    pprFormUrlTemplate: 'Chocks fills in the pilot’s details where the address has these:',
+    pprFormUrlTemplate: 'Add these to fill the form in for the pilot:',
     webcamUrl: 'A link to the picture, or to its page',
   },
   position: {
     mapLabel: 'Map for placing the airfield',
     prompt: 'Tap the map to place the airfield',
-    move: 'Tap again to move it',
+    move: 'Tap the map to move it',
   },
   runways: {
     new: 'New runway',
@@ -89,7 +89,7 @@ export const airfieldEditing = {
   settings: {
     title: 'Settings',
     autoAccept: 'Accept PPR automatically',
-    autoAcceptCaption: 'Paused while every runway is closed',
+    autoAcceptCaption: 'Unless every runway is closed',
     private: 'Private airfield',
     privateCaption: 'Only pilots you approve can see it',
 
