@@ -63,8 +63,13 @@ class UserConsumer(AsyncWebsocketConsumer):
         await asyncio.sleep(delay_seconds)
         await self.close(UNAUTHORISED_CLOSE_CODE)
 
-    async def forward_event(self, message: dict[str, Any]) -> None:
-        await self.send(message["text"])
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base class switches threads for each message, to close old database connections.
+        # Forwarding uses none, and is the most frequent message.
+        if message["type"] == "forward_event":
+            await self.send(message["text"])
+        else:
+            await super().dispatch(message)
 
     async def close_socket(self, message: dict[str, Any]) -> None:
         await self.close(UNAUTHORISED_CLOSE_CODE)
