@@ -40,7 +40,11 @@ def create_syndicate(*, user: User, id: UUID, **settings: Any) -> None:
 
 @transaction.atomic
 def update_syndicate(*, user: User, syndicate_id: UUID, **values: Any) -> None:
-    require_admin(lock_syndicate(user, syndicate_id))
+    membership = lock_syndicate(user, syndicate_id)
+    require_admin(membership)
+    opening_reading = membership.syndicate.opening_meter_reading
+    if values.get("opening_meter_reading", opening_reading) != opening_reading:
+        values["opening_date"] = get_uk_today()
     Syndicate.objects.filter(id=syndicate_id).update(**values)
 
 
@@ -79,7 +83,7 @@ def end_membership(membership: Membership) -> None:
     """Release the member's coming bookings. Nobody can join after the last member has left."""
     syndicate = membership.syndicate
     syndicate.bookings.filter(
-        member_id=membership.user_id, kind=Booking.Kind.FLIGHT, ends_at__gt=timezone.now()
+        member_id=membership.user_id, kind=Booking.Kind.FLIGHT, starts_at__gt=timezone.now()
     ).delete()
     membership.delete()
     if not syndicate.memberships.exists():

@@ -14,7 +14,7 @@ from dev.demo.accounts import get_demo_user
 from dev.demo.flights import GROUP_AIRCRAFT, OTHER_MEMBER_HOURS, build_flights, load_airfields
 from dev.demo.records import get_demo_id
 
-INVITE_CODE = "HANGAR28"
+INVITE_CODE = "TEAM2468"
 FUEL_PRICE_GBP = Decimal("2.20")
 OPENING_AIRFRAME_HOURS = Decimal("7214.3")
 HOURS_TO_CHECK = Decimal("18.4")

@@ -42,12 +42,14 @@ export function AircraftCard({ syndicate, hasChevron }: AircraftCardProps): Reac
   return (
     <SummaryCard gap={8}>
       <Row>
-        <Text variant="title" numberOfLines={1} style={{ maxWidth: '60%' }}>
-          {syndicate.registration}
-        </Text>
-        <Text variant="caption" align="right" style={{ flex: 1 }}>
-          {joinDetails(syndicate.aircraftType, describeRate(syndicate))}
-        </Text>
+        <Row flex={1} gap={0} justify="space-between" isWrapping style={{ columnGap: 8 }}>
+          <Text variant="title" numberOfLines={1}>
+            {syndicate.registration}
+          </Text>
+          <Text variant="caption">
+            {joinDetails(syndicate.aircraftType, describeRate(syndicate))}
+          </Text>
+        </Row>
         {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
       </Row>
       <StatRow>

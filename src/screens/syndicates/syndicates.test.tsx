@@ -4,6 +4,7 @@ import { buildAircraft, buildFlight } from '../../../test/builders';
 import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
 import { startServer } from '../../../test/server/startServer';
 import { buildCharge, buildSyndicate } from '../../../test/syndicates';
+import { queueCharge } from '../../state/syndicates/charges';
 
 const TODAY = '2027-01-08';
 
@@ -72,6 +73,15 @@ test('editing an entry from before joining does not bill it', async () => {
   await saveFlight();
 
   expect(logbook.getRecords('flight')[0].syndicateFlightId).toBeNull();
+});
+
+test('signing out warns of a flight that the syndicate has not received', async () => {
+  await queueCharge({ ...buildCharge(), syndicateId: 'left' });
+  await renderAsMember({ tab: 'Account', flight: [buildFlight({ syndicateFlightId: 'charge' })] });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^1 change hasn’t been backed up/)).toBeOnTheScreen();
 });
 
 test('the legs of a day out are logged as one syndicate flight', async () => {

@@ -1,5 +1,7 @@
 import pytest
 
+from chocks.syndicates.models import Syndicate
+
 
 @pytest.mark.parametrize(
     ("rate", "meter_end", "fuel_paid", "expected_cost"),
@@ -103,6 +105,15 @@ def test_flight_before_the_opening_reading_adds_no_hours(member):
     member.log_flight(date="2027-01-02", meterStart="99", meterEnd="100")
 
     assert get_hours(member) == ["100.00", "800.00", "5000.00", "20.00"]
+
+
+def test_new_opening_figures_restart_the_hours(admin):
+    Syndicate.objects.update(opening_date="2026-01-01")
+    admin.log_flight()
+
+    admin.update_settings(openingMeterReading="101.2", openingEngineHours="0")
+
+    assert get_hours(admin) == ["101.20", "0.00", "5000.00", "20.00"]
 
 
 def test_hours_without_an_opening_figure_are_unknown(admin):

@@ -105,6 +105,14 @@ def test_leaving_releases_coming_bookings(admin, member):
     assert admin.list_bookings() == []
 
 
+def test_leaving_keeps_a_booking_in_progress(admin, member):
+    member.create_booking(startsAt="2027-01-08T08:00Z")
+
+    member.remove_member(member)
+
+    assert len(admin.list_bookings()) == 1
+
+
 def test_leaving_keeps_the_aircraft_hours(admin, member):
     member.log_flight()
 

@@ -37,7 +37,10 @@ class UpcomingBookingsView(UserView):
     @extend_schema(responses=BookingSerializer(many=True))
     def get(self, request: Request) -> Response:
         upcoming = Booking.objects.select_related("member", "syndicate").filter(
-            member=self.user, kind=Booking.Kind.FLIGHT, ends_at__gt=timezone.now()
+            member=self.user,
+            syndicate__memberships__user=self.user,
+            kind=Booking.Kind.FLIGHT,
+            ends_at__gt=timezone.now(),
         )
         return self.respond_with_page(upcoming, BookingSerializer)
 

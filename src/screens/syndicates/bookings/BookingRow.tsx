@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { useProfile } from '../../../state/account/profile';
-import { joinDetails } from '../../../utils/format/text';
 import { formatPeriod, getBookingTitle } from '../../../utils/syndicates/labels';
 import type { Booking } from '../../../utils/syndicates/types';
 
@@ -16,7 +15,7 @@ export function BookingRow({ booking, ...row }: BookingRowProps): ReactNode {
     <ListRow
       icon={booking.kind === 'maintenance' ? 'wrench-outline' : 'airplane'}
       title={getBookingTitle(booking, userId)}
-      caption={joinDetails(formatPeriod(booking), booking.note)}
+      caption={`${formatPeriod(booking)}\n${booking.note}`.trim()}
       {...row}
     />
   );

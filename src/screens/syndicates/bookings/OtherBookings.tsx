@@ -15,7 +15,7 @@ interface OtherBookingsProps {
   values: PeriodValues;
 }
 
-/** Who else has the aircraft on the days in `values`, with each clash marked. */
+/** Who else has the aircraft on the days in `values`, with the clashes first. */
 export function OtherBookings({ syndicateId, bookingId, values }: OtherBookingsProps): ReactNode {
   const { t } = useTranslation();
   const { startDate, endDate } = values;
@@ -34,7 +34,7 @@ export function OtherBookings({ syndicateId, bookingId, values }: OtherBookingsP
   return (
     <Section title={t('syndicates.bookings.alsoBooked')}>
       <ListCard>
-        {otherBookings.map((booking) => (
+        {[...new Set([...clashes, ...otherBookings])].map((booking) => (
           <BookingRow
             key={booking.id}
             booking={booking}

@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useLinkedEntries } from '../../../state/syndicates/charges';
+import { useChargeSyncQuery } from '../../../state/syndicates/syndicateSync';
 import type { Schemas } from '../../../utils/api/types';
 import { describeChange, getPersonName } from '../../../utils/syndicates/labels';
 import { formatDate } from '../../../utils/time/plainDates';
@@ -15,6 +16,7 @@ import { FlightRow } from '../../logbook/FlightRow';
 export function EntriesSection({ chargeId }: { chargeId: string }): ReactNode {
   const { t } = useTranslation();
   const entries = useLinkedEntries(chargeId);
+  useChargeSyncQuery();
   if (entries.length === 0) return null;
   return (
     <Section title={t('syndicates.log.entries')}>
