@@ -23,6 +23,7 @@ const SITE_RADIUS_NM = 0.75;
 const REGION_RADIUS_NM = 25;
 const NM_PER_LATITUDE_DEGREE = 60;
 const ZOOM_FACTOR_PER_TAP = 6;
+const PIN_Z_INDEX = 10;
 
 /** The position in the surrounding airfield form, or null before one is chosen. */
 export function useFormPosition(): Coordinates | null {
@@ -59,7 +60,11 @@ export function PositionField({ showsAirfields }: { showsAirfields?: boolean }):
     }
   }
 
-  const label = t('airfieldEditing.fields.latitude');
+  const marker = position && {
+    ...createWaypointMarker('position', position, ''),
+    accessibilityLabel: t('airfieldEditing.fields.latitude'),
+    zIndex: PIN_Z_INDEX,
+  };
   return (
     <Card style={styles.card}>
       <View style={styles.map}>
@@ -68,7 +73,7 @@ export function PositionField({ showsAirfields }: { showsAirfields?: boolean }):
           accessibilityLabel={t('airfieldEditing.position.mapLabel')}
           bounds={bounds}
           isSatellite={isSatellite}
-          markers={position ? [createWaypointMarker('position', position, label)] : []}
+          markers={marker ? [marker] : []}
           onPress={placePin}
           onPinPress={(pin) => placePin(pin.position)}
           onBoundsChange={(newBounds) => (visibleBounds.current = newBounds)}
