@@ -1,5 +1,6 @@
 import { createAirfield, openAirfield } from './support/airfields';
 import { expect, test } from './support/phone';
+import { openStationScreen, uploadReading } from './support/weatherStation';
 
 // The server's end-to-end settings fix the present weather at 270/15G22 and QNH 1020.
 async function openWeather(openPhone) {
@@ -34,4 +35,15 @@ test('the last snapshot is shown after a restart without signal', async ({ openP
 
   await expect(phone.getText('270° 15 kt, gusting 22')).toBeVisible();
   await expect(phone.getText(/^Offline – last updated .*\d\d:\d\d$/)).toBeVisible();
+});
+
+test('a reading from the operator’s station becomes the pilot’s wind', async ({ openPhone }) => {
+  const { operator, airfield } = await openStationScreen(openPhone);
+  await operator.pressButton('Connect a station');
+  await uploadReading(operator, 'winddir=50&windspeedmph=11.5');
+
+  const pilot = await openPhone();
+  await openAirfield(pilot, airfield.name);
+
+  await expect(pilot.getText('06 into wind')).toBeVisible();
 });

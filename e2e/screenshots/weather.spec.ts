@@ -1,6 +1,7 @@
 import { createAirfield, openAirfield } from '../support/airfields';
 import { captureScreen, scrollScreen } from '../support/captureScreen';
 import { type Phone, test } from '../support/phone';
+import { openStationScreen, uploadReading } from '../support/weatherStation';
 
 /** Passes each later weather response through `editSnapshot`. */
 async function interceptWeather(phone: Phone, editSnapshot) {
@@ -70,4 +71,17 @@ test('weather without runways or elevation', async ({ openPhone }) => {
   await phone.pressButton('Weather');
   await phone.getText('Suggested runway').waitFor();
   await captureScreen(phone, 'weather-sparse');
+});
+
+test('weather station', async ({ openPhone }) => {
+  const { operator } = await openStationScreen(openPhone);
+  await operator.getText('Connect a station').waitFor();
+  await captureScreen(operator, 'station-empty');
+  await operator.pressButton('Connect a station');
+  await operator.getText('Station ID').waitFor();
+  await captureScreen(operator, 'station-key');
+  await uploadReading(operator, 'winddir=250&windspeedmph=12&tempf=45&dewptf=38&baromin=30.1');
+  await operator.returnToForeground();
+  await operator.getText('Barometer').waitFor();
+  await captureScreen(operator, 'station-reading');
 });

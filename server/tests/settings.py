@@ -17,5 +17,7 @@ STORAGES = {
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_BROKER_URL = "memory://"
 
+# The only source that a request reaches without credentials.
+FORECAST_SOURCE = dev_settings.SAMPLE_SOURCES["FORECAST_SOURCE"]
 # Credentials in the environment must not reach the tests.
 OPEN_METEO_API_KEY = FUEL_FINDER_CLIENT_ID = FUEL_FINDER_CLIENT_SECRET = LANGUAGE_MODEL_URL = ""

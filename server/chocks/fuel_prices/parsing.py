@@ -28,12 +28,18 @@ def parse_records(records: list[Record], parse_record: Callable[[Record], Row]) 
     return rows
 
 
+def parse_name(record: Record) -> str:
+    """Prefix the brand, which many trading names omit."""
+    name, brand = record["trading_name"].strip(), (record.get("brand_name") or "").strip()
+    return name if brand.lower() in name.lower() else f"{brand} {name}".strip()
+
+
 def parse_forecourt(record: Record) -> Forecourt:
     location = record["location"]
     address_parts = [location.get(name) for name in ("address_line_1", "city")]
     return Forecourt(
         id=record["node_id"],
-        name=(record.get("trading_name") or record["brand_name"]).strip(),
+        name=parse_name(record),
         address=", ".join(part.strip() for part in address_parts if part) or None,
         latitude=float(location["latitude"]),
         longitude=float(location["longitude"]),

@@ -94,6 +94,36 @@ test('missing cloud and thermal data is not shown as a clear, still day', async 
   expect(screen.getAllByText(/^No (cloud|thermal) forecast is available/)).toHaveLength(2);
 });
 
+test('the lowest ceiling ignores hours that have passed', async () => {
+  const hours = [
+    buildHour('2027-01-08T09:00:00Z', { cloudLevels: [{ heightFt: 400, coverPercent: 100 }] }),
+    buildHour('2027-01-08T14:00:00Z', { cloudLevels: [{ heightFt: 1200, coverPercent: 100 }] }),
+  ];
+  await openWeather({ forecast: buildForecast({ hours }) });
+
+  await pressControl('tab', 'Today');
+
+  expect(screen.getByText('Ceiling 1,200 ft or lower at 14:00')).toBeOnTheScreen();
+});
+
+test('a day of the week gives its best runway', async () => {
+  const days = [
+    {
+      date: '2027-01-09',
+      weatherCode: 61,
+      minTemperatureC: 1,
+      maxTemperatureC: 6,
+      daylightWinds: [buildWind(110, 14)],
+    },
+  ];
+  await openWeather({ forecast: buildForecast({ days }) });
+
+  await pressControl('tab', '7 days');
+
+  expect(screen.getByText('7 kt')).toBeOnTheScreen();
+  expect(screen.getByText('on 08')).toBeOnTheScreen();
+});
+
 test('a webcam image is shown', async () => {
   await openWeather({}, { webcamUrl: 'https://popham.example/cam.jpg' });
 

@@ -27,13 +27,17 @@ interface ThermalSummary {
   maxHeightFt: number;
 }
 
+export function listRemainingHours(hours: ForecastHour[], nowMs: number): ForecastHour[] {
+  return hours.filter(({ startsAt }) => Date.parse(startsAt) + MS_PER_HOUR > nowMs);
+}
+
 /** Groups `hours` by UK date, omitting a day whose last hour has ended. */
 export function groupRemainingDays(
   hours: ForecastHour[],
   nowMs: number,
 ): [string, ForecastHour[]][] {
-  return [...groupBy(hours, ({ startsAt }) => getUkDate(startsAt))].filter(([, dayHours]) =>
-    dayHours.some(({ startsAt }) => Date.parse(startsAt) + MS_PER_HOUR > nowMs),
+  return [...groupBy(hours, ({ startsAt }) => getUkDate(startsAt))].filter(
+    ([, dayHours]) => listRemainingHours(dayHours, nowMs).length > 0,
   );
 }
 

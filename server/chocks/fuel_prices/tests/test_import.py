@@ -112,6 +112,15 @@ def test_numbers_sent_as_strings_are_accepted(service):
     assert FuelPrice.objects.get().pence_per_litre == 120
 
 
+@pytest.mark.parametrize("trading_name", ["CROSSWAYS", "ESSO CROSSWAYS"])
+def test_name_includes_the_brand_once(service, trading_name):
+    service.add_forecourt(trading_name, brand_name="ESSO")
+
+    refresh_fuel_prices()
+
+    assert Forecourt.objects.get().name == "ESSO CROSSWAYS"
+
+
 def test_nothing_is_requested_without_credentials(service, settings):
     settings.FUEL_FINDER_CLIENT_ID = ""
 

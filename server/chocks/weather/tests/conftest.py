@@ -3,6 +3,7 @@ import pytest
 from chocks.airfields.tests.factories import AirfieldFactory
 from chocks.weather.forecasts.open_meteo import FREE_URL
 from chocks.weather.tests.responses import NOW, THERMAL_BODY, build_forecast_body
+from config.settings.base import FORECAST_SOURCE
 
 
 @pytest.fixture(autouse=True)
@@ -17,7 +18,8 @@ def thermal_route(respx_mock):
 
 
 @pytest.fixture(autouse=True)
-def forecast_route(respx_mock):
+def forecast_route(respx_mock, settings):
+    settings.FORECAST_SOURCE = FORECAST_SOURCE
     route = respx_mock.get(FREE_URL, params__contains={"forecast_days": 7})
     return route.respond(json=build_forecast_body())
 

@@ -15,6 +15,7 @@ import {
   type CloudAmount,
   findLowestCeiling,
   listCloudBands,
+  listRemainingHours,
 } from '../../../utils/weather/dayForecast';
 import type { ForecastHour } from '../../../utils/weather/types';
 
@@ -82,7 +83,7 @@ function CloudLegend(): ReactNode {
   );
 }
 
-export function CloudCard({ hours }: { hours: ForecastHour[] }): ReactNode {
+export function CloudCard({ hours, nowMs }: { hours: ForecastHour[]; nowMs: number }): ReactNode {
   const { t } = useTranslation();
   if (hours.every(({ cloudLevels }) => cloudLevels.length === 0)) {
     return (
@@ -91,7 +92,7 @@ export function CloudCard({ hours }: { hours: ForecastHour[] }): ReactNode {
       </Card>
     );
   }
-  const ceiling = findLowestCeiling(hours);
+  const ceiling = findLowestCeiling(listRemainingHours(hours, nowMs));
   const summary = ceiling
     ? t('weather.today.lowestCeiling', {
         height: joinMeasurement(formatAltitude(ceiling.heightFt)),

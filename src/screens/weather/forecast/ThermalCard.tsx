@@ -13,8 +13,8 @@ import { formatClockTime } from '../../../utils/time/clockTimes';
 import { summariseThermals } from '../../../utils/weather/dayForecast';
 import type { ForecastHour } from '../../../utils/weather/types';
 
-// Leaves room for the label above the tallest bar.
-const AXIS_HEADROOM = 1.15;
+// Leaves room for the row of labels above the tallest bar.
+const AXIS_HEADROOM = 1.25;
 
 function ThermalColumn({ hour: { thermal }, width, hasLabel, getY }: HourColumn): ReactNode {
   const { colors } = useTheme();
@@ -30,7 +30,12 @@ function ThermalColumn({ hour: { thermal }, width, hasLabel, getY }: HourColumn)
         fill={colors.chartBar}
       />
       {hasLabel && (
-        <ChartLabel x={width / 2} y={y - 5} fill={colors.text} fontFamily={fonts.semiBold}>
+        <ChartLabel
+          x={width / 2}
+          y={getY(Infinity) + 13}
+          fill={colors.text}
+          fontFamily={fonts.semiBold}
+        >
           {thermal ? formatNumber(thermal.strengthKt, 1) : '?'}
         </ChartLabel>
       )}

@@ -40,7 +40,7 @@ export function TodayView({ airfield, snapshot, nowMs }: WeatherViewProps): Reac
         title={t('weather.today.cloud')}
         detail={describeSource({ source: 'forecast', time: forecast.fetchedAt }, nowMs)}
       >
-        <CloudCard hours={hours} />
+        <CloudCard hours={hours} nowMs={nowMs} />
       </Section>
       <Section title={t('weather.today.thermals')}>
         <ThermalCard hours={hours} />

@@ -1,24 +1,15 @@
-import { setStringAsync as copyToClipboard } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../../components/Card';
+import { copyText } from '../../../components/clipboard';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
-import { showErrorToast, showToast } from '../../../components/toast';
 import { useUploadAddress } from '../../../state/weather/stations';
 
 function CopyableRow({ label, value }: { label: string; value: string }): ReactNode {
   const { t } = useTranslation();
-
-  function copyValue(): void {
-    copyToClipboard(value).then(
-      () => showToast(t('weather.station.copied', { label })),
-      showErrorToast,
-    );
-  }
-
   return (
     <ListRow
       title={label}
@@ -28,7 +19,7 @@ function CopyableRow({ label, value }: { label: string; value: string }): ReactN
           variant="tile"
           icon="content-copy"
           label={t('weather.station.copy', { label })}
-          onPress={copyValue}
+          onPress={() => copyText(value, t('weather.station.copied', { label }))}
         />
       }
     />
