@@ -5,15 +5,14 @@ import { FlyOutGate, type FlyOutProps } from './FlyOutGate';
 import { FlyOutInviteCard } from './FlyOutInviteCard';
 import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
-import { requestConfirmation } from '../../components/confirmation';
 import { LinkButton } from '../../components/LinkButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { showErrorToast, showToast } from '../../components/toast';
 import { useRemoveMemberMutation } from '../../state/flyOuts/flyOuts';
 import { describeMember, type FlyOutMember, getMemberLabel } from '../../utils/flyOuts/flyOuts';
 import type { ScreenProps } from '../navigation/types';
+import { runDestructiveAction } from '../syndicates/destructiveActions';
 
 function RemoveButton({ flyOutId, member }: { flyOutId: string; member: FlyOutMember }): ReactNode {
   const { t } = useTranslation();
@@ -22,16 +21,13 @@ function RemoveButton({ flyOutId, member }: { flyOutId: string; member: FlyOutMe
 
   async function confirmRemoval(): Promise<void> {
     if (removal.isPending) return;
-    const isConfirmed = await requestConfirmation({
+    await runDestructiveAction({
       title: t('flyOuts.remove.title', { name }),
       message: t('flyOuts.remove.message'),
-      confirmLabel: t('flyOuts.remove.action'),
-      isDestructive: true,
+      label: t('flyOuts.remove.action'),
+      doneMessage: t('flyOuts.remove.done', { name }),
+      sendRequest: () => removal.mutateAsync(member.id),
     });
-    if (isConfirmed)
-      removal
-        .mutateAsync(member.id)
-        .then(() => showToast(t('flyOuts.remove.done', { name })), showErrorToast);
   }
 
   return (

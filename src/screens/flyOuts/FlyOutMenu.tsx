@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FlyOutProps } from './FlyOutGate';
-import { requestConfirmation } from '../../components/confirmation';
 import { MenuButton, type MenuItem } from '../../components/MenuButton';
-import { showErrorToast, showToast } from '../../components/toast';
 import { useCancelFlyOutMutation, useLeaveFlyOutMutation } from '../../state/flyOuts/flyOuts';
+import { runDestructiveAction } from '../syndicates/destructiveActions';
 
 export function FlyOutMenu({ flyOut, ownMember }: FlyOutProps): ReactNode {
   const { t } = useTranslation();
@@ -16,20 +15,16 @@ export function FlyOutMenu({ flyOut, ownMember }: FlyOutProps): ReactNode {
   const cancel = useCancelFlyOutMutation(flyOutId);
   const isOrganiser = ownMember.userId === flyOut.organiserId;
 
-  async function confirmExit(kind: 'leave' | 'handOver' | 'cancel'): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmExit(kind: 'leave' | 'handOver' | 'cancel'): Promise<void> {
+    return runDestructiveAction({
       title: t(`flyOuts.${kind}.title`),
       message: t(`flyOuts.${kind}.message`),
-      confirmLabel: t(`flyOuts.${kind}.action`),
+      label: t(`flyOuts.${kind}.action`),
       cancelLabel: t('flyOuts.keep'),
-      isDestructive: true,
+      doneMessage: t(`flyOuts.${kind}.done`),
+      sendRequest: () => (kind === 'cancel' ? cancel.mutateAsync() : leave.mutateAsync(ownMember.id)),
+      onDone: () => navigation.isFocused() && navigation.goBack(),
     });
-    if (!isConfirmed) return;
-    const request = kind === 'cancel' ? cancel.mutateAsync() : leave.mutateAsync(ownMember.id);
-    request.then(() => {
-      showToast(t(`flyOuts.${kind}.done`));
-      if (navigation.isFocused()) navigation.goBack();
-    }, showErrorToast);
   }
 
   const items: (MenuItem | false)[] = [
