@@ -11,6 +11,8 @@ function getMarker(phone, registration) {
 }
 
 async function expectMarkerToMove(marker) {
+  // The camera refits when an aircraft appears, which also moves the marker.
+  await (await marker.elementHandle()).waitForElementState('stable');
   const initialBox = await marker.boundingBox();
   await expect.poll(() => marker.boundingBox(), { timeout: 30_000 }).not.toEqual(initialBox);
 }
@@ -36,8 +38,7 @@ test('two members who share see both markers update within 30 seconds', async ({
     getMarker(phone, 'G-LEAD'),
     getMarker(phone, 'G-WING'),
   ]);
-  // The camera refits when an aircraft appears. A trial click waits until its marker is at rest.
-  for (const marker of markers) await marker.click({ trial: true });
+  for (const marker of markers) await marker.waitFor();
 
   await Promise.all(markers.map(expectMarkerToMove));
 });

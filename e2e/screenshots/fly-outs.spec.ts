@@ -21,6 +21,9 @@ test('live Fly-Out', async ({ openPhone }) => {
   await startSharing(phone);
   await phone.pressButton(/^G-DEMO You/);
   await captureScreen(phone, 'fly-outs/sharing');
+  await phone.pressButton('Enlarge the map');
+  await captureScreen(phone, 'fly-outs/enlarged');
+  await phone.pressButton('Show the list');
   await scrollScreen(phone);
   await captureScreen(phone, 'fly-outs/live-end');
   await phone.pressButton(/^Inbound today/);

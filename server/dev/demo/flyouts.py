@@ -10,13 +10,15 @@ from chocks.accounts.models import User
 from chocks.airfields.models import Airfield
 from chocks.core.uk_time import get_uk_day_bounds, get_uk_today
 from chocks.flyouts.models import FlyOut
+from chocks.flyouts.tasks import delete_past_fly_outs
 from chocks.ppr.models import Ppr
 from dev.demo.accounts import get_demo_email, get_demo_user
 from dev.demo.records import get_demo_id
 
 DESTINATION_ICAO = "EGHN"
 FLY_OUT_ID = get_demo_id("fly-out")
-INVITE_CODE = "SAND23"
+LATER_FLY_OUT_ID = get_demo_id("later-fly-out")
+INVITE_CODE = "SEA234"
 
 
 class DemoAircraft(NamedTuple):
@@ -60,7 +62,6 @@ def limit_to_today(instant: datetime) -> datetime:
 
 
 def load_fly_out(destination: Airfield) -> None:
-    FlyOut.objects.filter(id=FLY_OUT_ID, date__lt=get_uk_today()).delete()
     fly_out, is_created = FlyOut.objects.get_or_create(
         id=FLY_OUT_ID,
         defaults={
@@ -77,6 +78,19 @@ def load_fly_out(destination: Airfield) -> None:
         for aircraft in FLY_OUT_AIRCRAFT:
             user = get_aircraft_user(aircraft)
             fly_out.members.create(user=user, registration=aircraft.registration)
+
+
+def load_later_fly_out() -> None:
+    details = {
+        "destination": Airfield.objects.get(icao="EGBP"),
+        "date": get_uk_today() + timedelta(days=9),
+        "organiser": get_demo_user("admin"),
+        "invite_code": "KEM234",
+    }
+    fly_out, is_created = FlyOut.objects.get_or_create(id=LATER_FLY_OUT_ID, defaults=details)
+    if is_created:
+        fly_out.members.create(user=fly_out.organiser)
+        fly_out.members.create(user=get_demo_user("pilot"), registration="G-DEMO")
 
 
 def load_ppr(destination: Airfield, pilot: User, registration: str, **details: str) -> None:
@@ -100,7 +114,9 @@ def load_ppr(destination: Airfield, pilot: User, registration: str, **details: s
 def load_demo_data() -> None:
     """Recreate the rows on each new day. Within a day, a user's changes to them are kept."""
     destination = Airfield.objects.get(icao=DESTINATION_ICAO)
+    delete_past_fly_outs()
     load_fly_out(destination)
+    load_later_fly_out()
     load_ppr(destination, get_demo_user("pilot"), "G-DEMO", aircraft_type="PA-28", origin="Popham")
     for aircraft in INBOUND_AIRCRAFT:
         details = {"aircraft_type": aircraft.aircraft_type, "origin": aircraft.origin}

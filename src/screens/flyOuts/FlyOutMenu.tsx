@@ -22,7 +22,8 @@ export function FlyOutMenu({ flyOut, ownMember }: FlyOutProps): ReactNode {
       label: t(`flyOuts.${kind}.action`),
       cancelLabel: t('flyOuts.keep'),
       doneMessage: t(`flyOuts.${kind}.done`),
-      sendRequest: () => (kind === 'cancel' ? cancel.mutateAsync() : leave.mutateAsync(ownMember.id)),
+      sendRequest: () =>
+        kind === 'cancel' ? cancel.mutateAsync() : leave.mutateAsync(ownMember.id),
       onDone: () => navigation.isFocused() && navigation.goBack(),
     });
   }

@@ -52,6 +52,7 @@ function LiveFlyOut(props: FlyOutProps): ReactNode {
 
   return (
     <LiveMapScreen
+      isLive={isToday}
       destination={destination}
       fleet={fleet}
       selectedId={selectedId}

@@ -38,14 +38,14 @@ export function MemberAircraftRow({
       </View>
       <Column flex={1}>
         <Row>
-          <Row flex={1} gap={0} align="baseline" isWrapping style={styles.names}>
+          <View style={styles.names}>
             <Text variant="bodyStrong" numberOfLines={1}>
               {label}
             </Text>
             <Text variant="caption" numberOfLines={1}>
               {describeMember(member, isOwn)}
             </Text>
-          </Row>
+          </View>
           {progress && <ProgressStatus progress={progress} />}
           {!progress && isSharingKnown && <Badge label={t('positions.notSharing')} />}
         </Row>
@@ -63,5 +63,5 @@ export function MemberAircraftRow({
 const styles = StyleSheet.create({
   row: { paddingVertical: 10 },
   tile: { padding: 5, borderRadius: radii.tile },
-  names: { columnGap: 6 },
+  names: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 });

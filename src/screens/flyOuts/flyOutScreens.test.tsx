@@ -48,7 +48,7 @@ async function openInbound(role, arrivals) {
 test('a row shows ETA, height, speed and distance to go', async () => {
   await openFlyOut();
 
-  expect(await screen.findByRole('button', { name: /^G-FRND Amy/ })).toHaveTextContent(
+  expect(await screen.findByRole('button', { name: 'G-FRND' })).toHaveTextContent(
     /ETA 12:19.*2,500 ft.*90 kt.*30 nm to go/,
   );
 });

@@ -12,7 +12,7 @@ import { MIN_TOUCH_SIZE } from '../../components/theme/metrics';
 import { useTheme } from '../../components/theme/theme';
 import { Touchable } from '../../components/Touchable';
 import { joinDetails } from '../../utils/format/text';
-import type { InboundAircraft } from '../../utils/inbound/timeline';
+import { type InboundAircraft, isOnTime } from '../../utils/inbound/timeline';
 import { formatClockTime } from '../../utils/time/clockTimes';
 import { AircraftSymbol } from '../positions/AircraftSymbol';
 import { ProgressFigures, ProgressStatus } from '../positions/ProgressFigures';
@@ -49,6 +49,18 @@ function TimelineEntry({ timestampMs, color, symbol, children }: TimelineEntryPr
   );
 }
 
+function ArrivalStatus({ aircraft }: { aircraft: InboundAircraft }): ReactNode {
+  const { t } = useTranslation();
+  if (aircraft.arrival.landedAt) return <Badge icon="check" label={t('inbound.landed')} />;
+  if (isOnTime(aircraft))
+    return (
+      <Text variant="captionStrong" color="success">
+        {t('inbound.onTime')}
+      </Text>
+    );
+  return aircraft.progress && <ProgressStatus progress={aircraft.progress} />;
+}
+
 function ArrivalSummary({ aircraft }: { aircraft: InboundAircraft }): ReactNode {
   const { t } = useTranslation();
   const { label, arrival, progress, isOwn } = aircraft;
@@ -62,8 +74,7 @@ function ArrivalSummary({ aircraft }: { aircraft: InboundAircraft }): ReactNode 
             {joinDetails(arrival.registration && arrival.aircraftType, isOwn && t('positions.you'))}
           </Text>
         </Text>
-        {progress && <ProgressStatus progress={progress} />}
-        {arrival.landedAt !== null && <Badge tone="success" label={t('inbound.landed')} />}
+        <ArrivalStatus aircraft={aircraft} />
       </Row>
       {progress && <ProgressFigures progress={progress} />}
     </Column>

@@ -64,6 +64,7 @@ function LiveSchedule({ airfield, schedule, banner }: LiveScheduleProps): ReactN
 
   return (
     <LiveMapScreen
+      isLive={schedule.role !== 'observer'}
       destination={airfield}
       fleet={fleet}
       selectedId={selectedId}

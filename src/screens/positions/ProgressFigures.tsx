@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
-import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useUnits } from '../../state/preferences';
 import { UNKNOWN_VALUE } from '../../utils/format/text';
@@ -30,7 +29,7 @@ export function ProgressFigures({ progress }: { progress: Progress }): ReactNode
     },
   ];
   return (
-    <Row gap={0} isWrapping style={styles.figures}>
+    <View style={styles.figures}>
       {figures.map(({ value, unit }) => (
         <Text
           key={unit}
@@ -42,7 +41,7 @@ export function ProgressFigures({ progress }: { progress: Progress }): ReactNode
           <Text variant="caption"> {unit}</Text>
         </Text>
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -68,7 +67,7 @@ export function ProgressStatus({ progress }: { progress: Progress }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  figures: { columnGap: 12 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
   figure: { fontSize: 18, lineHeight: 24 },
   eta: { flexShrink: 0 },
 });

@@ -2,7 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { createAircraftMarker, createCourseLine, isLocated } from './trafficOverlays';
+import {
+  createAircraftMarker,
+  createCourseLine,
+  createRingLabel,
+  isLocated,
+} from './trafficOverlays';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
 import { MapView } from '../../components/map/MapView';
@@ -11,17 +16,19 @@ import { BackButton } from '../../components/Screen';
 import { radii, SCREEN_MARGIN } from '../../components/theme/metrics';
 import { useTheme } from '../../components/theme/theme';
 import { useScreenInsets } from '../../components/useScreenInsets';
+import { useUnits } from '../../state/preferences';
 import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
 import { type Bounds, computeBounds } from '../../utils/geo/bounds';
 import type { Coordinates } from '../../utils/geo/coordinates';
 import type { TrackedAircraft } from '../../utils/positions/progress';
 
-const EMPTY_MAP_RADIUS_NM = 16;
+// A ring gives scale to a map that has no aircraft.
+const RING_RADIUS_NM = 15;
 
 /** Frames `points` when `fitKey` changes. In between, the camera is the user's to move. */
 function useFittedBounds(points: Coordinates[], fitKey: string): Bounds {
-  const bounds = computeBounds(points, points.length > 1 ? 1 : EMPTY_MAP_RADIUS_NM);
+  const bounds = computeBounds(points, points.length > 1 ? 1 : RING_RADIUS_NM);
   const [fit, setFit] = useState({ fitKey, bounds });
   if (fit.fitKey !== fitKey) setFit({ fitKey, bounds });
   return fit.bounds;
@@ -46,6 +53,7 @@ export function TrafficMap({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useScreenInsets();
+  const units = useUnits();
   const [fitCount, setFitCount] = useState(0);
   const fitCamera = (): void => setFitCount((count) => count + 1);
 
@@ -62,16 +70,25 @@ export function TrafficMap({
     createCourseLine(aircraft, { destination, isSelected: aircraft.id === selectedId, colors }),
   );
 
+  const hasRing = located.length === 0;
+  const ring = { id: 'ring', centre: destination, radiusNm: RING_RADIUS_NM, color: colors.link };
+
   return (
     <View style={StyleSheet.absoluteFill} onLayout={fitCamera}>
       <MapView
         accessibilityLabel={t('positions.map')}
         bounds={bounds}
-        padding={{ top: insets.top + 60, right: 44, bottom: radii.sheet + 30, left: 44 }}
+        padding={{
+          top: insets.top + (hasRing ? 0 : 60),
+          right: 44,
+          bottom: radii.sheet + (hasRing ? 16 : 30),
+          left: 44,
+        }}
+        circles={hasRing ? [ring] : []}
         lines={lines}
         markers={[
           createWaypointMarker(destination.id, destination, getShortName(destination)),
-          ...markers,
+          ...(hasRing ? [createRingLabel(ring, units)] : markers),
         ]}
         onPress={() => onSelect(null)}
       />
@@ -81,7 +98,7 @@ export function TrafficMap({
       <Row style={[styles.controls, { top: insets.top, right: SCREEN_MARGIN }]}>
         <IconButton
           variant="floating"
-          icon="fit-to-screen-outline"
+          icon="image-filter-center-focus"
           label={t('positions.fitMap')}
           onPress={fitCamera}
         />

@@ -1,8 +1,9 @@
 import { AircraftSymbol } from './AircraftSymbol';
-import { LabelledMarker } from '../../components/map/markers';
-import type { MapLine, MapMarker } from '../../components/map/types';
+import { LabelledMarker, MapLabel } from '../../components/map/markers';
+import type { MapCircle, MapLine, MapMarker } from '../../components/map/types';
 import type { Colors } from '../../components/theme/colors';
-import type { Coordinates } from '../../utils/geo/coordinates';
+import { formatDistance, joinMeasurement, type Units } from '../../utils/format/units';
+import { computeDestination, type Coordinates } from '../../utils/geo/coordinates';
 import { truncateLabel } from '../../utils/geo/mapLabels';
 import { t } from '../../utils/i18n';
 import type { Progress, TrackedAircraft } from '../../utils/positions/progress';
@@ -28,6 +29,17 @@ export function createAircraftMarker(aircraft: LocatedAircraft, isSelected: bool
         <AircraftSymbol aircraft={aircraft} size={isSelected ? 42 : 32} />
       </LabelledMarker>
     ),
+  };
+}
+
+export function createRingLabel({ id, centre, radiusNm }: MapCircle, units: Units): MapMarker {
+  const label = joinMeasurement(formatDistance(radiusNm, units));
+  return {
+    id,
+    position: computeDestination(centre, 180, radiusNm),
+    accessibilityLabel: label,
+    contentKey: label,
+    content: <MapLabel text={label} color="link" />,
   };
 }
 

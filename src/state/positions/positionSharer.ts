@@ -12,7 +12,7 @@ import type { LocationConsumer } from '../location/locationSubscription';
 
 export const REPORT_INTERVAL_MS = 15_000;
 // The first fix after a start can be a cached one, from wherever the phone was last used.
-const MAX_FIX_AGE_MS = 60_000;
+const MAX_FIX_AGE_MS = 120_000;
 const FINAL_ERROR_CODES = ['sharing_ended', 'session_expired', 'not_authenticated'];
 
 export interface ReportOutcome {

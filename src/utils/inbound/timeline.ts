@@ -3,6 +3,9 @@ import type { Coordinates } from '../geo/coordinates';
 import { t } from '../i18n';
 import { findPosition, type Position } from '../positions/positions';
 import { computeProgress, type TrackedAircraft } from '../positions/progress';
+import { MS_PER_MINUTE } from '../time/plainDates';
+
+const ON_TIME_TOLERANCE_MS = 2 * MS_PER_MINUTE;
 
 export type Arrival = Schemas['Arrival'];
 export type InboundSchedule = Schemas['InboundSchedule'];
@@ -11,6 +14,11 @@ export interface InboundAircraft extends TrackedAircraft {
   arrival: Arrival;
   /** The landing time once the operator has recorded it, otherwise the ETA of the PPR. */
   timestampMs: number;
+}
+
+export function isOnTime({ progress, timestampMs }: InboundAircraft): boolean {
+  const etaMs = progress?.etaMs ?? null;
+  return etaMs !== null && Math.abs(etaMs - timestampMs) <= ON_TIME_TOLERANCE_MS;
 }
 
 interface TimelineOptions {

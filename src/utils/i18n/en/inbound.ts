@@ -6,6 +6,7 @@ export const inbound = {
   arrivals: 'Arrivals',
   ukTime: 'UK time',
   now: 'Now',
+  onTime: 'On time',
   landed: 'Landed',
   unknownAircraft: 'Aircraft',
   from: 'From {{origin}}',

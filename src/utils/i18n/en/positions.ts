@@ -22,6 +22,8 @@ export const positions = {
     confirm: 'Share here',
   },
   map: 'Live map',
+  expandMap: 'Enlarge the map',
+  collapseMap: 'Show the list',
   fitMap: 'Show all aircraft',
   marker: '{{label}} on the map',
   staleMarker: '{{label}}, last known position',
