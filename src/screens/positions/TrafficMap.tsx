@@ -20,17 +20,33 @@ import { useUnits } from '../../state/preferences';
 import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
 import { type Bounds, computeBounds } from '../../utils/geo/bounds';
-import type { Coordinates } from '../../utils/geo/coordinates';
+import { computeDistanceNm, type Coordinates } from '../../utils/geo/coordinates';
 import type { TrackedAircraft } from '../../utils/positions/progress';
 
 // A ring gives scale to a map that has no aircraft.
 const RING_RADIUS_NM = 15;
+const REFIT_DISTANCE_NM = 3;
 
-/** Frames `points` when `fitKey` changes. In between, the camera is the user's to move. */
-function useFittedBounds(points: Coordinates[], fitKey: string): Bounds {
-  const bounds = computeBounds(points, points.length > 1 ? 1 : RING_RADIUS_NM);
-  const [fit, setFit] = useState({ fitKey, bounds });
-  if (fit.fitKey !== fitKey) setFit({ fitKey, bounds });
+/**
+ * Frames the destination and `positions` when `fitKey` changes or an aircraft flies well beyond
+ * the others. In between, the camera is the user's to move.
+ */
+function useFittedBounds(
+  destination: Coordinates,
+  positions: Coordinates[],
+  fitKey: string,
+): Bounds {
+  const bounds = computeBounds(
+    [destination, ...positions],
+    positions.length > 0 ? 1 : RING_RADIUS_NM,
+  );
+  const rangeNm = Math.max(
+    0,
+    ...positions.map((position) => computeDistanceNm(destination, position)),
+  );
+  const [fit, setFit] = useState({ fitKey, rangeNm, bounds });
+  if (fit.fitKey !== fitKey || rangeNm > fit.rangeNm + REFIT_DISTANCE_NM)
+    setFit({ fitKey, rangeNm, bounds });
   return fit.bounds;
 }
 
@@ -59,7 +75,8 @@ export function TrafficMap({
 
   const located = fleet.filter(isLocated);
   const bounds = useFittedBounds(
-    [destination, ...located.map(({ progress }) => progress.position)],
+    destination,
+    located.map(({ progress }) => progress.position),
     [fitCount, destination.id, ...located.map(({ id }) => id).sort()].join(),
   );
   const markers = located.map((aircraft) => ({
@@ -96,12 +113,14 @@ export function TrafficMap({
         <BackButton isFloating />
       </Row>
       <Row style={[styles.controls, { top: insets.top, right: SCREEN_MARGIN }]}>
-        <IconButton
-          variant="floating"
-          icon="image-filter-center-focus"
-          label={t('positions.fitMap')}
-          onPress={fitCamera}
-        />
+        {!hasRing && (
+          <IconButton
+            variant="floating"
+            icon="image-filter-center-focus"
+            label={t('positions.fitMap')}
+            onPress={fitCamera}
+          />
+        )}
         {actions}
       </Row>
     </View>
