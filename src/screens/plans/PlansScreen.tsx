@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PlanRow } from './PlanRow';
 import { PlansHeadline } from './PlansHeadline';
 import { PlanTiles } from './PlanTiles';
 import { useAllPlanItems } from './useAllPlanItems';
-import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -24,16 +24,8 @@ export function PlansScreen(): ReactNode {
       <PlanTiles />
       <Section title={t('plans.comingUp')} detail={t('ppr.ukTime')}>
         <ListCard>
-          {items.map(({ id, icon, title, caption, badge, onPress }) => (
-            <ListRow
-              key={id}
-              icon={icon}
-              title={title}
-              caption={caption}
-              trailing={badge && <Badge {...badge} />}
-              hasChevron={!badge}
-              onPress={onPress}
-            />
+          {items.map((item) => (
+            <PlanRow key={item.id} item={item} />
           ))}
           {items.length === 0 && (
             <ListRow
