@@ -47,10 +47,10 @@ export function Stat({
 /** Stats side by side. They wrap on a narrow phone or with large text. */
 export function StatRow({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Row isWrapping align="flex-start" style={styles.row}>
+    <Row isWrapping align="flex-start" gap={4}>
       {children}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: 4 }, stat: { flexGrow: 1 } });
+const styles = StyleSheet.create({ stat: { flexGrow: 1 } });
