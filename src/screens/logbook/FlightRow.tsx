@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { DatedRow } from '../../components/DatedRow';
 import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { useAirfieldFinder } from '../../state/logbook/airfieldFinder';
 import { useDurationFormatter } from '../../state/preferences';
 import { useChargedFlight } from '../../state/syndicates/charges';
@@ -25,42 +25,36 @@ export function FlightRow({ flight }: { flight: Flight }): ReactNode {
   const formatHours = useDurationFormatter();
   const costGbp = computeFlightCost(useChargedFlight(flight));
   return (
-    <Touchable
-      onPress={() => navigation.navigate('FlightDetail', { flightId: flight.id })}
-      style={styles.row}
-    >
-      <Column align="center" style={styles.date}>
-        <Text variant="numericValue">{formatDate(flight.date, 'day')}</Text>
-        <Text variant="caption">{formatDate(flight.date, 'weekday')}</Text>
-      </Column>
-      <Column flex={1} gap={2} style={styles.description}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {describeRoute(flight, findAirfield)}
-        </Text>
-        <Row gap={4}>
-          <Text variant="caption" numberOfLines={1}>
-            {describeAircraftAndRole(flight)}
+    <DatedRow
+      date={flight.date}
+      figures={
+        <>
+          {' '}
+          <Text
+            variant="numericValue"
+            color={countsAsFlightTime(flight) ? 'text' : 'textSecondary'}
+          >
+            {formatHours(flight.blockMinutes)}
           </Text>
-          {flight.trackId !== null && (
-            <View role="img" aria-label={t('logbook.hasTrack')}>
-              <Icon name="map-marker-path" size={15} color="track" />
-            </View>
-          )}
-        </Row>
-        <SyncStatusBadge recordId={flight.id} />
-      </Column>
-      <Column align="flex-end">
-        <Text variant="numericValue" color={countsAsFlightTime(flight) ? 'text' : 'textSecondary'}>
-          {formatHours(flight.blockMinutes)}
+          {costGbp !== null && <Text variant="caption">{formatGbp(costGbp)}</Text>}
+        </>
+      }
+      onPress={() => navigation.navigate('FlightDetail', { flightId: flight.id })}
+    >
+      <Text variant="bodyStrong" numberOfLines={2}>
+        {describeRoute(flight, findAirfield)}
+      </Text>
+      <Row gap={4}>
+        <Text variant="caption" numberOfLines={1}>
+          {describeAircraftAndRole(flight)}
         </Text>
-        {costGbp !== null && <Text variant="caption">{formatGbp(costGbp)}</Text>}
-      </Column>
-    </Touchable>
+        {flight.trackId !== null && (
+          <View role="img" aria-label={t('logbook.hasTrack')}>
+            <Icon name="map-marker-path" size={15} color="track" />
+          </View>
+        )}
+      </Row>
+      <SyncStatusBadge recordId={flight.id} />
+    </DatedRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingVertical: 10 },
-  date: { minWidth: 30 },
-  description: { paddingTop: 3 },
-});

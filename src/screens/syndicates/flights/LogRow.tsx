@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge, type BadgeProps } from '../../../components/Badge';
-import { Column, Row } from '../../../components/layout';
+import { DatedRow } from '../../../components/DatedRow';
+import { Row } from '../../../components/layout';
 import { Figure } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { formatGbp } from '../../../utils/format/money';
 import { joinDetails } from '../../../utils/format/text';
 import { t } from '../../../utils/i18n';
@@ -36,43 +36,40 @@ export function LogRow({
 }: LogRowProps): ReactNode {
   const { date, fuelLitres, isVoid } = flight;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
-      <Column align="center" style={styles.date}>
-        <Figure value={formatDate(date, 'day')} />
-        <Text variant="caption">{formatDate(date, 'weekday')}</Text>
-      </Column>
-      <Column flex={1} gap={2} style={styles.description}>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {pilotName}
-        </Text>
-        <Text variant="caption" style={isVoid && styles.void}>
-          {joinDetails(formatMeterRange(flight), fuelLitres && describeLitres(fuelLitres))}
-        </Text>
-        {badges.length > 0 && (
-          <Row isWrapping gap={4} style={styles.badges}>
-            {badges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </Row>
-        )}
-      </Column>
-      {!isVoid && (
-        <Column align="flex-end">
-          <Figure
-            value={formatMeterHours(computeMeterHours(flight))}
-            unit={t('syndicates.hourUnit')}
-          />
-          {costGbp !== undefined && <Text variant="caption">{formatGbp(costGbp)}</Text>}
-        </Column>
+    <DatedRow
+      date={date}
+      figures={
+        !isVoid && (
+          <>
+            {' '}
+            <Figure
+              value={formatMeterHours(computeMeterHours(flight))}
+              unit={t('syndicates.hourUnit')}
+            />
+            {costGbp !== undefined && <Text variant="caption">{formatGbp(costGbp)}</Text>}
+          </>
+        )
+      }
+      onPress={onPress}
+    >
+      <Text variant="bodyStrong" numberOfLines={1}>
+        {pilotName}
+      </Text>
+      <Text variant="caption" style={isVoid && styles.void}>
+        {joinDetails(formatMeterRange(flight), fuelLitres && describeLitres(fuelLitres))}
+      </Text>
+      {badges.length > 0 && (
+        <Row isWrapping gap={4} style={styles.badges}>
+          {badges.map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </Row>
       )}
-    </Touchable>
+    </DatedRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingVertical: 10 },
-  date: { minWidth: 30 },
-  description: { paddingTop: 3 },
   badges: { paddingTop: 2 },
   void: { textDecorationLine: 'line-through' },
 });
