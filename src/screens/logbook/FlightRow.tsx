@@ -15,7 +15,6 @@ import { formatGbp } from '../../utils/format/money';
 import { describeAircraftAndRole, describeRoute } from '../../utils/logbook/flightLabels';
 import { countsAsFlightTime } from '../../utils/logbook/flights';
 import type { Flight } from '../../utils/logbook/records';
-import { formatDate } from '../../utils/time/plainDates';
 import { SyncStatusBadge } from '../sync/SyncStatusBadge';
 
 export function FlightRow({ flight }: { flight: Flight }): ReactNode {
@@ -29,7 +28,6 @@ export function FlightRow({ flight }: { flight: Flight }): ReactNode {
       date={flight.date}
       figures={
         <>
-          {' '}
           <Text
             variant="numericValue"
             color={countsAsFlightTime(flight) ? 'text' : 'textSecondary'}

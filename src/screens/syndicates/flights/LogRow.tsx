@@ -16,7 +16,6 @@ import {
   formatMeterRange,
 } from '../../../utils/syndicates/meter';
 import type { Charge, SyndicateFlight } from '../../../utils/syndicates/types';
-import { formatDate } from '../../../utils/time/plainDates';
 
 interface LogRowProps {
   flight: SyndicateFlight | Charge;
@@ -41,7 +40,6 @@ export function LogRow({
       figures={
         !isVoid && (
           <>
-            {' '}
             <Figure
               value={formatMeterHours(computeMeterHours(flight))}
               unit={t('syndicates.hourUnit')}
