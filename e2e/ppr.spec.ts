@@ -6,6 +6,7 @@ import { createOperatedAirfield, openAirfield } from './support/airfields';
 import { expect, type Phone, test } from './support/phone';
 import { createPpr, fillEmbeddedPprForm, openConsolePage } from './support/ppr';
 import { createUniqueEmail, fetchMessages, readEmailedCode } from './support/server';
+import type { LocalNotification } from '../src/state/device/notifications';
 import { formatClockTime } from '../src/utils/time/clockTimes';
 
 /** An operator on `pageTitle` of a new airfield's console, and a pilot on the map. */
@@ -21,6 +22,12 @@ async function fillPilotDetails(pilot: Phone) {
   await pilot.fillField('Registration', 'gabcd');
   await pilot.fillField('Pilot’s name', 'Amy Johnson');
   await pilot.fillField('Mobile number', '07700 900123');
+}
+
+/** Omits fly-in alerts, which other tests broadcast to every user. */
+async function listPprNotifications({ page }: Phone) {
+  const shown = await page.evaluate<LocalNotification[]>('previewServices.notifications.shown');
+  return shown.filter(({ target }) => target.screen === 'Ppr');
 }
 
 async function readLastSubject({ session }: Phone) {
@@ -49,9 +56,7 @@ test('an accepted request is confirmed on screen, by email and by one alert', as
   await expect(pilot.getText('PPR confirmed')).toBeVisible();
   await expect(pilot.getText('“Park by the <b>pumps</b>”')).toBeVisible();
   await expect.poll(() => readLastSubject(pilot)).toContain(`PPR confirmed: ${airfield.name}`);
-  await expect
-    .poll(() => pilot.page.evaluate('previewServices.notifications.shown'))
-    .toMatchObject([{ title: 'PPR confirmed', target: { screen: 'Ppr' } }]);
+  await expect.poll(() => listPprNotifications(pilot)).toMatchObject([{ title: 'PPR confirmed' }]);
 });
 
 test('a decline reaches the pilot’s alerts with its reason', async ({ openPhone }) => {
@@ -63,7 +68,7 @@ test('a decline reaches the pilot’s alerts with its reason', async ({ openPhon
   await operator.pressButton('Parking is full.');
   await operator.pressButton('Decline G-ABCD');
 
-  await pilot.pressButton('Alerts, 1 new');
+  await pilot.pressButton(/^Alerts, \d+ new/);
   await pilot.pressButton(/^PPR declined/);
   await expect(pilot.getText('“Parking is full.”')).toBeVisible();
 });
