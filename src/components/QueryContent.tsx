@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
+import { ExpiredSessionBanner } from './ExpiredSessionBanner';
+import { SignInPrompt } from './SignInPrompt';
 import { ListSkeleton } from './Skeleton';
 import { describeError, hasErrorCode, isConnectionError } from '../utils/api/errors';
 import { formatUpdateTime } from '../utils/time/relativeTimes';
@@ -13,6 +15,8 @@ export function StaleDataBanner({ query }: { query: UseQueryResult }): ReactNode
   const { t } = useTranslation();
   if (!query.error) return null;
   const time = formatUpdateTime(query.dataUpdatedAt, query.errorUpdatedAt);
+  if (hasErrorCode(query.error, 'session_expired'))
+    return <ExpiredSessionBanner message={t('common.sessionExpired', { time })} />;
   return (
     <Banner
       icon="cloud-off-outline"
@@ -26,6 +30,15 @@ export function StaleDataBanner({ query }: { query: UseQueryResult }): ReactNode
 
 export function QueryError({ query }: { query: UseQueryResult }): ReactNode {
   const { t } = useTranslation();
+  if (hasErrorCode(query.error, 'session_expired')) {
+    return (
+      <SignInPrompt
+        icon="account-clock-outline"
+        title={t('common.loadFailed')}
+        message={describeError(query.error)}
+      />
+    );
+  }
   const isOffline = hasErrorCode(query.error, 'offline');
   return (
     <EmptyState

@@ -4,10 +4,12 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 
 import { ErrorBanner } from '../Banner';
 import { Button, type ButtonProps } from '../Button';
+import { ExpiredSessionBanner } from '../ExpiredSessionBanner';
 import { Screen, ScreenFooter } from '../Screen';
 import { CARD_GAP, SCREEN_MARGIN } from '../theme/metrics';
 import { useScreenInsets } from '../useScreenInsets';
 import { RevealErrorContext } from './FieldError';
+import { describeError, hasErrorCode } from '../../utils/api/errors';
 
 // Leaves the label and input above an error message visible.
 const ERROR_SCROLL_MARGIN = 140;
@@ -66,7 +68,11 @@ export function FormScreen({
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
         <ScreenFooter>
-          <ErrorBanner error={error} />
+          {hasErrorCode(error, 'session_expired') ? (
+            <ExpiredSessionBanner message={describeError(error)} />
+          ) : (
+            <ErrorBanner error={error} />
+          )}
           <Button {...submit} />
         </ScreenFooter>
       </KeyboardStickyView>

@@ -6,7 +6,7 @@ import { SignOutRow } from './SignOutRow';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { useProfile } from '../../state/account/profile';
+import { useIsSessionExpired, useProfile } from '../../state/account/profile';
 import { useRecords } from '../../state/logbook/records';
 import { ContributionsCard } from '../contributions/ContributionsCard';
 import type { ScreenProps } from '../navigation/types';
@@ -16,13 +16,14 @@ import { BackupStatusRow } from '../sync/BackupStatusRow';
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
+  const isExpired = useIsSessionExpired();
   const aircraftCount = useRecords('aircraft').length;
   return (
     <Screen kind="tab" title={t('account.title')}>
-      {profile ? <ProfileCard profile={profile} /> : <GuestCard />}
+      {profile && !isExpired ? <ProfileCard profile={profile} /> : <GuestCard />}
       <OperatorConsoleCard />
       <ListCard>
-        {profile && <BackupStatusRow />}
+        {profile && !isExpired && <BackupStatusRow />}
         <ListRow
           icon="airplane"
           title={t('aircraft.title')}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FirstPullGate } from './FirstPullGate';
 import { FlightList } from './FlightList';
 import { LogbookIllustration } from './LogbookIllustration';
 import { useLogbookActions } from './useLogbookActions';
@@ -8,9 +9,7 @@ import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { ScrollContent } from '../../components/Screen';
-import { ListSkeleton } from '../../components/Skeleton';
 import { useRecords } from '../../state/logbook/records';
-import { useIsFirstPullRunning } from '../../state/logbook/syncQuery';
 import { PassengerRecencyCard } from '../recency/PassengerRecencyCard';
 import { SyncBanner } from '../sync/SyncBanner';
 import { TotalsCard } from '../totals/TotalsCard';
@@ -19,7 +18,6 @@ function EmptyLogbook(): ReactNode {
   const { t } = useTranslation();
   const { addFlight, importLogbook, bringForward } = useLogbookActions();
   const hasBroughtForward = useRecords('broughtForward').length > 0;
-  if (useIsFirstPullRunning()) return <ListSkeleton rowCount={6} />;
   return (
     <>
       <SyncBanner />
@@ -43,7 +41,9 @@ export function FlightsView(): ReactNode {
   if (flights.length === 0) {
     return (
       <ScrollContent>
-        <EmptyLogbook />
+        <FirstPullGate>
+          <EmptyLogbook />
+        </FirstPullGate>
       </ScrollContent>
     );
   }

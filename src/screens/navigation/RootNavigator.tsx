@@ -9,7 +9,9 @@ import { type ReactNode, useMemo } from 'react';
 import { BackgroundWork } from './BackgroundWork';
 import { renderScreens, Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
+import { IsSessionExpiredContext } from '../../components/ExpiredSessionBanner';
 import { useTheme } from '../../components/theme/theme';
+import { useIsSessionExpired } from '../../state/account/profile';
 import { useHomeAirfield } from '../../state/airfields/myAirfields';
 import { usePreferences } from '../../state/preferences';
 import { WelcomeScreen } from '../welcome/WelcomeScreen';
@@ -24,6 +26,7 @@ function createLaunchState(airfieldId: string): InitialState {
 
 export function RootNavigator(): ReactNode {
   const home = useHomeAirfield();
+  const isSessionExpired = useIsSessionExpired();
   const { colors, isDark } = useTheme();
   const hasAcceptedNotice = usePreferences((preferences) => preferences.hasAcceptedNotice);
   const navigationTheme = useMemo(() => {
@@ -32,7 +35,7 @@ export function RootNavigator(): ReactNode {
   }, [colors, isDark]);
 
   return (
-    <>
+    <IsSessionExpiredContext value={isSessionExpired}>
       <BackgroundWork />
       {hasAcceptedNotice ? (
         <NavigationContainer
@@ -48,6 +51,6 @@ export function RootNavigator(): ReactNode {
       ) : (
         <WelcomeScreen />
       )}
-    </>
+    </IsSessionExpiredContext>
   );
 }

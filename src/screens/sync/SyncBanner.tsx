@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { useIsSignedIn } from '../../state/account/profile';
+import { useIsSessionExpired, useIsSignedIn } from '../../state/account/profile';
 import { useLogbookOwnerEmail, useSyncProblems } from '../../state/logbook/records';
 
 /** Shown only when the backup cannot continue without the pilot. */
@@ -12,9 +12,11 @@ export function SyncBanner(): ReactNode {
   const navigation = useNavigation();
   const problemCount = useSyncProblems().length;
   const isSignedIn = useIsSignedIn();
+  const isExpired = useIsSessionExpired();
+  // A backup restored to another phone has the logbook but no credentials.
   const hasOwner = useLogbookOwnerEmail() !== null;
 
-  if (hasOwner && !isSignedIn) {
+  if (isExpired || (hasOwner && !isSignedIn)) {
     return (
       <Banner
         tone="warning"

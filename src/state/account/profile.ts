@@ -7,13 +7,17 @@ import { useRuntime } from '../runtimeContext';
 
 export type Profile = Schemas['Profile'];
 
-/** The signed-in user, or null for a guest. Available offline. */
+/** The signed-in user, or null for a guest. Available offline and after the session expires. */
 export function useProfile(): Profile | null {
   return useStore(useRuntime().session.store, (state) => state.credentials?.profile ?? null);
 }
 
 export function useIsSignedIn(): boolean {
   return useProfile() !== null;
+}
+
+export function useIsSessionExpired(): boolean {
+  return useStore(useRuntime().session.store, (state) => state.credentials?.isExpired === true);
 }
 
 /** Keeps the stored profile in step with edits and role changes made elsewhere. */

@@ -48,6 +48,14 @@ test('an expired refresh token ends the session', async () => {
   expect(phone.session.getCredentials()).toBeNull();
 });
 
+test('the profile outlasts an expired session and a restart', async () => {
+  await expireSession();
+
+  const { credentials } = (await restartPhone(phone)).session.store.getState();
+
+  expect(credentials).toMatchObject({ isExpired: true, profile: { email: 'pilot@example.com' } });
+});
+
 test('the logbook outlasts an expired session and a new sign-in', async () => {
   await expireSession();
 

@@ -1,15 +1,19 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
-import { hasErrorCode } from '../../utils/api/errors';
+import { ApiError, hasErrorCode } from '../../utils/api/errors';
 import type { Schemas } from '../../utils/api/types';
 import { type ApiClient, readData, sendRequest } from '../api/client';
 import type { SecureStorage } from '../device/deviceServices';
 
 const STORAGE_KEY = 'session';
 
-/** `installationId` is stored with the tokens, so a backup restored to another phone lacks it. */
-export type Credentials = Schemas['Session'] & { installationId: string };
+export type Credentials = Schemas['Session'] & {
+  /** Stored with the tokens, so a backup restored to another phone lacks it. */
+  installationId: string;
+  /** The server refused the refresh token. `profile` is kept, so screens keep data and input. */
+  isExpired?: boolean;
+};
 
 interface SessionOptions {
   secureStorage: SecureStorage;
@@ -24,6 +28,16 @@ function sendWithToken(request: Request, accessToken: string): Promise<Response>
   return sendRequest(copy);
 }
 
+/** Public operations still succeed. Any other reports the expiry as the cause of its failure. */
+async function sendAfterExpiry(request: Request): Promise<Response> {
+  try {
+    return await sendRequest(request);
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_authenticated')) throw error;
+    throw new ApiError('session_expired', 'The refresh token has expired.');
+  }
+}
+
 /** Holds the tokens, adds them to requests and renews them. */
 export class Session {
   readonly store = createStore<{ credentials: Credentials | null }>(() => ({ credentials: null }));
@@ -31,8 +45,10 @@ export class Session {
 
   constructor(private readonly options: SessionOptions) {}
 
+  /** Null for a guest and for an expired session. */
   getCredentials(): Credentials | null {
-    return this.store.getState().credentials;
+    const { credentials } = this.store.getState();
+    return credentials?.isExpired ? null : credentials;
   }
 
   async loadCredentials(): Promise<void> {
@@ -44,7 +60,7 @@ export class Session {
     return this.saveCredentials({ ...session, installationId: randomUUID() });
   }
 
-  async updateCredentials(changes: Partial<Schemas['Session']>): Promise<void> {
+  async updateCredentials(changes: Partial<Credentials>): Promise<void> {
     const credentials = this.getCredentials();
     if (credentials) await this.saveCredentials({ ...credentials, ...changes });
   }
@@ -55,17 +71,22 @@ export class Session {
   }
 
   async sendAuthorisedRequest(request: Request): Promise<Response> {
-    const credentials = this.getCredentials();
+    const { credentials } = this.store.getState();
     if (!credentials) return sendRequest(request);
+    if (credentials.isExpired) return sendAfterExpiry(request);
     try {
       return await this.sendWithRenewal(request, credentials);
     } catch (error) {
-      const isRefused = hasErrorCode(error, 'session_expired', 'account_deleted');
-      if (isRefused && this.isCurrent(credentials)) {
-        await this.endSession();
-        if (hasErrorCode(error, 'account_deleted')) await this.options.onAccountDeleted();
-      }
+      if (this.isCurrent(credentials)) await this.handleRefusal(error);
       throw error;
+    }
+  }
+
+  private async handleRefusal(error: unknown): Promise<void> {
+    if (hasErrorCode(error, 'session_expired')) await this.updateCredentials({ isExpired: true });
+    if (hasErrorCode(error, 'account_deleted')) {
+      await this.endSession();
+      await this.options.onAccountDeleted();
     }
   }
 

@@ -1,4 +1,4 @@
-import { useIsFetching, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -38,11 +38,7 @@ export function useAutomaticLogbookSync(): void {
   );
 }
 
-/** True while a newly signed-in phone waits for the first page of its logbook. */
-export function useIsFirstPullRunning(): boolean {
-  const hasPulled = useStore(
-    useRuntime().logbook.store,
-    (state) => state.cursor.syncEpoch !== null,
-  );
-  return useIsFetching({ queryKey: ['logbookSync'] }) > 0 && !hasPulled;
+/** False for a guest, and until a newly signed-in phone has the first page of its logbook. */
+export function useHasPulledLogbook(): boolean {
+  return useStore(useRuntime().logbook.store, (state) => state.cursor.syncEpoch !== null);
 }

@@ -4,16 +4,17 @@ import { AppState } from 'react-native';
 
 import { SocketConnection } from './socketConnection';
 import { dispatchSocketEvent } from './socketEvents';
-import { useProfile } from '../account/profile';
+import { useIsSessionExpired, useProfile } from '../account/profile';
 import { useRuntime } from '../runtimeContext';
 
 /** Keeps the user's one socket open while they are signed in and the app is in the foreground. */
 export function useSocketConnection(): void {
   const { api, services, session } = useRuntime();
   const userId = useProfile()?.id;
+  const isExpired = useIsSessionExpired();
 
   useEffect(() => {
-    if (!userId) return;
+    if (!userId || isExpired) return;
     const connection = new SocketConnection({
       url: `${services.serverUrl.replace(/^http/, 'ws')}/api/v1/socket`,
       getAccessToken: () => session.getCredentials()?.accessToken,
@@ -37,5 +38,5 @@ export function useSocketConnection(): void {
       unsubscribeFromNetwork();
       connection.disconnect();
     };
-  }, [api, services, session, userId]);
+  }, [api, services, session, userId, isExpired]);
 }

@@ -28,6 +28,7 @@ export const common = {
   sampleData: 'Sample data',
   offline: 'Offline – last updated {{time}}',
   refreshFailed: 'Couldn’t refresh – last updated {{time}}',
+  sessionExpired: 'Sign-in expired – last updated {{time}}',
   linkFailed: 'This phone can’t open that.',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',

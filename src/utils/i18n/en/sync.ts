@@ -3,6 +3,7 @@ export const sync = {
   backingUp: 'Backing up…',
   checkedAt: 'Last checked {{time}}',
   failed: 'Couldn’t check the backup',
+  notDownloaded: 'Your logbook hasn’t downloaded',
   unsent_one: '1 change to back up',
   unsent_other: '{{count}} changes to back up',
   problems_one: '1 entry needs a look',
