@@ -1,18 +1,20 @@
-/* A phone shows neither scroll bars nor a focus ring around the field being typed in. */
-.phone * {
+/* A phone has no scroll bars, scroll anchoring or focus ring around the field being typed in. */
+* {
   scrollbar-width: none;
+  overflow-anchor: none;
 }
 input:focus,
 textarea:focus {
   outline: none;
 }
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
 
 .preview {
   display: flex;
   flex: 1;
-  justify-content: center;
-  align-items: center;
-  gap: 32px;
   min-width: 0;
 }
 .phone {
@@ -27,58 +29,35 @@ textarea:focus {
 }
 
 @media (min-width: 800px) {
+  :root {
+    --frame-height: min(844px, 100% - 32px);
+  }
   .preview {
     background: #d9dde4;
   }
-  .phone {
+  /* A sheet renders into its own child of <body>, which needs the phone's frame too. */
+  .phone,
+  body > div:has([aria-modal]) {
+    position: fixed;
+    inset: 0 auto 0 calc(50% - 376px);
     width: 390px;
-    height: min(844px, 100% - 32px);
+    height: var(--frame-height);
+    margin: auto;
     border-radius: 32px;
+    contain: paint;
+  }
+  .phone {
     box-shadow: 0 12px 48px rgb(9 17 28 / 25%);
   }
   .panel {
-    display: block;
-    width: 320px;
-    max-height: min(844px, 100% - 32px);
+    position: fixed;
+    inset: 0 calc(50% - 376px) 0 auto;
+    display: grid;
+    align-content: start;
+    gap: 12px;
+    width: 330px;
+    height: var(--frame-height);
+    margin: auto;
     overflow: auto;
-    color: #0e1a2b;
-    font:
-      14px/20px Inter_400Regular,
-      sans-serif;
   }
-}
-
-.panel section {
-  margin-bottom: 12px;
-  padding: 16px;
-  border-radius: 16px;
-  background: #fff;
-}
-.panel h2 {
-  margin: 0 0 8px;
-  color: #566477;
-  font:
-    12px/16px Inter_600SemiBold,
-    sans-serif;
-  letter-spacing: 0.5px;
-  text-transform: uppercase;
-}
-.panel p {
-  margin: 6px 0;
-}
-.panel small {
-  display: block;
-  color: #566477;
-}
-.panel button,
-.panel select,
-.panel ::file-selector-button {
-  margin: 3px 6px 3px 0;
-  padding: 8px 12px;
-  border: 0;
-  border-radius: 10px;
-  background: #e9edf2;
-  color: inherit;
-  font: inherit;
-  cursor: pointer;
 }

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { LOCATION_STATUSES, type LocationStatus } from '../../src/state/device/location';
 import { getRuntime } from '../../src/state/runtime';
@@ -50,6 +50,7 @@ Object.assign(window, { replay: { store: useReplay, selectTrack, setStatus, coun
 export function LocationSection(): ReactNode {
   const { status, speedFactor, fileName, startedAtMs } = useReplay();
   const [errorMessage, setErrorMessage] = useState('');
+  const fileInputRef = useRef<HTMLInputElement>(null);
   const isRunning = startedAtMs !== null;
   useEffect(() => connectReplay(replayReceiver), []);
 
@@ -61,31 +62,36 @@ export function LocationSection(): ReactNode {
       setErrorMessage('');
     } catch (error) {
       setErrorMessage(String(error));
-      input.value = '';
     }
+    input.value = '';
   }
 
   return (
     <section>
       <h2>Replay a flight</h2>
-      <p style={{ overflowWrap: 'anywhere' }}>{fileName ?? 'Popham to Sandown (generated)'}</p>
-      {fileName === null ? (
-        <input
-          type="file"
-          accept=".csv"
-          aria-label="Track CSV"
-          disabled={isRunning}
-          onChange={(event) => loadFile(event.target)}
-        />
-      ) : (
-        <button disabled={isRunning} onClick={() => selectTrack(null)}>
-          Remove this track
-        </button>
-      )}
-      {errorMessage && <p role="alert">{errorMessage}</p>}
-      <div>
+      <input
+        ref={fileInputRef}
+        hidden
+        type="file"
+        accept=".csv"
+        onChange={(event) => loadFile(event.target)}
+      />
+      <div className="row">
+        {fileName ?? 'Popham to Sandown'}
+        {fileName === null ? (
+          <button disabled={isRunning} onClick={() => fileInputRef.current?.click()}>
+            Open a CSV
+          </button>
+        ) : (
+          <button disabled={isRunning} onClick={() => selectTrack(null)}>
+            Remove
+          </button>
+        )}
+      </div>
+      {errorMessage && <small role="alert">{errorMessage}</small>}
+      <label className="row">
+        Speed
         <select
-          aria-label="Replay speed"
           value={speedFactor}
           onChange={(event) => useReplay.setState({ speedFactor: Number(event.target.value) })}
         >
@@ -95,8 +101,10 @@ export function LocationSection(): ReactNode {
             </option>
           ))}
         </select>
+      </label>
+      <label className="row">
+        Location access
         <select
-          aria-label="Location access"
           value={status}
           onChange={(event) => setStatus(event.target.value as LocationStatus)}
         >
@@ -106,7 +114,7 @@ export function LocationSection(): ReactNode {
             </option>
           ))}
         </select>
-      </div>
+      </label>
       <small>
         {isRunning
           ? 'End the flight and any sharing to choose another track.'

@@ -21,8 +21,12 @@ export function MailboxSection(): ReactNode {
   const [messages, setMessages] = useState<Message[]>();
   return (
     <section>
-      <h2>Mailbox</h2>
-      <button onClick={() => fetchMessages().then(setMessages, showErrorToast)}>Check mail</button>
+      <div className="row">
+        <h2>Mailbox</h2>
+        <button onClick={() => fetchMessages().then(setMessages, showErrorToast)}>
+          Check mail
+        </button>
+      </div>
       {messages?.length === 0 && <small>No mail yet.</small>}
       {messages?.slice(0, VISIBLE_MESSAGE_COUNT).map(({ id, to, subject, html }) => (
         <details key={id}>
@@ -30,12 +34,7 @@ export function MailboxSection(): ReactNode {
             {subject}
             <small>{to.join(', ')}</small>
           </summary>
-          <iframe
-            title={subject}
-            sandbox=""
-            srcDoc={html}
-            style={{ width: '100%', height: 320, border: 0 }}
-          />
+          <iframe title={subject} sandbox="" srcDoc={html} />
         </details>
       ))}
     </section>
