@@ -18,7 +18,7 @@ from chocks.airfields.models import AccessRequest, Airfield, Favourite, Home, No
 from chocks.airfields.services import appoint_operator, create_airfield, edit_airfield
 from chocks.airfields.versions import publish_airfield
 from chocks.core.uk_time import get_uk_day_bounds, get_uk_today
-from dev.demo.accounts import get_demo_user
+from dev.demo.accounts import DEMO_PROFILES, get_demo_user
 from dev.demo.airfields_samples import PRIVATE_STRIP, SAMPLES, build_sample_values
 from dev.demo.records import get_demo_id
 
@@ -56,7 +56,7 @@ def create_private_strip() -> None:
     appoint_operator(strip, get_demo_user("operator"))
     for role, status, message in [
         ("admin", AccessRequest.Status.APPROVED, ""),
-        ("member", AccessRequest.Status.REQUESTED, "We met at the Popham fly-in. I fly a Cub."),
+        ("member", AccessRequest.Status.REQUESTED, "We met at the Popham fly-in. I fly G-DEMO."),
     ]:
         strip.access_requests.create(
             pilot=get_demo_user(role), access_code=strip.access_code, status=status, message=message
@@ -64,8 +64,11 @@ def create_private_strip() -> None:
 
 
 def create_home_and_favourites() -> None:
+    for role in DEMO_PROFILES:
+        Home.objects.create(
+            pilot=get_demo_user(role), airfield=Airfield.objects.get(icao=HOME_CODE)
+        )
     pilot = get_demo_user("pilot")
-    Home.objects.create(pilot=pilot, airfield=Airfield.objects.get(icao=HOME_CODE))
     for airfield in Airfield.objects.filter(icao__in=FAVOURITE_CODES):
         Favourite.objects.create(pilot=pilot, airfield=airfield)
 

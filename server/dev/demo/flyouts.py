@@ -4,8 +4,6 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from django.utils import timezone
-
 from chocks.accounts.models import User
 from chocks.airfields.models import Airfield
 from chocks.core.uk_time import get_uk_day_bounds, get_uk_today
@@ -13,6 +11,7 @@ from chocks.flyouts.models import FlyOut
 from chocks.flyouts.tasks import delete_past_fly_outs
 from chocks.ppr.models import Ppr
 from dev.demo.accounts import get_demo_email, get_demo_user
+from dev.demo.ppr import get_instant
 from dev.demo.records import get_demo_id
 
 DESTINATION_ICAO = "EGHN"
@@ -89,11 +88,13 @@ def load_later_fly_out() -> None:
     }
     fly_out, is_created = FlyOut.objects.get_or_create(id=LATER_FLY_OUT_ID, defaults=details)
     if is_created:
-        fly_out.members.create(user=fly_out.organiser)
+        fly_out.members.create(user=fly_out.organiser, registration="G-TEST")
         fly_out.members.create(user=get_demo_user("pilot"), registration="G-DEMO")
 
 
-def load_ppr(destination: Airfield, pilot: User, registration: str, **details: str) -> None:
+def load_ppr(
+    destination: Airfield, pilot: User, registration: str, **details: str | datetime
+) -> None:
     ppr_id = get_ppr_id(registration)
     Ppr.objects.filter(id=ppr_id, eta__lt=get_uk_day_bounds(get_uk_today())[0]).delete()
     defaults = {
@@ -106,7 +107,7 @@ def load_ppr(destination: Airfield, pilot: User, registration: str, **details: s
         "email": pilot.email,
         "registration": registration,
         "persons_on_board": 2,
-        "eta": limit_to_today(timezone.now().replace(minute=0, second=0) + timedelta(hours=2)),
+        "eta": get_instant(0, "11:45"),
     }
     Ppr.objects.get_or_create(id=ppr_id, defaults=defaults | details)
 
@@ -117,7 +118,18 @@ def load_demo_data() -> None:
     delete_past_fly_outs()
     load_fly_out(destination)
     load_later_fly_out()
-    load_ppr(destination, get_demo_user("pilot"), "G-DEMO", aircraft_type="PA-28", origin="Popham")
+    for role, registration, aircraft_type in [
+        ("pilot", "G-DEMO", "PA-28"),
+        ("member", "G-TEST", "C152"),
+    ]:
+        load_ppr(
+            destination,
+            get_demo_user(role),
+            registration,
+            aircraft_type=aircraft_type,
+            origin="Popham",
+            etd=get_instant(0, "14:30"),
+        )
     for aircraft in INBOUND_AIRCRAFT:
         details = {"aircraft_type": aircraft.aircraft_type, "origin": aircraft.origin}
         load_ppr(destination, get_aircraft_user(aircraft), aircraft.registration, **details)

@@ -7,17 +7,20 @@ from itertools import groupby
 from operator import itemgetter
 from typing import Any
 
+from chocks.accounts.models import User
 from chocks.core.uk_time import UK_TIME_ZONE, get_uk_today
 from chocks.syndicates.bookings import list_overlapping_bookings
 from chocks.syndicates.models import Booking, Syndicate
 from dev.demo.accounts import get_demo_user
+from dev.demo.flight_records import build_flight_record
 from dev.demo.flights import GROUP_AIRCRAFT, OTHER_MEMBER_HOURS, build_flights, load_airfields
-from dev.demo.records import get_demo_id
+from dev.demo.records import get_demo_id, push_demo_records
 
 INVITE_CODE = "TEAM2468"
 FUEL_PRICE_GBP = Decimal("2.20")
 OPENING_AIRFRAME_HOURS = Decimal("7214.3")
 HOURS_TO_CHECK = Decimal("18.4")
+TAXI_MINUTES = 7
 
 
 @dataclass(frozen=True)
@@ -31,13 +34,14 @@ class DemoBooking:
 
 
 DEMO_BOOKINGS = [
-    DemoBooking("admin", 0, time(9, 30), 2, "Circuits"),
-    DemoBooking("member", 0, time(14), 2, "Goodwood"),
-    DemoBooking("pilot", 1, time(10), 2, "Compton Abbas"),
+    DemoBooking("admin", 0, time(9), 1, "Circuits"),
+    DemoBooking("pilot", 0, time(10, 30), 5, "Fly-Out to Sandown"),
+    DemoBooking("pilot", 1, time(9, 30), 3, "Compton Abbas"),
     DemoBooking("member", 1, time(13, 30), 2, "Local"),
+    DemoBooking("member", 2, time(11), 3, "Goodwood"),
     DemoBooking("admin", 4, time(8), 33, "New tyres and brake pads", Booking.Kind.MAINTENANCE),
     DemoBooking("member", 7, time(9), 31, "Night stop in Devon"),
-    DemoBooking("pilot", 9, time(11), 4, "Kemble"),
+    DemoBooking("pilot", 9, time(11), 5, "Kemble"),
 ]
 
 
@@ -109,6 +113,29 @@ def load_flight(syndicate: Syndicate, values: dict[str, Any]) -> None:
     syndicate.flights.filter(id=values["id"], corrections=None).update(date=values["date"])
 
 
+def build_logbook_entry(flight: dict[str, Any]) -> dict[str, Any]:
+    """Return a local flight from home that is linked to the syndicate's `flight`."""
+    tacho_hours = flight["meter_end"] - flight["meter_start"]
+    block_minutes = int(tacho_hours * 60) + TAXI_MINUTES
+    off_blocks_at = datetime.combine(flight["date"], time(11), UK_TIME_ZONE)
+    return build_flight_record(
+        **GROUP_AIRCRAFT,
+        id=get_demo_id(f"flight/{flight['id']}"),
+        syndicate_flight_id=flight["id"],
+        date=flight["date"],
+        off_blocks_at=off_blocks_at,
+        on_blocks_at=off_blocks_at + timedelta(minutes=block_minutes),
+        block_minutes=block_minutes,
+    )
+
+
+def load_member_logbook(member: User, flights: list[dict[str, Any]]) -> None:
+    aircraft = GROUP_AIRCRAFT | {"id": get_demo_id(f"aircraft/{member.email}")}
+    entries = [build_logbook_entry(flight) for flight in flights if flight["pilot"] == member]
+    push_demo_records(member, "aircraft", [aircraft])
+    push_demo_records(member, "flight", entries)
+
+
 def load_bookings(syndicate: Syndicate) -> None:
     """Add bookings around today, on days that have none. No existing booking is changed."""
     bookings = []
@@ -144,4 +171,6 @@ def load_demo_data() -> None:
     syndicate = load_syndicate(flights[-1]["meter_start"], flights[0]["meter_end"])
     for values in flights:
         load_flight(syndicate, values)
+    for role in OTHER_MEMBER_HOURS:
+        load_member_logbook(get_demo_user(role), flights)
     load_bookings(syndicate)
