@@ -36,9 +36,12 @@ export function bookNextWeek(session, syndicate, startHour: number, endHour: num
   return callApi('POST', '/bookings', { session, body });
 }
 
+/** Opens the user's only syndicate. */
 export async function openSyndicate(openPhone, email: string, name = 'Test Group'): Promise<Phone> {
   const phone = await openPhone({ email, tab: 'Plans' });
   await phone.pressButton('Syndicates');
-  await phone.pressButton(name);
+  await phone.getControl('heading', name).waitFor();
+  // The tile opens the list instead if the user's syndicates had not downloaded yet.
+  if (await phone.getControl('button', name).isVisible()) await phone.pressButton(name);
   return phone;
 }

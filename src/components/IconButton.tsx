@@ -39,7 +39,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[
         styles.button,
-        { backgroundColor: colors[BACKGROUNDS[variant]] },
+        { backgroundColor: colors[BACKGROUNDS[variant]], borderColor: colors.border },
         variant === 'floating' && styles.floating,
         variant === 'tile' && styles.tile,
         isDisabled && styles.disabled,
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  floating: { boxShadow: FLOATING_SHADOW },
+  floating: { borderWidth: 1, boxShadow: FLOATING_SHADOW },
   tile: { borderRadius: radii.tile },
   disabled: { opacity: 0.45 },
 });

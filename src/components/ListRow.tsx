@@ -58,5 +58,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingVertical: 11, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  value: { maxWidth: '55%' },
+  value: { maxWidth: '60%' },
 });

@@ -44,7 +44,7 @@ export function ScreenHeader({ title, kind = 'page', actions }: ScreenHeaderProp
         role="heading"
         variant={kind === 'tab' ? 'title' : 'heading'}
         align={kind === 'tab' ? 'left' : 'center'}
-        numberOfLines={1}
+        numberOfLines={kind === 'tab' ? 1 : 2}
         style={styles.fill}
       >
         {title}

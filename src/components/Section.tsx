@@ -13,15 +13,11 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
   return (
-    <Row justify="space-between" style={styles.header}>
-      <Text variant="sectionLabel" role="heading">
+    <Row isWrapping gap={4} justify="space-between" style={styles.header}>
+      <Text variant="sectionLabel" role="heading" style={styles.title}>
         {title}
       </Text>
-      {detail ? (
-        <Text variant="caption" align="right">
-          {detail}
-        </Text>
-      ) : null}
+      {detail ? <Text variant="caption">{detail}</Text> : null}
       {action && <LinkButton {...action} />}
     </Row>
   );
@@ -39,4 +35,7 @@ export function Section({
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: 4, paddingTop: 4 } });
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: 4, paddingTop: 4 },
+  title: { marginRight: 4 },
+});

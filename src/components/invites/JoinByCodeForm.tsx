@@ -64,6 +64,7 @@ export function JoinByCodeForm({
           control={control}
           name="inviteCode"
           label={t('invites.code')}
+          placeholder={t('invites.codePlaceholder', { count: codeLength })}
           hint={hint}
           isFigure
           autoFocus

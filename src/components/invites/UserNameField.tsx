@@ -17,7 +17,7 @@ export function UserNameField<Values extends FieldValues, Output>(
     <TextField
       {...props}
       label={t('invites.name')}
-      hint={t('invites.nameHint')}
+      placeholder={t('invites.namePlaceholder')}
       autoComplete="name"
       autoCapitalize="words"
       maxLength={100}

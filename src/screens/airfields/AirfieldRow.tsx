@@ -52,11 +52,15 @@ interface AirfieldRowProps {
 export function AirfieldRow({ airfield, origin, onSelect }: AirfieldRowProps): ReactNode {
   const navigation = useNavigation();
   const units = useUnits();
-  const town = airfield.town?.split(',')[0];
+  const name = getShortName(airfield);
+  const town = airfield.town
+    ?.split(',')
+    .find((place) => place.trim() !== name)
+    ?.trim();
   return (
     <ListRow
       leading={<AirfieldSymbol airfield={airfield} size={32} />}
-      title={getShortName(airfield)}
+      title={name}
       caption={joinDetails(
         origin ? (airfield.icao ?? town) : town,
         describeMainRunway(airfield, units),

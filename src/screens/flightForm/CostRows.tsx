@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LandingFeeChip, useSuggestedLandingFee } from './LandingFeeChip';
 import type { FlightSectionProps } from './useFlightForm';
 import { ExpandingRows } from '../../components/forms/ExpandingRows';
 import { FieldRow } from '../../components/forms/FieldRow';
@@ -35,6 +36,7 @@ export function CostRows({ form, flight, isSyndicateFlight }: CostRowsProps): Re
     (name) => !isSyndicateFlight || !SYNDICATE_LINES.includes(name) || name in errors,
   );
   const costGbp = computeFlightCost(flight);
+  const suggestedFeeGbp = useSuggestedLandingFee(flight);
 
   function describeCost(): string {
     if (flight.hourlyRateGbp !== null && flight.aircraftCostGbp === null)
@@ -51,6 +53,7 @@ export function CostRows({ form, flight, isSyndicateFlight }: CostRowsProps): Re
       trailing={costGbp !== null && <Figure value={formatGbp(costGbp)} />}
       hasError={['hourlyRateGbp', ...COST_LINES].some((name) => name in errors)}
     >
+      {suggestedFeeGbp !== null && <LandingFeeChip form={form} feeGbp={suggestedFeeGbp} />}
       {(!isSyndicateFlight || 'hourlyRateGbp' in errors) && (
         <MoneyField
           control={control}

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CockpitButton } from './CockpitButton';
+import { DepartureButtons } from './DepartureButtons';
 import { GPS_TIMEOUT_MS, GpsBadge } from './GpsBadge';
 import { KeepAwakeRow } from './KeepAwakeRow';
 import { LocationBanner, LocationPrompt } from './locationNotices';
@@ -44,6 +45,7 @@ function CurrentPosition(): ReactNode {
         />
       </MapCard>
       {nearest && <NearestAirfieldCard airfield={nearest} position={fix} />}
+      {nearest && <DepartureButtons airfieldId={nearest.id} />}
     </>
   );
 }

@@ -50,22 +50,8 @@ export function FlyOutsScreen({ navigation }: ScreenProps<'FlyOuts'>): ReactNode
     );
   }
 
-  const footer = (
-    <>
-      <Button
-        icon="plus"
-        label={t('flyOuts.start')}
-        onPress={() => navigation.navigate('FlyOutForm')}
-      />
-      <Button
-        variant="secondary"
-        label={t('flyOuts.join.open')}
-        onPress={() => navigation.navigate('JoinFlyOut')}
-      />
-    </>
-  );
   return (
-    <Screen title={t('flyOuts.title')} footer={footer}>
+    <Screen title={t('flyOuts.title')}>
       <QueryContent query={query}>
         {([next]) =>
           next ? (
@@ -79,6 +65,17 @@ export function FlyOutsScreen({ navigation }: ScreenProps<'FlyOuts'>): ReactNode
           )
         }
       </QueryContent>
+      <Button
+        icon="plus"
+        label={t('flyOuts.start')}
+        onPress={() => navigation.navigate('FlyOutForm')}
+      />
+      <Button
+        variant="surface"
+        icon="ticket-confirmation-outline"
+        label={t('flyOuts.join.open')}
+        onPress={() => navigation.navigate('JoinFlyOut')}
+      />
     </Screen>
   );
 }

@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../components/layout';
+import { useSoleSyndicateId } from '../../state/syndicates/syndicates';
 import { ActionTile } from '../airfields/page/ActionTile';
 
 export function PlanTiles(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const syndicateId = useSoleSyndicateId();
   return (
     <Row>
       <ActionTile
@@ -18,7 +20,11 @@ export function PlanTiles(): ReactNode {
       <ActionTile
         icon="account-group-outline"
         label={t('syndicates.title')}
-        onPress={() => navigation.navigate('Syndicates')}
+        onPress={() =>
+          syndicateId
+            ? navigation.navigate('Syndicate', { syndicateId })
+            : navigation.navigate('Syndicates')
+        }
       />
       <ActionTile
         icon="map-marker-path"

@@ -7,6 +7,7 @@ import {
   createCourseLine,
   createRingLabel,
   isLocated,
+  listLabelledIds,
 } from './trafficOverlays';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
@@ -21,6 +22,7 @@ import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
 import { type Bounds, computeBounds } from '../../utils/geo/bounds';
 import { computeDistanceNm, type Coordinates } from '../../utils/geo/coordinates';
+import { computeZoom } from '../../utils/geo/mapLabels';
 import type { TrackedAircraft } from '../../utils/positions/progress';
 
 // A ring gives scale to a map that has no aircraft.
@@ -71,6 +73,8 @@ export function TrafficMap({
   const insets = useScreenInsets();
   const units = useUnits();
   const [fitCount, setFitCount] = useState(0);
+  const [mapWidth, setMapWidth] = useState(0);
+  const [visibleBounds, setVisibleBounds] = useState<Bounds>();
   const fitCamera = (): void => setFitCount((count) => count + 1);
 
   const located = fleet.filter(isLocated);
@@ -79,8 +83,13 @@ export function TrafficMap({
     located.map(({ progress }) => progress.position),
     [fitCount, destination.id, ...located.map(({ id }) => id).sort()].join(),
   );
+  const zoom = computeZoom(visibleBounds ?? bounds, mapWidth);
+  const labelledIds = listLabelledIds(located, selectedId, zoom);
   const markers = located.map((aircraft) => ({
-    ...createAircraftMarker(aircraft, aircraft.id === selectedId),
+    ...createAircraftMarker(aircraft, {
+      isSelected: aircraft.id === selectedId,
+      isLabelled: labelledIds.includes(aircraft.id),
+    }),
     onPress: () => onSelect(aircraft.id),
   }));
   const lines = located.map((aircraft) =>
@@ -91,7 +100,13 @@ export function TrafficMap({
   const ring = { id: 'ring', centre: destination, radiusNm: RING_RADIUS_NM, color: colors.link };
 
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={fitCamera}>
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => {
+        setMapWidth(nativeEvent.layout.width);
+        fitCamera();
+      }}
+    >
       <MapView
         accessibilityLabel={t('positions.map')}
         bounds={bounds}
@@ -108,6 +123,7 @@ export function TrafficMap({
           ...(hasRing ? [createRingLabel(ring, units)] : markers),
         ]}
         onPress={() => onSelect(null)}
+        onBoundsChange={setVisibleBounds}
       />
       <Row style={[styles.controls, { top: insets.top, left: SCREEN_MARGIN }]}>
         <BackButton isFloating />

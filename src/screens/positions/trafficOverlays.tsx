@@ -4,7 +4,7 @@ import type { MapCircle, MapLine, MapMarker } from '../../components/map/types';
 import type { Colors } from '../../components/theme/colors';
 import { formatDistance, joinMeasurement, type Units } from '../../utils/format/units';
 import { computeDestination, type Coordinates } from '../../utils/geo/coordinates';
-import { truncateLabel } from '../../utils/geo/mapLabels';
+import { omitOverlappingLabels, truncateLabel } from '../../utils/geo/mapLabels';
 import { t } from '../../utils/i18n';
 import type { Progress, TrackedAircraft } from '../../utils/positions/progress';
 
@@ -14,7 +14,22 @@ export function isLocated(aircraft: TrackedAircraft): aircraft is LocatedAircraf
   return aircraft.progress !== null;
 }
 
-export function createAircraftMarker(aircraft: LocatedAircraft, isSelected: boolean): MapMarker {
+/** The IDs of the aircraft that have room for a label. The selected one always has. */
+export function listLabelledIds(
+  fleet: LocatedAircraft[],
+  selectedId: string | null,
+  zoom: number,
+): string[] {
+  const pins = fleet
+    .map(({ id, label, progress }) => ({ id, label, position: progress.position }))
+    .sort((first, second) => Number(second.id === selectedId) - Number(first.id === selectedId));
+  return omitOverlappingLabels(pins, zoom).map(({ id }) => id);
+}
+
+export function createAircraftMarker(
+  aircraft: LocatedAircraft,
+  { isSelected, isLabelled }: { isSelected: boolean; isLabelled: boolean },
+): MapMarker {
   const { id, label, progress } = aircraft;
   return {
     id,
@@ -23,9 +38,15 @@ export function createAircraftMarker(aircraft: LocatedAircraft, isSelected: bool
       label,
     }),
     zIndex: isSelected ? 2 : 1,
-    contentKey: [label, progress.position.trackDeg, progress.isStale, isSelected].join(),
+    contentKey: [
+      label,
+      progress.position.trackDeg,
+      progress.isStale,
+      isSelected,
+      isLabelled,
+    ].join(),
     content: (
-      <LabelledMarker label={truncateLabel(label)}>
+      <LabelledMarker label={isLabelled ? truncateLabel(label) : ''}>
         <AircraftSymbol aircraft={aircraft} size={isSelected ? 42 : 32} />
       </LabelledMarker>
     ),

@@ -5,6 +5,7 @@ import { fillField, pressButton, pressControl, renderApp } from '../../../test/r
 import { startServer } from '../../../test/server/startServer';
 import { buildCharge, buildSyndicate } from '../../../test/syndicates';
 import { queueCharge } from '../../state/syndicates/charges';
+import { useSyndicateStore } from '../../state/syndicates/syndicateStore';
 
 const TODAY = '2027-01-08';
 
@@ -87,8 +88,8 @@ test('signing out warns of a flight that the syndicate has not received', async 
 test('the legs of a day out are logged as one syndicate flight', async () => {
   const flight = [buildFlight({ date: TODAY, fuelCostGbp: '40.00' }), buildFlight({ date: TODAY })];
   const { data, logbook } = await renderAsMember({ tab: 'Plans', flight });
+  await waitFor(() => expect(useSyndicateStore.getState().syndicates).toHaveLength(1));
   await pressButton('Syndicates');
-  await pressButton('Test Group');
   await pressControl('tab', 'Flights');
   await pressButton('Log flight');
   await pressButton(/8 Jan 2027/);

@@ -1,15 +1,19 @@
-import { usePprsQuery } from './pprs';
+import { usePprsQuery, useUpcomingPprs } from './pprs';
 import { getShortName } from '../../utils/airfields/names';
 import { t } from '../../utils/i18n';
 import type { Aircraft } from '../../utils/logbook/records';
 import type { MovementFormValues } from '../../utils/ppr/formSchemas';
 import { suggestDepartureTime } from '../../utils/ppr/formTimes';
+import { findBookingTo, suggestBookOutValues } from '../../utils/ppr/knownDetails';
 import type { MovementKind } from '../../utils/ppr/types';
 import { getUkDate } from '../../utils/time/ukTime';
 import { useProfile, useUpdateProfileMutation } from '../account/profile';
+import { useAirfield } from '../airfields/guide';
 import { useHomeAirfield } from '../airfields/myAirfields';
 import { useNowMs } from '../clock';
 import { useAircraftByRecentUse } from '../logbook/aircraft';
+import { useUpcomingBookingsQuery } from '../syndicates/bookings';
+import { useSyndicate } from '../syndicates/syndicates';
 
 const DEFAULT_DEPARTURE_DELAY_MINUTES = 15;
 
@@ -40,7 +44,23 @@ export function useBlankFormValues(kind: MovementKind, date = ''): MovementFormV
   };
 }
 
-/** Filled from the profile, the last aircraft and the home airfield. */
+/** The day and aircraft of the pilot's syndicate booking to `airfieldId`, if they have one. */
+function useBookedValues(airfieldId: string): Partial<MovementFormValues> {
+  const airfield = useAirfield(airfieldId);
+  const nowMs = useNowMs();
+  const { data: bookings = [] } = useUpcomingBookingsQuery();
+  const booking = airfield && findBookingTo(bookings, airfield);
+  const syndicate = useSyndicate(booking?.syndicateId ?? '');
+  if (!booking || !syndicate) return {};
+  const { registration, aircraftType } = syndicate;
+  return {
+    registration,
+    aircraftType,
+    date: getUkDate(Math.max(Date.parse(booking.startsAt), nowMs)),
+  };
+}
+
+/** Filled from the profile, the last aircraft, the home airfield and the pilot's plans. */
 export function usePilotFormValues(
   kind: MovementKind,
   airfieldId: string,
@@ -50,6 +70,8 @@ export function usePilotFormValues(
   const home = useHomeAirfield();
   const lastPpr = usePprsQuery().data?.[0];
   const aircraft = useFlyableAircraft()[0] ?? lastPpr;
+  const bookedValues = useBookedValues(airfieldId);
+  const bookOutValues = suggestBookOutValues(useUpcomingPprs(), airfieldId, useNowMs());
   return {
     ...useBlankFormValues(kind, date),
     origin: home && home.id !== airfieldId ? getShortName(home) : '',
@@ -57,6 +79,8 @@ export function usePilotFormValues(
     aircraftType: aircraft?.aircraftType ?? '',
     pilotName: profile?.name ?? '',
     phone: profile?.phone ?? '',
+    ...(kind === 'ppr' && !date && bookedValues),
+    ...(kind === 'bookOut' && bookOutValues),
   };
 }
 

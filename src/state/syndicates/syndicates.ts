@@ -32,6 +32,13 @@ export function useSyndicate(syndicateId: string): Syndicate | undefined {
   return useSyndicateStore(({ syndicates }) => syndicates.find(({ id }) => id === syndicateId));
 }
 
+/** Undefined unless the user belongs to exactly one syndicate. */
+export function useSoleSyndicateId(): string | undefined {
+  return useSyndicateStore(({ syndicates }) =>
+    syndicates.length === 1 ? syndicates[0]?.id : undefined,
+  );
+}
+
 export function useAircraftSyndicate(registration: string): Syndicate | undefined {
   return useSyndicateStore(({ syndicates }) =>
     syndicates.find((syndicate) => syndicate.registration === registration),

@@ -7,6 +7,7 @@ import { radii } from '../../../components/theme/metrics';
 import { useTheme } from '../../../components/theme/theme';
 import { fonts } from '../../../components/theme/typography';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 
 interface ActionTileProps {
   icon: IconName;
@@ -17,6 +18,7 @@ interface ActionTileProps {
 /** Up to five fit in a row. */
 export function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Touchable
       aria-label={label}
@@ -24,7 +26,12 @@ export function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode
       style={[styles.tile, { backgroundColor: colors.surface }]}
     >
       <Icon name={icon} />
-      <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+      <Text
+        variant="captionStrong"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={[styles.label, isNarrow && styles.narrowLabel]}
+      >
         {label}
       </Text>
     </Touchable>
@@ -34,4 +41,5 @@ export function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode
 const styles = StyleSheet.create({
   tile: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: 10, borderRadius: radii.button },
   label: { fontFamily: fonts.medium },
+  narrowLabel: { fontSize: 11 },
 });

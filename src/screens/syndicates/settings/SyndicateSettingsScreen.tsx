@@ -72,6 +72,13 @@ export function SyndicateSettingsScreen({
         <AircraftFacts syndicate={syndicate} />
       </Section>
       <MembersSection syndicate={syndicate} userId={profile.id} />
+      <ListCard>
+        <ListRow
+          icon="account-multiple-plus-outline"
+          title={t('syndicates.settings.another')}
+          onPress={() => navigation.navigate('Syndicates')}
+        />
+      </ListCard>
       <DestructiveButton
         label={t('syndicates.settings.leave')}
         title={t('syndicates.settings.leaveTitle', { name })}

@@ -10,6 +10,7 @@ import { Column, Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../components/theme/colors';
 import { useTheme } from '../../../components/theme/theme';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { useUnits } from '../../../state/preferences';
 import type { Runway } from '../../../utils/airfields/types';
 import { joinDetails } from '../../../utils/format/text';
@@ -62,7 +63,9 @@ export function OutlookRow({
 }: OutlookRowProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
+  const isNarrow = useIsNarrowScreen();
   const sky = classifySky(weatherCode);
+  const skyName = t(`weather.sky.${sky}`);
   const wind = findStrongestWind(winds);
   const runwayWind = findWorstCrosswind(runways, winds);
   return (
@@ -71,8 +74,9 @@ export function OutlookRow({
       <Column flex={1}>
         <Row isWrapping gap={0} align="baseline" style={{ columnGap: 6 }}>
           <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption">{joinDetails(t(`weather.sky.${sky}`), temperature)}</Text>
+          <Text variant="caption">{joinDetails(!isNarrow && skyName, temperature)}</Text>
         </Row>
+        {isNarrow && <Text variant="caption">{skyName}</Text>}
         <Row gap={5}>
           {wind && wind.directionDeg !== null && wind.speedKt > 0 && (
             <WindArrow directionDeg={wind.directionDeg} />

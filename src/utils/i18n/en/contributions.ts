@@ -42,7 +42,7 @@ export const contributions = {
     withdrawnMessage: 'It’s no longer in your list.',
   },
   correction: {
-    caption: 'Something wrong or missing?',
+    caption: 'Spotted a mistake?',
     addDetails: 'Add details',
     unchanged: 'Change something first.',
     privateTitle: 'This airfield is private',

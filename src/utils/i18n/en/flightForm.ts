@@ -44,6 +44,7 @@ export const flightForm = {
   landings: 'Landings',
   nightLandingsCaption: '{{count}} at night',
   cost: 'Cost',
+  addLandingFee: '{{amount}} landing fee',
   noCost: 'None recorded',
   costNeeds: {
     block: 'Add the times',

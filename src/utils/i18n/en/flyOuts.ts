@@ -45,7 +45,7 @@ export const flyOuts = {
   ppr: { request: 'Request PPR', caption: 'Each aircraft needs its own', own: 'Your PPR' },
   options: 'Fly-Out options',
   invite: 'Invite',
-  inviteCaption: 'Anyone with this code can join and see the map',
+  inviteCaption: 'Anyone with it can join and see the map',
   privateAirfield: 'a private airfield',
   invitation:
     'Join my Fly-Out to {{name}} on {{date}}. In Chocks, open Plans, then Fly-Outs, and enter the code {{code}}',
@@ -53,7 +53,7 @@ export const flyOuts = {
   join: {
     open: 'Join with a code',
     title: 'Join a Fly-Out',
-    hint: 'Six characters, from anyone in the Fly-Out',
+    hint: 'Ask anyone in the Fly-Out',
 
     done: 'You’ve joined the Fly-Out',
   },

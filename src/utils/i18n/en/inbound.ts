@@ -1,7 +1,7 @@
 export const inbound = {
   title: 'Inbound today',
   action: 'Inbound',
-  rowCaption: 'Who’s due, and where they are',
+  rowCaption: 'Arrivals on a live map',
   expected: 'Expected',
   arrivals: 'Arrivals',
   ukTime: 'UK time',

@@ -4,9 +4,10 @@ export const invites = {
   copied: 'Code copied',
   share: 'Share',
   join: 'Join',
+  codePlaceholder: '{{count}} letters and numbers',
   codeLength: 'The code has {{count}} letters and numbers',
   name: 'Your name',
-  nameHint: 'So that the others know who you are.',
+  namePlaceholder: 'As the others know you',
   nameRequired: 'Enter your name',
 };
 

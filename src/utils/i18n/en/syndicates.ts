@@ -14,14 +14,14 @@ export const syndicates = {
   join: {
     action: 'Join with a code',
     title: 'Join a syndicate',
-    hint: 'An admin of your group can share it with you.',
+    hint: 'Ask an admin of your group',
     joined: 'You’ve joined {{name}}',
   },
   check: {
     title: 'Next check',
     hoursLeft: 'Next check in',
-    hoursNear: 'The next check is due in {{hours}}.',
-    dateNear: 'The next check is due on {{date}}.',
+    hoursNear: 'Next check due in {{hours}}.',
+    dateNear: 'Next check due on {{date}}.',
     hoursOver: 'The check is overdue by {{hours}}.',
     dateOver: 'The check was due on {{date}}.',
   },
@@ -172,6 +172,7 @@ export const syndicates = {
     aircraft: 'Aircraft and rates',
     rate: 'Rate',
     leave: 'Leave syndicate',
+    another: 'Join or start another',
     leaveTitle: 'Leave {{name}}?',
     leaveMessage:
       'Your coming bookings will be cancelled. Your flights stay in the aircraft’s log and in your logbook.',

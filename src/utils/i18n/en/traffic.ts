@@ -1,6 +1,6 @@
 export const traffic = {
   title: 'Today’s traffic',
-  titleCaption: 'Arrivals, departures and book-outs',
+  titleCaption: 'Arrivals and departures',
   directions: { inbound: 'Inbound', outbound: 'Outbound' },
   remaining: { inbound: 'Still to land', outbound: 'Still to depart' },
   total: 'of {{count}}',
@@ -60,7 +60,7 @@ export const traffic = {
   },
   embed: {
     title: 'Website forms',
-    caption: 'PPR and book-out on your own site',
+    caption: 'For your own website',
     heading: 'Take requests on your website',
     message: 'Visitors need no account. What they send arrives here, like any other.',
     kinds: { ppr: 'PPR form', bookOut: 'Book-out form' },

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Row } from '../../components/layout';
+
+/** What a pilot needs from the airfield just before departure. */
+export function DepartureButtons({ airfieldId }: { airfieldId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row>
+      <Button
+        flex={1}
+        variant="surface"
+        icon="weather-partly-cloudy"
+        label={t('weather.action')}
+        onPress={() => navigation.navigate('Weather', { airfieldId })}
+      />
+      <Button
+        flex={1}
+        variant="surface"
+        icon="airplane-takeoff"
+        label={t('ppr.titles.bookOut')}
+        onPress={() => navigation.navigate('BookOut', { airfieldId })}
+      />
+    </Row>
+  );
+}
