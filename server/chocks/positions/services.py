@@ -27,10 +27,20 @@ def delete_position(user: User) -> None:
         get_audience(position).send_removal(position)
 
 
+def insert_position(position: Position) -> bool:
+    """Return False if the insertion conflicts, as it does for a user who already has a position."""
+    try:
+        with transaction.atomic():
+            position.save(force_insert=True)
+    except IntegrityError:
+        return False
+    return True
+
+
 @transaction.atomic
 def replace_position(position: Position) -> bool:
     """Replace whatever the user shares, unless it is newer. Return whether it was replaced."""
-    # The user's row serves as the lock, since they may have no position yet.
+    # The user's row serves as the lock, since their position's row is about to be deleted.
     User.objects.select_for_update(no_key=True).filter(id=position.user_id).first()
     if Position.objects.filter(user=position.user, recorded_at__gte=position.recorded_at).exists():
         return False
@@ -40,12 +50,14 @@ def replace_position(position: Position) -> bool:
 
 
 def store_position(position: Position, fix: Fix) -> bool:
-    """Return False for a late fix. After a user's first fix, one UPDATE is enough."""
+    """Return False for a late fix. The cheapest and most frequent case is tried first."""
     older_positions = Position.objects.filter(
         member=position.member, ppr=position.ppr, recorded_at__lt=position.recorded_at
     )
+    if older_positions.update(**fix) > 0 or insert_position(position):
+        return True
     try:
-        return older_positions.update(**fix) > 0 or replace_position(position)
+        return replace_position(position)
     except IntegrityError as error:
         # The member or the PPR was deleted during this request.
         raise SharingEndedError from error
