@@ -63,7 +63,7 @@ export async function createRuntime(services: DeviceServices): Promise<Runtime> 
 
   // The iOS keychain outlasts a reinstall, so a session can meet a new, ownerless database.
   const email = session.getCredentials()?.profile.email;
-  if (email && logbook.getCursor().ownerEmail === null) await logbook.setOwner(email);
+  if (email) await logbook.setOwner(email);
   return runtime;
 }
 

@@ -10,11 +10,13 @@ import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
 import { useDeleteAccountMutation } from '../../state/account/accountMutations';
 import { useProfile } from '../../state/account/profile';
+import { useCostItems } from '../../state/costs/costItems';
 import type { ScreenProps } from '../navigation/types';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation();
   const email = useProfile()?.email ?? '';
+  const hasLogbook = useCostItems().length > 0;
   const deleteAccount = useDeleteAccountMutation();
 
   async function confirmDeletion(): Promise<void> {
@@ -49,6 +51,16 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       }
     >
       <Banner tone="warning" icon="alert-outline" title={t('account.deletion.heading')} />
+      {hasLogbook && (
+        <ListCard>
+          <ListRow
+            icon="export-variant"
+            title={t('account.deletion.export')}
+            caption={t('account.deletion.exportCaption')}
+            onPress={() => navigation.navigate('LogbookExport')}
+          />
+        </ListCard>
+      )}
       <ListCard>
         <ListRow
           icon="trash-can-outline"

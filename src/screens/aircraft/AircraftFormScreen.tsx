@@ -11,23 +11,16 @@ import { SelectField } from '../../components/forms/choiceFields';
 import { MoneyField } from '../../components/forms/figureFields';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
-import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { Column } from '../../components/layout';
 import { Section } from '../../components/Section';
-import { attemptLocalSave, showToast } from '../../components/toast';
-import { saveAircraft } from '../../state/logbook/aircraft';
-import { useLogbook, useRecord } from '../../state/logbook/records';
+import { useRecordEditor } from '../../state/logbook/recordEditor';
+import { useRecords } from '../../state/logbook/records';
 import { formatAmountInput } from '../../utils/format/money';
 import { optionalAmountSchema, registrationSchema } from '../../utils/forms/fieldSchemas';
 import { i18n } from '../../utils/i18n';
-import {
-  type Aircraft,
-  AIRCRAFT_CLASSES,
-  MAX_TEXT_LENGTHS,
-  RATE_BASES,
-} from '../../utils/logbook/records';
+import { AIRCRAFT_CLASSES, MAX_TEXT_LENGTHS, RATE_BASES } from '../../utils/logbook/records';
 import { AircraftTypeSuggestions } from '../contributions/AircraftTypeSuggestions';
-import { useUndoableDeletion } from '../logbook/useUndoableDeletion';
+import { useRecordFormActions } from '../logbook/useRecordFormActions';
 import type { ScreenProps } from '../navigation/types';
 
 const formSchema = z.object({
@@ -47,9 +40,9 @@ const NEW_AIRCRAFT = {
 
 export function AircraftFormScreen({ route }: ScreenProps<'AircraftForm'>): ReactNode {
   const { t } = useTranslation();
-  const logbook = useLogbook();
-  const existing = useRecord('aircraft', route.params?.aircraftId);
-  const deleteAircraft = useUndoableDeletion('aircraft');
+  const fleet = useRecords('aircraft');
+  const editor = useRecordEditor('aircraft', route.params?.aircraftId);
+  const { existing } = editor;
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
@@ -58,27 +51,18 @@ export function AircraftFormScreen({ route }: ScreenProps<'AircraftForm'>): Reac
     },
   });
   const [typeName, aircraftClass] = useWatch({ control, name: ['aircraftType', 'aircraftClass'] });
-  const leaveForm = useDiscardGuard(formState.isDirty);
+  const { saveAndLeave, deleteAndLeave } = useRecordFormActions(editor, formState.isDirty);
 
   const submitAircraft = handleSubmit(async (values) => {
     const { registration } = values;
-    const isTaken = logbook
-      .getRecords('aircraft')
-      .some((other) => other.registration === registration);
+    const isTaken = fleet.some((other) => other.registration === registration);
     if (isTaken && registration !== existing?.registration) {
       setError('registration', { message: t('aircraft.duplicate') });
       return;
     }
     const aircraft = { ...values, id: existing?.id ?? randomUUID() };
-    if (!(await attemptLocalSave(saveAircraft(logbook, aircraft)))) return;
-    showToast(t('aircraft.saved', { registration }));
-    leaveForm();
+    await saveAndLeave(aircraft, t('aircraft.saved', { registration }));
   });
-
-  async function removeAircraft(aircraft: Aircraft): Promise<void> {
-    const message = t('aircraft.removed', { registration: aircraft.registration });
-    if (await deleteAircraft(aircraft, message)) leaveForm();
-  }
 
   return (
     <FormScreen
@@ -152,7 +136,9 @@ export function AircraftFormScreen({ route }: ScreenProps<'AircraftForm'>): Reac
         <Button
           variant="destructive"
           label={t('aircraft.remove')}
-          onPress={() => removeAircraft(existing)}
+          onPress={() =>
+            deleteAndLeave(existing, t('aircraft.removed', { registration: existing.registration }))
+          }
         />
       )}
     </FormScreen>

@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { Text } from '../../components/Text';
 import { useToday } from '../../state/clock';
-import { useRecord } from '../../state/logbook/records';
+import { useRecordEditor } from '../../state/logbook/recordEditor';
 import {
   convertToExpense,
   expenseFormSchema,
@@ -22,12 +22,13 @@ import type { ScreenProps } from '../navigation/types';
 export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const existing = useRecord('expense', route.params?.expenseId);
+  const editor = useRecordEditor('expense', route.params?.expenseId);
+  const { existing } = editor;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(expenseFormSchema),
     defaultValues: getExpenseFormValues(existing, today),
   });
-  const { saveAndLeave, deleteAndLeave } = useRecordFormActions('expense', formState.isDirty);
+  const { saveAndLeave, deleteAndLeave } = useRecordFormActions(editor, formState.isDirty);
   const submitExpense = handleSubmit((values) =>
     saveAndLeave(convertToExpense(existing?.id ?? randomUUID(), values), t('costs.form.saved')),
   );

@@ -18,11 +18,12 @@ import { CARD_GAP, MIN_TOUCH_SIZE, radii, SCREEN_MARGIN } from '../../components
 import { useTheme } from '../../components/theme/theme';
 import { useScreenInsets } from '../../components/useScreenInsets';
 import { useAirfieldFinder } from '../../state/logbook/airfieldFinder';
-import { useRecord } from '../../state/logbook/records';
+import { useRecord, useRecordSyncStatus } from '../../state/logbook/records';
 import { useTrackQuery } from '../../state/logbook/tracks';
 import { describeRoute } from '../../utils/logbook/flightLabels';
 import { getArrival, getDeparture } from '../../utils/logbook/routeEnds';
 import type { ScreenProps } from '../navigation/types';
+import { SyncBanner } from '../sync/SyncBanner';
 
 const MAP_HEIGHT = 300;
 const TOOLBAR_CLEARANCE = MIN_TOUCH_SIZE + radii.sheet;
@@ -33,6 +34,7 @@ export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDet
   const insets = useScreenInsets();
   const findAirfield = useAirfieldFinder();
   const flight = useRecord('flight', route.params.flightId);
+  const syncStatus = useRecordSyncStatus(route.params.flightId);
   const trackQuery = useTrackQuery(flight?.trackId ?? null);
   const track = trackQuery.data;
   const [isToolbarSolid, setIsToolbarSolid] = useState(false);
@@ -81,6 +83,7 @@ export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDet
           ]}
         >
           <FlightHeadline flight={flight} {...ends} track={track} />
+          {(syncStatus === 'conflict' || syncStatus === 'rejected') && <SyncBanner />}
           {trackQuery.isError && (
             <Banner
               icon="cloud-off-outline"

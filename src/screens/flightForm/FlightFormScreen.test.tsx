@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildAircraft, buildFlight } from '../../../test/builders';
+import { createSignedInPhone } from '../../../test/phones';
 import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
 
 async function openForm(records = {}) {
@@ -76,4 +77,32 @@ test('a failed save is reported and keeps the input', async () => {
   await screen.findByText(/couldn’t be saved on this phone/);
 
   expect(screen.getByLabelText('On blocks')).toHaveDisplayValue('09:55');
+});
+
+test('a flight that another phone changes during an edit keeps both versions', async () => {
+  const flight = buildFlight();
+  const { runtime } = await renderApp({
+    tab: 'Logbook',
+    isSignedIn: true,
+    records: { flight: [flight] },
+  });
+  await pressButton(/G-TEST · C152/);
+  await pressButton('Edit flight');
+  await fillField('Flight time', '1:10');
+
+  await act(async () => {
+    await runtime.logbookSync.syncLogbook();
+    const otherPhone = await createSignedInPhone();
+    await otherPhone.logbookSync.syncLogbook();
+    await otherPhone.logbook.saveRecord('flight', { ...flight, remarks: 'Bumpy' });
+    await otherPhone.logbookSync.syncLogbook();
+    await runtime.logbookSync.syncLogbook();
+  });
+  await pressButton('Save flight');
+  await screen.findByText('Flight saved');
+
+  expect(runtime.logbook.getStoredRecord(flight.id)).toMatchObject({
+    record: { blockMinutes: 70 },
+    sync: { status: 'conflict', serverChange: { record: { remarks: 'Bumpy' } } },
+  });
 });

@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { FlightForm } from './FlightForm';
 import { useToday } from '../../state/clock';
 import { useAircraftByRecentUse } from '../../state/logbook/aircraft';
-import { useLogbook, useRecord, useRecords } from '../../state/logbook/records';
+import { useRecordEditor } from '../../state/logbook/recordEditor';
+import { useRecords } from '../../state/logbook/records';
 import { createNextFlight } from '../../utils/logbook/flightDrafts';
 import type { Flight } from '../../utils/logbook/records';
 import type { ScreenProps } from '../navigation/types';
 
 export function FlightFormScreen({ route }: ScreenProps<'FlightForm'>): ReactNode {
   const { t } = useTranslation();
-  const logbook = useLogbook();
   const today = useToday();
   const flights = useRecords('flight');
   const fleet = useAircraftByRecentUse();
-  const existing = useRecord('flight', route.params?.flightId);
+  const { existing, saveRecord } = useRecordEditor('flight', route.params?.flightId);
   const [initialFlight, setInitialFlight] = useState(
     () =>
       existing ??
@@ -39,7 +39,7 @@ export function FlightFormScreen({ route }: ScreenProps<'FlightForm'>): ReactNod
       title={t(existing ? 'flightForm.editTitle' : 'flightForm.addTitle')}
       submitLabel={t('flightForm.save')}
       initialFlight={initialFlight}
-      saveFlight={(flight) => logbook.saveRecord('flight', flight)}
+      saveFlight={saveRecord}
       onAddAnother={existing ? undefined : startNextFlight}
     />
   );

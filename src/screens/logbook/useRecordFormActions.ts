@@ -1,7 +1,7 @@
 import { useUndoableDeletion } from './useUndoableDeletion';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { attemptLocalSave, showToast } from '../../components/toast';
-import { useLogbook } from '../../state/logbook/records';
+import type { RecordEditor } from '../../state/logbook/recordEditor';
 import type { RecordByKind, RecordKind } from '../../utils/logbook/records';
 
 /** Shows `message` and closes the form if the write succeeds. Resolves to its success. */
@@ -10,17 +10,16 @@ type RecordAction<Kind extends RecordKind> = (
   message: string,
 ) => Promise<boolean>;
 
-/** The ways out of a form for one logbook record. Leaving otherwise asks first while `isDirty`. */
+/** Saves or deletes the record of a form. Leaving otherwise asks first while `isDirty`. */
 export function useRecordFormActions<Kind extends RecordKind>(
-  kind: Kind,
+  editor: RecordEditor<Kind>,
   isDirty: boolean,
 ): Record<'saveAndLeave' | 'deleteAndLeave', RecordAction<Kind>> {
-  const logbook = useLogbook();
-  const deleteRecord = useUndoableDeletion(kind);
+  const deleteRecord = useUndoableDeletion(editor.kind);
   const leaveForm = useDiscardGuard(isDirty);
   return {
     async saveAndLeave(record, message) {
-      if (!(await attemptLocalSave(logbook.saveRecord(kind, record)))) return false;
+      if (!(await attemptLocalSave(editor.saveRecord(record)))) return false;
       showToast(message);
       leaveForm();
       return true;

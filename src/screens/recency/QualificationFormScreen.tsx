@@ -8,7 +8,7 @@ import { DocumentFields, LicenceFields } from './qualificationFields';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useRecord } from '../../state/logbook/records';
+import { useRecordEditor } from '../../state/logbook/recordEditor';
 import { useReminderPermissionRequest } from '../../state/recency/expiryReminders';
 import { useLicence } from '../../state/recency/recency';
 import {
@@ -23,14 +23,15 @@ import type { ScreenProps } from '../navigation/types';
 export function QualificationFormScreen({ route }: ScreenProps<'QualificationForm'>): ReactNode {
   const { t } = useTranslation();
   const { qualificationId, draft } = route.params ?? {};
-  const existing = useRecord('qualification', qualificationId);
+  const editor = useRecordEditor('qualification', qualificationId);
+  const { existing } = editor;
   const licenceType = useLicence()?.licenceType ?? null;
   const requestPermission = useReminderPermissionRequest();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createQualificationSchema(licenceType)),
     defaultValues: existing ?? { ...EMPTY_QUALIFICATION, aircraftClass: 'sep', ...draft },
   });
-  const { saveAndLeave, deleteAndLeave } = useRecordFormActions('qualification', formState.isDirty);
+  const { saveAndLeave, deleteAndLeave } = useRecordFormActions(editor, formState.isDirty);
   const kindField = useController({ control, name: 'kind' }).field;
   const isLicence = kindField.value === 'licence';
 

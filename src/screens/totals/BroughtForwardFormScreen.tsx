@@ -13,7 +13,8 @@ import { FieldError } from '../../components/forms/FieldError';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectRow } from '../../components/forms/SelectRow';
 import { useToday } from '../../state/clock';
-import { useRecord, useRecords } from '../../state/logbook/records';
+import { useRecordEditor } from '../../state/logbook/recordEditor';
+import { useRecords } from '../../state/logbook/records';
 import { AIRCRAFT_CLASSES } from '../../utils/logbook/records';
 import { addDays } from '../../utils/time/plainDates';
 import {
@@ -30,8 +31,9 @@ export function BroughtForwardFormScreen({ route }: ScreenProps<'BroughtForwardF
   const { t } = useTranslation();
   const today = useToday();
   const flights = useRecords('flight');
-  const existing = useRecord('broughtForward', route.params?.broughtForwardId);
-  const otherRecords = useRecords('broughtForward').filter((record) => record !== existing);
+  const editor = useRecordEditor('broughtForward', route.params?.broughtForwardId);
+  const { existing } = editor;
+  const otherRecords = useRecords('broughtForward').filter(({ id }) => id !== existing?.id);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(broughtForwardFormSchema),
     // The default date precedes every logged flight, so that none drops out of the hours.
@@ -39,10 +41,7 @@ export function BroughtForwardFormScreen({ route }: ScreenProps<'BroughtForwardF
       existing ?? { asAtDate: addDays(flights.at(-1)?.date ?? today, -1) },
     ),
   });
-  const { saveAndLeave, deleteAndLeave } = useRecordFormActions(
-    'broughtForward',
-    formState.isDirty,
-  );
+  const { saveAndLeave, deleteAndLeave } = useRecordFormActions(editor, formState.isDirty);
   const dateField = useController({ control, name: 'asAtDate' }).field;
   const classField = useController({ control, name: 'aircraftClass' }).field;
   const coverage = [{ asAtDate: dateField.value, aircraftClass: classField.value }];

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Logbook } from './logbook';
 import { useRecords } from './records';
 import type { RecordChange } from './storedRecords';
-import type { Aircraft } from '../../utils/logbook/records';
+import type { Aircraft, Flight } from '../../utils/logbook/records';
 
 /** The pilot's aircraft, the most recently flown first. */
 export function useAircraftByRecentUse(): Aircraft[] {
@@ -18,22 +18,30 @@ export function useAircraftByRecentUse(): Aircraft[] {
   }, [fleet, flights]);
 }
 
-/** Saves `aircraft` and corrects the type and class of its flights. Their costs never change. */
-export function saveAircraft(logbook: Logbook, aircraft: Aircraft): Promise<void> {
-  const { registration, aircraftType, aircraftClass } = aircraft;
-  const flightChanges = logbook
+/**
+ * The changes that give the flights of `aircraft` its edited type and class. A flight that was
+ * logged with values of its own, such as a simulator session, keeps them. Costs never change.
+ */
+export function listFlightCorrections(logbook: Logbook, aircraft: Aircraft): RecordChange[] {
+  const previous = logbook.getRecords('aircraft').find(({ id }) => id === aircraft.id);
+
+  function correctField<Name extends 'aircraftType' | 'aircraftClass'>(
+    flight: Flight,
+    name: Name,
+  ): Aircraft[Name] | Flight[Name] {
+    const followsAircraft = !flight[name] || flight[name] === previous?.[name];
+    return followsAircraft ? aircraft[name] : flight[name];
+  }
+
+  return logbook
     .getRecords('flight')
-    .filter((flight) => flight.registration === registration)
-    .filter(
-      (flight) => flight.aircraftType !== aircraftType || flight.aircraftClass !== aircraftClass,
-    )
-    .map((flight): RecordChange => ({
-      kind: 'flight',
-      id: flight.id,
-      record: { ...flight, aircraftType, aircraftClass: aircraftClass ?? flight.aircraftClass },
-    }));
-  return logbook.saveChanges([
-    { kind: 'aircraft', id: aircraft.id, record: aircraft },
-    ...flightChanges,
-  ]);
+    .filter((flight) => flight.registration === aircraft.registration)
+    .flatMap((flight): RecordChange[] => {
+      const aircraftType = correctField(flight, 'aircraftType');
+      const aircraftClass = correctField(flight, 'aircraftClass');
+      if (aircraftType === flight.aircraftType && aircraftClass === flight.aircraftClass) return [];
+      return [
+        { kind: 'flight', id: flight.id, record: { ...flight, aircraftType, aircraftClass } },
+      ];
+    });
 }

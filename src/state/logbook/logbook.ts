@@ -12,7 +12,7 @@ import {
 import {
   applyConflictChoice,
   applyLocalChange,
-  type RecordChange,
+  type LocalChange,
   type StoredRecord,
 } from './storedRecords';
 import { selectPendingTrackIds } from './trackTable';
@@ -86,12 +86,12 @@ export class Logbook {
   }
 
   /** Commits `changes` and their pending marks in one transaction. */
-  saveChanges(changes: RecordChange[]): Promise<void> {
+  saveChanges(changes: LocalChange[]): Promise<void> {
     return this.database.runTransaction((transaction) => this.writeChanges(transaction, changes));
   }
 
   /** Like `saveChanges`, inside the caller's transaction. */
-  async writeChanges(transaction: Transaction, changes: RecordChange[]): Promise<void> {
+  async writeChanges(transaction: Transaction, changes: LocalChange[]): Promise<void> {
     await this.writeStoredRecords(
       transaction,
       changes.map((change) => applyLocalChange(this.getStoredRecord(change.id), change)),
@@ -107,10 +107,13 @@ export class Logbook {
     });
   }
 
+  /** Assigns a guest's logbook to an account. Does nothing if the logbook has an owner. */
   setOwner(ownerEmail: string): Promise<void> {
-    return this.database.runTransaction((transaction) =>
-      this.writeCursor(transaction, { ...this.getCursor(), ownerEmail }),
-    );
+    return this.database.runTransaction(async (transaction) => {
+      if (this.getCursor().ownerEmail !== null) return;
+      const hasGuestRecords = this.recordsById.size > 0;
+      await this.writeCursor(transaction, { ...GUEST_CURSOR, ownerEmail, hasGuestRecords });
+    });
   }
 
   clearLogbook(): Promise<void> {

@@ -1,3 +1,4 @@
+import { mergeGuestRecords } from './guestMerge';
 import type { Logbook } from './logbook';
 import {
   applyPulledChange,
@@ -36,6 +37,7 @@ export class LogbookSync {
       const credentials = this.session.getCredentials();
       if (!credentials) return;
       const syncEpoch = await this.pullChanges(credentials);
+      if (this.logbook.getCursor().hasGuestRecords) await this.mergeGuestLogbook(credentials);
       await this.pushPendingRecords(credentials, syncEpoch);
       await this.uploadTracks(credentials);
     });
@@ -72,6 +74,14 @@ export class LogbookSync {
     const records = this.logbook.getStoredRecords().map(markUnknownToServer);
     await this.logbook.writeStoredRecords(transaction, records);
     await markAllTracksPending(transaction);
+  }
+
+  private mergeGuestLogbook(credentials: Credentials): Promise<void> {
+    const { logbook } = this;
+    return this.runTransaction(credentials, async (transaction) => {
+      await logbook.writeStoredRecords(transaction, mergeGuestRecords(logbook.getStoredRecords()));
+      await logbook.writeCursor(transaction, { ...logbook.getCursor(), hasGuestRecords: false });
+    });
   }
 
   private async pushPendingRecords(credentials: Credentials, syncEpoch: string): Promise<void> {

@@ -10,9 +10,16 @@ export interface SyncCursor {
   ownerEmail: string | null;
   syncEpoch: string | null;
   revision: number;
+  /** True from a sign-in until the guest's records have been merged with the account's. */
+  hasGuestRecords: boolean;
 }
 
-export const GUEST_CURSOR: SyncCursor = { ownerEmail: null, syncEpoch: null, revision: 0 };
+export const GUEST_CURSOR: SyncCursor = {
+  ownerEmail: null,
+  syncEpoch: null,
+  revision: 0,
+  hasGuestRecords: false,
+};
 
 interface RecordRow {
   id: string;
@@ -60,15 +67,18 @@ export async function upsertRecords(
 
 export async function selectCursor(database: Database): Promise<SyncCursor> {
   const [cursor] = await database.selectRows<SyncCursor>(
-    'SELECT owner_email AS ownerEmail, sync_epoch AS syncEpoch, revision FROM logbook_cursor',
+    `SELECT owner_email AS ownerEmail, sync_epoch AS syncEpoch, revision,
+       has_guest_records AS hasGuestRecords
+     FROM logbook_cursor`,
   );
-  return cursor ?? GUEST_CURSOR;
+  return cursor ? { ...cursor, hasGuestRecords: Boolean(cursor.hasGuestRecords) } : GUEST_CURSOR;
 }
 
 export async function upsertCursor(transaction: Transaction, cursor: SyncCursor): Promise<void> {
   await transaction.runStatement(
-    'REPLACE INTO logbook_cursor (id, owner_email, sync_epoch, revision) VALUES (1, ?, ?, ?)',
-    [cursor.ownerEmail, cursor.syncEpoch, cursor.revision],
+    `REPLACE INTO logbook_cursor (id, owner_email, sync_epoch, revision, has_guest_records)
+     VALUES (1, ?, ?, ?, ?)`,
+    [cursor.ownerEmail, cursor.syncEpoch, cursor.revision, Number(cursor.hasGuestRecords)],
   );
 }
 

@@ -24,10 +24,35 @@ export interface StoredRecord extends RecordChange {
   sync: SyncState;
 }
 
+export interface LocalChange extends RecordChange {
+  /** The version that the pilot began editing. */
+  baseVersion?: StoredRecord;
+}
+
+/** Keeps `record` beside the server's version in `synced`, until the pilot picks one. */
+export function markConcurrentEdit(
+  synced: StoredRecord,
+  record: LogbookRecord | null,
+): StoredRecord {
+  const { kind, id, revision, editSequence } = synced;
+  return markConflict(
+    { ...synced, record, editSequence: editSequence + 1 },
+    { kind, id, revision, record: synced.record },
+  );
+}
+
+/** Only a server's version replaces `record` without increasing `editSequence`. */
+function wasPulledSince(stored: StoredRecord, baseVersion: StoredRecord): boolean {
+  return stored.editSequence === baseVersion.editSequence && stored.record !== baseVersion.record;
+}
+
 export function applyLocalChange(
   stored: StoredRecord | undefined,
-  change: RecordChange,
+  { baseVersion, ...change }: LocalChange,
 ): StoredRecord {
+  if (stored && baseVersion && wasPulledSince(stored, baseVersion)) {
+    return markConcurrentEdit(stored, change.record);
+  }
   return {
     ...change,
     revision: stored?.revision ?? 0,

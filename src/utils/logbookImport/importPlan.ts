@@ -1,5 +1,5 @@
-import { findDuplicates, getRegistrationKey } from './duplicates';
 import { groupBy, sumBy } from '../collections';
+import { findDuplicates, getRegistrationKey } from '../logbook/duplicateFlights';
 import type { LogbookHistory } from '../logbook/flightDrafts';
 import { countLandings, countsAsFlightTime, sumFlightMinutes } from '../logbook/flights';
 import type { Aircraft, AircraftClass, Flight } from '../logbook/records';

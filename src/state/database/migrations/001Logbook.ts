@@ -11,7 +11,8 @@ export const LOGBOOK_MIGRATION = [
     id INTEGER PRIMARY KEY CHECK (id = 1),
     owner_email TEXT,
     sync_epoch TEXT,
-    revision INTEGER NOT NULL
+    revision INTEGER NOT NULL,
+    has_guest_records INTEGER NOT NULL
   )`,
   `CREATE TABLE tracks (
     id TEXT PRIMARY KEY NOT NULL,

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import type { Flight } from '../logbook/records';
+import type { Flight } from './records';
 import { countMinutesBetween } from '../time/clockTimes';
 
 // A duration in decimal hours differs from the exact one by up to three minutes.
@@ -36,18 +36,18 @@ function isCloseMatch(first: Flight, second: Flight): boolean {
   return differenceMinutes <= ROUNDING_MINUTES && hasSameRoute(first, second);
 }
 
-/** Each existing flight matches at most one of `flights`, so two equal rows can both be imported. */
-export function findDuplicates(flights: Flight[], existingFlights: Flight[]): Set<Flight> {
+/** Maps each duplicate in `flights` to its existing flight, which matches at most one of them. */
+export function findDuplicates(flights: Flight[], existingFlights: Flight[]): Map<Flight, Flight> {
   const getDayKey = (flight: Flight): string => `${flight.date} ${getRegistrationKey(flight)}`;
   const unmatchedByDay = groupBy(existingFlights, getDayKey);
-  const duplicates = new Set<Flight>();
+  const duplicates = new Map<Flight, Flight>();
   for (const isMatch of [isExactMatch, isCloseMatch]) {
     for (const flight of flights.filter((candidate) => !duplicates.has(candidate))) {
       const unmatchedFlights = unmatchedByDay.get(getDayKey(flight)) ?? [];
-      const index = unmatchedFlights.findIndex((existing) => isMatch(existing, flight));
-      if (index === -1) continue;
-      unmatchedFlights.splice(index, 1);
-      duplicates.add(flight);
+      const match = unmatchedFlights.find((existing) => isMatch(existing, flight));
+      if (!match) continue;
+      unmatchedFlights.splice(unmatchedFlights.indexOf(match), 1);
+      duplicates.set(flight, match);
     }
   }
   return duplicates;
