@@ -26,6 +26,8 @@ const SPREADSHEET_EPOCH = '1899-12-30';
 
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[\s,.]+/i;
 const YEAR_FIRST = /^(\d{4})[-/. ](\d\d?|[a-z]{3,9})[-/. ](\d\d?)$/i;
+// Every month has these days, so such a date needs no further check.
+const VALID_PLAIN_DATE = /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+(\d{4}|\d\d)$/;
 const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th)?(?: of)?[-/. ]*([a-z]{3,9})[-/., ']*(\d{4}|\d\d)$/i;
@@ -72,6 +74,7 @@ function buildDate(
 /** Returns the plain date that `text` starts with, or null if it has none or an impossible one. */
 export function parseCellDate(text: string, { dateOrder, today }: DateOptions): string | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
+  if (VALID_PLAIN_DATE.test(text)) return text;
   const serialNumber = SERIAL_NUMBER.exec(text);
   if (serialNumber) return addDays(SPREADSHEET_EPOCH, Number(serialNumber[1]));
   const parts = splitDate(splitTimestamp(text).dateText, dateOrder);
@@ -88,7 +91,8 @@ export function isDateText(text: string): boolean {
 
 /** The order that `text` proves, `ambiguous` if the orders disagree, or null if it is irrelevant. */
 export function getDateOrderEvidence(text: string): DateOrder | 'ambiguous' | null {
-  const match = text.length <= MAX_TEXT_LENGTH && YEAR_LAST.exec(splitTimestamp(text).dateText);
+  if (text.length > MAX_TEXT_LENGTH || YEAR_FIRST.test(text)) return null;
+  const match = YEAR_LAST.exec(splitTimestamp(text).dateText);
   if (!match) return null;
   const [first, second] = [Number(match[1]), Number(match[2])];
   if (first === second || Math.min(first, second) > 12 || Math.max(first, second) > 31) return null;

@@ -38,6 +38,8 @@ const TRAINING_MARK_TERMS: Terms<Flight['trainingMark']> = [
   [/^test/, 'test'],
 ];
 
+const CODE_LIST = /^[A-Z\d]{3,5}( [A-Z\d]{3,5})*$|^[a-z\d]{4}( [a-z\d]{3,5})*$/;
+
 function findTerm<Value>(terms: Terms<Value>, text: string): Value | null {
   return terms.find(([pattern]) => pattern.test(text))?.[1] ?? null;
 }
@@ -59,10 +61,20 @@ export function parseTrainingMark(text: string): Flight['trainingMark'] {
 }
 
 export function isTrueText(text: string): boolean {
-  return /^(true|yes|y|x|1|✓|✔)$/i.test(text);
+  return text !== '' && /^(true|yes|y|x|1|✓|✔)$/i.test(text);
 }
 
 /** True for what people and spreadsheets write in a cell that has no value. */
 export function isPlaceholderText(text: string): boolean {
   return /^([-–—./]+|n\/?a|nil|none|null|no|n|false)$/i.test(text);
+}
+
+/** Splits `Old Sarum - Popham`, `EGHP-EGHN` or `EGHP SAM EGHN` into its places. */
+export function splitRoute(route: string): string[] {
+  if (route === '' || /^(local|circuits)$/i.test(route)) return [];
+  if (CODE_LIST.test(route)) return route.split(' ');
+  const places = route.split(/ - | to |->|[–→>,;]/i);
+  return (places.length > 1 ? places : route.split(/-|\s{2,}/))
+    .map((place) => place.trim())
+    .filter(Boolean);
 }

@@ -43,7 +43,7 @@ function detectDateOrder({ rows }: LogbookFile, fields: ColumnFields): Detection
   const [columnIndex = -1] = listGroupColumns(fields, 'date');
   const counts = { dayFirst: 0, monthFirst: 0 };
   let ambiguousExample: string | undefined;
-  for (const text of new Set(listColumnValues(rows, columnIndex))) {
+  for (const text of listColumnValues(rows, columnIndex)) {
     const evidence = getDateOrderEvidence(text);
     if (evidence === 'ambiguous') ambiguousExample ??= text;
     else if (evidence) counts[evidence] += 1;

@@ -6,6 +6,7 @@ import {
   type ImportField,
   REPEATABLE_FIELDS,
 } from './headings';
+import { findMaxBy } from '../collections';
 
 export interface TableColumn {
   /** In a two-row header, the upper heading that spans this column. Otherwise empty. */
@@ -89,14 +90,26 @@ function isRunningTotal({ sampleValues }: TableColumn): boolean {
   return totals.length >= MIN_RUNNING_TOTAL_COUNT && isIncreasing && hasLongTotal;
 }
 
-/** In `From, Time, To, Time`, each time takes its meaning from the place before it. */
-function matchPairedTime(columns: TableColumn[], columnIndex: number): Match | undefined {
-  const isTime = (column?: TableColumn): boolean =>
-    listHeadingKeys(column?.heading ?? '').includes('time');
-  const placeColumn = columns[columnIndex - 1];
-  if (!placeColumn || !isTime(columns[columnIndex]) || columns.filter(isTime).length < 2)
-    return undefined;
-  return MATCHES_BY_KEY.get(`${matchHeading(placeColumn)?.field}time`);
+/** A column headed `Time`, which no group heading explains. */
+function isUnnamedTime(column: TableColumn): boolean {
+  const hasKnownGroup =
+    column.groupHeading !== '' && countKnownHeadings([getFullHeading(column)]) > 0;
+  return !hasKnownGroup && listHeadingKeys(column.heading).includes('time');
+}
+
+/** In `From, Time, To, Time` and `Time, From, Time, To`, each time belongs to the place beside it. */
+function matchPairedTimes(columns: TableColumn[]): (Match | undefined)[] {
+  if (columns.filter(isUnnamedTime).length < 2) return [];
+  const candidates = [-1, 1].map((offset) =>
+    columns.map((column, index) => {
+      const placeColumn = columns[index + offset];
+      if (!placeColumn || !isUnnamedTime(column)) return undefined;
+      return MATCHES_BY_KEY.get(`${matchHeading(placeColumn)?.field}time`);
+    }),
+  );
+  const countBlockTimes = (matches: (Match | undefined)[]): number =>
+    matches.filter((match) => match?.field === 'offBlocks' || match?.field === 'onBlocks').length;
+  return findMaxBy(candidates, countBlockTimes) ?? [];
 }
 
 export function getFullHeading({ groupHeading, heading }: TableColumn): string {
@@ -105,8 +118,9 @@ export function getFullHeading({ groupHeading, heading }: TableColumn): string {
 
 /** Gives each field its best column. A column with values is preferred to an empty one. */
 export function matchColumns(columns: TableColumn[]): ColumnFields {
+  const pairedTimes = matchPairedTimes(columns);
   const matches = columns.flatMap((column, columnIndex) => {
-    const match = matchPairedTime(columns, columnIndex) ?? matchHeading(column);
+    const match = pairedTimes[columnIndex] ?? matchHeading(column);
     if (!match || (match.field === 'total' && isRunningTotal(column))) return [];
     return [{ ...match, columnIndex, isEmpty: column.sampleValues.length === 0 }];
   });

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import Papa from 'papaparse';
 
 import { buildForeFlightFile, importBytes, importText } from '../../../test/logbookFiles';
 
@@ -152,4 +153,18 @@ test('a file without a date column takes the date from off blocks', () => {
   expect(importText(text).flights).toMatchObject([
     { date: '2026-08-15', departure: 'LSZH', blockMinutes: 127 },
   ]);
+});
+
+test('a two-row header gives the same flights with its columns in reverse order', () => {
+  const { data } = Papa.parse(readFileSync('test/logbooks/paperLayout.csv', 'utf8'));
+
+  const { flights } = importText(Papa.unparse(data.map((cells) => cells.reverse())));
+
+  expect(flights).toEqual(importSample('paperLayout.csv').flights);
+});
+
+test('times that precede their places are matched to them', () => {
+  expect(
+    importText('Date,Time,From,Time,To\n14/06/2026,0905,EGHP,1017,EGHN').flights,
+  ).toMatchObject([{ offBlocksAt: '2026-06-14T09:05:00Z', blockMinutes: 72 }]);
 });

@@ -20,6 +20,7 @@ export interface ParsedLogbook {
 }
 
 const TOTALS_LABEL = /^\s*((\w+ )?(sub-?)?totals?\b|sum\s*$|carried (forward|fwd)|c\/f(wd)?\b)/i;
+const DATED_TOTALS_LABEL = /^\s*(sub|grand )?totals?:?\s*$/i;
 const BROUGHT_FORWARD_LABEL =
   /\b(brought (forward|fwd)|b\/f(wd)?|previous (experience|logbook))\b/i;
 
@@ -44,7 +45,7 @@ function isBroughtForwardRow(reader: RowReader): boolean {
 }
 
 function isSummaryRow(reader: RowReader, hasDate: boolean, isLastRow: boolean): boolean {
-  if (hasDate) return hasLabel(reader, /^\s*(sub|grand )?totals?:?\s*$/i);
+  if (hasDate) return hasLabel(reader, DATED_TOTALS_LABEL);
   const dateText = reader.getDateText();
   const isRepeatedHeader = dateText !== '' && countKnownHeadings([dateText]) > 0;
   const hasOnlyFigures = !reader.row.cells.some((cell) => /[a-z]/i.test(cell));

@@ -7,12 +7,16 @@ import { parseAmount } from '../format/money';
 import type { Flight } from '../logbook/records';
 
 /** Other apps write an unused meter as zero. */
+function isMeterUsed(endReading: string | null): boolean {
+  return endReading !== null && endReading !== '0.00';
+}
+
 export function readMeter(
   reader: RowReader,
 ): Pick<Flight, 'rateBasis' | 'meterStart' | 'meterEnd'> {
   const rateBasis = reader.readValue('rateBasis', parseRateBasis);
   const meterEnd = reader.readMeterHours('meterEnd');
-  if (rateBasis || Number(meterEnd) > 0) {
+  if (rateBasis || isMeterUsed(meterEnd)) {
     return {
       rateBasis: rateBasis ?? 'tacho',
       meterStart: reader.readMeterHours('meterStart'),
@@ -20,7 +24,7 @@ export function readMeter(
     };
   }
   const hobbsEnd = reader.readMeterHours('hobbsEnd');
-  if (Number(hobbsEnd) > 0) {
+  if (isMeterUsed(hobbsEnd)) {
     return {
       rateBasis: 'hobbs',
       meterStart: reader.readMeterHours('hobbsStart'),

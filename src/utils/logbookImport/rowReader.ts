@@ -5,7 +5,7 @@ import {
   parseCellCount,
   parseCellDuration,
 } from './cellFigures';
-import { isPlaceholderText, isTrueText } from './cellTerms';
+import { isPlaceholderText, isTrueText, splitRoute } from './cellTerms';
 import { type ColumnFields, getFullHeading, type TableColumn } from './columnMatching';
 import type { ImportField } from './headings';
 import type { FlagReason, RowIssue, SkipReason } from './rowIssues';
@@ -22,12 +22,14 @@ export type CellOptions = DateOptions & { durationUnit: DurationUnit };
 interface TableLayout {
   headings: string[];
   columnIndexByField: Map<ImportField | null, number>;
-  columnIndexesByField: Map<ImportField | null | undefined, number[]>;
+  /** Leaves out the columns that are empty in every row. */
+  filledColumnIndexesByField: Map<ImportField | null | undefined, number[]>;
   parseDate: CellParser<string>;
   parseTime: CellParser<CellTime>;
   parseMinutes: CellParser<number>;
   parseCount: CellParser<number>;
   parseAmount: CellParser<string>;
+  parseRoute: CellParser<string[]>;
 }
 
 /** A logbook repeats few distinct values, so each is parsed once. */
@@ -50,8 +52,11 @@ export function createTableLayout(
   return {
     headings: columns.map(getFullHeading),
     columnIndexByField: new Map(fields.map((field) => [field, fields.indexOf(field)])),
-    columnIndexesByField: groupBy(fields.keys(), (index) => fields[index]),
-    parseDate: cacheResults((text) => parseCellDate(text, options)),
+    filledColumnIndexesByField: groupBy(
+      [...fields.keys()].filter((index) => columns[index]?.sampleValues.length),
+      (index) => fields[index],
+    ),
+    parseDate: (text) => parseCellDate(text, options),
     parseTime: cacheResults((text) => parseCellTime(text, options)),
     parseMinutes: cacheResults((text) => {
       const minutes = parseCellDuration(text, options.durationUnit);
@@ -59,6 +64,7 @@ export function createTableLayout(
     }),
     parseCount: cacheResults(parseCellCount),
     parseAmount: cacheResults(parseCellAmount),
+    parseRoute: cacheResults(splitRoute),
   };
 }
 
@@ -86,8 +92,10 @@ export class RowReader {
 
   /** The non-empty cells of a repeatable field. */
   listCells(field: ImportField): { heading: string; text: string }[] {
+    const columnIndexes = this.layout.filledColumnIndexesByField.get(field);
+    if (!columnIndexes) return [];
     const cells = [];
-    for (const columnIndex of this.layout.columnIndexesByField.get(field) ?? []) {
+    for (const columnIndex of columnIndexes) {
       const text = this.getCellText(columnIndex);
       if (text) cells.push({ heading: this.layout.headings[columnIndex] ?? '', text });
     }
@@ -143,8 +151,13 @@ export class RowReader {
     return this.readValue(field, this.layout.parseAmount);
   }
 
+  readRoutePlaces(): readonly string[] {
+    return this.readValue('route', this.layout.parseRoute) ?? [];
+  }
+
   /** Prepares text for saving. Undecodable characters and truncation to `maxLength` are flagged. */
   cleanText(field: ImportField, cellText: string, maxLength: number): string {
+    if (cellText === '') return '';
     const text = removeFormulaEscape(cellText);
     if (text.includes('\uFFFD')) this.flagRow('unreadableCharacters', field, text);
     if (text.length <= maxLength) return text;

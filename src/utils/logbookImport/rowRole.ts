@@ -7,6 +7,9 @@ import { type Capacity, MAX_TEXT_LENGTHS } from '../logbook/records';
 const CAPACITY_PRECEDENCE = ['instructor', 'p1s', 'put', 'p1', 'p2'] as const;
 // Decimal hours are rounded to six minutes.
 const ROUNDING_MINUTES = 6;
+// A ForeFlight person is `name;role;email;phone`. Only the name is captured.
+const CAPTAIN_PERSON = /^([^;]*);pic(?:;|$)/i;
+const INSTRUCTOR_PERSON = /^([^;]*);[^;]*(?:instructor|examiner)/i;
 
 type RoleMinutes = Record<(typeof CAPACITY_PRECEDENCE)[number], number>;
 
@@ -50,18 +53,20 @@ export function readCapacity(reader: RowReader, blockMinutes: number): Capacity 
   return capacity;
 }
 
-/** A ForeFlight person is `name;role;email;phone`. Only the name is read. */
-function findCrewName(reader: RowReader, rolePattern: RegExp): string {
-  const people = reader.listCells('crew').map(({ text }) => text.split(';'));
-  return people.find(([, role = '']) => rolePattern.test(role))?.[0]?.trim() ?? '';
+function findCrewName(reader: RowReader, personPattern: RegExp): string {
+  for (const { text } of reader.listCells('crew')) {
+    const name = personPattern.exec(text)?.[1];
+    if (name !== undefined) return name.trim();
+  }
+  return '';
 }
 
 /** Empty if the logbook's owner was the captain. */
 export function readCaptain(reader: RowReader, capacity: Capacity): string {
-  const statedName = reader.getText('captain') || findCrewName(reader, /^pic$/i);
+  const statedName = reader.getText('captain') || findCrewName(reader, CAPTAIN_PERSON);
   let name = /^self$/i.test(statedName) ? '' : statedName;
   if (name === '' && (capacity === 'put' || capacity === 'p1s')) {
-    name = reader.getText('instructorName') || findCrewName(reader, /instructor|examiner/i);
+    name = reader.getText('instructorName') || findCrewName(reader, INSTRUCTOR_PERSON);
   }
   return reader.cleanText('captain', name, MAX_TEXT_LENGTHS.captain);
 }

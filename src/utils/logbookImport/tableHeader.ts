@@ -1,5 +1,10 @@
 import { isDateText } from './cellDates';
-import { countKnownHeadings, matchColumns, type TableColumn } from './columnMatching';
+import {
+  countKnownHeadings,
+  getFullHeading,
+  matchColumns,
+  type TableColumn,
+} from './columnMatching';
 import { MAX_PREAMBLE_ROW_COUNT, type TableRow } from './tableRows';
 
 export interface Table {
@@ -48,6 +53,24 @@ export function collectSampleValues(rows: TableRow[], columnCount: number): stri
   return samples;
 }
 
+/** Copies each group heading over the subheadings that follow it. */
+function extendGroupHeadings(columns: TableColumn[]): TableColumn[] {
+  let spanningHeading = '';
+  return columns.map((column) => {
+    spanningHeading = column.heading && (column.groupHeading || spanningHeading);
+    return { ...column, groupHeading: column.groupHeading || spanningHeading };
+  });
+}
+
+/** A merged cell is saved as its text beside empty cells: after it, or in a mirrored sheet before it. */
+function fillMergedHeadings(columns: TableColumn[]): TableColumn[] {
+  const rightwards = extendGroupHeadings(columns);
+  const leftwards = extendGroupHeadings([...columns].reverse()).reverse();
+  const countKnown = (candidate: TableColumn[]): number =>
+    countKnownHeadings(candidate.map(getFullHeading));
+  return countKnown(leftwards) > countKnown(rightwards) ? leftwards : rightwards;
+}
+
 /** Reads `headerRowCount` rows (0, 1 or 2) from `headerIndex` as the header of the rest. */
 function createTable(allRows: TableRow[], headerIndex: number, headerRowCount: number): Table {
   const rows = allRows.slice(headerIndex + headerRowCount);
@@ -60,14 +83,16 @@ function createTable(allRows: TableRow[], headerIndex: number, headerRowCount: n
     Math.max(headings.length, groupHeadings.length) ||
     Math.min(rows[0]?.cells.length ?? 0, MAX_COLUMN_COUNT);
 
-  const columns: TableColumn[] = [];
-  for (const [index, sampleValues] of collectSampleValues(rows, columnCount).entries()) {
-    const heading = headings[index] ?? '';
-    // A merged cell is saved as its text followed by empty cells.
-    const mergedHeading = heading && (columns[index - 1]?.groupHeading ?? '');
-    columns.push({ groupHeading: groupHeadings[index] || mergedHeading, heading, sampleValues });
-  }
-  return { columns, preambleRows: allRows.slice(0, headerIndex), rows };
+  const columns = collectSampleValues(rows, columnCount).map((sampleValues, index) => ({
+    groupHeading: groupHeadings[index] ?? '',
+    heading: headings[index] ?? '',
+    sampleValues,
+  }));
+  return {
+    columns: fillMergedHeadings(columns),
+    preambleRows: allRows.slice(0, headerIndex),
+    rows,
+  };
 }
 
 function isHeadingRow(row: TableRow | undefined): boolean {

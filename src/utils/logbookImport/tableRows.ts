@@ -14,9 +14,10 @@ export interface TableRow {
 export const MAX_PREAMBLE_ROW_COUNT = 2000;
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const INVISIBLE_CHARACTERS = ['\uFEFF', '\u200B', '\0', '\x1A'];
 const SAMPLE_LENGTH = 32_000;
 const SAMPLE_ROW_COUNT = 20;
-const ROWS_PER_BATCH = 5000;
+const ROWS_PER_BATCH = 1000;
 // Each repair restarts the parser, so an unlimited number would take quadratic time.
 const MAX_QUOTE_REPAIR_COUNT = 50;
 
@@ -68,6 +69,14 @@ function isFilled(cell: string): boolean {
   return cell.trim() !== '';
 }
 
+/** Most cells equal the one above. Keeping one string for both saves memory and garbage collection. */
+function shareRepeatedCells(cells: string[], previousCells: string[]): void {
+  for (let index = 0; index < previousCells.length; index += 1) {
+    const previousCell = previousCells[index];
+    if (previousCell && cells[index] === previousCell) cells[index] = previousCell;
+  }
+}
+
 /** An unmatched quote makes a cell absorb later lines, so parsing restarts after its own line. */
 function splitRows(text: string, delimiter: string): TableRow[] | Refusal {
   const rows: TableRow[] = [];
@@ -77,17 +86,20 @@ function splitRows(text: string, delimiter: string): TableRow[] | Refusal {
 
   while (rowStart < text.length) {
     const config = { delimiter, newline: '\n', preview: ROWS_PER_BATCH, fastMode: false } as const;
-    const { data, errors } = Papa.parse<string[]>(text.slice(rowStart), config);
+    const { data, errors, meta } = Papa.parse<string[]>(text.slice(rowStart), config);
     const damagedIndexes = new Set(errors.map((error) => error.row));
 
+    const hasMultilineRow = skipLines(text, rowStart, data.length) < rowStart + meta.cursor;
     for (const [index, parsedCells] of data.entries()) {
       const hasStrayQuote = damagedIndexes.has(index);
-      const needsRepair = hasStrayQuote && countLines(parsedCells) > 1;
-      const lineCount = needsRepair ? 1 : countLines(parsedCells);
+      const parsedLineCount = hasMultilineRow ? countLines(parsedCells) : 1;
+      const needsRepair = hasStrayQuote && parsedLineCount > 1;
+      const lineCount = needsRepair ? 1 : parsedLineCount;
       const rowEnd = skipLines(text, rowStart, lineCount);
       const cells = needsRepair
         ? splitIgnoringQuotes(text.slice(rowStart, rowEnd), delimiter)
         : parsedCells;
+      shareRepeatedCells(cells, rows.at(-1)?.cells ?? []);
       if (cells.some(isFilled)) rows.push({ lineNumber, cells, hasStrayQuote });
       if (needsRepair) repairedLineNumbers.push(lineNumber);
       rowStart = rowEnd;
@@ -104,9 +116,18 @@ function splitRows(text: string, delimiter: string): TableRow[] | Refusal {
   return rows;
 }
 
+/** Unifies line ends, and removes invisible characters and trailing blank lines. */
+function normaliseText(fileText: string): string {
+  const text = fileText.includes('\r') ? fileText.replace(/\r\r?\n|\r/g, '\n') : fileText;
+  return INVISIBLE_CHARACTERS.reduce(
+    (result, character) => result.replaceAll(character, ''),
+    text,
+  ).trimEnd();
+}
+
 /** Splits delimited text into its non-empty rows. */
 export function readTableRows(fileText: string): TableRow[] | Refusal {
-  const text = fileText.replace(/\r\r?\n|\r/g, '\n').replace(/[\uFEFF\u200B\0\x1A]/g, '');
+  const text = normaliseText(fileText);
   const delimiter = detectDelimiter(text);
   return splitRows(removeSpacesBeforeQuotedCells(text, delimiter), delimiter);
 }

@@ -37,9 +37,11 @@ export function convertToTimestampMs(date: string, minuteOfDay: number, zone: Cl
   return zone === 'uk' ? wallClockMs - getUkOffsetMs(wallClockMs - MS_PER_HOUR) : wallClockMs;
 }
 
+function getEpochMinute(instant: Instant): number {
+  return Math.floor(new Date(instant).getTime() / MS_PER_MINUTE);
+}
+
 /** Truncates both instants to whole minutes before subtracting, as a logbook does. */
 export function countMinutesBetween(start: Instant, end: Instant): number {
-  const getMinute = (instant: Instant): number =>
-    Math.floor(new Date(instant).getTime() / MS_PER_MINUTE);
-  return getMinute(end) - getMinute(start);
+  return getEpochMinute(end) - getEpochMinute(start);
 }
