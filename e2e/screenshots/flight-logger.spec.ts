@@ -41,6 +41,7 @@ test('recorded flight', async ({ openPhone }) => {
   await captureScreen(phone, 'fly/bar');
   await phone.selectTab('Fly');
   await phone.pressButton('End flight');
+  await phone.getText('Save to logbook').waitFor();
   await captureScreen(phone, 'fly/review');
   await scrollScreen(phone);
   await captureScreen(phone, 'fly/review-end');
@@ -82,5 +83,6 @@ test('reviews that need the pilot', async ({ openPhone }) => {
   ]);
   await recordUntil(/^Landed 11:[3-5]/);
   await phone.pressButton('End flight');
+  await phone.getText('Leg 1 of 3').waitFor();
   await captureScreen(phone, 'fly/review-legs');
 });

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
@@ -41,8 +41,11 @@ export function Banner({ title, message, tone = 'neutral', icon, action }: Banne
   );
 }
 
-/** Words a failed request for the user. Renders nothing while `error` is null. */
+/** Shows and announces a failed request. Renders nothing while `error` is null. */
 export function ErrorBanner({ error }: { error: unknown }): ReactNode {
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(describeError(error));
+  }, [error]);
   if (!error) return null;
   return <Banner tone="danger" icon="alert-circle-outline" message={describeError(error)} />;
 }

@@ -31,6 +31,7 @@ export function CardList<Item>({
           {renderRow(item)}
         </ListCardItem>
       )}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { Row } from './layout';
+import { Overlay } from './Overlay';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 import { CARD_GAP, radii, SCREEN_MARGIN } from './theme/metrics';
@@ -19,23 +20,14 @@ interface SheetProps {
   toolbar?: ReactNode;
 }
 
-/**
- * A bottom sheet, open for as long as it is mounted. iOS cannot present sibling modals, so close
- * one sheet before opening another, or render the second among the first's children.
- */
+/** A bottom sheet, open while it is mounted. Close it before opening a share sheet or a file picker. */
 export function Sheet({ title, onClose, toolbar, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetColors = { backgroundColor: colors.background, borderColor: colors.border };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.scrim }]}
@@ -57,6 +49,8 @@ export function Sheet({ title, onClose, toolbar, children }: SheetProps): ReactN
           {toolbar ? <Row style={styles.toolbar}>{toolbar}</Row> : null}
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={styles.scrollView}
             contentContainerStyle={[
               styles.content,
               { paddingBottom: insets.bottom + SCREEN_MARGIN },
@@ -66,7 +60,7 @@ export function Sheet({ title, onClose, toolbar, children }: SheetProps): ReactN
           </ScrollView>
         </SlideIn>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -86,5 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: CARD_GAP,
   },
   toolbar: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP },
+  // A ScrollView grows by default, which Yoga lets stretch a sheet that has little content.
+  scrollView: { flexGrow: 0 },
   content: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN },
 });

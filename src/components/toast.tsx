@@ -1,6 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useCallback, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -26,6 +28,18 @@ interface Toast {
 }
 
 const useToast = create<Toast | null>(() => null);
+
+const useClearance = create(() => 0);
+
+/** Raises toasts by `height` while the screen is focused, clear of a button above the tab bar. */
+export function useToastClearance(height: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      useClearance.setState(height, true);
+      return () => useClearance.setState(0, true);
+    }, [height]),
+  );
+}
 
 export function showToast(message: string, options: Omit<Toast, 'message'> = {}): void {
   useToast.setState({ message, ...options }, true);
@@ -54,6 +68,7 @@ function hideToast(): void {
 
 export function ToastHost(): ReactNode {
   const toast = useToast();
+  const clearance = useClearance();
   const insets = useSafeAreaInsets();
 
   useEffect(() => hideToast, []);
@@ -70,39 +85,42 @@ export function ToastHost(): ReactNode {
   const { message, action, isError } = toast;
   return (
     <ThemeContext value={inverseTheme}>
-      <SlideIn
-        role="status"
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
         style={[
-          styles.toast,
-          { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'auto' : 'none' },
+          styles.container,
+          {
+            bottom: insets.bottom + BOTTOM_OFFSET + clearance,
+            pointerEvents: action ? 'auto' : 'none',
+          },
         ]}
       >
-        <Row flex={1}>
-          <Icon
-            name={isError ? 'alert-circle' : 'check-circle'}
-            color={isError ? 'danger' : 'success'}
-          />
-          <Text variant="bodyMedium">{message}</Text>
-        </Row>
-        {action && (
-          <LinkButton
-            label={action.label}
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          />
-        )}
-      </SlideIn>
+        <SlideIn role="status" style={styles.toast}>
+          <Row flex={1}>
+            <Icon
+              name={isError ? 'alert-circle' : 'check-circle'}
+              color={isError ? 'danger' : 'success'}
+            />
+            <Text variant="bodyMedium">{message}</Text>
+          </Row>
+          {action && (
+            <LinkButton
+              label={action.label}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </SlideIn>
+      </KeyboardStickyView>
     </ThemeContext>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN },
   toast: {
-    position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -3,15 +3,17 @@ import { View } from 'react-native';
 
 import { Text } from '../Text';
 
-/** FormScreen provides the function that scrolls an error into view. */
-export const RevealErrorContext = createContext<((errorView: View) => void) | null>(null);
+/** FormScreen provides the function that scrolls an error into view and announces it. */
+export const RevealErrorContext = createContext<
+  ((errorView: View, message: string) => void) | null
+>(null);
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
   const revealError = useContext(RevealErrorContext);
   const viewRef = useRef<View>(null);
   useEffect(() => {
-    if (viewRef.current) revealError?.(viewRef.current);
-  }, [revealError]);
+    if (viewRef.current && message) revealError?.(viewRef.current, message);
+  }, [revealError, message]);
 
   if (!message) return null;
   return (

@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactNode, useCallback, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { ErrorBanner } from '../Banner';
@@ -41,9 +41,10 @@ export function FormScreen({
   const revealedSubmitCount = useRef(0);
 
   const revealError = useCallback(
-    (errorView: View) => {
+    (errorView: View, message: string) => {
       if (revealedSubmitCount.current === submitCount || !contentRef.current) return;
       revealedSubmitCount.current = submitCount;
+      AccessibilityInfo.announceForAccessibility(message);
       errorView.measureLayout(contentRef.current, (_x, y) =>
         scrollRef.current?.scrollTo({ y: Math.max(0, y - ERROR_SCROLL_MARGIN) }),
       );

@@ -36,7 +36,7 @@ function convertToBounds({ latitude, longitude, latitudeDelta, longitudeDelta }:
 
 /** Android redraws a tracked marker on every frame, so tracking stops once it has rendered. */
 function NativeMarker({ marker }: { marker: MapMarker }): ReactNode {
-  const contentKey = `${marker.contentKey}:${useTheme().isDark}`;
+  const { contentKey = '' } = marker;
   const [renderedKey, setRenderedKey] = useState<string>();
   useEffect(() => {
     const timer = setTimeout(() => setRenderedKey(contentKey), MARKER_RENDER_TIME_MS);
@@ -58,15 +58,12 @@ function NativeMarker({ marker }: { marker: MapMarker }): ReactNode {
   );
 }
 
-export function NativeMapView({
-  bounds,
-  padding,
-  isInteractive = true,
-  ...props
-}: MapViewProps): ReactNode {
+function ThemedMap({ bounds, padding, isInteractive = true, ...props }: MapViewProps): ReactNode {
   const { isDark } = useTheme();
   const mapRef = useRef<PlatformMap>(null);
   const [isReady, setIsReady] = useState(false);
+  // Google Maps throws if it fits bounds before its view has a size.
+  const [hasSize, setHasSize] = useState(false);
 
   const fitBounds = useEffectEvent(({ north, south, east, west }: Bounds) => {
     const corners = [
@@ -76,8 +73,8 @@ export function NativeMapView({
     mapRef.current?.fitToCoordinates(corners, { edgePadding: padding, animated: isInteractive });
   });
   useEffect(() => {
-    if (isReady) fitBounds(bounds);
-  }, [bounds, isReady]);
+    if (isReady && hasSize) fitBounds(bounds);
+  }, [bounds, isReady, hasSize]);
 
   return (
     <PlatformMap
@@ -94,6 +91,9 @@ export function NativeMapView({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onLayout={({ nativeEvent }) => {
+        if (nativeEvent.layout.height > 0) setHasSize(true);
+      }}
       onMapReady={() => setIsReady(true)}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') props.onPress?.(nativeEvent.coordinate);
@@ -125,4 +125,9 @@ export function NativeMapView({
       ))}
     </PlatformMap>
   );
+}
+
+/** Android reads `userInterfaceStyle` only when it creates a map, so each theme has its own. */
+export function NativeMapView(props: MapViewProps): ReactNode {
+  return <ThemedMap key={useTheme().isDark ? 'dark' : 'light'} {...props} />;
 }

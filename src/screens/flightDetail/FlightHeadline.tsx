@@ -7,6 +7,7 @@ import type { FlightGeography } from './FlightMap';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme/theme';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useDurationFormatter, useUnits } from '../../state/preferences';
 import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
@@ -52,6 +53,7 @@ export function FlightHeadline({
 }: FlightGeography & { flight: Flight }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const dateStyle = useIsNarrowScreen() ? 'dayMonthYear' : 'full';
   const units = useUnits();
   const formatHours = useDurationFormatter();
 
@@ -68,12 +70,14 @@ export function FlightHeadline({
   return (
     <Column style={styles.headline}>
       <Text variant="caption">
-        {joinDetails(formatDate(flight.date, 'full'), describeAircraftAndRole(flight))}
+        {joinDetails(formatDate(flight.date, dateStyle), describeAircraftAndRole(flight))}
       </Text>
       <Row gap={14}>
         <RouteEndLabel text={flight.departure} airfield={departure} align="left" />
         <Column flex={1} align="center" gap={2}>
-          <Text variant="numericValue">{formatHours(flight.blockMinutes)}</Text>
+          <Text variant="numericValue">
+            {flight.blockMinutes > 0 ? formatHours(flight.blockMinutes) : UNKNOWN_VALUE}
+          </Text>
           <Svg aria-hidden width="100%" height={2}>
             <Line
               x2="100%"

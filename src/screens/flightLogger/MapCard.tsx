@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../../components/layout';
 import { radii } from '../../components/theme/metrics';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 
 /** A rounded map that fills any spare height, with `badges` over its top edge. */
 export function MapCard({
@@ -12,8 +13,9 @@ export function MapCard({
   badges: ReactNode;
   children: ReactNode;
 }): ReactNode {
+  const minHeight = useIsShortScreen() ? 168 : 204;
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { minHeight }]}>
       {children}
       <Row justify="space-between" style={styles.badges}>
         {badges}
@@ -23,6 +25,6 @@ export function MapCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: 204, borderRadius: radii.summaryCard, overflow: 'hidden' },
+  card: { flexGrow: 1, borderRadius: radii.summaryCard, overflow: 'hidden' },
   badges: { padding: 12 },
 });

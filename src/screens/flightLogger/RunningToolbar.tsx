@@ -11,6 +11,7 @@ import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { SCREEN_MARGIN } from '../../components/theme/metrics';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useScreenInsets } from '../../components/useScreenInsets';
 import { joinDetails } from '../../utils/format/text';
 
@@ -23,6 +24,7 @@ export function RunningToolbar({
   gpsBadge: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const insets = useScreenInsets();
   const { discardFlight } = useRecordingControls();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -38,7 +40,7 @@ export function RunningToolbar({
         <Badge
           tone="danger"
           icon="record-circle"
-          label={joinDetails(t('flightLogger.recording'), registration)}
+          label={joinDetails(t('flightLogger.recording'), !isNarrow && registration)}
         />
         {gpsBadge}
       </Row>

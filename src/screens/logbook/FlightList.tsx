@@ -75,6 +75,7 @@ export function FlightList({
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<Column gap={CARD_GAP}>{header}</Column>}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import { AircraftShape } from '../../components/illustrations/AircraftShape';
 import { FlightPathShape } from '../../components/illustrations/FlightPathShape';
+import { Illustration } from '../../components/illustrations/Illustration';
 import { lightColors, NAVY, WHITE } from '../../components/theme/colors';
 import { useTheme } from '../../components/theme/theme';
 
@@ -11,7 +12,7 @@ const RULED_LINE_YS = [84, 99, 114, 129];
 export function LogbookIllustration(): ReactNode {
   const { colors, isDark } = useTheme();
   return (
-    <Svg aria-hidden width={200} height={170}>
+    <Illustration width={200} height={170}>
       <Circle cx={100} cy={88} r={80} fill={colors.surfaceMuted} />
       <Path
         d="M16 76H184V152Q184 158 178 158H22Q16 158 16 152Z"
@@ -31,6 +32,6 @@ export function LogbookIllustration(): ReactNode {
       ))}
       <FlightPathShape startX={55} startY={110} curve="C78 100 62 52 100 47S140 42 150 33" />
       <AircraftShape x={168} y={22} headingDeg={55} scale={1.15} />
-    </Svg>
+    </Illustration>
   );
 }

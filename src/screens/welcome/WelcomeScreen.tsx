@@ -6,11 +6,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { AppMark } from '../../components/illustrations/AppMark';
-import { Column } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { PlanningAidNotice } from '../../components/PlanningAidNotice';
 import { Text } from '../../components/Text';
 import { darkTheme, ThemeContext } from '../../components/theme/theme';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useScreenInsets } from '../../components/useScreenInsets';
 import { usePreferences } from '../../state/preferences';
 
@@ -23,25 +24,32 @@ const FEATURES = [
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const insets = useScreenInsets();
+  const isShort = useIsShortScreen();
+  const margin = isShort ? 16 : 24;
+  const Logo = isShort ? Row : Column;
   return (
     <ThemeContext value={darkTheme}>
       <StatusBar style="light" />
       <View
         style={[
           styles.screen,
-          { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, 24) },
+          {
+            paddingTop: insets.top,
+            paddingBottom: Math.max(insets.bottom, margin),
+            paddingHorizontal: margin,
+          },
         ]}
       >
         <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-          <AppMark size={88} />
-          <Column>
+          <Logo gap={16}>
+            <AppMark size={isShort ? 56 : 88} />
             <Text role="heading" variant="display">
               {t('common.appName')}
             </Text>
-            <Text color="textSecondary" style={styles.tagline}>
-              {t('settings.welcome.tagline')}
-            </Text>
-          </Column>
+          </Logo>
+          <Text color="textSecondary" style={!isShort && styles.tagline}>
+            {t('settings.welcome.tagline')}
+          </Text>
           <Column>
             {FEATURES.map(({ key, icon }) => (
               <ListRow
@@ -53,7 +61,7 @@ export function WelcomeScreen(): ReactNode {
             ))}
           </Column>
         </ScrollView>
-        <Column gap={12} style={styles.footer}>
+        <Column gap={12}>
           <PlanningAidNotice />
           <Button
             label={t('settings.welcome.accept')}
@@ -67,13 +75,6 @@ export function WelcomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: darkTheme.colors.background },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: 18,
-    paddingHorizontal: 24,
-    paddingBottom: 24,
-  },
+  content: { flexGrow: 1, justifyContent: 'center', gap: 12, paddingBottom: 12 },
   tagline: { fontSize: 18, lineHeight: 25 },
-  footer: { paddingHorizontal: 24 },
 });

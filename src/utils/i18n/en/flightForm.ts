@@ -10,7 +10,7 @@ export const flightForm = {
   from: 'From',
   to: 'To',
   chooseAirfield: 'Choose',
-  searchAirfields: 'Airfield, ICAO code or any place',
+  searchAirfields: 'Name, code or any place',
   useText: 'Use “{{text}}”',
   useTextCaption: 'A farm strip, or somewhere abroad',
   searchHint: 'Type a name or an ICAO code.',

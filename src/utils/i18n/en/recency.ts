@@ -15,7 +15,7 @@ export const recency = {
     otherRating: 'Other rating',
   },
   setUp: 'Are you current?',
-  setUpCaption: 'Choose your licence to find out',
+  setUpCaption: 'Choose your licence',
   noClassTitle: 'Nothing to count yet',
   noClassMessage:
     'Add your class rating or log a flight, and you’ll see what you need and by when.',

@@ -1,0 +1,62 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { NativeMapView } from './NativeMapView';
+
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView' }));
+
+const BOUNDS = { north: 52, south: 50, east: 1, west: -3 };
+
+function renderMap(props = {}) {
+  const fitToCoordinates = jest.fn();
+  render(<NativeMapView accessibilityLabel="Map" bounds={BOUNDS} {...props} />, {
+    createNodeMock: () => ({ fitToCoordinates }),
+  });
+  return { fitToCoordinates };
+}
+
+function emitMapEvent(name, event) {
+  fireEvent(screen.getByLabelText('Map'), name, event);
+}
+
+test('the camera fits the bounds once the map is ready and has a size', () => {
+  const { fitToCoordinates } = renderMap();
+
+  emitMapEvent('mapReady');
+  emitMapEvent('layout', { nativeEvent: { layout: { width: 390, height: 300 } } });
+
+  expect(fitToCoordinates.mock.lastCall[0]).toEqual([
+    { latitude: 52, longitude: 1 },
+    { latitude: 50, longitude: -3 },
+  ]);
+});
+
+test('the camera does not move while the map has no size', () => {
+  const { fitToCoordinates } = renderMap();
+
+  emitMapEvent('mapReady');
+
+  expect(fitToCoordinates).not.toHaveBeenCalled();
+});
+
+test('a moved region is reported as bounds', () => {
+  const onBoundsChange = jest.fn();
+  renderMap({ onBoundsChange });
+
+  emitMapEvent('regionChangeComplete', {
+    latitude: 51,
+    longitude: -1,
+    latitudeDelta: 2,
+    longitudeDelta: 4,
+  });
+
+  expect(onBoundsChange).toHaveBeenCalledWith({ north: 52, south: 50, east: 1, west: -3 });
+});
+
+test('a press on a marker is not a press on the map', () => {
+  const onPress = jest.fn();
+  renderMap({ onPress });
+
+  emitMapEvent('press', { nativeEvent: { action: 'marker-press' } });
+
+  expect(onPress).not.toHaveBeenCalled();
+});
