@@ -28,6 +28,9 @@ export function createRecordingNotifications(): RecordingNotifications {
         service.shown.push({ userId, title, body, target });
       },
     }),
+    async dismissNotifications() {
+      service.shown = [];
+    },
     async setScheduledNotifications(notifications) {
       service.scheduled = notifications;
     },

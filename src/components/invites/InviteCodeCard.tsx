@@ -1,13 +1,12 @@
-import * as Clipboard from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet } from 'react-native';
 
 import { Button } from '../Button';
 import { SummaryCard } from '../Card';
+import { copyText } from '../clipboard';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
-import { showErrorToast, showToast } from '../toast';
 
 interface InviteCodeCardProps {
   code: string;
@@ -21,7 +20,7 @@ export function InviteCodeCard({ code, caption, shareMessage }: InviteCodeCardPr
   const halfLength = code.length / 2;
 
   function copyCode(): void {
-    Clipboard.setStringAsync(code).then(() => showToast(t('invites.copied')), showErrorToast);
+    copyText(code, t('invites.copied'));
   }
 
   function shareCode(): void {

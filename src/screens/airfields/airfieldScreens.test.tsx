@@ -7,6 +7,7 @@ import { fillField, pressButton, pressControl, renderApp } from '../../../test/r
 import { VALID_CODE } from '../../../test/server/accountRoutes';
 import { addAirfieldRoutes } from '../../../test/server/airfieldRoutes';
 import { startServer } from '../../../test/server/startServer';
+import { createTestServices } from '../../../test/services';
 
 const DETAILED_POPHAM = {
   ...POPHAM,
@@ -129,4 +130,16 @@ test('a home set offline reaches the server at the next sync', async () => {
   await act(() => runtime.queryClient.invalidateQueries());
 
   expect(myAirfields.homeId).toBe(POPHAM.id);
+});
+
+test('an earlier position leaves the map when the phone cannot get a fix', async () => {
+  const services = createTestServices();
+  services.location.getAccess.mockResolvedValue('granted');
+  services.location.getCurrentFix.mockResolvedValueOnce({ latitude: 51, longitude: -1 });
+  await openMap({ services });
+  await screen.findByRole('img', { name: 'My position' });
+
+  await pressButton('My position');
+
+  await waitFor(() => expect(screen.queryByRole('img', { name: 'My position' })).toBeNull());
 });

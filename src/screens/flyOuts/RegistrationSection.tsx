@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/Card';
 import { TextField, type TextFieldProps } from '../../components/forms/TextField';
 import { Section } from '../../components/Section';
-import { useAircraftByRecentUse } from '../../state/logbook/aircraft';
+import { useFlyableAircraft } from '../../state/ppr/formDefaults';
 import { MAX_TEXT_LENGTHS } from '../../utils/logbook/records';
 import { AircraftChips } from '../aircraft/AircraftChips';
 
 export function useDefaultRegistration(): string {
-  return useAircraftByRecentUse()[0]?.registration ?? '';
+  return useFlyableAircraft()[0]?.registration ?? '';
 }
 
 /** Picks one of the pilot's aircraft, or takes any other registration. */

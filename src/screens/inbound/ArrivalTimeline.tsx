@@ -136,7 +136,7 @@ export function ArrivalTimeline({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 8 },
-  time: { width: 46, flexShrink: 0, fontSize: 18, lineHeight: MIN_TOUCH_SIZE },
+  time: { minWidth: 46, flexShrink: 0, fontSize: 18, lineHeight: MIN_TOUCH_SIZE },
   axis: { width: AXIS_WIDTH },
   axisLine: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH / 2 - 1, width: 2 },
   firstLine: { height: MIN_TOUCH_SIZE },

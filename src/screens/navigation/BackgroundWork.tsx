@@ -7,6 +7,7 @@ import { useFlyOutUpdates } from '../../state/flyOuts/flyOuts';
 import { useAutomaticLogbookSync } from '../../state/logbook/syncQuery';
 import { useSharingLifecycle } from '../../state/positions/sharing';
 import { useMovementUpdates } from '../../state/ppr/movementUpdates';
+import { usePprsQuery } from '../../state/ppr/pprs';
 import { useSocketConnection } from '../../state/realtime/useSocketConnection';
 import { useExpiryReminders } from '../../state/recency/expiryReminders';
 import { useSyndicateSync } from '../../state/syndicates/syndicateSync';
@@ -22,6 +23,7 @@ export function BackgroundWork(): null {
   useSocketConnection();
   useAlertDelivery();
   useMovementUpdates();
+  usePprsQuery();
   useSyndicateSync();
   useFlyOutUpdates();
   useSharingLifecycle();

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AirfieldWarnings } from './AirfieldWarnings';
 import { AirfieldSummary } from './form/AirfieldSummary';
 import { ContactCard } from './form/ContactCard';
 import { FlightSection } from './form/FlightSection';
@@ -21,6 +22,7 @@ import { buildEmailUrl, composeDetails, getFormUrlValues } from '../../utils/ppr
 import type { MovementFormValues } from '../../utils/ppr/formSchemas';
 import { fillFormUrl } from '../../utils/ppr/formUrl';
 import type { MovementKind } from '../../utils/ppr/types';
+import { BriefingSection } from '../airfields/page/BriefingSection';
 import { VisitingSection } from '../airfields/page/VisitingSection';
 
 interface ContactProps {
@@ -104,12 +106,14 @@ export function ContactAirfieldForm({
         submitCount={0}
       >
         <AirfieldSummary airfield={airfield} caption={t('ppr.contact.caption')} />
+        <AirfieldWarnings airfield={airfield} />
         {kind === 'ppr' ? <VisitTimesSection /> : <DepartureTimeSection />}
         <Section title={t('ppr.contact.title')}>
           <ContactOptions kind={kind} airfield={airfield} exportValues={exportValues} />
         </Section>
         <FlightSection placeName={kind === 'ppr' ? 'origin' : 'destination'} />
         <ContactCard />
+        {kind === 'ppr' && <BriefingSection airfield={airfield} />}
         {kind === 'ppr' && <VisitingSection airfield={airfield} />}
       </FormScreen>
     </FormProvider>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AirfieldWarnings } from './AirfieldWarnings';
 import { CancelOrRepeatButton, PprTiles } from './pprActions';
 import { PprCard } from './PprCard';
 import { PprFacts } from './PprFacts';
@@ -18,7 +19,6 @@ import { getShortName } from '../../utils/airfields/names';
 import { isActive, isUpcoming } from '../../utils/ppr/pprStates';
 import type { Ppr } from '../../utils/ppr/types';
 import { BriefingSection } from '../airfields/page/BriefingSection';
-import { NoticesSection } from '../airfields/page/NoticesSection';
 import { NotificationPermissionBanner } from '../alerts/NotificationPermissionBanner';
 import { PprSharingCard } from '../inbound/PprSharingCard';
 import type { ScreenProps } from '../navigation/types';
@@ -55,7 +55,7 @@ function PprDetails({ ppr }: { ppr: Ppr }): ReactNode {
       {isCurrent && <PermissionBanners ppr={ppr} />}
       <PprTiles ppr={ppr} />
       <PprSharingCard ppr={ppr} />
-      {needsBriefing && <NoticesSection airfield={airfield} />}
+      {needsBriefing && <AirfieldWarnings airfield={airfield} />}
       {needsBriefing && <BriefingSection airfield={airfield} />}
       <PprFacts title={t('ppr.detail.request')} ppr={ppr} />
       <CancelOrRepeatButton ppr={ppr} />

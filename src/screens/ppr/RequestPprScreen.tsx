@@ -2,21 +2,21 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AirfieldWarnings } from './AirfieldWarnings';
 import { AirfieldSummary } from './form/AirfieldSummary';
 import { ContactCard } from './form/ContactCard';
 import { FlightSection } from './form/FlightSection';
 import { MovementForm } from './form/MovementForm';
 import { VisitTimesSection } from './form/timeSections';
 import { MovementGate } from './MovementGate';
-import { Banner } from '../../components/Banner';
 import { usePilotFormValues, useProfileCompletion } from '../../state/ppr/formDefaults';
 import { useRequestPprMutation } from '../../state/ppr/pprs';
+import { areAllRunwaysClosed } from '../../utils/airfields/runways';
 import type { Airfield } from '../../utils/airfields/types';
 import { formatCompactGbp } from '../../utils/format/money';
 import { joinDetails } from '../../utils/format/text';
 import { pprSchema } from '../../utils/ppr/formSchemas';
 import { BriefingSection } from '../airfields/page/BriefingSection';
-import { NoticesSection } from '../airfields/page/NoticesSection';
 import { VisitingSection } from '../airfields/page/VisitingSection';
 import type { ScreenProps } from '../navigation/types';
 
@@ -26,13 +26,12 @@ function PprForm({ airfield, date }: { airfield: Airfield; date?: string }): Rea
   const defaultValues = usePilotFormValues('ppr', airfield.id, date);
   const mutation = useRequestPprMutation(airfield.id);
   const completeProfile = useProfileCompletion();
-  const isClosed =
-    airfield.runways.length > 0 && airfield.runways.every((runway) => runway.isClosed);
+
   const caption = joinDetails(
     airfield.landingFeeGbp &&
       t('ppr.request.fee', { amount: formatCompactGbp(airfield.landingFeeGbp) }),
     t(
-      airfield.autoAcceptsPpr && !isClosed
+      airfield.autoAcceptsPpr && !areAllRunwaysClosed(airfield.runways)
         ? 'ppr.request.usuallyInstant'
         : 'ppr.request.repliesLater',
     ),
@@ -51,14 +50,7 @@ function PprForm({ airfield, date }: { airfield: Airfield; date?: string }): Rea
       }}
     >
       <AirfieldSummary airfield={airfield} caption={caption} />
-      {isClosed && (
-        <Banner
-          tone="danger"
-          icon="close-octagon-outline"
-          title={t('ppr.request.allRunwaysClosed')}
-        />
-      )}
-      {airfield.notices.length > 0 && <NoticesSection airfield={airfield} />}
+      <AirfieldWarnings airfield={airfield} />
       <VisitTimesSection />
       <FlightSection placeName="origin" />
       <ContactCard />

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { POPHAM, SANDOWN } from '../../../test/airfields';
+import { buildStrip, POPHAM, SANDOWN } from '../../../test/airfields';
 import { buildAircraft } from '../../../test/builders';
 import { buildMedical } from '../../../test/pilotRecords';
 import { buildAlert, buildPpr } from '../../../test/pprs';
-import { fillField, pressButton, renderApp } from '../../../test/renderApp';
+import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
 import { addAirfieldRoutes } from '../../../test/server/airfieldRoutes';
 import { startServer } from '../../../test/server/startServer';
 import { createTestServices } from '../../../test/services';
@@ -82,6 +82,37 @@ test('an offline book-out says "Not sent" and offers to call', async () => {
   await screen.findByText('Not sent');
   await pressButton('Call 01632 960103');
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:01632960103');
+});
+
+test('a book-out that times out is not reported as unsent', async () => {
+  const { server } = await openForm('BookOut');
+  await fillField('Endurance', '3');
+  server.interceptRequest = () =>
+    new Promise((_, reject) => setTimeout(() => reject(new Error('Aborted')), 10_001));
+  await pressButton('Send book-out');
+  await act(() => jest.advanceTimersByTimeAsync(11_000));
+  expect(await screen.findByText('This may not have arrived')).toBeOnTheScreen();
+});
+
+test('a confirmed PPR warns when every runway has closed', async () => {
+  const runways = buildStrip('05/23', { isClosed: true });
+  const server = startServer({ airfields: [{ ...SANDOWN, runways }] });
+  const ppr = buildPpr({ status: 'confirmed' });
+  server.pprs.set(ppr.id, ppr);
+  await renderApp({ server, isSignedIn: true, tab: 'Plans' });
+  await pressButton(/Sandown/);
+  expect(await screen.findByText('Every runway is closed at the moment')).toBeOnTheScreen();
+});
+
+test('PPRs are stored for offline use before Plans is opened', async () => {
+  const server = startServer();
+  const ppr = buildPpr({ status: 'confirmed', operatorMessage: 'Use 23' });
+  server.pprs.set(ppr.id, ppr);
+  await renderApp({ server, isSignedIn: true });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  server.setOffline(true);
+  await pressControl('tab', 'Plans');
+  expect(await screen.findByText('“Use 23”')).toBeOnTheScreen();
 });
 
 test('an airfield without an operator offers its own form, filled in', async () => {

@@ -7,13 +7,16 @@ import { TrafficStats } from './TrafficStats';
 import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { useToday } from '../../state/clock';
 import { useInboxQuery } from '../../state/traffic/inbox';
 import { useTrafficQuery } from '../../state/traffic/traffic';
 import type { Airfield } from '../../utils/airfields/types';
 
 export function TodayStats({ airfield }: { airfield: Airfield }): ReactNode {
   const { data: traffic } = useTrafficQuery(airfield.id);
-  return <TrafficStats traffic={traffic} />;
+  const today = useToday();
+  // Without signal, the stored list can be that of an earlier day.
+  return <TrafficStats traffic={traffic?.date === today ? traffic : undefined} />;
 }
 
 export function WaitingPprBadge({ airfield }: { airfield: Airfield }): ReactNode {

@@ -6,10 +6,11 @@ import { stopSharing } from '../positions/sharingActions';
 import type { Runtime } from '../runtime';
 
 /** Removes everything that the phone holds for the account. */
-export async function clearAccountData({ logbook, queryClient }: Runtime): Promise<void> {
+export async function clearAccountData({ logbook, queryClient, services }: Runtime): Promise<void> {
   await logbook.clearLogbook();
   resetPersistedStores('account');
   void queryClient.resetQueries();
+  await services.notifications.dismissNotifications();
 }
 
 /** Also removes an unsaved recording, which signing out keeps. */

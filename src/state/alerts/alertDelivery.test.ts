@@ -45,3 +45,10 @@ test('an alert that arrives after sign-out is not shown', async () => {
   await deliverAlerts(runtime);
   expect(listShownTitles()).toEqual([]);
 });
+
+test('signing out removes the notifications that are showing', async () => {
+  const { runtime, listShownTitles } = await setUpPhone(['Confirmed']);
+  await deliverAlerts(runtime);
+  await signOut(runtime);
+  expect(listShownTitles()).toEqual([]);
+});

@@ -25,8 +25,9 @@ export const queryPersistOptions: PersistQueryClientProviderProps['persistOption
   maxAge: CACHE_LIFETIME_MS,
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {
+    // `maxAge` applies to the whole cache, which would otherwise outgrow its one storage key.
     shouldDehydrateQuery: ({ meta, state }) =>
-      meta?.isPersisted === true && state.data !== undefined,
+      meta?.isPersisted === true && Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS,
   },
 };
 

@@ -26,6 +26,8 @@ export interface NotificationService {
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   createPushGateway(registerInstallation: () => Promise<string>): PushGateway;
+  /** Removes the notifications that the phone is showing. */
+  dismissNotifications(): Promise<void>;
   /** Replaces every scheduled notification. */
   setScheduledNotifications(notifications: (LocalNotification & { dueAt: Date })[]): Promise<void>;
   /** Also reports the press that launched the app. Returns the unsubscribe function. */

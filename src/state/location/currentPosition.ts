@@ -19,7 +19,9 @@ export function useCurrentPosition(): CurrentPosition {
     queryKey: CURRENT_POSITION_KEY,
     queryFn: async () => {
       const access = await location.getAccess();
-      return { access, fix: access === 'granted' ? await location.getCurrentFix() : null };
+      // A failed query would keep its previous fix, from wherever the phone was then.
+      const fix = access === 'granted' ? await location.getCurrentFix().catch(() => null) : null;
+      return { access, fix };
     },
   });
 

@@ -1,6 +1,7 @@
 import type { Airfield, CircuitDirection, Runway } from './types';
-import { formatAltitude, joinMeasurement } from '../format/units';
+import { joinMeasurement } from '../format/units';
 import { t } from '../i18n';
+import { formatQfeHeight } from './labels';
 
 export interface JoinProcedure {
   /** True if the join or the circuit direction is unknown. A generic pattern has no heights. */
@@ -46,7 +47,9 @@ function describeCrossing(
   heightFt: number | null,
 ): string {
   if (heightFt === null) return t(`airfields.join.steps.${step}`);
-  return t(`airfields.join.steps.${step}At`, { height: joinMeasurement(formatAltitude(heightFt)) });
+  return t(`airfields.join.steps.${step}At`, {
+    height: joinMeasurement(formatQfeHeight(heightFt)),
+  });
 }
 
 export function listJoinSteps({

@@ -1,4 +1,4 @@
-import { describeDimensions, describeHeadings, formatCoordinates } from './labels';
+import { describeDimensions, describeHeadings, formatCoordinates, getRunwayName } from './labels';
 import { buildRunway, buildStrip } from '../../../test/airfields';
 import { DEFAULT_UNITS } from '../format/units';
 
@@ -20,4 +20,13 @@ test('minutes that round to 60 carry into the degrees', () => {
   expect(formatCoordinates({ latitude: 51.99999, longitude: -1.2347 })).toBe(
     '52°00.00′N 001°14.08′W',
   );
+});
+
+test('parallel runways with one designator are named by their surface', () => {
+  const runways = [buildRunway('24'), buildRunway('24', { surface: 'asphalt' })];
+
+  expect(runways.map((runway) => getRunwayName(runway, runways))).toEqual([
+    '24 Grass',
+    '24 Asphalt',
+  ]);
 });

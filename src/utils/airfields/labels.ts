@@ -1,7 +1,7 @@
 import { getHeadingDeg, isStripClosed, listStrips, type RunwayStrip } from './runways';
 import type { Airfield, Runway } from './types';
-import { formatBearing, padNumber } from '../format/numbers';
-import { formatRunwayLength, joinMeasurement, type Units } from '../format/units';
+import { formatBearing, formatNumber, padNumber } from '../format/numbers';
+import { formatRunwayLength, joinMeasurement, type Measurement, type Units } from '../format/units';
 import type { Coordinates } from '../geo/coordinates';
 import { t } from '../i18n';
 
@@ -11,6 +11,20 @@ export function describeDimensions({ lengthM, widthM }: Runway, units: Units): s
   const length = formatRunwayLength(lengthM, units);
   if (widthM === null) return joinMeasurement(length);
   return `${length.value} × ${joinMeasurement(formatRunwayLength(widthM, units))}`;
+}
+
+/** `24`, or `24 Grass` if another of `runways` has the same designator. */
+export function getRunwayName(runway: Runway, runways: Runway[]): string {
+  const { designator, surface } = runway;
+  const isAmbiguous = runways.some((other) => other !== runway && other.designator === designator);
+  return isAmbiguous && surface
+    ? `${designator} ${t(`airfields.surfaces.${surface}`)}`
+    : designator;
+}
+
+/** `1,000 ft QFE` */
+export function formatQfeHeight(heightFt: number): Measurement {
+  return { value: formatNumber(heightFt), unit: t('airfields.feetQfe') };
 }
 
 /** `079/259°T`, marked approximate if a heading comes from its designator. */

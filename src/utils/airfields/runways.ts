@@ -5,7 +5,7 @@ export type RunwayStrip = [Runway] | [Runway, Runway];
 
 const OPPOSITE_SUFFIXES: Partial<Record<string, string>> = { L: 'R', R: 'L' };
 
-function getRunwayNumber({ designator }: Runway): number {
+export function getRunwayNumber({ designator }: Runway): number {
   return Number(designator.slice(0, 2));
 }
 
@@ -27,6 +27,11 @@ function isReciprocal(lowEnd: Runway, highEnd: Runway): boolean {
 
 export function isStripClosed(strip: RunwayStrip): boolean {
   return strip.every((runway) => runway.isClosed);
+}
+
+/** False if `runways` is empty, since the guide then knows nothing about them. */
+export function areAllRunwaysClosed(runways: Runway[]): boolean {
+  return runways.length > 0 && runways.every((runway) => runway.isClosed);
 }
 
 /** `08/26` */

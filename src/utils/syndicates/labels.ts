@@ -6,6 +6,7 @@ import type { Booking, BookingPeriod, Charge, Person, Syndicate } from './types'
 import type { Schemas } from '../api/types';
 import { formatCompactGbp, formatGbp } from '../format/money';
 import { joinDetails, UNKNOWN_VALUE } from '../format/text';
+import { formatFuelVolume, joinMeasurement, type Units } from '../format/units';
 import { t } from '../i18n';
 import { formatClockTime } from '../time/clockTimes';
 import { formatDate } from '../time/plainDates';
@@ -69,8 +70,14 @@ export function describeHours(hours: Decimal.Value): string {
   return `${formatMeterHours(hours)} ${t('syndicates.hourUnit')}`;
 }
 
-export function describeLitres(litres: string): string {
+function describeLitres(litres: string): string {
   return t('syndicates.readings.litres', { count: Number(litres) });
+}
+
+/** Fuel is sold, entered and stored in litres, and shown in the unit of `units`. */
+export function describeFuel(litres: string, units: Units): string {
+  if (units.fuel === 'L') return describeLitres(litres);
+  return joinMeasurement(formatFuelVolume(Number(litres), units));
 }
 
 const CHANGE_FORMATTERS = {

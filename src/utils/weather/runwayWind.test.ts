@@ -73,6 +73,15 @@ test('the longer of two parallel runways is suggested', () => {
   expect(suggestRunway(runways, buildWind(240, 10)).runway.designator).toBe('24L');
 });
 
+test('a short parallel strip that is recorded a few degrees nearer the wind is not suggested', () => {
+  const runways = [
+    buildRunway('26', { trueHeadingDeg: 260, lengthM: 2009 }),
+    buildRunway('26R', { trueHeadingDeg: 266, lengthM: 450 }),
+  ];
+
+  expect(suggestRunway(runways, buildWind(290, 15)).runway.designator).toBe('26');
+});
+
 test('a one-way strip with a tailwind is not into wind', () => {
   expect(findIntoWindRunway([buildRunway('06')], buildWind(240, 10))).toBeUndefined();
 });

@@ -1,6 +1,6 @@
 import { findMaxBy } from '../collections';
 import type { Wind } from './types';
-import { getHeadingDeg, listStrips } from '../airfields/runways';
+import { getHeadingDeg, getRunwayNumber, listStrips } from '../airfields/runways';
 import type { Runway } from '../airfields/types';
 import { RADIANS_PER_DEGREE } from '../geo/coordinates';
 
@@ -44,9 +44,15 @@ export function listRunwayWinds(runways: Runway[], wind: Wind | null): RunwayWin
     });
 }
 
-/** The open runway with the most headwind. The longer one wins a tie. */
-export function findBestRunway(runways: Runway[], wind: Wind | null): RunwayWind | undefined {
-  return findMaxBy(listRunwayWinds(runways, wind), ({ headwind }) => headwind.speedKt);
+/** The open runway with the most headwind, or the longest of its parallels. */
+function findBestRunway(runways: Runway[], wind: Wind | null): RunwayWind | undefined {
+  const runwayWinds = listRunwayWinds(runways, wind);
+  const best = findMaxBy(runwayWinds, ({ headwind }) => headwind.speedKt);
+  // Parallels share a number, although their recorded headings can differ by a few degrees.
+  return (
+    best &&
+    runwayWinds.find(({ runway }) => getRunwayNumber(runway) === getRunwayNumber(best.runway))
+  );
 }
 
 export function suggestRunway(

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
+import { getRunwayName } from '../../../utils/airfields/labels';
 import { getShortName } from '../../../utils/airfields/names';
 import type { Airfield, Runway } from '../../../utils/airfields/types';
 import { t } from '../../../utils/i18n';
@@ -33,7 +34,9 @@ export function JoinBanners({
         <Banner
           tone="danger"
           icon="close-octagon-outline"
-          title={t('airfields.join.runwayClosed', { designator: runway.designator })}
+          title={t('airfields.join.runwayClosed', {
+            designator: getRunwayName(runway, airfield.runways),
+          })}
         />
       )}
       {isProhibited && (

@@ -10,12 +10,12 @@ import { Stat, StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import { CARD_GAP, CARD_PADDING } from '../../../components/theme/metrics';
 import { type JoinProcedure, listJoinSteps } from '../../../utils/airfields/joinProcedure';
-import { formatNumber } from '../../../utils/format/numbers';
+import { formatQfeHeight } from '../../../utils/airfields/labels';
 
 function HeightStat({ label, heightFt }: { label: string; heightFt: number | null }): ReactNode {
   const { t } = useTranslation();
   if (heightFt === null) return <Stat label={label} value={t('common.unknown')} />;
-  return <Stat label={label} value={formatNumber(heightFt)} unit={t('airfields.feetQfe')} />;
+  return <Stat label={label} {...formatQfeHeight(heightFt)} />;
 }
 
 export function JoinFigures({ procedure }: { procedure: JoinProcedure }): ReactNode {

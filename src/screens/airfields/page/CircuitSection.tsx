@@ -8,25 +8,27 @@ import { Column, Row } from '../../../components/layout';
 import { Section } from '../../../components/Section';
 import { Stat } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
+import { formatQfeHeight, getRunwayName } from '../../../utils/airfields/labels';
 import { isStripClosed, listStrips } from '../../../utils/airfields/runways';
 import type { Airfield, Runway } from '../../../utils/airfields/types';
-import { formatNumber } from '../../../utils/format/numbers';
 import { joinDetails, UNKNOWN_VALUE } from '../../../utils/format/text';
+import { joinMeasurement } from '../../../utils/format/units';
 
-function CircuitStat({ runway, onPress }: { runway: Runway; onPress(): void }): ReactNode {
+function CircuitStat({ airfield, runway }: { airfield: Airfield; runway: Runway }): ReactNode {
   const { t } = useTranslation();
-  const { designator, circuitDirection, circuitHeightFt } = runway;
+  const { openJoin } = useAirfieldLinks(airfield);
+  const { circuitDirection, circuitHeightFt } = runway;
   return (
     <Column flex={1}>
       <Stat
-        label={t('airfields.runways.named', { designator })}
+        label={t('airfields.runways.named', {
+          designator: getRunwayName(runway, airfield.runways),
+        })}
         value={circuitDirection ? t(`airfields.circuit.${circuitDirection}Short`) : UNKNOWN_VALUE}
         unit={
-          circuitHeightFt === null
-            ? undefined
-            : `${formatNumber(circuitHeightFt)} ${t('airfields.feetQfe')}`
+          circuitHeightFt === null ? undefined : joinMeasurement(formatQfeHeight(circuitHeightFt))
         }
-        onPress={onPress}
+        onPress={() => openJoin(runway)}
       />
     </Column>
   );
@@ -41,14 +43,12 @@ function OverheadJoinBadge({
   if (overheadJoin === null) return <Badge label={t('common.unknown')} />;
   if (overheadJoin === 'prohibited')
     return <Badge tone="danger" label={t('airfields.circuit.prohibited')} />;
-  const height =
-    overheadHeightFt !== null && `${formatNumber(overheadHeightFt)} ${t('airfields.feetQfe')}`;
+  const height = overheadHeightFt !== null && joinMeasurement(formatQfeHeight(overheadHeightFt));
   return <Badge tone="success" label={joinDetails(t('airfields.circuit.allowed'), height)} />;
 }
 
 export function CircuitSection({ airfield }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();
-  const { openJoin } = useAirfieldLinks(airfield);
   const strips = listStrips(airfield.runways).filter(
     (strip) =>
       !isStripClosed(strip) &&
@@ -61,11 +61,7 @@ export function CircuitSection({ airfield }: { airfield: Airfield }): ReactNode 
         {strips.map((strip, index) => (
           <Row key={index}>
             {strip.map((runway) => (
-              <CircuitStat
-                key={runway.designator}
-                runway={runway}
-                onPress={() => openJoin(runway)}
-              />
+              <CircuitStat key={runway.designator} airfield={airfield} runway={runway} />
             ))}
           </Row>
         ))}

@@ -6,6 +6,7 @@ import { callPhone, openLink } from '../../../components/links';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import type { Airfield } from '../../../utils/airfields/types';
+import { getMailtoUrl } from '../../../utils/ppr/contactMessage';
 
 export function ContactSection({ airfield }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export function ContactSection({ airfield }: { airfield: Airfield }): ReactNode 
             icon="email-outline"
             title={t('airfields.contact.email')}
             caption={email}
-            onPress={() => openLink(`mailto:${email}`)}
+            onPress={() => openLink(getMailtoUrl(email))}
           />
         )}
         {websiteUrl && (

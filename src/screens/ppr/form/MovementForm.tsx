@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { NotSentSheet } from './NotSentSheet';
+import { SendFailureSheet } from './SendFailureSheet';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import type { MovementMutation } from '../../../state/ppr/pprs';
@@ -39,7 +39,7 @@ export function MovementForm<Details extends object, Result>({
   const [id] = useState(() => randomUUID());
   const form = useForm({ defaultValues, resolver: zodResolver(schema) });
   const leaveForm = useDiscardGuard(form.formState.isDirty);
-  const isNotSent = recipient !== undefined && isConnectionError(mutation.error);
+  const hasConnectionFailed = recipient !== undefined && isConnectionError(mutation.error);
 
   const sendDetails = form.handleSubmit((details) =>
     mutation.mutate(
@@ -58,12 +58,17 @@ export function MovementForm<Details extends object, Result>({
           isBusy: mutation.isPending || mutation.isSuccess,
         }}
         submitCount={form.formState.submitCount}
-        error={isNotSent ? null : mutation.error}
+        error={hasConnectionFailed ? null : mutation.error}
       >
         {children}
       </FormScreen>
-      {isNotSent && (
-        <NotSentSheet airfield={recipient} onRetry={sendDetails} onClose={mutation.reset} />
+      {hasConnectionFailed && (
+        <SendFailureSheet
+          airfield={recipient}
+          error={mutation.error}
+          onRetry={sendDetails}
+          onClose={mutation.reset}
+        />
       )}
     </FormProvider>
   );

@@ -6,10 +6,11 @@ import { DatedRow } from '../../../components/DatedRow';
 import { Row } from '../../../components/layout';
 import { Figure } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
+import { useUnits } from '../../../state/preferences';
 import { formatGbp } from '../../../utils/format/money';
 import { joinDetails } from '../../../utils/format/text';
 import { t } from '../../../utils/i18n';
-import { describeLitres } from '../../../utils/syndicates/labels';
+import { describeFuel } from '../../../utils/syndicates/labels';
 import {
   computeMeterHours,
   formatMeterHours,
@@ -33,6 +34,7 @@ export function LogRow({
   badges = [],
   onPress,
 }: LogRowProps): ReactNode {
+  const units = useUnits();
   const { date, fuelLitres, isVoid } = flight;
   return (
     <DatedRow
@@ -54,7 +56,7 @@ export function LogRow({
         {pilotName}
       </Text>
       <Text variant="caption" style={isVoid && styles.void}>
-        {joinDetails(formatMeterRange(flight), fuelLitres && describeLitres(fuelLitres))}
+        {joinDetails(formatMeterRange(flight), fuelLitres && describeFuel(fuelLitres, units))}
       </Text>
       {badges.length > 0 && (
         <Row isWrapping gap={4} style={styles.badges}>

@@ -11,11 +11,12 @@ import { Chip } from '../../../components/Chip';
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { MoneyField, NumberField } from '../../../components/forms/figureFields';
 import { Row } from '../../../components/layout';
+import { useUnits } from '../../../state/preferences';
 import { useLatestMeterReading } from '../../../state/syndicates/syndicates';
 import { formatMeterInput } from '../../../utils/flightForm/formValues';
 import { formatGbp, parseAmount } from '../../../utils/format/money';
 import { UNKNOWN_VALUE } from '../../../utils/format/text';
-import { describeHours } from '../../../utils/syndicates/labels';
+import { describeFuel, describeHours } from '../../../utils/syndicates/labels';
 import {
   computeGapHours,
   computeMeterHours,
@@ -52,6 +53,21 @@ function MeterContinuity({ form, syndicate }: FieldsProps): ReactNode {
         })}
       />
     </View>
+  );
+}
+
+function FuelLitresField({ form }: { form: ReadingsForm }): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const litres = parseAmount(form.values.fuelLitres);
+  return (
+    <NumberField
+      control={form.control}
+      name="fuelLitres"
+      label={t('syndicates.readings.fuelLitres')}
+      placeholder="0"
+      hint={litres && units.fuel !== 'L' ? describeFuel(litres, units) : undefined}
+    />
   );
 }
 
@@ -104,12 +120,7 @@ export function ReadingsRows({ isNew, estimate, ...props }: ReadingsRowsProps): 
       </View>
       <View>
         <FieldRow>
-          <NumberField
-            control={control}
-            name="fuelLitres"
-            label={t('syndicates.readings.fuelLitres')}
-            placeholder="0"
-          />
+          <FuelLitresField form={props.form} />
           <MoneyField
             control={control}
             name="fuelPaidGbp"

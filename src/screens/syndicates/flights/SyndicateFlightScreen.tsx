@@ -12,10 +12,11 @@ import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { Stat, StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
+import { useUnits } from '../../../state/preferences';
 import { useSyndicateFlightQuery, useVoidFlightMutation } from '../../../state/syndicates/flights';
 import { useSyndicate } from '../../../state/syndicates/syndicates';
 import { joinDetails, UNKNOWN_VALUE } from '../../../utils/format/text';
-import { describeHours, describeLitres, getPersonName } from '../../../utils/syndicates/labels';
+import { describeFuel, describeHours, getPersonName } from '../../../utils/syndicates/labels';
 import { computeMeterHours, formatMeterHours } from '../../../utils/syndicates/meter';
 import type { Syndicate, SyndicateFlight } from '../../../utils/syndicates/types';
 import { formatDate } from '../../../utils/time/plainDates';
@@ -30,6 +31,7 @@ interface FlightDetailsProps {
 
 function FlightDetails({ syndicate, flight }: FlightDetailsProps): ReactNode {
   const { t } = useTranslation();
+  const units = useUnits();
   const meterHours = computeMeterHours(flight);
   return (
     <>
@@ -61,7 +63,7 @@ function FlightDetails({ syndicate, flight }: FlightDetailsProps): ReactNode {
         />
         <ListRow
           title={t('syndicates.flight.fuelAdded')}
-          value={flight.fuelLitres ? describeLitres(flight.fuelLitres) : UNKNOWN_VALUE}
+          value={flight.fuelLitres ? describeFuel(flight.fuelLitres, units) : UNKNOWN_VALUE}
         />
         {flight.billing && !flight.isVoid && <AmountDueRow charge={flight.billing.charge} />}
       </ListCard>

@@ -10,6 +10,7 @@ import { Text } from '../../../components/Text';
 import { radii } from '../../../components/theme/metrics';
 import { useTheme } from '../../../components/theme/theme';
 import { useUnits } from '../../../state/preferences';
+import { getRunwayName } from '../../../utils/airfields/labels';
 import type { Runway } from '../../../utils/airfields/types';
 import { formatCrosswind, formatHeadwind } from '../../../utils/weather/labels';
 import { listRunwayWinds, type RunwayWind } from '../../../utils/weather/runwayWind';
@@ -46,9 +47,9 @@ export function RunwayWindsSection({
   const runwayWinds = listRunwayWinds(runways, wind);
   if (runwayWinds.length === 0) return null;
   const isApproximate = runwayWinds.some(({ runway }) => runway.trueHeadingDeg === null);
-  const closedDesignators = runways
+  const closedNames = runways
     .filter(({ isClosed }) => isClosed)
-    .map(({ designator }) => designator);
+    .map((runway) => getRunwayName(runway, runways));
   return (
     <Section
       title={t('weather.wind.everyRunway')}
@@ -58,9 +59,9 @@ export function RunwayWindsSection({
         {runwayWinds.map((runwayWind, index) => (
           <RunwayWindRow key={index} runwayWind={runwayWind} />
         ))}
-        {closedDesignators.length > 0 && (
+        {closedNames.length > 0 && (
           <Text variant="caption" color="danger" style={styles.row}>
-            {t('airfields.runways.endClosed', { designator: closedDesignators.join(', ') })}
+            {t('airfields.runways.endClosed', { designator: closedNames.join(', ') })}
           </Text>
         )}
       </ListCard>

@@ -60,7 +60,9 @@ export const nativeLocation: LocationService = {
   getStatus,
   requestForegroundAccess: async () => (await Location.requestForegroundPermissionsAsync()).status,
   requestUpgrade,
-  getCurrentFix: async () => convertToFix(await Location.getCurrentPositionAsync()),
+  // Dismissing Android's dialog resumes the app, which would ask for a fix and show it again.
+  getCurrentFix: async () =>
+    convertToFix(await Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: false })),
   watchFixes: (listener) =>
     Location.watchPositionAsync(UPDATE_OPTIONS, (location) => listener(convertToFix(location))),
   startUpdates: () =>

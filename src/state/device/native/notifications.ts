@@ -55,6 +55,8 @@ export function createNativeNotifications(): NotificationService {
         ),
     }),
 
+    dismissNotifications: Notifications.dismissAllNotificationsAsync,
+
     async setScheduledNotifications(notifications) {
       await Notifications.cancelAllScheduledNotificationsAsync();
       for (const notification of notifications) {

@@ -76,10 +76,16 @@ export const ppr = {
     notFlightPlanMessage: 'Nobody will raise the alarm if you don’t arrive.',
     sent: 'Booked out with {{name}}',
   },
-  notSent: {
-    title: 'Not sent',
-    message:
-      'Chocks couldn’t get through to {{name}}, and won’t send this later. Your details are still here.',
+  failures: {
+    notSent: {
+      title: 'Not sent',
+      message:
+        'Chocks couldn’t get through to {{name}}, and won’t send this later. Your details are still here.',
+    },
+    unconfirmed: {
+      title: 'This may not have arrived',
+      message: 'Chocks can’t tell whether {{name}} got it. Trying again won’t send it twice.',
+    },
     retry: 'Try again',
   },
   contact: {
