@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
 import { ListCardItem } from './Card';
+import { Column } from './layout';
 import { CARD_GAP, SCREEN_MARGIN } from './theme/metrics';
 import { useScreenInsets } from './useScreenInsets';
 
@@ -9,7 +10,7 @@ interface CardListProps<Item> {
   items: Item[];
   getKey(item: Item): string;
   renderRow(item: Item): ReactNode;
-  header?: ReactElement;
+  header?: ReactNode;
   emptyState?: ReactElement;
 }
 
@@ -34,7 +35,7 @@ export function CardList<Item>({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={header}
+      ListHeaderComponent={header ? <Column gap={CARD_GAP}>{header}</Column> : null}
       ListHeaderComponentStyle={{ paddingBottom: CARD_GAP }}
       ListEmptyComponent={emptyState}
       contentContainerStyle={{

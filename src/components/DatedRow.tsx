@@ -6,6 +6,15 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { formatDate } from '../utils/time/plainDates';
 
+export function DateTile({ date }: { date: string }): ReactNode {
+  return (
+    <Column align="center" style={styles.date}>
+      <Text variant="numericValue">{formatDate(date, 'day')}</Text>
+      <Text variant="caption">{formatDate(date, 'weekday')}</Text>
+    </Column>
+  );
+}
+
 interface DatedRowProps {
   date: string;
   /** Right-aligned figures, such as a duration above a cost. */
@@ -18,10 +27,7 @@ interface DatedRowProps {
 export function DatedRow({ date, figures, onPress, children }: DatedRowProps): ReactNode {
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      <Column align="center" style={styles.date}>
-        <Text variant="numericValue">{formatDate(date, 'day')}</Text>
-        <Text variant="caption">{formatDate(date, 'weekday')}</Text>
-      </Column>
+      <DateTile date={date} />
       <Column flex={1} gap={2} style={styles.description}>
         {children}
       </Column>

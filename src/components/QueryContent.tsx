@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { ExpiredSessionBanner } from './ExpiredSessionBanner';
+import type { IconName } from './Icon';
 import { SignInPrompt } from './SignInPrompt';
 import { ListSkeleton } from './Skeleton';
 import { describeError, hasErrorCode, isConnectionError } from '../utils/api/errors';
@@ -28,7 +29,14 @@ export function StaleDataBanner({ query }: { query: UseQueryResult }): ReactNode
   );
 }
 
-export function QueryError({ query }: { query: UseQueryResult }): ReactNode {
+interface QueryErrorProps {
+  query: UseQueryResult;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+}
+
+export function QueryError({ query, ...overrides }: QueryErrorProps): ReactNode {
   const { t } = useTranslation();
   if (hasErrorCode(query.error, 'session_expired')) {
     return (
@@ -36,6 +44,7 @@ export function QueryError({ query }: { query: UseQueryResult }): ReactNode {
         icon="account-clock-outline"
         title={t('common.loadFailed')}
         message={describeError(query.error)}
+        {...overrides}
       />
     );
   }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDate } from '../../utils/time/plainDates';
+import { addDays, formatDate } from '../../utils/time/plainDates';
 import { Chip, ChipRow } from '../Chip';
 import { type DateLimits, useDeviceViews } from '../deviceViews';
 import type { Option } from '../OptionSheet';
@@ -46,5 +46,30 @@ export function DateChips({ shortcuts, value, onChange, ...limits }: DateChipsPr
         />
       )}
     </>
+  );
+}
+
+interface UpcomingDateChipsProps extends Pick<DateChipsProps, 'value' | 'onChange'> {
+  today: string;
+  maxDaysAhead: number;
+}
+
+export function UpcomingDateChips({
+  today,
+  maxDaysAhead,
+  ...field
+}: UpcomingDateChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const shortcuts = [
+    { value: today, label: t('common.today') },
+    { value: addDays(today, 1), label: t('common.tomorrow') },
+  ];
+  return (
+    <DateChips
+      {...field}
+      shortcuts={shortcuts}
+      minDate={today}
+      maxDate={addDays(today, maxDaysAhead)}
+    />
   );
 }

@@ -10,12 +10,13 @@ import { DateField } from './DateField';
 import { TimeField } from './figureFields';
 import type { DateLimits } from '../deviceViews';
 import { Column, Row } from '../layout';
+import type { TextFieldProps } from './TextField';
 
 interface DateTimeFieldsProps<Values extends FieldValues, Output> extends DateLimits {
   control: Control<Values, unknown, Output>;
   /** The field's value is a plain date, or empty text before one is picked. */
   date: { name: FieldPathByValue<Values, string>; label: string };
-  time: { name: FieldPathByValue<Values, string>; label: string; placeholder?: string };
+  time: Omit<TextFieldProps<Values, Output>, 'control'>;
   onDateChange?(date: string): void;
 }
 

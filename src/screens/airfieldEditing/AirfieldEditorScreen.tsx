@@ -4,19 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { OperatorSettings } from './OperatorSettings';
 import { PhotoEditor } from './PhotoEditor';
 import { SECTIONS } from './sections';
-import { ListCard, SummaryCard } from '../../components/Card';
+import { AirfieldSummary } from '../../components/airfields/AirfieldSummary';
+import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { IcaoSign } from '../../components/IcaoSign';
-import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { StaleDataBanner } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useIsSignedIn } from '../../state/account/profile';
-import { useIsOperator } from '../../state/airfieldEditing/airfieldEdits';
 import { useAirfield, useGuideSyncQuery } from '../../state/airfields/guide';
+import { useIsOperator } from '../../state/airfields/myAirfields';
 import { SECTION_NAMES } from '../../utils/airfieldEditing/airfieldForm';
-import { getShortName } from '../../utils/airfields/names';
 import { UnavailableAirfieldScreen } from '../airfields/UnavailableAirfieldScreen';
 import { ContributorSignInPrompt } from '../contributions/ContributionForm';
 import type { ScreenProps } from '../navigation/types';
@@ -56,15 +53,10 @@ export function AirfieldEditorScreen({
   return (
     <Screen title={title}>
       <StaleDataBanner query={syncQuery} />
-      <SummaryCard gap={2}>
-        <Row justify="space-between">
-          <Text variant="subtitle">{getShortName(airfield)}</Text>
-          {airfield.icao && <IcaoSign code={airfield.icao} />}
-        </Row>
-        <Text variant="caption">
-          {t(isOperator ? 'airfieldEditing.publishHint' : 'contributions.reviewHint')}
-        </Text>
-      </SummaryCard>
+      <AirfieldSummary
+        airfield={airfield}
+        caption={t(isOperator ? 'airfieldEditing.publishHint' : 'contributions.reviewHint')}
+      />
       {isOperator && <PhotoEditor airfield={airfield} />}
       <ListCard>
         {SECTION_NAMES.map((section) => (

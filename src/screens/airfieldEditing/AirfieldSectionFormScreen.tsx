@@ -8,8 +8,9 @@ import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { showToast } from '../../components/toast';
-import { useEditAirfieldMutation, useIsOperator } from '../../state/airfieldEditing/airfieldEdits';
+import { useEditAirfieldMutation } from '../../state/airfieldEditing/airfieldEdits';
 import { useAirfield } from '../../state/airfields/guide';
+import { useIsOperator } from '../../state/airfields/myAirfields';
 import {
   createFormValues,
   SECTION_SCHEMAS,

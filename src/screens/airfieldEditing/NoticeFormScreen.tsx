@@ -5,13 +5,12 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NoticeValiditySection } from './NoticeValiditySection';
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
-import { requestConfirmation } from '../../components/confirmation';
+import { DestructiveButton } from '../../components/destructiveActions';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
-import { showErrorToast, showToast } from '../../components/toast';
+import { showToast } from '../../components/toast';
 import {
   useDeleteNoticeMutation,
   useSaveNoticeMutation,
@@ -32,31 +31,14 @@ export function NoticeFormScreen({ route }: ScreenProps<'NoticeForm'>): ReactNod
   });
   const leaveForm = useDiscardGuard(form.formState.isDirty);
 
-  function finishForm(message: string): void {
-    showToast(message);
+  function closeForm(): void {
+    showToast(t('airfieldEditing.notices.published'));
     leaveForm();
   }
 
   const publishNotice = form.handleSubmit((values) =>
-    saveNotice.mutate(
-      { id, ...values },
-      { onSuccess: () => finishForm(t('airfieldEditing.notices.published')) },
-    ),
+    saveNotice.mutate({ id, ...values }, { onSuccess: closeForm }),
   );
-
-  async function removeNotice(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('airfieldEditing.notices.removeTitle'),
-      message: t('airfieldEditing.removeMessage'),
-      confirmLabel: t('airfieldEditing.notices.remove'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    deleteNotice.mutate(id, {
-      onSuccess: () => finishForm(t('airfieldEditing.notices.removed')),
-      onError: showErrorToast,
-    });
-  }
 
   return (
     <FormScreen
@@ -83,11 +65,14 @@ export function NoticeFormScreen({ route }: ScreenProps<'NoticeForm'>): ReactNod
         <NoticeValiditySection />
       </FormProvider>
       {notice && (
-        <Button
-          variant="destructive"
+        <DestructiveButton
           label={t('airfieldEditing.notices.remove')}
+          title={t('airfieldEditing.notices.removeTitle')}
+          message={t('airfieldEditing.removeMessage')}
+          doneMessage={t('airfieldEditing.notices.removed')}
           isBusy={deleteNotice.isPending}
-          onPress={removeNotice}
+          sendRequest={() => deleteNotice.mutateAsync(id)}
+          onDone={leaveForm}
         />
       )}
     </FormScreen>

@@ -15,7 +15,7 @@ export function NoticeValiditySection(): ReactNode {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<NoticeFormValues>();
   const [fromDate, untilDate] = useWatch({ control, name: ['fromDate', 'untilDate'] });
-  const placeholder = t('airfieldEditing.placeholders.optional');
+  const placeholder = t('common.optional');
   const shortcuts = [
     ...SHORTCUT_DAY_COUNTS.map((count) => ({
       label: t('airfieldEditing.notices.dayCount', { count }),
@@ -30,7 +30,7 @@ export function NoticeValiditySection(): ReactNode {
   }
 
   return (
-    <Section title={t('airfieldEditing.notices.validity')} detail={t('events.ukTime')}>
+    <Section title={t('airfieldEditing.notices.validity')} detail={t('common.ukTime')}>
       <ChipRow>
         {shortcuts.map(({ label, date }) => (
           <Chip

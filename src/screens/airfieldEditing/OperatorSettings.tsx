@@ -16,8 +16,8 @@ export function OperatorSettings({ airfield }: { airfield: Airfield }): ReactNod
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { mutate, isPending, variables } = useEditAirfieldMutation(airfield.id);
-  const shown = isPending ? { ...airfield, ...variables } : airfield;
-  const feedback = {
+  const settings = isPending ? { ...airfield, ...variables } : airfield;
+  const mutationOptions = {
     onSuccess: () => showToast(t('airfieldEditing.saved')),
     onError: showErrorToast,
   };
@@ -29,7 +29,7 @@ export function OperatorSettings({ airfield }: { airfield: Airfield }): ReactNod
       message: t(`${key}.message`),
       confirmLabel: t(`${key}.confirm`),
     });
-    if (isConfirmed) mutate({ isPrivate }, feedback);
+    if (isConfirmed) mutate({ isPrivate }, mutationOptions);
   }
 
   return (
@@ -39,15 +39,15 @@ export function OperatorSettings({ airfield }: { airfield: Airfield }): ReactNod
           icon="check-all"
           title={t('airfieldEditing.settings.autoAccept')}
           caption={t('airfieldEditing.settings.autoAcceptCaption')}
-          value={shown.autoAcceptsPpr}
+          value={settings.autoAcceptsPpr}
           isDisabled={isPending}
-          onChange={(autoAcceptsPpr) => mutate({ autoAcceptsPpr }, feedback)}
+          onChange={(autoAcceptsPpr) => mutate({ autoAcceptsPpr }, mutationOptions)}
         />
         <SwitchRow
           icon="lock-outline"
           title={t('airfieldEditing.settings.private')}
           caption={t('airfieldEditing.settings.privateCaption')}
-          value={shown.isPrivate}
+          value={settings.isPrivate}
           isDisabled={isPending}
           onChange={changePrivacy}
         />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AirfieldPhoto } from './AirfieldPhoto';
 import { Button } from '../../components/Button';
-import { requestConfirmation } from '../../components/confirmation';
+import { runDestructiveAction } from '../../components/destructiveActions';
 import { Column, Row } from '../../components/layout';
 import { showErrorToast, showToast } from '../../components/toast';
 import { usePhotoUrl, useReplacePhotoMutation } from '../../state/airfieldEditing/photos';
@@ -16,23 +16,21 @@ export function PhotoEditor({ airfield }: { airfield: Airfield }): ReactNode {
   const hasPhoto = usePhotoUrl(airfield.id) !== null;
   const { mutateAsync: replacePhoto, isPending } = useReplacePhotoMutation(airfield.id);
 
-  async function choosePhoto(): Promise<void> {
+  async function uploadPhoto(): Promise<void> {
     const photo = await files.pickImage();
     if (!photo) return;
     await replacePhoto(photo);
     showToast(t('airfieldEditing.photo.saved'));
   }
 
-  async function removePhoto(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function removePhoto(): Promise<void> {
+    return runDestructiveAction({
+      label: t('airfieldEditing.photo.removeConfirm'),
       title: t('airfieldEditing.photo.removeTitle'),
       message: t('airfieldEditing.removeMessage'),
-      confirmLabel: t('airfieldEditing.photo.removeConfirm'),
-      isDestructive: true,
+      doneMessage: t('airfieldEditing.photo.removed'),
+      sendRequest: () => replacePhoto(null),
     });
-    if (!isConfirmed) return;
-    await replacePhoto(null);
-    showToast(t('airfieldEditing.photo.removed'));
   }
 
   return (
@@ -45,7 +43,7 @@ export function PhotoEditor({ airfield }: { airfield: Airfield }): ReactNode {
           icon="camera-outline"
           label={t(hasPhoto ? 'airfieldEditing.photo.change' : 'airfieldEditing.photo.add')}
           isBusy={isPending}
-          onPress={() => choosePhoto().catch(showErrorToast)}
+          onPress={() => uploadPhoto().catch(showErrorToast)}
         />
         {hasPhoto && (
           <Button
@@ -54,7 +52,7 @@ export function PhotoEditor({ airfield }: { airfield: Airfield }): ReactNode {
             icon="trash-can-outline"
             label={t('airfieldEditing.photo.remove')}
             isDisabled={isPending}
-            onPress={() => removePhoto().catch(showErrorToast)}
+            onPress={removePhoto}
           />
         )}
       </Row>

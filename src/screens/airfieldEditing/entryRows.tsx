@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { DividedRows, ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { useIsOperator } from '../../state/airfieldEditing/airfieldEdits';
+import { useIsOperator } from '../../state/airfields/myAirfields';
 import { useNowMs } from '../../state/clock';
 import { listUnexpiredNotices } from '../../utils/airfields/notices';
 import type { Airfield } from '../../utils/airfields/types';
-import { KIND_ICONS } from '../contributions/ContributionRow';
+import { KIND_ICONS } from '../contributions/kindIcons';
 
 export function OperatorEditingRows({ airfield }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();

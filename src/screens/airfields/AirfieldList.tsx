@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 
 import { AirfieldRow } from './AirfieldRow';
 import { CardList } from '../../components/CardList';
-import { Column } from '../../components/layout';
-import { CARD_GAP } from '../../components/theme/metrics';
 import type { Airfield } from '../../utils/airfields/types';
 import type { Coordinates } from '../../utils/geo/coordinates';
 
@@ -21,7 +19,7 @@ export function AirfieldList({ airfields, origin, header }: AirfieldListProps): 
       items={airfields}
       getKey={({ id }) => id}
       renderRow={(airfield) => <AirfieldRow airfield={airfield} origin={origin} />}
-      header={<Column gap={CARD_GAP}>{header}</Column>}
+      header={header}
     />
   );
 }

@@ -15,7 +15,6 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SignInPrompt } from '../../components/SignInPrompt';
 import { Text } from '../../components/Text';
-import { CARD_GAP } from '../../components/theme/metrics';
 import { Touchable } from '../../components/Touchable';
 import { useIsSignedIn } from '../../state/account/profile';
 import {
@@ -73,7 +72,7 @@ function AlertList(): ReactNode {
       getKey={({ id }) => id}
       renderRow={(alert) => <AlertRow alert={alert} nowMs={nowMs} />}
       header={
-        <Column gap={CARD_GAP}>
+        <>
           <NotificationPermissionBanner />
           <QueryContent query={query}>
             {(alerts) =>
@@ -86,7 +85,7 @@ function AlertList(): ReactNode {
               )
             }
           </QueryContent>
-        </Column>
+        </>
       }
     />
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { useNotificationPermission } from '../../state/alerts/alertSettings';
+import { useNotificationPermission } from '../../state/alerts/notificationPermission';
 
 export function NotificationPermissionBanner(): ReactNode {
   const { t } = useTranslation();

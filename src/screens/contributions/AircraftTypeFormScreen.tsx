@@ -6,11 +6,10 @@ import { z } from 'zod';
 
 import { ContributionForm } from './ContributionForm';
 import { ListCard } from '../../components/Card';
-import { SelectField } from '../../components/forms/choiceFields';
-import { TextField } from '../../components/forms/TextField';
+import { AircraftClassField, AircraftTypeField } from '../../components/forms/aircraftFields';
 import { useAircraftTypes } from '../../state/contributions/aircraftTypes';
 import { isListedAircraftType } from '../../utils/contributions/aircraftTypes';
-import { AIRCRAFT_CLASSES, MAX_TEXT_LENGTHS } from '../../utils/logbook/records';
+import { AIRCRAFT_CLASSES } from '../../utils/logbook/records';
 import type { ScreenProps } from '../navigation/types';
 
 export function AircraftTypeFormScreen({ route }: ScreenProps<'AircraftTypeForm'>): ReactNode {
@@ -35,25 +34,13 @@ export function AircraftTypeFormScreen({ route }: ScreenProps<'AircraftTypeForm'
       createDraft={(type) => ({ note: '', proposal: { kind: 'aircraftType', ...type } })}
     >
       <ListCard>
-        <TextField
+        <AircraftTypeField
           control={form.control}
           name="name"
-          label={t('aircraft.type')}
           placeholder={t('contributions.aircraftType.placeholder')}
           hint={t('contributions.aircraftType.hint')}
-          isFigure
-          autoCorrect={false}
-          maxLength={MAX_TEXT_LENGTHS.aircraftType}
         />
-        <SelectField
-          control={form.control}
-          name="aircraftClass"
-          title={t('aircraft.class')}
-          options={AIRCRAFT_CLASSES.map((value) => ({
-            value,
-            label: t(`aircraft.classes.${value}`),
-          }))}
-        />
+        <AircraftClassField control={form.control} name="aircraftClass" />
       </ListCard>
     </ContributionForm>
   );

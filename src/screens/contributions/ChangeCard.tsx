@@ -15,7 +15,7 @@ import {
   describeDetail,
   formatEntry,
   listChangedEntries,
-  type ShownDetailName,
+  type DisplayedDetailName,
 } from '../../utils/contributions/labels';
 import { UNKNOWN_VALUE } from '../../utils/format/text';
 
@@ -67,7 +67,7 @@ function ValueColumn({ label, tone, entries, emptyText }: ValueColumnProps): Rea
 }
 
 interface ChangeCardProps {
-  name: ShownDetailName;
+  name: DisplayedDetailName;
   /** The values when the correction was sent. */
   previousValues: AirfieldDetails;
   /** The values now, which only a moderator receives. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { KIND_ICONS } from './ContributionRow';
+import { KIND_ICONS } from './kindIcons';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -25,7 +25,7 @@ export function NewAirfieldRow({ name }: { name?: string }): ReactNode {
 export function ContributeSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isChoosingAirfield, setIsChoosingAirfield] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Section title={t('contributions.add')}>
       <ListCard>
@@ -33,7 +33,7 @@ export function ContributeSection(): ReactNode {
           icon={KIND_ICONS.correction}
           title={t('contributions.actions.correction')}
           caption={t('contributions.correction.caption')}
-          onPress={() => setIsChoosingAirfield(true)}
+          onPress={() => setIsSheetOpen(true)}
         />
         <NewAirfieldRow />
         <ListRow
@@ -52,11 +52,11 @@ export function ContributeSection(): ReactNode {
           onPress={() => navigation.navigate('OperatorClaimForm')}
         />
       </ListCard>
-      {isChoosingAirfield && (
+      {isSheetOpen && (
         <AirfieldSheet
           title={t('airfields.choose')}
           onSelect={({ id }) => navigation.navigate('AirfieldEditor', { airfieldId: id })}
-          onClose={() => setIsChoosingAirfield(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </Section>

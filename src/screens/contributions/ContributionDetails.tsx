@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChangeCard } from './ChangeCard';
-import { StatusBadge } from './ContributionRow';
 import { EventView, FactsCard, NewAirfieldView } from './proposalViews';
+import { StatusBadge } from './StatusBadge';
 import { Divider, ListCard, SummaryCard } from '../../components/Card';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
@@ -11,8 +11,7 @@ import { useAirfield } from '../../state/airfields/guide';
 import { getContributionTitle, listDetailNames } from '../../utils/contributions/labels';
 import type { Contribution, ReviewItem } from '../../utils/contributions/types';
 import { joinDetails } from '../../utils/format/text';
-import { formatDate } from '../../utils/time/plainDates';
-import { getUkDate } from '../../utils/time/ukTime';
+import { formatUkDate } from '../../utils/time/dayLabels';
 import { AirfieldRow } from '../airfields/AirfieldRow';
 
 interface ContributionProps {
@@ -27,10 +26,7 @@ function Headline({ contribution }: ContributionProps): ReactNode {
       <Column gap={2}>
         <Row justify="space-between">
           <Text variant="caption">
-            {joinDetails(
-              t(`contributions.kinds.${proposal.kind}`),
-              formatDate(getUkDate(createdAt)),
-            )}
+            {joinDetails(t(`contributions.kinds.${proposal.kind}`), formatUkDate(createdAt))}
           </Text>
           {!contributor && <StatusBadge status={status} />}
         </Row>

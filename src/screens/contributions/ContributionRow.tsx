@@ -1,29 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../components/Badge';
-import type { IconName } from '../../components/Icon';
+import { KIND_ICONS } from './kindIcons';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { getContributionTitle } from '../../utils/contributions/labels';
-import type { Contribution, ContributionKind } from '../../utils/contributions/types';
+import type { Contribution } from '../../utils/contributions/types';
 import { joinDetails } from '../../utils/format/text';
-import { formatDate } from '../../utils/time/plainDates';
-import { getUkDate } from '../../utils/time/ukTime';
-
-export const KIND_ICONS: Record<ContributionKind, IconName> = {
-  correction: 'pencil-outline',
-  airfield: 'map-marker-plus-outline',
-  aircraftType: 'airplane-plus',
-  event: 'flag-outline',
-  operatorClaim: 'shield-account-outline',
-};
-
-const STATUS_TONES = { pending: 'warning', approved: 'success', rejected: 'danger' } as const;
-
-export function StatusBadge({ status }: Pick<Contribution, 'status'>): ReactNode {
-  const { t } = useTranslation();
-  return <Badge tone={STATUS_TONES[status]} label={t(`contributions.statuses.${status}`)} />;
-}
+import { formatUkDate } from '../../utils/time/dayLabels';
 
 interface ContributionRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
   contribution: Contribution;
@@ -39,10 +22,7 @@ export function ContributionRow({ contribution, ...row }: ContributionRowProps):
       title={getContributionTitle(contribution)}
       caption={
         reason ||
-        joinDetails(
-          t(`contributions.kinds.${proposal.kind}`),
-          formatDate(getUkDate(createdAt), 'dayMonth'),
-        )
+        joinDetails(t(`contributions.kinds.${proposal.kind}`), formatUkDate(createdAt, 'dayMonth'))
       }
       hasChevron={!row.trailing}
       {...row}

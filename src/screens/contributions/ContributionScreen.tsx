@@ -1,14 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContributionDetails } from './ContributionDetails';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { requestConfirmation } from '../../components/confirmation';
+import { DestructiveButton } from '../../components/destructiveActions';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
-import { showErrorToast, showToast } from '../../components/toast';
 import {
   useMyContributionsQuery,
   useWithdrawContributionMutation,
@@ -16,25 +15,10 @@ import {
 import type { Contribution } from '../../utils/contributions/types';
 import type { ScreenProps } from '../navigation/types';
 
-interface MyContributionProps {
-  contribution: Contribution | undefined;
-  onWithdrawn(): void;
-}
-
-function MyContribution({ contribution, onWithdrawn }: MyContributionProps): ReactNode {
+function MyContribution({ contribution }: { contribution: Contribution | undefined }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const withdrawal = useWithdrawContributionMutation();
-
-  async function withdrawContribution(contributionId: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('contributions.detail.withdrawTitle'),
-      message: t('contributions.detail.withdrawMessage'),
-      confirmLabel: t('contributions.detail.withdraw'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    withdrawal.mutate(contributionId, { onSuccess: onWithdrawn, onError: showErrorToast });
-  }
 
   if (!contribution) {
     return (
@@ -58,18 +42,21 @@ function MyContribution({ contribution, onWithdrawn }: MyContributionProps): Rea
         )}
       </ContributionDetails>
       {contribution.status === 'pending' && (
-        <Button
-          variant="destructive"
+        <DestructiveButton
           label={t('contributions.detail.withdraw')}
+          title={t('contributions.detail.withdrawTitle')}
+          message={t('contributions.detail.withdrawMessage')}
+          doneMessage={t('contributions.detail.withdrawn')}
           isBusy={withdrawal.isPending}
-          onPress={() => withdrawContribution(contribution.id)}
+          sendRequest={() => withdrawal.mutateAsync(contribution.id)}
+          onDone={navigation.goBack}
         />
       )}
     </>
   );
 }
 
-export function ContributionScreen({ navigation, route }: ScreenProps<'Contribution'>): ReactNode {
+export function ContributionScreen({ route }: ScreenProps<'Contribution'>): ReactNode {
   const { t } = useTranslation();
   const query = useMyContributionsQuery();
   return (
@@ -78,10 +65,6 @@ export function ContributionScreen({ navigation, route }: ScreenProps<'Contribut
         {(contributions) => (
           <MyContribution
             contribution={contributions.find(({ id }) => id === route.params.contributionId)}
-            onWithdrawn={() => {
-              showToast(t('contributions.detail.withdrawn'));
-              navigation.goBack();
-            }}
           />
         )}
       </QueryContent>

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ContributeSection } from './ContributeSection';
 import { ContributorSignInPrompt } from './ContributionForm';
-import { ContributionRow, StatusBadge } from './ContributionRow';
+import { ContributionRow } from './ContributionRow';
+import { StatusBadge } from './StatusBadge';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';

@@ -45,7 +45,7 @@ export function NewAirfieldFormScreen({ route }: ScreenProps<'NewAirfieldForm'>)
       form={form}
       createDraft={({ note, ...details }) => ({ note, proposal: { kind: 'airfield', details } })}
     >
-      <PositionField showsAirfields />
+      <PositionField hasAirfieldPins />
       <DuplicateWarning />
       <NameFields />
       <ListCard>

@@ -9,7 +9,7 @@ import { TextField } from '../../components/forms/TextField';
 export const noteSchema = z.object({ note: z.string().trim() });
 
 /** The note for the moderator, in the surrounding ContributionForm. */
-export function NoteField(wording: { label?: string; placeholder?: string }): ReactNode {
+export function NoteField(labels: { label?: string; placeholder?: string }): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<z.input<typeof noteSchema>>();
   return (
@@ -21,7 +21,7 @@ export function NoteField(wording: { label?: string; placeholder?: string }): Re
         placeholder={t('contributions.notePlaceholder')}
         multiline
         maxLength={500}
-        {...wording}
+        {...labels}
       />
     </ListCard>
   );

@@ -13,8 +13,7 @@ import { Text } from '../../components/Text';
 import type { Schemas } from '../../utils/api/types';
 import { describeDetail, formatEntry, listDetailNames } from '../../utils/contributions/labels';
 import { formatClockTime } from '../../utils/time/clockTimes';
-import { formatDate } from '../../utils/time/plainDates';
-import { getUkDate } from '../../utils/time/ukTime';
+import { formatUkDate } from '../../utils/time/dayLabels';
 
 const MAP_RADIUS_NM = 1;
 
@@ -73,7 +72,7 @@ export function EventView({ startsAt, endsAt, description }: Schemas['EventPropo
   const { t } = useTranslation();
   const describeInstant = (instant: string): string =>
     t('airfields.notices.dateAndTime', {
-      date: `${formatDate(getUkDate(instant), 'weekday')} ${formatDate(getUkDate(instant))},`,
+      date: `${formatUkDate(instant, 'full')},`,
       time: formatClockTime(instant, 'uk'),
     });
   return (

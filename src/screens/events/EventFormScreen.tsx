@@ -57,7 +57,7 @@ export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactNode 
         />
         <AirfieldField control={control} name="airfieldId" label={t('events.form.airfield')} />
       </ListCard>
-      <Section title={t('events.form.when')} detail={t('events.ukTime')}>
+      <Section title={t('common.when')} detail={t('common.ukTime')}>
         <ListCard>
           <DateTimeFields
             control={control}

@@ -8,7 +8,8 @@ import { ListRow } from '../../components/ListRow';
 import { MonthCalendar } from '../../components/MonthCalendar';
 import { Section } from '../../components/Section';
 import { useToday } from '../../state/clock';
-import { type FlyIn, listCoveredDates } from '../../utils/events/flyIns';
+import type { FlyIn } from '../../utils/events/flyIns';
+import { listDates } from '../../utils/time/dateRanges';
 import { formatDate, getMonthKey } from '../../utils/time/plainDates';
 
 /** Lists the fly-ins of the month on show, or of one day once it is selected. */
@@ -18,8 +19,8 @@ export function FlyInCalendar({ flyIns }: { flyIns: FlyIn[] }): ReactNode {
   const today = useToday();
   const [monthKey, setMonthKey] = useState(getMonthKey(today));
   const [date, setDate] = useState<string>();
-  const shownFlyIns = flyIns.filter((flyIn) =>
-    listCoveredDates(flyIn).some((coveredDate) => coveredDate.startsWith(date ?? monthKey)),
+  const visibleFlyIns = flyIns.filter((flyIn) =>
+    listDates(flyIn).some((coveredDate) => coveredDate.startsWith(date ?? monthKey)),
   );
 
   function showMonth(newMonthKey: string): void {
@@ -33,7 +34,7 @@ export function FlyInCalendar({ flyIns }: { flyIns: FlyIn[] }): ReactNode {
         monthKey={monthKey}
         minDate={today}
         selectedDate={date ?? null}
-        markedDates={new Set(flyIns.flatMap(listCoveredDates))}
+        markedDates={new Set(flyIns.flatMap(listDates))}
         onMonthChange={showMonth}
         onSelect={setDate}
       />
@@ -44,10 +45,10 @@ export function FlyInCalendar({ flyIns }: { flyIns: FlyIn[] }): ReactNode {
         }
       >
         <ListCard>
-          {shownFlyIns.map((flyIn) => (
+          {visibleFlyIns.map((flyIn) => (
             <FlyInRow key={flyIn.id} flyIn={flyIn} />
           ))}
-          {shownFlyIns.length === 0 && (
+          {visibleFlyIns.length === 0 && (
             <ListRow
               icon="flag-outline"
               title={t(date ? 'events.noneOnDate' : 'events.noneInMonth')}

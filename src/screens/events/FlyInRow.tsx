@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../components/Badge';
-import { Column } from '../../components/layout';
+import { DateTile } from '../../components/DatedRow';
 import { ListRow } from '../../components/ListRow';
 import { Figure } from '../../components/Stat';
-import { Text } from '../../components/Text';
 import { useUnits } from '../../state/preferences';
 import { getShortName } from '../../utils/airfields/names';
 import { describeDuration, type FlyIn } from '../../utils/events/flyIns';
 import { joinDetails } from '../../utils/format/text';
 import { formatDistance } from '../../utils/format/units';
-import { formatDate } from '../../utils/time/plainDates';
 
 function DistanceFromHome({ distanceNm }: { distanceNm: number }): ReactNode {
   const { t } = useTranslation();
@@ -27,12 +24,7 @@ export function FlyInRow({ flyIn }: { flyIn: FlyIn }): ReactNode {
   const { startDate, distanceFromHomeNm } = flyIn;
   return (
     <ListRow
-      leading={
-        <Column align="center" style={styles.date}>
-          <Text variant="numericValue">{formatDate(startDate, 'day')}</Text>
-          <Text variant="caption">{formatDate(startDate, 'weekday')}</Text>
-        </Column>
-      }
+      leading={<DateTile date={startDate} />}
       title={flyIn.title}
       caption={joinDetails(getShortName(flyIn.airfield), describeDuration(flyIn))}
       trailing={distanceFromHomeNm !== null && <DistanceFromHome distanceNm={distanceFromHomeNm} />}
@@ -41,5 +33,3 @@ export function FlyInRow({ flyIn }: { flyIn: FlyIn }): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({ date: { minWidth: 34 } });

@@ -21,13 +21,13 @@ export function FlyOutAircraftScreen({ route }: ScreenProps<'FlyOutAircraft'>): 
   });
   const leaveForm = useDiscardGuard(formState.isDirty);
 
-  function finishForm(): void {
+  function closeForm(): void {
     showToast(t('flyOuts.updated'));
     leaveForm();
   }
 
   const submitAircraft = handleSubmit((values) =>
-    mutation.mutate(values, { onSuccess: finishForm }),
+    mutation.mutate(values, { onSuccess: closeForm }),
   );
 
   return (

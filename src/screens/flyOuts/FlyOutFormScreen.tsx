@@ -7,9 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { FlyOutGate } from './FlyOutGate';
 import { FlyOutSignInPrompt } from './FlyOutSignInPrompt';
 import { RegistrationSection, useDefaultRegistration } from './RegistrationSection';
-import { useOpenFlyOut } from './useOpenFlyOut';
 import { ListCard } from '../../components/Card';
-import { DateChips } from '../../components/forms/DateChips';
+import { UpcomingDateChips } from '../../components/forms/DateChips';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
@@ -20,9 +19,9 @@ import { useToday } from '../../state/clock';
 import { useCreateFlyOutMutation, useEditFlyOutMutation } from '../../state/flyOuts/flyOuts';
 import { MAX_DAYS_AHEAD, MAX_NOTE_LENGTH } from '../../utils/flyOuts/flyOuts';
 import { flyOutFormSchema, type FlyOutFormValues } from '../../utils/flyOuts/forms';
-import { addDays } from '../../utils/time/plainDates';
 import { AirfieldField } from '../airfields/AirfieldField';
 import type { ScreenProps } from '../navigation/types';
+import { useOpenInPlansTab } from '../plans/useOpenInPlansTab';
 
 interface FlyOutFormProps {
   /** Undefined for a new Fly-Out. */
@@ -33,7 +32,7 @@ interface FlyOutFormProps {
 function FlyOutForm({ existingId, defaultValues }: FlyOutFormProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const openFlyOut = useOpenFlyOut();
+  const openInPlansTab = useOpenInPlansTab();
   const [id] = useState(() => existingId ?? randomUUID());
   const creation = useCreateFlyOutMutation();
   const edit = useEditFlyOutMutation(id);
@@ -44,13 +43,15 @@ function FlyOutForm({ existingId, defaultValues }: FlyOutFormProps): ReactNode {
   });
   const leaveForm = useDiscardGuard(formState.isDirty);
 
-  function finishForm(): void {
+  function closeForm(): void {
     showToast(t(existingId ? 'flyOuts.updated' : 'flyOuts.created'));
-    leaveForm(existingId ? undefined : () => openFlyOut(id));
+    leaveForm(
+      existingId ? undefined : () => openInPlansTab({ screen: 'FlyOut', params: { flyOutId: id } }),
+    );
   }
 
   const submitFlyOut = handleSubmit((values) =>
-    mutation.mutate({ ...values, id }, { onSuccess: finishForm }),
+    mutation.mutate({ ...values, id }, { onSuccess: closeForm }),
   );
 
   return (
@@ -68,15 +69,11 @@ function FlyOutForm({ existingId, defaultValues }: FlyOutFormProps): ReactNode {
         control={control}
         name="date"
         render={({ field }) => (
-          <DateChips
-            shortcuts={[
-              { value: today, label: t('common.today') },
-              { value: addDays(today, 1), label: t('common.tomorrow') },
-            ]}
+          <UpcomingDateChips
+            today={today}
+            maxDaysAhead={MAX_DAYS_AHEAD}
             value={field.value}
             onChange={field.onChange}
-            minDate={today}
-            maxDate={addDays(today, MAX_DAYS_AHEAD)}
           />
         )}
       />

@@ -5,6 +5,7 @@ import { FlyOutGate, type FlyOutProps } from './FlyOutGate';
 import { FlyOutInviteCard } from './FlyOutInviteCard';
 import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
+import { runDestructiveAction } from '../../components/destructiveActions';
 import { LinkButton } from '../../components/LinkButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -12,7 +13,6 @@ import { Section } from '../../components/Section';
 import { useRemoveMemberMutation } from '../../state/flyOuts/flyOuts';
 import { describeMember, type FlyOutMember, getMemberLabel } from '../../utils/flyOuts/flyOuts';
 import type { ScreenProps } from '../navigation/types';
-import { runDestructiveAction } from '../syndicates/destructiveActions';
 
 function RemoveButton({ flyOutId, member }: { flyOutId: string; member: FlyOutMember }): ReactNode {
   const { t } = useTranslation();

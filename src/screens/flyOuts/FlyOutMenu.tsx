@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FlyOutProps } from './FlyOutGate';
+import { runDestructiveAction } from '../../components/destructiveActions';
 import { MenuButton, type MenuItem } from '../../components/MenuButton';
 import { useCancelFlyOutMutation, useLeaveFlyOutMutation } from '../../state/flyOuts/flyOuts';
-import { runDestructiveAction } from '../syndicates/destructiveActions';
 
 export function FlyOutMenu({ flyOut, ownMember }: FlyOutProps): ReactNode {
   const { t } = useTranslation();

@@ -15,10 +15,11 @@ import { Text } from '../../components/Text';
 import { useNowMs } from '../../state/clock';
 import { useFlyOutPositionsQuery } from '../../state/flyOuts/flyOuts';
 import { REPORT_INTERVAL_MS } from '../../state/positions/positionSharer';
-import { formatFlyOutDate, listMemberAircraft } from '../../utils/flyOuts/flyOuts';
+import { listMemberAircraft } from '../../utils/flyOuts/flyOuts';
 import { joinDetails } from '../../utils/format/text';
 import { findNextEtaMs } from '../../utils/positions/progress';
 import { formatClockTime } from '../../utils/time/clockTimes';
+import { formatRelativeDay } from '../../utils/time/dayLabels';
 import { getUkDate } from '../../utils/time/ukTime';
 import type { ScreenProps } from '../navigation/types';
 import { LiveMapScreen } from '../positions/LiveMapScreen';
@@ -58,7 +59,7 @@ function LiveFlyOut(props: FlyOutProps): ReactNode {
       selectedId={selectedId}
       onSelect={setSelectedId}
       actions={<FlyOutMenu {...props} />}
-      caption={joinDetails(t('flyOuts.flyOut'), formatFlyOutDate(flyOut.date, today))}
+      caption={joinDetails(t('flyOuts.flyOut'), formatRelativeDay(flyOut.date, today))}
       figure={figure}
     >
       {query.data && <StaleDataBanner query={query} />}

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FlyOutIllustration } from './FlyOutIllustration';
 import { FlyOutSignInPrompt } from './FlyOutSignInPrompt';
 import { NextFlyOutCard } from './NextFlyOutCard';
-import { usePlanItems } from './usePlanItems';
-import { Badge } from '../../components/Badge';
+import { useFlyOutPlanItems } from './useFlyOutPlanItems';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -18,19 +16,20 @@ import { useAirfield } from '../../state/airfields/guide';
 import { useFlyOutsQuery } from '../../state/flyOuts/flyOuts';
 import type { FlyOut } from '../../utils/flyOuts/flyOuts';
 import type { ScreenProps } from '../navigation/types';
+import { PlanRow } from '../plans/PlanRow';
 
 function FlyOutList({ next }: { next: FlyOut }): ReactNode {
   const { t } = useTranslation();
   const destination = useAirfield(next.destinationId);
-  const items = usePlanItems().slice(destination ? 1 : 0);
+  const items = useFlyOutPlanItems().slice(destination ? 1 : 0);
   return (
     <>
       {destination && <NextFlyOutCard flyOut={next} destination={destination} />}
       {items.length > 0 && (
-        <Section title={t('flyOuts.comingUp')}>
+        <Section title={t('plans.comingUp')}>
           <ListCard>
-            {items.map(({ id, badge, ...row }) => (
-              <ListRow key={id} {...row} trailing={badge && <Badge {...badge} />} />
+            {items.map((item) => (
+              <PlanRow key={item.id} item={item} />
             ))}
           </ListCard>
         </Section>

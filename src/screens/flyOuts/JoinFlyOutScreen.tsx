@@ -2,23 +2,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDefaultRegistration } from './RegistrationSection';
-import { useOpenFlyOut } from './useOpenFlyOut';
 import { JoinByCodeForm } from '../../components/invites/JoinByCodeForm';
 import { showToast } from '../../components/toast';
 import { useProfile } from '../../state/account/profile';
 import { useJoinFlyOutMutation } from '../../state/flyOuts/flyOuts';
 import { type FlyOut, INVITE_CODE_LENGTH } from '../../utils/flyOuts/flyOuts';
+import { useOpenInPlansTab } from '../plans/useOpenInPlansTab';
 
 export function JoinFlyOutScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
   const registration = useDefaultRegistration();
-  const openFlyOut = useOpenFlyOut();
+  const openInPlansTab = useOpenInPlansTab();
   const mutation = useJoinFlyOutMutation();
 
-  function finishForm({ id }: FlyOut): void {
+  function closeForm({ id }: FlyOut): void {
     showToast(t('flyOuts.join.done'));
-    openFlyOut(id);
+    openInPlansTab({ screen: 'FlyOut', params: { flyOutId: id } });
   }
 
   return (
@@ -29,7 +29,7 @@ export function JoinFlyOutScreen(): ReactNode {
       userName={profile?.name ?? ''}
       isBusy={mutation.isPending}
       error={mutation.error}
-      onSubmit={(values) => mutation.mutate({ ...values, registration }, { onSuccess: finishForm })}
+      onSubmit={(values) => mutation.mutate({ ...values, registration }, { onSuccess: closeForm })}
     />
   );
 }

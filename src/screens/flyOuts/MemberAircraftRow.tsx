@@ -10,7 +10,8 @@ import { useTheme } from '../../components/theme/theme';
 import { Touchable } from '../../components/Touchable';
 import { describeMember, type MemberAircraft } from '../../utils/flyOuts/flyOuts';
 import { AircraftSymbol } from '../positions/AircraftSymbol';
-import { ProgressFigures, ProgressStatus } from '../positions/ProgressFigures';
+import { ProgressFigures } from '../positions/ProgressFigures';
+import { ProgressStatus } from '../positions/ProgressStatus';
 
 interface MemberAircraftRowProps {
   aircraft: MemberAircraft;

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AirfieldTitle } from '../../components/airfields/AirfieldTitle';
 import { Badge } from '../../components/Badge';
 import { SummaryCard } from '../../components/Card';
-import { IcaoSign } from '../../components/IcaoSign';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
@@ -12,9 +12,10 @@ import { Touchable } from '../../components/Touchable';
 import { useToday } from '../../state/clock';
 import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
-import { type FlyOut, formatFlyOutDate, getMemberLabel } from '../../utils/flyOuts/flyOuts';
+import { type FlyOut, getMemberLabel } from '../../utils/flyOuts/flyOuts';
 import { joinDetails } from '../../utils/format/text';
 import { truncateLabel } from '../../utils/geo/mapLabels';
+import { formatRelativeDay } from '../../utils/time/dayLabels';
 
 const MAX_BADGE_COUNT = 8;
 
@@ -30,7 +31,7 @@ export function NextFlyOutCard({
   const name = getShortName(destination);
   const { id, date, note, members } = flyOut;
   const caption = joinDetails(
-    formatFlyOutDate(date, useToday()),
+    formatRelativeDay(date, useToday()),
     t('flyOuts.pilotCount', { count: members.length }),
   );
   return (
@@ -42,10 +43,7 @@ export function NextFlyOutCard({
         <Row>
           <Column flex={1}>
             <Text variant="caption">{caption}</Text>
-            <Row>
-              <Text variant="title">{name}</Text>
-              {destination.icao ? <IcaoSign code={destination.icao} /> : null}
-            </Row>
+            <AirfieldTitle airfield={destination} />
           </Column>
           <Icon name="chevron-right" color="textSecondary" />
         </Row>

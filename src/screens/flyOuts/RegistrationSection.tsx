@@ -3,10 +3,10 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/Card';
-import { TextField, type TextFieldProps } from '../../components/forms/TextField';
+import { RegistrationField } from '../../components/forms/aircraftFields';
+import type { TextFieldProps } from '../../components/forms/TextField';
 import { Section } from '../../components/Section';
 import { useFlyableAircraft } from '../../state/ppr/formDefaults';
-import { MAX_TEXT_LENGTHS } from '../../utils/logbook/records';
 import { AircraftChips } from '../aircraft/AircraftChips';
 
 export function useDefaultRegistration(): string {
@@ -29,16 +29,7 @@ export function RegistrationSection<Values extends FieldValues, Output>(
         />
       )}
       <ListCard>
-        <TextField
-          {...props}
-          label={t('aircraft.registration')}
-          hint={t('flyOuts.registrationHint')}
-          isFigure
-          placeholder="G-ABCD"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={MAX_TEXT_LENGTHS.registration}
-        />
+        <RegistrationField {...props} hint={t('flyOuts.registrationHint')} />
       </ListCard>
     </Section>
   );

@@ -17,8 +17,8 @@ export function ArrivalDetails({ details }: { details: Schemas['Movement'] }): R
       {pilotName ? <Text variant="bodyMedium">{pilotName}</Text> : null}
       <Text variant="caption">
         {joinDetails(
-          origin && t('inbound.from', { origin }),
-          t('inbound.onBoard', { count: personsOnBoard }),
+          origin && t('traffic.from', { place: origin }),
+          t('traffic.onBoard', { count: personsOnBoard }),
         )}
       </Text>
       {email ? (
@@ -32,7 +32,7 @@ export function ArrivalDetails({ details }: { details: Schemas['Movement'] }): R
           <Chip
             icon="phone-outline"
             label={phone}
-            accessibilityLabel={t('inbound.call', { phone })}
+            accessibilityLabel={t('common.callNamed', { name: phone })}
             onPress={() => callPhone(phone)}
           />
         </Row>

@@ -15,7 +15,8 @@ import { joinDetails } from '../../utils/format/text';
 import { type InboundAircraft, isOnTime } from '../../utils/inbound/timeline';
 import { formatClockTime } from '../../utils/time/clockTimes';
 import { AircraftSymbol } from '../positions/AircraftSymbol';
-import { ProgressFigures, ProgressStatus } from '../positions/ProgressFigures';
+import { ProgressFigures } from '../positions/ProgressFigures';
+import { ProgressStatus } from '../positions/ProgressStatus';
 
 const AXIS_WIDTH = 26;
 

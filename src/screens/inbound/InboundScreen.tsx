@@ -74,7 +74,7 @@ function LiveSchedule({ airfield, schedule, banner }: LiveScheduleProps): ReactN
     >
       {banner}
       <OwnSharingCard airfield={airfield} schedule={schedule} />
-      <Section title={t('inbound.arrivals')} detail={t('inbound.ukTime')}>
+      <Section title={t('inbound.arrivals')} detail={t('common.ukTime')}>
         <ArrivalTimeline
           fleet={fleet}
           nowMs={nowMs}

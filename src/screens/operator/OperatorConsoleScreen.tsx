@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PrivateAccessRow } from './access/PrivateAccessRow';
-import { ConsoleHeadline } from './ConsoleHeadline';
-import { ListCard } from '../../components/Card';
+import { AirfieldSummary } from '../../components/airfields/AirfieldSummary';
+import { Divider, ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useAirfield } from '../../state/airfields/guide';
 import { OperatorEditingRows } from '../airfieldEditing/entryRows';
 import { UnavailableAirfieldScreen } from '../airfields/UnavailableAirfieldScreen';
 import type { ScreenProps } from '../navigation/types';
-import { TrafficLinksCard } from '../traffic/consoleParts';
+import { TodayStats, TrafficLinksCard } from '../traffic/consoleParts';
 
 export function OperatorConsoleScreen({
   navigation,
@@ -21,7 +21,13 @@ export function OperatorConsoleScreen({
   if (!airfield) return <UnavailableAirfieldScreen />;
   return (
     <Screen title={t('operator.title')}>
-      <ConsoleHeadline airfield={airfield} />
+      <AirfieldSummary
+        airfield={airfield}
+        caption={t(airfield.isPrivate ? 'operator.privateCaption' : 'operator.publicCaption')}
+      >
+        <Divider />
+        <TodayStats airfield={airfield} />
+      </AirfieldSummary>
       <TrafficLinksCard airfield={airfield} />
       <ListCard>
         <OperatorEditingRows airfield={airfield} />

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionTile } from '../../components/ActionTile';
 import { Row } from '../../components/layout';
 import { useSoleSyndicateId } from '../../state/syndicates/syndicates';
-import { ActionTile } from '../airfields/page/ActionTile';
 
 export function PlanTiles(): ReactNode {
   const { t } = useTranslation();

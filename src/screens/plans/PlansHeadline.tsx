@@ -17,7 +17,7 @@ import { PprCard } from '../ppr/PprCard';
 
 function NoVisitCard(): ReactNode {
   const { t } = useTranslation();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <SummaryCard style={{ paddingTop: 0 }}>
@@ -25,10 +25,10 @@ function NoVisitCard(): ReactNode {
           icon="map-marker-radius-outline"
           title={t('plans.emptyTitle')}
           message={t('plans.emptyMessage')}
-          action={{ label: t('ppr.titles.ppr'), onPress: () => setIsChoosing(true) }}
+          action={{ label: t('ppr.titles.ppr'), onPress: () => setIsSheetOpen(true) }}
         />
       </SummaryCard>
-      {isChoosing && <DestinationSheet onClose={() => setIsChoosing(false)} />}
+      {isSheetOpen && <DestinationSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -22,7 +22,7 @@ export function PlansScreen(): ReactNode {
     <Screen kind="tab" title={t('common.tabs.plans')} actions={<AlertsButton />}>
       <PlansHeadline nextPpr={nextPpr} />
       <PlanTiles />
-      <Section title={t('plans.comingUp')} detail={t('ppr.ukTime')}>
+      <Section title={t('plans.comingUp')} detail={t('common.ukTime')}>
         <ListCard>
           {items.map((item) => (
             <PlanRow key={item.id} item={item} />

@@ -1,7 +1,7 @@
 import type { BadgeProps } from '../../components/Badge';
 import type { IconName } from '../../components/Icon';
 
-/** A row of "Coming up". Each area returns its own from a `usePlanItems` hook. */
+/** A row of "Coming up". Each area has a hook that returns its own. */
 export interface PlanItem {
   id: string;
   /** An ISO 8601 instant, by which the rows are sorted. */

@@ -1,25 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActivityBar } from '../../components/ActivityBar';
 import { useSharingHealth, useSharingTarget } from '../../state/positions/sharing';
 import type { SharingTarget } from '../../state/positions/sharingStore';
+import { useOpenInPlansTab } from '../plans/useOpenInPlansTab';
 
 function ActiveSharingBar({ target }: { target: SharingTarget }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openInPlansTab = useOpenInPlansTab();
   const health = useSharingHealth();
 
   function openTarget(): void {
-    const route =
+    openInPlansTab(
       target.kind === 'flyOut'
-        ? ({ screen: 'FlyOut', params: { flyOutId: target.contextId } } as const)
-        : ({ screen: 'Inbound', params: { airfieldId: target.destination.id } } as const);
-    navigation.navigate('Tabs', {
-      screen: 'PlansTab',
-      params: { ...route, initial: false, pop: true },
-    });
+        ? { screen: 'FlyOut', params: { flyOutId: target.contextId } }
+        : { screen: 'Inbound', params: { airfieldId: target.destination.id } },
+    );
   }
 
   return (

@@ -6,9 +6,9 @@ import { formatDistance, joinMeasurement, type Units } from '../../utils/format/
 import { computeDestination, type Coordinates } from '../../utils/geo/coordinates';
 import { omitOverlappingLabels, truncateLabel } from '../../utils/geo/mapLabels';
 import { t } from '../../utils/i18n';
-import type { Progress, TrackedAircraft } from '../../utils/positions/progress';
+import type { AircraftProgress, TrackedAircraft } from '../../utils/positions/progress';
 
-export type LocatedAircraft = TrackedAircraft & { progress: Progress };
+type LocatedAircraft = TrackedAircraft & { progress: AircraftProgress };
 
 export function isLocated(aircraft: TrackedAircraft): aircraft is LocatedAircraft {
   return aircraft.progress !== null;

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AirfieldSummary } from './form/AirfieldSummary';
 import { ContactCard } from './form/ContactCard';
 import { FlightSection } from './form/FlightSection';
 import { MovementForm } from './form/MovementForm';
 import { DepartureTimeSection } from './form/timeSections';
 import { MovementGate } from './MovementGate';
+import { AirfieldSummary } from '../../components/airfields/AirfieldSummary';
 import { Banner } from '../../components/Banner';
 import { showToast } from '../../components/toast';
 import { usePilotFormValues, useProfileCompletion } from '../../state/ppr/formDefaults';

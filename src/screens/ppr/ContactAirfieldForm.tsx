@@ -3,10 +3,10 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AirfieldWarnings } from './AirfieldWarnings';
-import { AirfieldSummary } from './form/AirfieldSummary';
 import { ContactCard } from './form/ContactCard';
 import { FlightSection } from './form/FlightSection';
 import { DepartureTimeSection, VisitTimesSection } from './form/timeSections';
+import { AirfieldSummary } from '../../components/airfields/AirfieldSummary';
 import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/Card';
 import { copyText } from '../../components/clipboard';
@@ -47,7 +47,7 @@ function ContactOptions({
       {phone && (
         <ListRow
           icon="phone-outline"
-          title={t('ppr.call', { name: phone })}
+          title={t('common.callNamed', { name: phone })}
           onPress={() => callPhone(phone)}
         />
       )}

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CallButton } from './airfieldButtons';
 import { ContactAirfieldForm } from './ContactAirfieldForm';
-import { Button } from '../../components/Button';
-import { callPhone } from '../../components/links';
 import { Screen } from '../../components/Screen';
 import { SignInPrompt } from '../../components/SignInPrompt';
 import { useIsSignedIn } from '../../state/account/profile';
@@ -33,7 +32,6 @@ export function MovementGate({ kind, airfieldId, date, children }: MovementGateP
     return <ContactAirfieldForm kind={kind} airfield={airfield} date={date} />;
   if (isSignedIn) return children(airfield);
 
-  const { phone } = airfield;
   const name = getShortName(airfield);
   return (
     <Screen kind="modal" title={t(`ppr.titles.${kind}`)}>
@@ -42,14 +40,7 @@ export function MovementGate({ kind, airfieldId, date, children }: MovementGateP
         title={name}
         message={t(`ppr.signIn.${kind}`, { name })}
       />
-      {phone ? (
-        <Button
-          variant="surface"
-          icon="phone-outline"
-          label={t('ppr.call', { name: phone })}
-          onPress={() => callPhone(phone)}
-        />
-      ) : null}
+      <CallButton variant="surface" airfield={airfield} />
     </Screen>
   );
 }

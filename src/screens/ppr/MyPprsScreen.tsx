@@ -7,12 +7,10 @@ import { PprSignInPrompt } from './PprSignInPrompt';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { Column } from '../../components/layout';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { CARD_GAP } from '../../components/theme/metrics';
 import { useIsSignedIn } from '../../state/account/profile';
 import { useToday } from '../../state/clock';
 import { usePprsQuery } from '../../state/ppr/pprs';
@@ -28,7 +26,7 @@ export function MyPprsScreen({ navigation }: ScreenProps<'MyPprs'>): ReactNode {
   const today = useToday();
   const query = usePprsQuery();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (!isSignedIn) {
     return (
@@ -43,10 +41,13 @@ export function MyPprsScreen({ navigation }: ScreenProps<'MyPprs'>): ReactNode {
     period === 'upcoming'
       ? listUpcomingPprs(allPprs, today)
       : allPprs.filter((ppr) => !isUpcoming(ppr, today));
-  const requestAction = { label: t('ppr.titles.ppr'), onPress: () => setIsChoosing(true) };
+  const requestAction = { label: t('ppr.titles.ppr'), onPress: () => setIsSheetOpen(true) };
   const heading =
     pprs.length > 0 ? (
-      <SectionHeader title={t('ppr.list.count', { count: pprs.length })} detail={t('ppr.ukTime')} />
+      <SectionHeader
+        title={t('ppr.list.count', { count: pprs.length })}
+        detail={t('common.ukTime')}
+      />
     ) : (
       <EmptyState
         icon="clipboard-check-outline"
@@ -72,11 +73,7 @@ export function MyPprsScreen({ navigation }: ScreenProps<'MyPprs'>): ReactNode {
       <CardList
         items={pprs}
         getKey={({ id }) => id}
-        header={
-          <Column gap={CARD_GAP}>
-            <QueryContent query={query}>{() => heading}</QueryContent>
-          </Column>
-        }
+        header={<QueryContent query={query}>{() => heading}</QueryContent>}
         renderRow={(ppr) => (
           <PprRow
             ppr={ppr}
@@ -87,7 +84,7 @@ export function MyPprsScreen({ navigation }: ScreenProps<'MyPprs'>): ReactNode {
           />
         )}
       />
-      {isChoosing && <DestinationSheet onClose={() => setIsChoosing(false)} />}
+      {isSheetOpen && <DestinationSheet onClose={() => setIsSheetOpen(false)} />}
     </Screen>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Line } from 'react-native-svg';
 
-import { AirfieldTitle } from './AirfieldTitle';
 import { getPprAppearance } from './pprAppearance';
+import { AirfieldTitle } from '../../components/airfields/AirfieldTitle';
 import { Badge } from '../../components/Badge';
 import { SummaryCard } from '../../components/Card';
 import { Row } from '../../components/layout';
@@ -13,9 +13,9 @@ import { useTheme } from '../../components/theme/theme';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useToday } from '../../state/clock';
 import { UNKNOWN_VALUE } from '../../utils/format/text';
-import { describeDay } from '../../utils/ppr/labels';
 import type { Ppr } from '../../utils/ppr/types';
 import { formatClockTime } from '../../utils/time/clockTimes';
+import { describeDay } from '../../utils/time/dayLabels';
 import { formatDate } from '../../utils/time/plainDates';
 import { getUkDate } from '../../utils/time/ukTime';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { describeUkTime } from '../../utils/ppr/labels';
 import type { Ppr } from '../../utils/ppr/types';
+import { describeUkTime } from '../../utils/time/dayLabels';
 
 /** The details that PprCard leaves out. `children` are further rows. */
 export function PprFacts({
@@ -27,7 +27,7 @@ export function PprFacts({
     { title: t('ppr.detail.sent'), value: describeUkTime(ppr.createdAt) },
   ].filter(({ value, caption }) => value || caption);
   return (
-    <Section title={title} detail={t('ppr.ukTime')}>
+    <Section title={title} detail={t('common.ukTime')}>
       <ListCard>
         {facts.map((fact) => (
           <ListRow key={fact.title} {...fact} />

@@ -8,8 +8,8 @@ import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { joinDetails } from '../../utils/format/text';
-import { describeUkTime } from '../../utils/ppr/labels';
 import type { Ppr } from '../../utils/ppr/types';
+import { describeUkTime } from '../../utils/time/dayLabels';
 
 interface PprRowProps {
   ppr: Ppr;

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AirfieldWarnings } from './AirfieldWarnings';
-import { AirfieldSummary } from './form/AirfieldSummary';
 import { ContactCard } from './form/ContactCard';
 import { FlightSection } from './form/FlightSection';
 import { MovementForm } from './form/MovementForm';
 import { VisitTimesSection } from './form/timeSections';
 import { MovementGate } from './MovementGate';
+import { AirfieldSummary } from '../../components/airfields/AirfieldSummary';
 import { usePilotFormValues, useProfileCompletion } from '../../state/ppr/formDefaults';
 import { useRequestPprMutation } from '../../state/ppr/pprs';
 import { areAllRunwaysClosed } from '../../utils/airfields/runways';

@@ -47,7 +47,7 @@ export function CallButton({
     <Button
       variant={variant}
       icon="phone-outline"
-      label={t('ppr.call', { name: phone })}
+      label={t('common.callNamed', { name: phone })}
       onPress={() => callPhone(phone)}
     />
   );

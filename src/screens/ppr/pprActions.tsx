@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionTile } from '../../components/ActionTile';
 import { Button } from '../../components/Button';
-import { requestConfirmation } from '../../components/confirmation';
+import { DestructiveButton } from '../../components/destructiveActions';
 import { Row } from '../../components/layout';
 import { callPhone } from '../../components/links';
-import { showErrorToast, showToast } from '../../components/toast';
 import { useNowMs } from '../../state/clock';
 import { useCancelPprMutation } from '../../state/ppr/pprs';
 import { getShortName } from '../../utils/airfields/names';
 import { canCancel } from '../../utils/ppr/pprStates';
 import type { Ppr } from '../../utils/ppr/types';
-import { ActionTile } from '../airfields/page/ActionTile';
 
 export function PprTiles({ ppr }: { ppr: Ppr }): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +32,7 @@ export function PprTiles({ ppr }: { ppr: Ppr }): ReactNode {
       {phone ? (
         <ActionTile
           icon="phone-outline"
-          label={t('ppr.detail.call')}
+          label={t('common.call')}
           onPress={() => callPhone(phone)}
         />
       ) : null}
@@ -56,27 +55,15 @@ export function CancelOrRepeatButton({ ppr }: { ppr: Ppr }): ReactNode {
   const cancellation = useCancelPprMutation(ppr.id);
   const name = getShortName(ppr.airfield);
 
-  async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('ppr.detail.cancelTitle'),
-      message: t('ppr.detail.cancelMessage', { name }),
-      confirmLabel: t('ppr.detail.cancel'),
-      cancelLabel: t('ppr.detail.keep'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    cancellation.mutate(undefined, {
-      onSuccess: () => showToast(t('ppr.detail.cancelled', { name })),
-      onError: showErrorToast,
-    });
-  }
-
   return canCancel(ppr, nowMs) ? (
-    <Button
-      variant="destructive"
+    <DestructiveButton
       label={t('ppr.detail.cancel')}
+      title={t('ppr.detail.cancelTitle')}
+      message={t('ppr.detail.cancelMessage', { name })}
+      cancelLabel={t('ppr.detail.keep')}
+      doneMessage={t('ppr.detail.cancelled', { name })}
       isBusy={cancellation.isPending}
-      onPress={confirmCancellation}
+      sendRequest={cancellation.mutateAsync}
     />
   ) : (
     <Button

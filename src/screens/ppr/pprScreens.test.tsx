@@ -164,11 +164,16 @@ test('an alert switch is saved on the server', async () => {
   await waitFor(() => expect(server.alerts.settings).toEqual({ ppr: true, events: false }));
 });
 
-test('one socket is open, with no token in its URL, until sign-out', async () => {
-  const { server, runtime } = await renderApp({ isSignedIn: true });
+test('the socket has no token in its URL', async () => {
+  const { server } = await renderApp({ isSignedIn: true });
   await waitFor(() =>
     expect(server.sockets.listUrls()).toEqual(['wss://chocks.test/api/v1/socket']),
   );
+});
+
+test('signing out closes the socket', async () => {
+  const { server, runtime } = await renderApp({ isSignedIn: true });
+  await waitFor(() => expect(server.sockets.listUrls()).toHaveLength(1));
   await act(() => signOut(runtime));
   expect(server.sockets.listUrls()).toEqual([]);
 });

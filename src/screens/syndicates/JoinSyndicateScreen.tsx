@@ -1,24 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openSyndicateFromModal } from './openFromModal';
 import { JoinByCodeForm } from '../../components/invites/JoinByCodeForm';
 import { showToast } from '../../components/toast';
 import { useProfile } from '../../state/account/profile';
 import { useJoinSyndicateMutation } from '../../state/syndicates/syndicates';
 import type { Syndicate } from '../../utils/syndicates/types';
-import type { ScreenProps } from '../navigation/types';
+import { useOpenInPlansTab } from '../plans/useOpenInPlansTab';
 
 const INVITE_CODE_LENGTH = 8;
 
-export function JoinSyndicateScreen({ navigation }: ScreenProps<'JoinSyndicate'>): ReactNode {
+export function JoinSyndicateScreen(): ReactNode {
   const { t } = useTranslation();
+  const openInPlansTab = useOpenInPlansTab();
   const profile = useProfile();
   const joinSyndicate = useJoinSyndicateMutation();
 
   function openSyndicate({ id, name }: Syndicate): void {
     showToast(t('syndicates.join.joined', { name }));
-    openSyndicateFromModal(navigation, id);
+    openInPlansTab({ screen: 'Syndicate', params: { syndicateId: id } });
   }
 
   return (

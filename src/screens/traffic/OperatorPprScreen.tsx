@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DecisionButtons } from './DecisionButtons';
+import { ActionTile } from '../../components/ActionTile';
 import { Row } from '../../components/layout';
 import { callPhone, openLink } from '../../components/links';
 import { ListRow } from '../../components/ListRow';
@@ -12,7 +13,6 @@ import { useOperatorPprQuery } from '../../state/traffic/inbox';
 import { getMailtoUrl } from '../../utils/ppr/contactMessage';
 import { canDecide } from '../../utils/ppr/pprStates';
 import type { Ppr } from '../../utils/ppr/types';
-import { ActionTile } from '../airfields/page/ActionTile';
 import type { ScreenProps } from '../navigation/types';
 import { PprCard } from '../ppr/PprCard';
 import { PprFacts } from '../ppr/PprFacts';
@@ -25,7 +25,7 @@ function PilotContactTiles({ ppr: { phone, email } }: { ppr: Ppr }): ReactNode {
       {phone !== '' && (
         <ActionTile
           icon="phone-outline"
-          label={t('ppr.detail.call')}
+          label={t('common.call')}
           onPress={() => callPhone(phone)}
         />
       )}

@@ -11,14 +11,13 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { describeMovement } from '../../utils/ppr/labels';
 import type { Ppr } from '../../utils/ppr/types';
-import { formatDate } from '../../utils/time/plainDates';
+import { formatRelativeDay } from '../../utils/time/dayLabels';
 import { getUkDate } from '../../utils/time/ukTime';
 import { PprTimeStats } from '../ppr/PprCard';
 
 export function PendingPprCard({ ppr, today }: { ppr: Ppr; today: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const date = getUkDate(ppr.eta);
   return (
     <Card role="group" aria-label={ppr.registration}>
       <Touchable
@@ -35,7 +34,7 @@ export function PendingPprCard({ ppr, today }: { ppr: Ppr; today: string }): Rea
         <StatRow>
           <Stat
             label={t('traffic.inbox.day')}
-            value={date === today ? t('common.today') : formatDate(date, 'weekdayDayMonth')}
+            value={formatRelativeDay(getUkDate(ppr.eta), today)}
           />
           <PprTimeStats ppr={ppr} />
         </StatRow>

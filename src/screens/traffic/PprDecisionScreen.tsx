@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { ChipGrid } from '../../components/ChipGrid';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
-import { Row } from '../../components/layout';
 import { showToast } from '../../components/toast';
 import { useDecidePprMutation } from '../../state/traffic/inbox';
 import { MAX_MESSAGE_LENGTH } from '../../utils/ppr/formSchemas';
@@ -70,11 +70,11 @@ export function PprDecisionScreen({ route }: ScreenProps<'PprDecision'>): ReactN
           control={control}
           name="message"
           label={t('traffic.decision.message')}
-          placeholder={t('ppr.fields.optional')}
+          placeholder={t('common.optional')}
           maxLength={MAX_MESSAGE_LENGTH}
         />
       </ListCard>
-      <Row isWrapping style={{ rowGap: 0 }}>
+      <ChipGrid>
         {SUGGESTIONS[status].map((name) => {
           const sentence = t(`traffic.decision.suggestions.${name}`);
           return (
@@ -86,7 +86,7 @@ export function PprDecisionScreen({ route }: ScreenProps<'PprDecision'>): ReactN
             />
           );
         })}
-      </Row>
+      </ChipGrid>
     </FormScreen>
   );
 }

@@ -6,11 +6,9 @@ import { Banner } from '../../components/Banner';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { Column } from '../../components/layout';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/Section';
-import { CARD_GAP } from '../../components/theme/metrics';
 import { useToday } from '../../state/clock';
 import { useInboxQuery } from '../../state/traffic/inbox';
 import { getRegistrationLabel } from '../../utils/ppr/labels';
@@ -33,7 +31,7 @@ function InboxHeader({ pprs, today }: { pprs: Ppr[]; today: string }): ReactNode
   }
   return (
     <>
-      <SectionHeader title={t('traffic.inbox.waiting')} detail={t('ppr.ukTime')} />
+      <SectionHeader title={t('traffic.inbox.waiting')} detail={t('common.ukTime')} />
       {pendingPprs.map((ppr) => (
         <PendingPprCard key={ppr.id} ppr={ppr} today={today} />
       ))}
@@ -69,12 +67,12 @@ export function PprInboxScreen({ navigation, route }: ScreenProps<'PprInbox'>): 
         items={query.data?.filter(({ status }) => status !== 'pending') ?? []}
         getKey={({ id }) => id}
         header={
-          <Column gap={CARD_GAP}>
+          <>
             <NotificationPermissionBanner />
             <QueryContent query={query}>
               {(pprs) => <InboxHeader pprs={pprs} today={today} />}
             </QueryContent>
-          </Column>
+          </>
         }
         renderRow={(ppr) => (
           <PprRow

@@ -76,7 +76,7 @@ export function TrafficRow({ entry, direction }: TrafficRowProps): ReactNode {
           <IconButton
             icon="phone-outline"
             color="link"
-            label={t('ppr.call', { name: registration })}
+            label={t('common.callNamed', { name: registration })}
             onPress={() => callPhone(movement.phone)}
           />
         )}

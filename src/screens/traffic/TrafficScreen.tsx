@@ -7,12 +7,11 @@ import { ListCard, SummaryCard } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
-import { CARD_GAP } from '../../components/theme/metrics';
 import { useAirfield } from '../../state/airfields/guide';
 import { useTrafficQuery } from '../../state/traffic/traffic';
 import { getShortName } from '../../utils/airfields/names';
@@ -40,7 +39,7 @@ function TrafficSummary({
             formatDate(traffic.date, 'weekdayDayMonth'),
           )}
         </Text>
-        <Text variant="caption">{t('ppr.ukTime')}</Text>
+        <Text variant="caption">{t('common.ukTime')}</Text>
       </Row>
       <TrafficStats traffic={traffic} />
     </SummaryCard>
@@ -60,7 +59,7 @@ export function TrafficScreen({ navigation, route }: ScreenProps<'Traffic'>): Re
       navigation.navigate(isInbound ? 'PhonedArrival' : 'PhonedDeparture', { airfieldId }),
   };
   const header = (
-    <Column gap={CARD_GAP}>
+    <>
       <QueryContent query={query}>
         {(traffic) => <TrafficSummary airfieldId={airfieldId} traffic={traffic} />}
       </QueryContent>
@@ -77,7 +76,7 @@ export function TrafficScreen({ navigation, route }: ScreenProps<'Traffic'>): Re
           action={addAction}
         />
       )}
-    </Column>
+    </>
   );
   return (
     <Screen

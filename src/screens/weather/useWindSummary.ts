@@ -11,7 +11,7 @@ import { getCurrentWind, isStale } from '../../utils/weather/currentWeather';
 import { formatWindCode } from '../../utils/weather/labels';
 import { findIntoWindRunway } from '../../utils/weather/runwayWind';
 
-export interface WindSummary {
+interface WindSummary {
   wind: Measurement;
   source: string;
   age: string;

@@ -1,7 +1,8 @@
-import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { ApiError } from '../../utils/api/errors';
 import { readData } from '../api/client';
+import { type Mutation, useApiMutation } from '../api/mutations';
 import { useRuntime } from '../runtimeContext';
 
 const OPERATOR_PHOTO_PATH = '/operator/airfields/{airfieldId}/photo';
@@ -26,26 +27,20 @@ export function usePhotoUrl(airfieldId: string): string | null {
 }
 
 /** Uploads a photo, or removes the current one for null. */
-export function useReplacePhotoMutation(
-  airfieldId: string,
-): UseMutationResult<unknown, Error, Blob | null> {
-  const { api, queryClient } = useRuntime();
+export function useReplacePhotoMutation(airfieldId: string): Mutation<Blob | null> {
   const params = { path: { airfieldId } };
-  return useMutation({
-    mutationFn: async (photo) => {
-      if (!photo) return api.DELETE(OPERATOR_PHOTO_PATH, { params });
-      if (photo.size > MAX_PHOTO_BYTES) {
-        throw new ApiError('photo_too_large', `photo has ${photo.size} bytes.`);
-      }
-      const form = new FormData();
-      form.append('photo', photo, 'photo');
-      // The generated type describes a file part as a string.
-      return api.PUT(OPERATOR_PHOTO_PATH, {
-        params,
-        body: { photo: '' },
-        bodySerializer: () => form,
-      });
-    },
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: getQueryKey(airfieldId) }),
+  return useApiMutation(getQueryKey(airfieldId), async (api, photo) => {
+    if (!photo) return api.DELETE(OPERATOR_PHOTO_PATH, { params });
+    if (photo.size > MAX_PHOTO_BYTES) {
+      throw new ApiError('photo_too_large', `photo has ${photo.size} bytes.`);
+    }
+    const form = new FormData();
+    form.append('photo', photo, 'photo');
+    // The generated type describes a file part as a string.
+    return api.PUT(OPERATOR_PHOTO_PATH, {
+      params,
+      body: { photo: '' },
+      bodySerializer: () => form,
+    });
   });
 }

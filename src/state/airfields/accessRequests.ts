@@ -1,12 +1,8 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Schemas } from '../../utils/api/types';
 import { readData } from '../api/client';
+import { type Mutation, useApiMutation } from '../api/mutations';
 import { readAllPages } from '../api/pages';
 import { useRuntime } from '../runtimeContext';
 
@@ -23,14 +19,9 @@ export function useMyAccessRequestsQuery(): UseQueryResult<PilotAccessRequest[]>
   });
 }
 
-export function useRequestAccessMutation(): UseMutationResult<
-  PilotAccessRequest,
-  Error,
-  Schemas['AccessRequestInput']
+export function useRequestAccessMutation(): Mutation<
+  Schemas['AccessRequestInput'],
+  PilotAccessRequest
 > {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: (body) => readData(api.POST('/access-requests', { body })),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
-  });
+  return useApiMutation(QUERY_KEY, (api, body) => readData(api.POST('/access-requests', { body })));
 }

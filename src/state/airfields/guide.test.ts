@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { renderHook } from '@testing-library/react-native';
 
-import { getAirfields, syncGuide } from './guide';
+import { syncGuide, useAirfields } from './guide';
 import { buildAirfield, OXFORD, POPHAM, SANDOWN } from '../../../test/airfields';
 import { createSignedInPhone, restartPhone } from '../../../test/phones';
 import { addAirfieldRoutes } from '../../../test/server/airfieldRoutes';
@@ -14,6 +15,10 @@ async function createSyncedPhone(airfields) {
   const phone = await createSignedInPhone();
   await syncGuide(phone);
   return { server, phone };
+}
+
+function getAirfields() {
+  return renderHook(useAirfields).result.current;
 }
 
 test('changes replace and remove only the airfields that they name', async () => {

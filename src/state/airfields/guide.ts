@@ -10,7 +10,7 @@ import { createPersistedStore } from '../persistedStore';
 import type { Runtime } from '../runtime';
 import { useRuntime } from '../runtimeContext';
 
-const QUERY_KEY = ['airfieldGuide'];
+export const GUIDE_KEY = ['airfieldGuide'];
 const SYNC_INTERVAL_MS = 5 * 60_000;
 
 const publicGuide = createPersistedStore({
@@ -85,7 +85,7 @@ export async function syncGuide(runtime: Runtime, signal?: AbortSignal): Promise
 export function useGuideSyncQuery(): UseQueryResult<null> {
   const runtime = useRuntime();
   return useQuery({
-    queryKey: QUERY_KEY,
+    queryKey: GUIDE_KEY,
     queryFn: ({ signal }) => syncGuide(runtime, signal),
     refetchInterval: SYNC_INTERVAL_MS,
     // The stored guide counts as the query's data, so the offline banner shows its age.
@@ -97,12 +97,7 @@ export function useGuideSyncQuery(): UseQueryResult<null> {
 
 /** Call it after a request that changes an airfield. Resolves when the sync has finished. */
 export function refreshGuide(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: QUERY_KEY });
-}
-
-/** For code outside components, which use `useAirfields`. */
-export function getAirfields(): Airfield[] {
-  return useGuide.getState().airfields;
+  return queryClient.invalidateQueries({ queryKey: GUIDE_KEY });
 }
 
 /** Every airfield stored on the phone. The list keeps its identity until the guide changes. */

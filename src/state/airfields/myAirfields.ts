@@ -125,3 +125,7 @@ export function useOperatedAirfields(): Airfield[] {
 export function useRecentAirfields(): Airfield[] {
   return useAirfieldsById(useMyAirfields((state) => state.recentIds));
 }
+
+export function useIsOperator(airfieldId: string): boolean {
+  return useOperatedAirfields().some(({ id }) => id === airfieldId);
+}

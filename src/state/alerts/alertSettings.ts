@@ -1,13 +1,8 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { Linking } from 'react-native';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Schemas } from '../../utils/api/types';
 import { readData } from '../api/client';
+import type { Mutation } from '../api/mutations';
 import { useRuntime } from '../runtimeContext';
 
 export type AlertSettings = Schemas['AlertSettings'];
@@ -25,7 +20,7 @@ export function useAlertSettingsQuery(): UseQueryResult<AlertSettings> {
 
 export function useAlertSwitchMutation(
   type: keyof AlertSettings,
-): UseMutationResult<AlertSettings, Error, boolean> {
+): Mutation<boolean, AlertSettings> {
   const { api, queryClient } = useRuntime();
   return useMutation({
     // Mutations in one scope run in order, so the last response is the latest state.
@@ -37,23 +32,4 @@ export function useAlertSwitchMutation(
       queryClient.setQueryData(SETTINGS_KEY, settings);
     },
   });
-}
-
-/** `requestPermission` opens the phone's Settings if the system does not grant it. */
-export function useNotificationPermission(): {
-  isMissing: boolean;
-  requestPermission(): Promise<void>;
-} {
-  const { notifications } = useRuntime().services;
-  const { data: isGranted, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => notifications.hasPermission(),
-  });
-  return {
-    isMissing: isGranted === false,
-    async requestPermission() {
-      if (await notifications.requestPermission()) await refetch();
-      else await Linking.openSettings();
-    },
-  };
 }

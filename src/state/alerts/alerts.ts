@@ -1,19 +1,16 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Schemas } from '../../utils/api/types';
 import { useIsSignedIn } from '../account/profile';
 import { readData } from '../api/client';
+import { type Mutation, useApiMutation } from '../api/mutations';
 import type { NotificationTarget } from '../device/notifications';
 import { useRuntime } from '../runtimeContext';
 
 export type Alert = Schemas['Alert'];
 
 export const ALERTS_KEY = 'alerts';
+const LIST_KEY = [ALERTS_KEY, 'list'];
 
 export function getAlertTarget({ id, targetKind, targetId }: Alert): NotificationTarget {
   const targets: Record<Alert['targetKind'], NotificationTarget> = {
@@ -29,7 +26,7 @@ export function getAlertTarget({ id, targetKind, targetId }: Alert): Notificatio
 export function useAlertsQuery(): UseQueryResult<Alert[]> {
   const { api } = useRuntime();
   return useQuery({
-    queryKey: [ALERTS_KEY, 'list'],
+    queryKey: LIST_KEY,
     enabled: useIsSignedIn(),
     queryFn: async () => (await readData(api.GET('/alerts'))).results,
     meta: { isPersisted: true },
@@ -41,10 +38,8 @@ export function useUnreadAlertIds(): string[] {
   return alerts.filter(({ isRead }) => !isRead).map(({ id }) => id);
 }
 
-export function useMarkAlertsReadMutation(): UseMutationResult<unknown, Error, string[]> {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: (alertIds) => api.POST('/alerts/read', { body: { alertIds } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [ALERTS_KEY, 'list'] }),
-  });
+export function useMarkAlertsReadMutation(): Mutation<string[]> {
+  return useApiMutation(LIST_KEY, (api, alertIds) =>
+    api.POST('/alerts/read', { body: { alertIds } }),
+  );
 }

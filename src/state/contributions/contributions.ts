@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -11,6 +6,7 @@ import type { Contribution, ContributionDraft } from '../../utils/contributions/
 import { useIsSignedIn } from '../account/profile';
 import { refreshGuide } from '../airfields/guide';
 import { refreshMyAirfields } from '../airfields/myAirfields';
+import { type Mutation, useApiMutation } from '../api/mutations';
 import { readAllPages } from '../api/pages';
 import { useRuntime } from '../runtimeContext';
 
@@ -42,29 +38,18 @@ export function useMyContributionsQuery(): UseQueryResult<Contribution[]> {
 }
 
 /** A retry of the same draft reuses its ID, so that the server stores it once. */
-export function useSubmitContributionMutation(): UseMutationResult<
-  unknown,
-  Error,
-  ContributionDraft
-> {
-  const { api, queryClient } = useRuntime();
+export function useSubmitContributionMutation(): Mutation<ContributionDraft> {
   const [idsByDraft] = useState(() => new Map<string, string>());
-  return useMutation({
-    mutationFn: (draft) => {
-      const draftJson = JSON.stringify(draft);
-      const id = idsByDraft.get(draftJson) ?? randomUUID();
-      idsByDraft.set(draftJson, id);
-      return api.POST('/contributions', { body: { id, ...draft } });
-    },
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
+  return useApiMutation(QUERY_KEY, (api, draft) => {
+    const draftJson = JSON.stringify(draft);
+    const id = idsByDraft.get(draftJson) ?? randomUUID();
+    idsByDraft.set(draftJson, id);
+    return api.POST('/contributions', { body: { id, ...draft } });
   });
 }
 
-export function useWithdrawContributionMutation(): UseMutationResult<unknown, Error, string> {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: (contributionId) =>
-      api.DELETE('/contributions/{contributionId}', { params: { path: { contributionId } } }),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
-  });
+export function useWithdrawContributionMutation(): Mutation<string> {
+  return useApiMutation(QUERY_KEY, (api, contributionId) =>
+    api.DELETE('/contributions/{contributionId}', { params: { path: { contributionId } } }),
+  );
 }

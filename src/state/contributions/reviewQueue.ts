@@ -1,11 +1,7 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ReviewItem } from '../../utils/contributions/types';
+import type { Mutation } from '../api/mutations';
 import { readAllPages } from '../api/pages';
 import { useRuntime } from '../runtimeContext';
 
@@ -20,9 +16,7 @@ export function useReviewQueueQuery(): UseQueryResult<ReviewItem[]> {
   });
 }
 
-export function useReviewMutation(
-  contributionId: string,
-): UseMutationResult<unknown, Error, Decision> {
+export function useReviewMutation(contributionId: string): Mutation<Decision> {
   const { api, queryClient } = useRuntime();
   const params = { path: { contributionId } };
   return useMutation({

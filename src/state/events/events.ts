@@ -1,15 +1,11 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import type { Schemas } from '../../utils/api/types';
 import { type FlyIn, listComingFlyIns } from '../../utils/events/flyIns';
 import { refreshGuide, useAirfields } from '../airfields/guide';
 import { useHomeAirfield } from '../airfields/myAirfields';
+import { type Mutation, useApiMutation } from '../api/mutations';
 import { readAllPages } from '../api/pages';
 import { useNowMs } from '../clock';
 import { useRuntime } from '../runtimeContext';
@@ -40,12 +36,10 @@ export function useFlyInsQuery(): UseQueryResult<FlyIn[]> {
   });
 }
 
-export function useRemoveEventMutation(): UseMutationResult<unknown, Error, string> {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: (eventId) => api.DELETE('/events/{eventId}', { params: { path: { eventId } } }),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
-  });
+export function useRemoveEventMutation(): Mutation<string> {
+  return useApiMutation(QUERY_KEY, (api, eventId) =>
+    api.DELETE('/events/{eventId}', { params: { path: { eventId } } }),
+  );
 }
 
 /** The phone offers to add the event to its calendar when this URL is opened. */

@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Schemas } from '../../utils/api/types';
@@ -12,6 +7,7 @@ import type { FlyOut } from '../../utils/flyOuts/flyOuts';
 import type { Position } from '../../utils/positions/positions';
 import { useIsSignedIn, useMissingNameSaver } from '../account/profile';
 import { type ApiClient, readData } from '../api/client';
+import { type Mutation, useApiMutation } from '../api/mutations';
 import { useToday } from '../clock';
 import { useLivePositionsQuery } from '../positions/livePositions';
 import { useSharingTarget } from '../positions/sharing';
@@ -22,9 +18,6 @@ import { useRuntime } from '../runtimeContext';
 
 const QUERY_KEY = ['flyOuts'];
 const MEMBER_PATH = '/fly-outs/{flyOutId}/members/{memberId}';
-
-type SaveMutation<Input> = UseMutationResult<FlyOut, Error, Input>;
-type ExitMutation<Input> = UseMutationResult<unknown, Error, Input>;
 
 /** The user's Fly-Outs from today on, the soonest first. */
 export function useFlyOutsQuery(): UseQueryResult<FlyOut[]> {
@@ -73,7 +66,7 @@ function updateList({ queryClient }: Runtime, flyOutId: string, flyOut: FlyOut |
 
 function useSaveMutation<Input>(
   sendInput: (api: ApiClient, input: Input) => Promise<{ data?: FlyOut }>,
-): SaveMutation<Input> {
+): Mutation<Input, FlyOut> {
   const runtime = useRuntime();
   return useMutation({
     mutationFn: (input) => readData(sendInput(runtime.api, input)),
@@ -81,18 +74,21 @@ function useSaveMutation<Input>(
   });
 }
 
-export function useCreateFlyOutMutation(): SaveMutation<Schemas['NewFlyOut']> {
+export function useCreateFlyOutMutation(): Mutation<Schemas['NewFlyOut'], FlyOut> {
   return useSaveMutation((api, body) => api.POST('/fly-outs', { body }));
 }
 
-export function useEditFlyOutMutation(flyOutId: string): SaveMutation<Schemas['FlyOutDetails']> {
+export function useEditFlyOutMutation(
+  flyOutId: string,
+): Mutation<Schemas['FlyOutDetails'], FlyOut> {
   return useSaveMutation((api, body) =>
     api.PUT('/fly-outs/{flyOutId}', { params: { path: { flyOutId } }, body }),
   );
 }
 
-export function useJoinFlyOutMutation(): SaveMutation<
-  Schemas['FlyOutJoin'] & { userName: string }
+export function useJoinFlyOutMutation(): Mutation<
+  Schemas['FlyOutJoin'] & { userName: string },
+  FlyOut
 > {
   const saveMissingName = useMissingNameSaver();
   return useSaveMutation(async (api, { userName, ...body }) => {
@@ -101,7 +97,9 @@ export function useJoinFlyOutMutation(): SaveMutation<
   });
 }
 
-export function useSetAircraftMutation(flyOutId: string): SaveMutation<Schemas['FlyOutAircraft']> {
+export function useSetAircraftMutation(
+  flyOutId: string,
+): Mutation<Schemas['FlyOutAircraft'], FlyOut> {
   return useSaveMutation((api, body) =>
     api.PUT('/fly-outs/{flyOutId}/aircraft', { params: { path: { flyOutId } }, body }),
   );
@@ -110,7 +108,7 @@ export function useSetAircraftMutation(flyOutId: string): SaveMutation<Schemas['
 function useExitMutation<Input>(
   flyOutId: string,
   sendInput: (api: ApiClient, input: Input) => Promise<unknown>,
-): ExitMutation<Input> {
+): Mutation<Input> {
   const runtime = useRuntime();
   return useMutation({
     mutationFn: (input) => sendInput(runtime.api, input),
@@ -118,23 +116,21 @@ function useExitMutation<Input>(
   });
 }
 
-export function useCancelFlyOutMutation(flyOutId: string): ExitMutation<void> {
+export function useCancelFlyOutMutation(flyOutId: string): Mutation<void> {
   return useExitMutation(flyOutId, (api) =>
     api.DELETE('/fly-outs/{flyOutId}', { params: { path: { flyOutId } } }),
   );
 }
 
 /** Its input is the user's own member ID. */
-export function useLeaveFlyOutMutation(flyOutId: string): ExitMutation<string> {
+export function useLeaveFlyOutMutation(flyOutId: string): Mutation<string> {
   return useExitMutation(flyOutId, (api, memberId) =>
     api.DELETE(MEMBER_PATH, { params: { path: { flyOutId, memberId } } }),
   );
 }
 
-export function useRemoveMemberMutation(flyOutId: string): ExitMutation<string> {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: (memberId) => api.DELETE(MEMBER_PATH, { params: { path: { flyOutId, memberId } } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
-  });
+export function useRemoveMemberMutation(flyOutId: string): Mutation<string> {
+  return useApiMutation(QUERY_KEY, (api, memberId) =>
+    api.DELETE(MEMBER_PATH, { params: { path: { flyOutId, memberId } } }),
+  );
 }

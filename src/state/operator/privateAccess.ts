@@ -1,12 +1,8 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Schemas } from '../../utils/api/types';
 import { readData } from '../api/client';
+import { type Mutation, useApiMutation } from '../api/mutations';
 import { readAllPages } from '../api/pages';
 import { useRuntime } from '../runtimeContext';
 
@@ -33,18 +29,13 @@ export function useAccessRequestsQuery(
   });
 }
 
-export function useDecideAccessMutation(
-  requestId: string,
-): UseMutationResult<unknown, Error, AccessDecision> {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: (status) =>
-      api.PUT('/operator/access-requests/{requestId}', {
-        params: { path: { requestId } },
-        body: { status },
-      }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [REQUESTS_KEY] }),
-  });
+export function useDecideAccessMutation(requestId: string): Mutation<AccessDecision> {
+  return useApiMutation([REQUESTS_KEY], (api, status) =>
+    api.PUT('/operator/access-requests/{requestId}', {
+      params: { path: { requestId } },
+      body: { status },
+    }),
+  );
 }
 
 export function useAccessCodeQuery(airfieldId: string): UseQueryResult<Schemas['AccessCode']> {
@@ -58,7 +49,7 @@ export function useAccessCodeQuery(airfieldId: string): UseQueryResult<Schemas['
 
 export function useReplaceAccessCodeMutation(
   airfieldId: string,
-): UseMutationResult<Schemas['AccessCode'], Error, void> {
+): Mutation<void, Schemas['AccessCode']> {
   const { api, queryClient } = useRuntime();
   return useMutation({
     mutationFn: () => readData(api.POST(CODE_PATH, { params: { path: { airfieldId } } })),

@@ -15,7 +15,7 @@ export const REPORT_INTERVAL_MS = 15_000;
 const MAX_FIX_AGE_MS = 120_000;
 const FINAL_ERROR_CODES = ['sharing_ended', 'session_expired', 'not_authenticated'];
 
-export interface ReportOutcome {
+interface ReportOutcome {
   isDelivered: boolean;
   timestampMs: number;
 }
@@ -36,14 +36,18 @@ export class PositionSharer implements LocationConsumer {
   }
 
   async handleFixes(fixes: Fix[]): Promise<void> {
-    const { target, hasBeenAway } = useSharingStore.getState();
+    const { target, hasFixOutsideDestination } = useSharingStore.getState();
     const fix = fixes.at(-1);
     if (!target || !fix || Date.now() - fix.timestampMs > MAX_FIX_AGE_MS) return;
 
     const report = convertToReport(fix);
-    if (!hasBeenAway && !isAtAirfield(report, target.destination))
-      useSharingStore.setState({ hasBeenAway: true });
-    if (target.kind === 'ppr' && hasBeenAway && getPhase(report, target.destination) === 'arrived')
+    if (!hasFixOutsideDestination && !isAtAirfield(report, target.destination))
+      useSharingStore.setState({ hasFixOutsideDestination: true });
+    if (
+      target.kind === 'ppr' &&
+      hasFixOutsideDestination &&
+      getPhase(report, target.destination) === 'arrived'
+    )
       return this.clearTarget();
 
     // The absolute value keeps reports going if the phone's clock is set back.
@@ -56,7 +60,7 @@ export class PositionSharer implements LocationConsumer {
   setTarget(target: SharingTarget): void {
     this.lastReportAtMs = 0;
     this.store.setState({ lastOutcome: null });
-    useSharingStore.setState({ target, hasBeenAway: false, isRemovalPending: false });
+    useSharingStore.setState({ target, hasFixOutsideDestination: false, isRemovalPending: false });
   }
 
   /** Stops reporting at once. Without signal, the removal stays pending. */

@@ -12,7 +12,7 @@ import { useRuntime } from '../runtimeContext';
 
 const GPS_TIMEOUT_MS = 3 * REPORT_INTERVAL_MS;
 
-export type SharingHealth = 'sharing' | 'awaitingGps' | 'offline';
+type SharingHealth = 'sharing' | 'awaitingGps' | 'offline';
 
 export function useSharingTarget(): SharingTarget | null {
   return useSharingStore((state) => state.target);

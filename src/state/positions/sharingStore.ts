@@ -19,9 +19,9 @@ export const useSharingStore = createPersistedStore({
   schema: z.object({
     target: targetSchema.nullable(),
     /** A fix has been away from the destination, so a later one there is an arrival. */
-    hasBeenAway: z.boolean(),
+    hasFixOutsideDestination: z.boolean(),
     /** Sharing has stopped, but the server may still hold the last position. */
     isRemovalPending: z.boolean(),
   }),
-  initialState: { target: null, hasBeenAway: false, isRemovalPending: false },
+  initialState: { target: null, hasFixOutsideDestination: false, isRemovalPending: false },
 });

@@ -1,17 +1,12 @@
-import {
-  type QueryClient,
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { MOVEMENT_QUERY_OPTIONS, MOVEMENTS_KEY, refreshMovements } from './movementUpdates';
 import type { BookOutDetails, PprDetails } from '../../utils/ppr/formSchemas';
 import { listUpcomingPprs } from '../../utils/ppr/pprStates';
 import type { Ppr } from '../../utils/ppr/types';
 import { useIsSignedIn } from '../account/profile';
-import { readData } from '../api/client';
+import { type ApiClient, readData } from '../api/client';
+import type { Mutation } from '../api/mutations';
 import { readAllPages } from '../api/pages';
 import { useToday } from '../clock';
 import { useRuntime } from '../runtimeContext';
@@ -19,10 +14,9 @@ import { useRuntime } from '../runtimeContext';
 const PPRS_KEY = [MOVEMENTS_KEY, 'myPprs'];
 
 /** Sends a form's details. Repeating an `id` creates nothing new. */
-export type MovementMutation<Details, Result = unknown> = UseMutationResult<
-  Result,
-  Error,
-  Details & { id: string }
+export type MovementMutation<Details, Result = unknown> = Mutation<
+  Details & { id: string },
+  Result
 >;
 
 /** The pilot's PPRs, latest ETA first. */
@@ -43,29 +37,27 @@ export function useUpcomingPprs(): Ppr[] {
 }
 
 /** Shows the server's answer at once, even if the signal drops before the list is refetched. */
-function storePpr(queryClient: QueryClient, ppr: Ppr): void {
-  queryClient.setQueryData<Ppr[]>(PPRS_KEY, (pprs = []) => [
-    ppr,
-    ...pprs.filter(({ id }) => id !== ppr.id),
-  ]);
+function usePprMutation<Input>(
+  sendChange: (api: ApiClient, input: Input) => Promise<{ data?: Ppr }>,
+): Mutation<Input, Ppr> {
+  const { api, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (input) => readData(sendChange(api, input)),
+    onSuccess: (ppr) =>
+      queryClient.setQueryData<Ppr[]>(PPRS_KEY, (pprs = []) => [
+        ppr,
+        ...pprs.filter(({ id }) => id !== ppr.id),
+      ]),
+    onSettled: () => void refreshMovements(queryClient),
+  });
 }
 
 export function useRequestPprMutation(airfieldId: string): MovementMutation<PprDetails, Ppr> {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: (details) => readData(api.POST('/ppr', { body: { ...details, airfieldId } })),
-    onSuccess: (ppr) => storePpr(queryClient, ppr),
-    onSettled: () => void refreshMovements(queryClient),
-  });
+  return usePprMutation((api, details) => api.POST('/ppr', { body: { ...details, airfieldId } }));
 }
 
-export function useCancelPprMutation(pprId: string): UseMutationResult<Ppr, Error, void> {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: () => readData(api.POST('/ppr/{pprId}/cancel', { params: { path: { pprId } } })),
-    onSuccess: (ppr) => storePpr(queryClient, ppr),
-    onSettled: () => void refreshMovements(queryClient),
-  });
+export function useCancelPprMutation(pprId: string): Mutation<void, Ppr> {
+  return usePprMutation((api) => api.POST('/ppr/{pprId}/cancel', { params: { path: { pprId } } }));
 }
 
 export function useBookOutMutation(airfieldId: string): MovementMutation<BookOutDetails> {

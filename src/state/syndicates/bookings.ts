@@ -1,12 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { type Mutation, SYNDICATES_KEY, useSyndicateMutation } from './mutations';
+import { SYNDICATES_KEY, useSyndicateMutation } from './mutations';
 import type { Schemas } from '../../utils/api/types';
 import { DAYS_PER_WEEK, getDaysPeriod } from '../../utils/syndicates/timeline';
 import type { Booking } from '../../utils/syndicates/types';
 import { addDays, addMonths, getMonthKey } from '../../utils/time/plainDates';
 import { useIsSignedIn } from '../account/profile';
 import { readData } from '../api/client';
+import type { Mutation } from '../api/mutations';
 import { readAllPages } from '../api/pages';
 import { useToday } from '../clock';
 import { useRuntime } from '../runtimeContext';

@@ -6,13 +6,14 @@ import {
 } from '@tanstack/react-query';
 
 import { queueCharge } from './charges';
-import { type Mutation, SYNDICATES_KEY, useSyndicateMutation } from './mutations';
+import { SYNDICATES_KEY, useSyndicateMutation } from './mutations';
 import type { Schemas } from '../../utils/api/types';
 import { removeDuplicates } from '../../utils/collections';
 import type { Flight } from '../../utils/logbook/records';
 import { applyCharge, deductCreditFromFuel } from '../../utils/syndicates/charges';
 import type { Charge, SyndicateFlight } from '../../utils/syndicates/types';
 import { readData } from '../api/client';
+import type { Mutation } from '../api/mutations';
 import type { Logbook } from '../logbook/logbook';
 import { useRuntime } from '../runtimeContext';
 

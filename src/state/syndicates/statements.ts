@@ -1,9 +1,10 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { type Mutation, SYNDICATES_KEY } from './mutations';
+import { SYNDICATES_KEY } from './mutations';
 import { formatStatementCsv } from '../../utils/syndicates/statementCsv';
 import type { Statement, StatementAccount, Syndicate } from '../../utils/syndicates/types';
 import { readData } from '../api/client';
+import type { Mutation } from '../api/mutations';
 import { useRuntime } from '../runtimeContext';
 
 /** `month` is `YYYY-MM`. */

@@ -3,13 +3,14 @@ import Decimal from 'decimal.js';
 import { randomUUID } from 'expo-crypto';
 
 import { useUnsentCharges } from './charges';
-import { type Mutation, SYNDICATES_KEY, useSyndicateMutation } from './mutations';
+import { SYNDICATES_KEY, useSyndicateMutation } from './mutations';
 import { createStoreWriter, useSyndicateStore } from './syndicateStore';
 import type { Schemas } from '../../utils/api/types';
 import { createSyndicateAircraft } from '../../utils/syndicates/logbookLinks';
 import type { Syndicate, SyndicateMember } from '../../utils/syndicates/types';
 import { useIsSignedIn, useMissingNameSaver } from '../account/profile';
 import { type ApiClient, readData } from '../api/client';
+import type { Mutation } from '../api/mutations';
 import { useRuntime } from '../runtimeContext';
 
 export function useSyndicatesQuery(): UseQueryResult<Syndicate[]> {

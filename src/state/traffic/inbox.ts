@@ -1,14 +1,10 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Ppr, PprDecision } from '../../utils/ppr/types';
 import { readData } from '../api/client';
+import { type Mutation, useApiMutation } from '../api/mutations';
 import { readAllPages } from '../api/pages';
-import { MOVEMENT_QUERY_OPTIONS, MOVEMENTS_KEY, refreshMovements } from '../ppr/movementUpdates';
+import { MOVEMENT_QUERY_OPTIONS, MOVEMENTS_KEY } from '../ppr/movementUpdates';
 import { useRuntime } from '../runtimeContext';
 
 /** The airfield's PPRs from today onwards, soonest first. */
@@ -34,13 +30,8 @@ export function useOperatorPprQuery(pprId: string): UseQueryResult<Ppr> {
   });
 }
 
-export function useDecidePprMutation(
-  pprId: string,
-): UseMutationResult<unknown, Error, PprDecision> {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: (body) =>
-      api.PUT('/operator/ppr/{pprId}/decision', { params: { path: { pprId } }, body }),
-    onSettled: () => void refreshMovements(queryClient),
-  });
+export function useDecidePprMutation(pprId: string): Mutation<PprDecision> {
+  return useApiMutation([MOVEMENTS_KEY], (api, body) =>
+    api.PUT('/operator/ppr/{pprId}/decision', { params: { path: { pprId } }, body }),
+  );
 }

@@ -1,14 +1,10 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getEmbedUrl } from '../../utils/ppr/embedCode';
 import type { PhonedBookOutDetails, PprDetails } from '../../utils/ppr/formSchemas';
 import type { MovementKind, Traffic, TrafficEntry } from '../../utils/ppr/types';
 import { readData } from '../api/client';
+import { type Mutation, useApiMutation } from '../api/mutations';
 import { MOVEMENT_QUERY_OPTIONS, MOVEMENTS_KEY, refreshMovements } from '../ppr/movementUpdates';
 import type { MovementMutation } from '../ppr/pprs';
 import { useRuntime } from '../runtimeContext';
@@ -24,10 +20,7 @@ export function useTrafficQuery(airfieldId: string): UseQueryResult<Traffic> {
 }
 
 /** Records or clears the entry's landing or departure. */
-export function useCompletionMutation({
-  kind,
-  movement,
-}: TrafficEntry): UseMutationResult<unknown, Error, boolean> {
+export function useCompletionMutation({ kind, movement }: TrafficEntry): Mutation<boolean> {
   const { api, queryClient } = useRuntime();
   const params = { path: { movementId: movement.id } };
   return useMutation({
@@ -39,23 +32,19 @@ export function useCompletionMutation({
 }
 
 export function usePhonedPprMutation(airfieldId: string): MovementMutation<PprDetails> {
-  const { api, queryClient } = useRuntime();
   const params = { path: { airfieldId } };
-  return useMutation({
-    mutationFn: (body) => api.POST('/operator/airfields/{airfieldId}/ppr', { params, body }),
-    onSuccess: () => void refreshMovements(queryClient),
-  });
+  return useApiMutation([MOVEMENTS_KEY], (api, body) =>
+    api.POST('/operator/airfields/{airfieldId}/ppr', { params, body }),
+  );
 }
 
 export function usePhonedBookOutMutation(
   airfieldId: string,
 ): MovementMutation<PhonedBookOutDetails> {
-  const { api, queryClient } = useRuntime();
   const params = { path: { airfieldId } };
-  return useMutation({
-    mutationFn: (body) => api.POST('/operator/airfields/{airfieldId}/book-outs', { params, body }),
-    onSuccess: () => void refreshMovements(queryClient),
-  });
+  return useApiMutation([MOVEMENTS_KEY], (api, body) =>
+    api.POST('/operator/airfields/{airfieldId}/book-outs', { params, body }),
+  );
 }
 
 export function useEmbedUrl(airfieldId: string, kind: MovementKind): string {

@@ -12,7 +12,7 @@ const REFRESH_INTERVAL_MS = 2 * MS_PER_MINUTE;
 // A snapshot is 13 to 25 kB, and AsyncStorage on Android holds 6 MB in all.
 const MAX_STORED_COUNT = 50;
 
-const storedSnapshots = createPersistedStore({
+const useSnapshotStore = createPersistedStore({
   key: 'weatherSnapshots',
   scope: 'account',
   storage: chunkedStorage,
@@ -29,11 +29,11 @@ const storedSnapshots = createPersistedStore({
 });
 
 function storeSnapshot(airfieldId: string, snapshot: WeatherSnapshot): void {
-  const others = storedSnapshots
+  const others = useSnapshotStore
     .getState()
     .entries.filter((entry) => entry.airfieldId !== airfieldId);
   const entry = { airfieldId, receivedAtMs: Date.now(), snapshot };
-  storedSnapshots.setState({ entries: [entry, ...others].slice(0, MAX_STORED_COUNT) });
+  useSnapshotStore.setState({ entries: [entry, ...others].slice(0, MAX_STORED_COUNT) });
 }
 
 /** Starts from the stored snapshot. It refreshes only while `isActive`. */
@@ -42,7 +42,7 @@ export function useWeatherQuery(
   isActive = true,
 ): UseQueryResult<WeatherSnapshot> {
   const { api } = useRuntime();
-  const stored = storedSnapshots(({ entries }) =>
+  const stored = useSnapshotStore(({ entries }) =>
     entries.find((entry) => entry.airfieldId === airfieldId),
   );
   return useQuery({

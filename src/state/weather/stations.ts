@@ -1,12 +1,8 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Schemas } from '../../utils/api/types';
 import { readData } from '../api/client';
+import { type Mutation, useApiMutation } from '../api/mutations';
 import { useRuntime } from '../runtimeContext';
 
 const QUERY_KEY = 'weatherStation';
@@ -31,20 +27,14 @@ export function useStationQuery(airfieldId: string): UseQueryResult<Schemas['Sta
 
 export function useIssueStationKeyMutation(
   airfieldId: string,
-): UseMutationResult<Schemas['StationKey'], Error, void> {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: () => readData(api.POST(STATION_PATH, { params: { path: { airfieldId } } })),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [QUERY_KEY, airfieldId] }),
-  });
+): Mutation<void, Schemas['StationKey']> {
+  return useApiMutation([QUERY_KEY, airfieldId], (api) =>
+    readData(api.POST(STATION_PATH, { params: { path: { airfieldId } } })),
+  );
 }
 
-export function useDisconnectStationMutation(
-  airfieldId: string,
-): UseMutationResult<unknown, Error, void> {
-  const { api, queryClient } = useRuntime();
-  return useMutation({
-    mutationFn: () => api.DELETE(STATION_PATH, { params: { path: { airfieldId } } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [QUERY_KEY, airfieldId] }),
-  });
+export function useDisconnectStationMutation(airfieldId: string): Mutation<void> {
+  return useApiMutation([QUERY_KEY, airfieldId], (api) =>
+    api.DELETE(STATION_PATH, { params: { path: { airfieldId } } }),
+  );
 }

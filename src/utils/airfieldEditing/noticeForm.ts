@@ -22,16 +22,16 @@ export const noticeSchema = z
     const { text, fromDate, fromTime, untilDate, untilTime } = values;
     const fromMs = convertToTimestampMs(fromDate, fromTime ?? 0, 'uk');
     const validFrom = formatIsoInstant(fromMs);
-    const reportEnd = (message: string): void =>
+    const addEndError = (message: string): void =>
       context.addIssue({ code: 'custom', path: ['untilDate'], message });
 
     if (untilDate === '') {
-      if (untilTime !== null) reportEnd(t('common.pickDate'));
+      if (untilTime !== null) addEndError(t('common.pickDate'));
       return { text, validFrom, validUntil: null };
     }
     const untilMs = convertToTimestampMs(untilDate, untilTime ?? END_OF_DAY_MINUTE, 'uk');
-    if (untilMs <= fromMs) reportEnd(t('airfieldEditing.validation.endBeforeStart'));
-    else if (untilMs <= Date.now()) reportEnd(t('airfieldEditing.validation.endInPast'));
+    if (untilMs <= fromMs) addEndError(t('airfieldEditing.validation.endBeforeStart'));
+    else if (untilMs <= Date.now()) addEndError(t('airfieldEditing.validation.endInPast'));
     return { text, validFrom, validUntil: formatIsoInstant(untilMs) };
   });
 

@@ -63,7 +63,7 @@ const stripFieldsSchema = z.object({
   ends: z.array(endSchema),
 });
 
-export type StripValues = z.input<typeof stripFieldsSchema>;
+type StripValues = z.input<typeof stripFieldsSchema>;
 
 const stripSchema = z
   .custom<StripValues>()

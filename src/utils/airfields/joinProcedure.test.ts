@@ -1,11 +1,11 @@
 import { getJoinProcedure, getJoinTitle } from './joinProcedure';
 import { buildAirfield, buildRunway } from '../../../test/airfields';
 
-function getProcedure(overheadJoin, circuitDirection, chosenDirection?) {
+function getProcedure(overheadJoin, circuitDirection, selectedDirection?) {
   return getJoinProcedure(
     buildAirfield({ overheadJoin, overheadHeightFt: 2000 }),
     buildRunway('26', { circuitDirection, circuitHeightFt: 800 }),
-    chosenDirection,
+    selectedDirection,
   );
 }
 

@@ -12,18 +12,18 @@ export interface JoinProcedure {
   circuitHeightFt: number | null;
 }
 
-/** `chosenDirection` is the pilot's choice, which applies only to a generic pattern. */
+/** `selectedDirection` is the pilot's choice, which applies only to a generic pattern. */
 export function getJoinProcedure(
   airfield: Airfield,
   runway: Runway,
-  chosenDirection?: CircuitDirection,
+  selectedDirection?: CircuitDirection,
 ): JoinProcedure {
   const hasOverheadJoin = airfield.overheadJoin !== 'prohibited';
   if (airfield.overheadJoin === null || runway.circuitDirection === null) {
     return {
       isGeneric: true,
       hasOverheadJoin,
-      direction: chosenDirection ?? runway.circuitDirection ?? 'left',
+      direction: selectedDirection ?? runway.circuitDirection ?? 'left',
       overheadHeightFt: null,
       circuitHeightFt: null,
     };

@@ -1,8 +1,7 @@
 import type { Notice } from './types';
 import { t } from '../i18n';
 import { formatClockTime } from '../time/clockTimes';
-import { formatDate } from '../time/plainDates';
-import { getUkDate } from '../time/ukTime';
+import { formatUkDate } from '../time/dayLabels';
 
 /** The notices in force at `nowMs` and those still to come. */
 export function listUnexpiredNotices(notices: Notice[], nowMs: number): Notice[] {
@@ -16,7 +15,7 @@ export function hasNoticeStarted({ validFrom }: Notice, nowMs: number): boolean 
 /** A boundary at midnight is shown as a date alone: the first or last day of validity. */
 function formatBoundary(instant: string, boundary: 'start' | 'end'): string {
   const coveredMs = Date.parse(instant) - (boundary === 'end' ? 1 : 0);
-  const date = formatDate(getUkDate(coveredMs), 'dayMonth');
+  const date = formatUkDate(coveredMs, 'dayMonth');
   const time = formatClockTime(instant, 'uk');
   return time === '00:00' ? date : t('airfields.notices.dateAndTime', { date, time });
 }

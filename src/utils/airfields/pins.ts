@@ -10,7 +10,7 @@ const CLUSTER_RADIUS = 36;
 // Below this zoom the map shows most of the country, and a cluster is drawn as a count.
 const MIN_ZOOM_FOR_NAMED_CLUSTERS = 6.5;
 
-export type ClusterIndex = Supercluster<{ airfield: Airfield }, Record<never, never>>;
+type ClusterIndex = Supercluster<{ airfield: Airfield }, Record<never, never>>;
 
 export interface AirfieldPin {
   /** The most prominent member. */
@@ -89,8 +89,8 @@ export function listPins(
   const pins: AirfieldPin[] = [];
   for (const cluster of listClusters(index, bounds, Math.ceil(zoom), preferredIds)) {
     const pin = createNamedPin(cluster);
-    const obstacle = pins.find((other) => arePinsOverlapping(pin, other, zoom));
-    if (obstacle) obstacle.members.push(...pin.members);
+    const overlappingPin = pins.find((other) => arePinsOverlapping(pin, other, zoom));
+    if (overlappingPin) overlappingPin.members.push(...pin.members);
     else pins.push(pin);
   }
   return pins;

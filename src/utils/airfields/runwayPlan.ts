@@ -4,7 +4,7 @@ import type { Runway } from './types';
 // Keeps both designators of a short strip legible.
 const MIN_RELATIVE_LENGTH = 0.7;
 
-export interface StripPlacement {
+interface StripPlacement {
   strip: RunwayStrip;
   headingDeg: number;
   /** A fraction of the longest strip's length. */

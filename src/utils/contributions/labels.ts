@@ -11,7 +11,7 @@ import { DEFAULT_UNITS, formatAltitude, joinMeasurement } from '../format/units'
 import { t } from '../i18n';
 
 /** `latitude` stands for the whole position. */
-export type ShownDetailName = Exclude<DetailName, 'longitude'>;
+export type DisplayedDetailName = Exclude<DetailName, 'longitude'>;
 
 /** A value in words. Only a runway has `attributes`, such as its surface. */
 interface DetailEntry {
@@ -21,7 +21,7 @@ interface DetailEntry {
 
 export type ChangedEntry = DetailEntry & { changedAttributes: string[] };
 
-export function listDetailNames(details: AirfieldDetails): ShownDetailName[] {
+export function listDetailNames(details: AirfieldDetails): DisplayedDetailName[] {
   return DETAIL_NAMES.filter((name) => name !== 'longitude').filter((name) => name in details);
 }
 
@@ -45,7 +45,7 @@ function describeRunway(runway: Runway): DetailEntry {
 }
 
 function describeValue(
-  name: Exclude<ShownDetailName, 'runways'>,
+  name: Exclude<DisplayedDetailName, 'runways'>,
   details: AirfieldDetails,
 ): string | string[] | null | undefined {
   const { latitude = 0, longitude = 0, overheadJoin, landingFeeGbp, isPprRequired } = details;
@@ -74,7 +74,7 @@ function describeValue(
 }
 
 /** One entry for each item of a list, one for any other value, and none for an unknown value. */
-export function describeDetail(name: ShownDetailName, details: AirfieldDetails): DetailEntry[] {
+export function describeDetail(name: DisplayedDetailName, details: AirfieldDetails): DetailEntry[] {
   if (name === 'runways')
     return listStrips(details.runways ?? []).flatMap((strip) => strip.map(describeRunway));
   return [describeValue(name, details) ?? []].flat().map((text) => ({ text, attributes: [] }));

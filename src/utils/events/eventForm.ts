@@ -12,7 +12,7 @@ const MAX_DURATION_DAYS = 14;
 const dateSchema = z.string().min(1, t('common.validation.required'));
 const timeSchema = requireValue(optionalClockTimeSchema);
 
-function findEndProblem(startMs: number, endMs: number): string | null {
+function findEndError(startMs: number, endMs: number): string | null {
   if (endMs <= startMs) return t('airfieldEditing.validation.endBeforeStart');
   if (endMs <= Date.now()) return t('airfieldEditing.validation.endInPast');
   const isTooLong = endMs - startMs > MAX_DURATION_DAYS * MS_PER_DAY;
@@ -34,7 +34,7 @@ export const eventSchema = z
     const { startDate, startTime, endDate, endTime, ...event } = values;
     const startMs = convertToTimestampMs(startDate, startTime, 'uk');
     const endMs = convertToTimestampMs(endDate, endTime, 'uk');
-    const message = findEndProblem(startMs, endMs);
+    const message = findEndError(startMs, endMs);
     if (message) context.addIssue({ code: 'custom', path: ['endDate'], message });
     return {
       ...event,

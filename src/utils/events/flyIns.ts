@@ -3,8 +3,8 @@ import type { Schemas } from '../api/types';
 import { computeDistanceNm, type Coordinates } from '../geo/coordinates';
 import { t } from '../i18n';
 import { formatClockTime } from '../time/clockTimes';
-import type { DateRange } from '../time/dateRanges';
-import { addDays, countDaysBetween, formatDate } from '../time/plainDates';
+import { type DateRange, getUkDateRange, listDates } from '../time/dateRanges';
+import { countDaysBetween, formatDate } from '../time/plainDates';
 import { getUkDate } from '../time/ukTime';
 
 /** An event with its airfield, and the UK dates that it covers. */
@@ -21,22 +21,14 @@ export function listComingFlyIns(
   const airfieldsById = new Map(airfields.map((airfield) => [airfield.id, airfield]));
   return events.flatMap((event) => {
     const airfield = airfieldsById.get(event.airfieldId);
-    const endMs = Date.parse(event.endsAt);
-    if (!airfield || endMs <= nowMs) return [];
+    if (!airfield || Date.parse(event.endsAt) <= nowMs) return [];
     return {
       ...event,
       airfield,
-      startDate: getUkDate(event.startsAt),
-      // An event that ends at midnight does not cover the next day.
-      endDate: getUkDate(endMs - 1),
+      ...getUkDateRange(event),
       distanceFromHomeNm: home ? computeDistanceNm(home, airfield) : null,
     };
   });
-}
-
-export function listCoveredDates({ startDate, endDate }: DateRange): string[] {
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
-  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
 }
 
 /** The airfield of `flyIn`, and the first of its dates that has not passed. */
@@ -56,7 +48,7 @@ export function describeDates({ startDate, endDate }: DateRange): string {
 
 /** `10:00–16:00` in UK time, or `2 days`. */
 export function describeDuration(flyIn: FlyIn): string {
-  const dayCount = listCoveredDates(flyIn).length;
+  const dayCount = listDates(flyIn).length;
   if (dayCount > 1) return t('events.dayCount', { count: dayCount });
   return `${formatClockTime(flyIn.startsAt, 'uk')}–${formatClockTime(flyIn.endsAt, 'uk')}`;
 }

@@ -3,7 +3,6 @@ import type { Coordinates } from '../geo/coordinates';
 import { t } from '../i18n';
 import { findPosition, type Position } from '../positions/positions';
 import { computeProgress, sortByActivity, type TrackedAircraft } from '../positions/progress';
-import { addDays, formatDate } from '../time/plainDates';
 
 export const MAX_DAYS_AHEAD = 365;
 export const MAX_NOTE_LENGTH = 200;
@@ -24,11 +23,6 @@ export function getMemberLabel({ registration, name }: FlyOutMember): string {
 export function describeMember(member: FlyOutMember, isOwn: boolean): string {
   if (isOwn) return t('positions.you');
   return member.registration ? member.name : '';
-}
-
-export function formatFlyOutDate(date: string, today: string): string {
-  if (date === today) return t('common.today');
-  return date === addDays(today, 1) ? t('common.tomorrow') : formatDate(date, 'weekdayDayMonth');
 }
 
 interface FleetOptions {

@@ -8,7 +8,7 @@ const MAX_TAXI_SPEED_KT = 15;
 const MIN_FLYING_SPEED_KT = 30;
 
 /** An aircraft's progress towards a destination. */
-export interface Progress {
+export interface AircraftProgress {
   position: Position;
   phase: 'enRoute' | 'onGround' | 'arrived';
   isStale: boolean;
@@ -22,14 +22,17 @@ export interface TrackedAircraft {
   id: string;
   label: string;
   isOwn: boolean;
-  progress: Progress | null;
+  progress: AircraftProgress | null;
 }
 
 export function isAtAirfield(position: Coordinates, airfield: Coordinates): boolean {
   return computeDistanceNm(position, airfield) <= AIRFIELD_RADIUS_NM;
 }
 
-export function getPhase(report: PositionReport, destination: Coordinates): Progress['phase'] {
+export function getPhase(
+  report: PositionReport,
+  destination: Coordinates,
+): AircraftProgress['phase'] {
   if (report.speedKt === null || report.speedKt > MAX_TAXI_SPEED_KT) return 'enRoute';
   return isAtAirfield(report, destination) ? 'arrived' : 'onGround';
 }
@@ -38,7 +41,7 @@ export function computeProgress(
   position: Position | undefined,
   destination: Coordinates,
   nowMs: number,
-): Progress | null {
+): AircraftProgress | null {
   if (!position) return null;
   const recordedAtMs = Date.parse(position.recordedAt);
   const distanceNm = computeDistanceNm(position, destination);

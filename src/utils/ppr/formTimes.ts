@@ -4,7 +4,7 @@ import {
   convertToTimestampMs,
   formatClockTime,
   formatIsoInstant,
-  parseClockTime,
+  isSkippedByClockChange,
 } from '../time/clockTimes';
 import { addDays, MS_PER_HOUR, MS_PER_MINUTE } from '../time/plainDates';
 import { getUkDate } from '../time/ukTime';
@@ -24,10 +24,6 @@ interface VisitClockTimes {
   arrivalTime: number;
   departureTime: number | null;
   nightCount: number;
-}
-
-function isSkippedByClockChange(timestampMs: number, minuteOfDay: number): boolean {
-  return parseClockTime(formatClockTime(timestampMs, 'uk')) !== minuteOfDay;
 }
 
 export function resolveVisitTimes(

@@ -2,26 +2,6 @@ import type { Movement } from './types';
 import { formatDuration } from '../format/durations';
 import { joinDetails } from '../format/text';
 import { t } from '../i18n';
-import { formatClockTime } from '../time/clockTimes';
-import { addDays, formatDate, type Instant } from '../time/plainDates';
-import { getUkDate } from '../time/ukTime';
-
-/** `Sat 9 Jan`, or `Tomorrow · Sat 9 Jan` for today and tomorrow. */
-export function describeDay(date: string, today: string): string {
-  return joinDetails(
-    date === today && t('common.today'),
-    date === addDays(today, 1) && t('common.tomorrow'),
-    formatDate(date, 'weekdayDayMonth'),
-  );
-}
-
-/** `Sat 9 Jan · 10:35`, in UK time. */
-export function describeUkTime(instant: Instant): string {
-  return joinDetails(
-    formatDate(getUkDate(instant), 'weekdayDayMonth'),
-    formatClockTime(instant, 'uk'),
-  );
-}
 
 /** The registration is empty after its pilot's account is deleted. */
 export function getRegistrationLabel({ registration }: Pick<Movement, 'registration'>): string {

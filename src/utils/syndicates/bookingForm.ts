@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { createPeriod } from './timeline';
 import type { Booking, BookingPeriod } from './types';
 import { t } from '../i18n';
-import { convertToTimestampMs, formatClockTime, parseClockTime } from '../time/clockTimes';
+import {
+  convertToTimestampMs,
+  formatClockTime,
+  isSkippedByClockChange,
+  parseClockTime,
+} from '../time/clockTimes';
 import { MS_PER_DAY } from '../time/plainDates';
 import { getUkDate } from '../time/ukTime';
 
@@ -30,7 +35,7 @@ export function parseUkTimeMs(date: string, time: string): number | null {
   const minuteOfDay = parseClockTime(time);
   if (minuteOfDay === null) return null;
   const timestampMs = convertToTimestampMs(date, minuteOfDay, 'uk');
-  return parseClockTime(formatClockTime(timestampMs, 'uk')) === minuteOfDay ? timestampMs : null;
+  return isSkippedByClockChange(timestampMs, minuteOfDay) ? null : timestampMs;
 }
 
 /** Null unless both times are valid and the end is after the start. */

@@ -9,8 +9,8 @@ import { joinDetails, UNKNOWN_VALUE } from '../format/text';
 import { formatFuelVolume, joinMeasurement, type Units } from '../format/units';
 import { t } from '../i18n';
 import { formatClockTime } from '../time/clockTimes';
+import { formatUkDate } from '../time/dayLabels';
 import { formatDate } from '../time/plainDates';
-import { getUkDate } from '../time/ukTime';
 
 /** `person` is null after their account is deleted. With `userId`, that user is "You". */
 export function getPersonName(person: Person | null, userId?: string): string {
@@ -26,7 +26,7 @@ export function getBookingTitle({ kind, member }: Booking, userId?: string): str
 }
 
 function formatUkDay(instant: string): string {
-  return formatDate(getUkDate(instant), 'weekdayDayMonth');
+  return formatUkDate(instant, 'weekdayDayMonth');
 }
 
 /** `10:00–12:00`, or `Sat 9 Jan 10:00 – Sun 10 Jan 16:00` for a period of several days. */

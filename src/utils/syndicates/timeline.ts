@@ -2,8 +2,8 @@
 
 import type { BookingPeriod } from './types';
 import { convertToTimestampMs, formatIsoInstant } from '../time/clockTimes';
-import { addDays, countDaysBetween, MS_PER_HOUR, MS_PER_MINUTE } from '../time/plainDates';
-import { getUkDate } from '../time/ukTime';
+import { getUkDateRange, listDates } from '../time/dateRanges';
+import { addDays, MS_PER_HOUR, MS_PER_MINUTE } from '../time/plainDates';
 
 export const DAYS_PER_WEEK = 7;
 const FIRST_DISPLAYED_HOUR = 9;
@@ -11,7 +11,7 @@ const LAST_DISPLAYED_HOUR = 20;
 const DEFAULT_DURATION_MS = 2 * MS_PER_HOUR;
 const START_STEP_MS = 15 * MS_PER_MINUTE;
 
-export interface Interval {
+interface Interval {
   startMs: number;
   endMs: number;
 }
@@ -20,7 +20,7 @@ export function createPeriod(startMs: number, endMs: number): BookingPeriod {
   return { startsAt: formatIsoInstant(startMs), endsAt: formatIsoInstant(endMs) };
 }
 
-export function convertToInterval({ startsAt, endsAt }: BookingPeriod): Interval {
+function convertToInterval({ startsAt, endsAt }: BookingPeriod): Interval {
   return { startMs: Date.parse(startsAt), endMs: Date.parse(endsAt) };
 }
 
@@ -42,11 +42,8 @@ export function filterOverlapping<Item extends BookingPeriod>(
   );
 }
 
-/** A booking that ends at midnight does not occupy the next day. */
-export function listBookedDates({ startsAt, endsAt }: BookingPeriod): string[] {
-  const firstDate = getUkDate(startsAt);
-  const dayCount = countDaysBetween(firstDate, getUkDate(Date.parse(endsAt) - 1)) + 1;
-  return Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
+export function listBookedDates(period: BookingPeriod): string[] {
+  return listDates(getUkDateRange(period));
 }
 
 /** Monday to Sunday. */

@@ -9,8 +9,8 @@ export function computeAgeMinutes(instant: Instant, nowMs: number): number {
 export function describeAge(instant: Instant, nowMs: number): string {
   const minutes = Math.floor(computeAgeMinutes(instant, nowMs));
   const hours = Math.floor(minutes / 60);
-  if (minutes < 1) return t('weather.age.now');
-  if (hours < 2) return t('weather.age.minutes', { count: minutes });
-  if (hours < 48) return t('weather.age.hours', { count: hours });
-  return t('weather.age.days', { count: Math.floor(hours / 24) });
+  if (minutes < 1) return t('common.age.now');
+  if (hours < 2) return t('common.age.minutes', { count: minutes });
+  if (hours < 48) return t('common.age.hours', { count: hours });
+  return t('common.age.days', { count: Math.floor(hours / 24) });
 }

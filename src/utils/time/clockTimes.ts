@@ -45,3 +45,8 @@ function getEpochMinute(instant: Instant): number {
 export function countMinutesBetween(start: Instant, end: Instant): number {
   return getEpochMinute(end) - getEpochMinute(start);
 }
+
+/** Whether `timestampMs`, converted from the UK time `minuteOfDay`, is in March's missing hour. */
+export function isSkippedByClockChange(timestampMs: number, minuteOfDay: number): boolean {
+  return parseClockTime(formatClockTime(timestampMs, 'uk')) !== minuteOfDay;
+}

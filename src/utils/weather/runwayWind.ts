@@ -19,7 +19,7 @@ export interface RunwayWind {
   crosswind: WindComponent;
 }
 
-export type NoSuggestionReason = 'unknownWind' | 'calm' | 'variable' | 'noOpenRunway';
+type NoSuggestionReason = 'unknownWind' | 'calm' | 'variable' | 'noOpenRunway';
 
 function scaleWind({ speedKt, gustKt }: Wind, factor: number): WindComponent {
   // Math.sin gives 0.49999999999999994 for 30°, which would round 7.5 kt down.

@@ -4,7 +4,6 @@ export type WeatherSnapshot = Schemas['WeatherSnapshot'];
 export type Wind = Schemas['Wind'];
 export type Conditions = Schemas['Conditions'];
 export type ForecastHour = Schemas['ForecastHour'];
-export type ForecastDay = Schemas['ForecastDay'];
 export type Metar = Schemas['Metar'];
 export type Taf = Schemas['Taf'];
 export type StationObservation = Schemas['StationObservation'];

@@ -42,7 +42,7 @@ export function DetailField({ name, ...props }: DetailFieldProps): ReactNode {
   const { control } = useFormContext<AirfieldFormValues>();
   return (
     <TextField
-      placeholder={t('airfieldEditing.placeholders.optional')}
+      placeholder={t('common.optional')}
       {...FIELD_OPTIONS[name]}
       {...props}
       control={control}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGrid } from './ChipGrid';
 import { Chip } from '../../../components/Chip';
+import { ChipGrid } from '../../../components/ChipGrid';
 import type { Option } from '../../../components/OptionSheet';
 import { Section } from '../../../components/Section';
 import { FACILITIES, FUELS } from '../../../utils/airfieldEditing/details';

@@ -33,7 +33,7 @@ export function useFormPosition(): Coordinates | null {
 }
 
 /** Each tap moves the pin and zooms towards it, until the map shows a single site. */
-export function PositionField({ showsAirfields }: { showsAirfields?: boolean }): ReactNode {
+export function PositionField({ hasAirfieldPins }: { hasAirfieldPins?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { control, setValue, clearErrors } = useFormContext<AirfieldFormValues>();
   const { errors } = useFormState({ control });
@@ -48,7 +48,7 @@ export function PositionField({ showsAirfields }: { showsAirfields?: boolean }):
   );
   const visibleBounds = useRef(bounds);
 
-  function placePin({ latitude, longitude }: Coordinates): void {
+  function setPosition({ latitude, longitude }: Coordinates): void {
     setValue('latitude', Number(latitude.toFixed(5)), { shouldDirty: true });
     setValue('longitude', Number(longitude.toFixed(5)), { shouldDirty: true });
     clearErrors(['latitude', 'longitude']);
@@ -69,13 +69,13 @@ export function PositionField({ showsAirfields }: { showsAirfields?: boolean }):
     <Card style={styles.card}>
       <View style={styles.map}>
         <AirfieldMap
-          airfields={showsAirfields ? airfields : []}
+          airfields={hasAirfieldPins ? airfields : []}
           accessibilityLabel={t('airfieldEditing.position.mapLabel')}
           bounds={bounds}
           isSatellite={isSatellite}
           markers={marker ? [marker] : []}
-          onPress={placePin}
-          onPinPress={(pin) => placePin(pin.position)}
+          onPress={setPosition}
+          onPinPress={(pin) => setPosition(pin.position)}
           onBoundsChange={(newBounds) => (visibleBounds.current = newBounds)}
         />
         <Column gap={8} style={styles.buttons}>
@@ -85,7 +85,7 @@ export function PositionField({ showsAirfields }: { showsAirfields?: boolean }):
             label={t(isSatellite ? 'airfields.map.showStandard' : 'airfields.map.showSatellite')}
             onPress={() => setIsSatellite(!isSatellite)}
           />
-          <LocateButton onLocate={placePin} />
+          <LocateButton onLocate={setPosition} />
         </Column>
       </View>
       <Column>

@@ -3,10 +3,10 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ChipGrid } from './ChipGrid';
 import { DetailField } from './DetailField';
 import { Card, ListCard } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
+import { ChipGrid } from '../../../components/ChipGrid';
 import { SelectField } from '../../../components/forms/choiceFields';
 import type { AirfieldFormValues } from '../../../utils/airfieldEditing/airfieldForm';
 import { FORM_URL_PLACEHOLDERS } from '../../../utils/ppr/formUrl';

@@ -32,7 +32,7 @@ function FrequencyRow({ index, onRemove }: { index: number; onRemove(): void }):
           control={control}
           name={`frequencies.${index}.label`}
           label={t('airfieldEditing.radio.callsign')}
-          placeholder={t('airfieldEditing.placeholders.optional')}
+          placeholder={t('common.optional')}
           autoCapitalize="words"
           maxLength={100}
         />

@@ -45,7 +45,7 @@ function DimensionsRow({ index }: { index: number }): ReactNode {
   );
 }
 
-function RareRows({ index, designators }: { index: number; designators: string[] }): ReactNode {
+function AdvancedRows({ index, designators }: { index: number; designators: string[] }): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<AirfieldFormValues>();
   const endErrors = useFormState({ control }).errors.runways?.[index]?.ends;
@@ -122,7 +122,7 @@ export function StripCard({ index, onRemove }: { index: number; onRemove(): void
             title={t('airfields.runways.endClosed', { designator: end })}
           />
         ))}
-        {designators.length > 0 && <RareRows index={index} designators={designators} />}
+        {designators.length > 0 && <AdvancedRows index={index} designators={designators} />}
       </ListCard>
     </Section>
   );

@@ -15,8 +15,7 @@ import {
 import { useAirfield, useGuideSyncQuery } from '../../../state/airfields/guide';
 import { formatAccessCode } from '../../../utils/airfields/accessCodes';
 import { getShortName } from '../../../utils/airfields/names';
-import { formatDate } from '../../../utils/time/plainDates';
-import { getUkDate } from '../../../utils/time/ukTime';
+import { formatUkDate } from '../../../utils/time/dayLabels';
 
 const STATUS_TONES = { requested: 'warning', approved: 'success', revoked: 'danger' } as const;
 
@@ -27,7 +26,7 @@ function RequestRow({ request }: { request: PilotAccessRequest }): ReactNode {
   return (
     <ListRow
       title={airfield ? getShortName(airfield) : formatAccessCode(request.accessCode)}
-      caption={t('airfields.access.askedOn', { date: formatDate(getUkDate(request.createdAt)) })}
+      caption={t('airfields.access.askedOn', { date: formatUkDate(request.createdAt) })}
       trailing={
         <Badge
           tone={STATUS_TONES[request.status]}

@@ -22,17 +22,17 @@ export function OverheadJoinScreen({ route }: ScreenProps<'OverheadJoin'>): Reac
   const { t } = useTranslation();
   const airfield = useAirfield(route.params.airfieldId);
   const [runwayIndex, setRunwayIndex] = useState(route.params.runwayIndex);
-  const [chosenDirection, setChosenDirection] = useState<CircuitDirection>();
+  const [selectedDirection, setSelectedDirection] = useState<CircuitDirection>();
   const runways = airfield?.runways ?? [];
   const strip = orientStrip(runways, runwayIndex);
   if (!airfield || !strip) return <UnavailableAirfieldScreen />;
 
   const [runway] = strip;
-  const procedure = getJoinProcedure(airfield, runway, chosenDirection);
+  const procedure = getJoinProcedure(airfield, runway, selectedDirection);
 
   function selectRunway(selected: Runway): void {
     setRunwayIndex(runways.indexOf(selected));
-    setChosenDirection(undefined);
+    setSelectedDirection(undefined);
   }
 
   return (
@@ -43,7 +43,7 @@ export function OverheadJoinScreen({ route }: ScreenProps<'OverheadJoin'>): Reac
         <SegmentedControl
           options={DIRECTIONS.map((value) => ({ value, label: t(`airfields.circuit.${value}`) }))}
           value={procedure.direction}
-          onChange={setChosenDirection}
+          onChange={setSelectedDirection}
         />
       )}
       <Card gap={0} style={styles.card}>

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AirfieldCard } from './AirfieldCard';
-import { FilterChips, NoMatchesCard } from './FilterChips';
+import { FilterChips } from './FilterChips';
 import { LocateButton } from './LocateButton';
 import { MapPointSheet } from './MapPointSheet';
+import { NoMatchesCard } from './NoMatchesCard';
 import { SearchButton } from './SearchButton';
 import { useMapFocus } from './useMapFocus';
 import { IconButton } from '../../../components/IconButton';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionTile } from './ActionTile';
 import { useAirfieldLinks } from './useAirfieldLinks';
+import { ActionTile } from '../../../components/ActionTile';
 import { Row } from '../../../components/layout';
 import { callPhone } from '../../../components/links';
 import type { Airfield } from '../../../utils/airfields/types';
@@ -46,7 +46,7 @@ export function ActionsSection({ airfield }: { airfield: Airfield }): ReactNode 
       {phone ? (
         <ActionTile
           icon="phone-outline"
-          label={t('airfields.actions.call')}
+          label={t('common.call')}
           onPress={() => callPhone(phone)}
         />
       ) : null}

@@ -12,7 +12,7 @@ export function DaylightSection({ airfield }: { airfield: Airfield }): ReactNode
   const { t } = useTranslation();
   const { sunrise, sunset, nightStart } = formatSunTimes(airfield, useToday());
   return (
-    <Section title={t('airfields.daylight.title')} detail={t('airfields.daylight.zone')}>
+    <Section title={t('airfields.daylight.title')} detail={t('common.ukTime')}>
       <Card>
         <StatRow>
           <Stat label={t('airfields.daylight.sunrise')} value={sunrise} />

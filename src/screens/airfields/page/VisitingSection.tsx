@@ -8,7 +8,7 @@ import { Figure } from '../../../components/Stat';
 import type { Airfield } from '../../../utils/airfields/types';
 import { formatCompactGbp } from '../../../utils/format/money';
 
-function PprRow({ airfield: { isPprRequired, pprNotes } }: { airfield: Airfield }): ReactNode {
+function PprRuleRow({ airfield: { isPprRequired, pprNotes } }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();
   const rule = t(
     isPprRequired ? 'airfields.visiting.pprRequired' : 'airfields.visiting.pprNotRequired',
@@ -23,7 +23,7 @@ function PprRow({ airfield: { isPprRequired, pprNotes } }: { airfield: Airfield 
   );
 }
 
-export function LandingFeeRow({
+function LandingFeeRow({
   airfield: { landingFeeGbp, feeNotes },
 }: {
   airfield: Airfield;
@@ -58,7 +58,7 @@ export function VisitingSection({ airfield }: { airfield: Airfield }): ReactNode
   return (
     <Section title={t('airfields.visiting.title')}>
       <ListCard>
-        {hasPprRule && <PprRow airfield={airfield} />}
+        {hasPprRule && <PprRuleRow airfield={airfield} />}
         {hasFee && <LandingFeeRow airfield={airfield} />}
         {openingHours ? (
           <ListRow

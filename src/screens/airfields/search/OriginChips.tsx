@@ -1,13 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import type { SearchOrigin } from './useSearchOrigin';
 import { Chip, ChipRow } from '../../../components/Chip';
-import { EmptyState } from '../../../components/EmptyState';
-import { ScrollContent } from '../../../components/Screen';
 import { useHomeAirfield } from '../../../state/airfields/myAirfields';
-import { useCurrentPosition } from '../../../state/location/currentPosition';
 import { getShortName } from '../../../utils/airfields/names';
 import type { Airfield } from '../../../utils/airfields/types';
 import { AirfieldSheet } from '../AirfieldSheet';
@@ -18,7 +14,7 @@ export function OriginChips({ origin }: { origin: SearchOrigin }): ReactNode {
   const home = useHomeAirfield();
   const requestPosition = usePositionRequest();
   const [initialChoice] = useState(origin.choice);
-  const [isPicking, setIsPicking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const otherAirfield = origin.airfield === home ? undefined : origin.airfield;
 
   function selectAirfield({ id }: Airfield): void {
@@ -53,7 +49,7 @@ export function OriginChips({ origin }: { origin: SearchOrigin }): ReactNode {
           trailingIcon="chevron-down"
           label={otherAirfield ? getShortName(otherAirfield) : t('airfields.origin.airfield')}
           isSelected={otherAirfield !== undefined}
-          onPress={() => setIsPicking(true)}
+          onPress={() => setIsSheetOpen(true)}
         />
         <Chip
           icon="crosshairs-gps"
@@ -62,35 +58,13 @@ export function OriginChips({ origin }: { origin: SearchOrigin }): ReactNode {
           onPress={selectGps}
         />
       </ChipRow>
-      {isPicking && (
+      {isSheetOpen && (
         <AirfieldSheet
           title={t('airfields.origin.title')}
           onSelect={selectAirfield}
-          onClose={() => setIsPicking(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>
-  );
-}
-
-/** Fills a search tab while `origin` has no position. */
-export function OriginPrompt({ origin }: { origin: SearchOrigin }): ReactNode {
-  const { t } = useTranslation();
-  const { isDenied } = useCurrentPosition();
-  const requestPosition = usePositionRequest();
-  return (
-    <ScrollContent>
-      <OriginChips origin={origin} />
-      <EmptyState
-        icon="crosshairs-gps"
-        title={t('airfields.origin.title')}
-        message={t(isDenied ? 'airfields.origin.deniedMessage' : 'airfields.origin.message')}
-        action={
-          isDenied
-            ? { label: t('common.openSettings'), onPress: () => Linking.openSettings() }
-            : { label: t('airfields.position.use'), onPress: requestPosition }
-        }
-      />
-    </ScrollContent>
   );
 }

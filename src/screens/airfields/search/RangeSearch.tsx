@@ -1,7 +1,8 @@
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OriginChips, OriginPrompt } from './OriginChips';
+import { OriginChips } from './OriginChips';
+import { OriginPrompt } from './OriginPrompt';
 import { RangeSlider } from './RangeSlider';
 import type { SearchOrigin } from './useSearchOrigin';
 import { EmptyState } from '../../../components/EmptyState';

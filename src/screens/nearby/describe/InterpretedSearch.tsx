@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { MatchList } from './MatchList';
 import { Chip } from '../../../components/Chip';
-import { Column, Row } from '../../../components/layout';
+import { ChipGrid } from '../../../components/ChipGrid';
+import { Column } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { SCREEN_MARGIN } from '../../../components/theme/metrics';
 import { useUnits } from '../../../state/preferences';
 import type { Schemas } from '../../../utils/api/types';
 import { listFilterChips } from '../../../utils/nearby/searchFilters';
-import { OriginPrompt } from '../../airfields/search/OriginChips';
+import { OriginPrompt } from '../../airfields/search/OriginPrompt';
 import type { SearchOrigin } from '../../airfields/search/useSearchOrigin';
 
 interface InterpretedSearchProps {
@@ -33,7 +34,7 @@ export function InterpretedSearch({
   return (
     <>
       <Column style={styles.filters}>
-        <Row isWrapping gap={0} style={{ columnGap: 8 }}>
+        <ChipGrid>
           {chips.map(({ label, remainingFilters }) => (
             <Chip
               key={label}
@@ -43,7 +44,7 @@ export function InterpretedSearch({
               onPress={() => (chips.length > 1 ? setFilters(remainingFilters) : onClear())}
             />
           ))}
-        </Row>
+        </ChipGrid>
         {ignoredText !== '' && (
           <Text variant="caption" color="warning" numberOfLines={2} style={styles.ignored}>
             {t('nearby.describe.ignored', { words: ignoredText })}

@@ -17,7 +17,8 @@ import type { Airfield } from '../../../utils/airfields/types';
 import type { Schemas } from '../../../utils/api/types';
 import type { Coordinates } from '../../../utils/geo/coordinates';
 import { AirfieldRow } from '../../airfields/AirfieldRow';
-import { OriginChips, OriginPrompt } from '../../airfields/search/OriginChips';
+import { OriginChips } from '../../airfields/search/OriginChips';
+import { OriginPrompt } from '../../airfields/search/OriginPrompt';
 import type { SearchOrigin } from '../../airfields/search/useSearchOrigin';
 
 const AIRFIELD_COUNT = 20;

@@ -64,7 +64,7 @@ export function VenueRow({ airfield, venue, isCompact }: VenueRowProps): ReactNo
           {phone && (
             <ListRow
               icon="phone-outline"
-              title={t('nearby.food.call', { phone })}
+              title={t('common.callNamed', { name: phone })}
               onPress={() => callPhone(phone)}
             />
           )}

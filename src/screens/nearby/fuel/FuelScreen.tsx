@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { RoadFuelList } from './RoadFuelList';
 import { SummaryCard } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
-import { QueryContent } from '../../../components/QueryContent';
+import { QueryContent, QueryError } from '../../../components/QueryContent';
 import { SampleDataLabel } from '../../../components/SampleDataLabel';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useAirfield } from '../../../state/airfields/guide';
 import { useFuelPricesQuery } from '../../../state/nearby/places';
 import { getShortName } from '../../../utils/airfields/names';
-import { describeError, isConnectionError } from '../../../utils/api/errors';
+import { isConnectionError } from '../../../utils/api/errors';
 import { joinDetails } from '../../../utils/format/text';
 import { UnavailableAirfieldScreen } from '../../airfields/UnavailableAirfieldScreen';
 import type { ScreenProps } from '../../navigation/types';
@@ -35,16 +34,10 @@ export function FuelScreen({ route }: ScreenProps<'Fuel'>): ReactNode {
         <Text variant="subtitle">{aviationFuels || t('nearby.fuel.noAviation')}</Text>
       </SummaryCard>
       {query.error && !hasOfflineData ? (
-        <EmptyState
+        <QueryError
+          query={query}
           icon="gas-station-off-outline"
           title={t('nearby.fuel.unavailableTitle')}
-          message={describeError(query.error)}
-          action={{
-            label: t('common.retry'),
-            variant: 'surface',
-            onPress: query.refetch,
-            isBusy: query.isFetching,
-          }}
         />
       ) : (
         <QueryContent query={query}>

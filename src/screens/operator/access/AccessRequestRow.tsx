@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { requestConfirmation } from '../../../components/confirmation';
+import { runDestructiveAction } from '../../../components/destructiveActions';
 import { Column, Row } from '../../../components/layout';
 import { LinkButton } from '../../../components/LinkButton';
 import { ListRow } from '../../../components/ListRow';
@@ -15,8 +15,7 @@ import {
   type OperatorAccessRequest,
   useDecideAccessMutation,
 } from '../../../state/operator/privateAccess';
-import { formatDate } from '../../../utils/time/plainDates';
-import { getUkDate } from '../../../utils/time/ukTime';
+import { formatUkDate } from '../../../utils/time/dayLabels';
 
 export function AccessRequestRow({ request }: { request: OperatorAccessRequest }): ReactNode {
   const { t } = useTranslation();
@@ -33,14 +32,14 @@ export function AccessRequestRow({ request }: { request: OperatorAccessRequest }
       .then(() => showToast(t(`operator.access.decided.${status}`, { name })), showErrorToast);
   }
 
-  async function confirmRevocation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function revokeAccess(): Promise<void> {
+    return runDestructiveAction({
+      label: t('operator.access.revoke'),
       title: t('operator.access.revokeTitle', { name }),
       message: t('operator.access.revokeMessage'),
-      confirmLabel: t('operator.access.revoke'),
-      isDestructive: true,
+      doneMessage: t('operator.access.decided.revoked', { name }),
+      sendRequest: () => decision.mutateAsync('revoked'),
     });
-    if (isConfirmed) decideAccess('revoked');
   }
 
   if (request.status !== 'requested') {
@@ -52,7 +51,7 @@ export function AccessRequestRow({ request }: { request: OperatorAccessRequest }
           <LinkButton
             label={t(`operator.access.${action}`)}
             accessibilityLabel={t(`operator.access.${action}Named`, { name })}
-            onPress={action === 'revoke' ? confirmRevocation : () => decideAccess('approved')}
+            onPress={action === 'revoke' ? revokeAccess : () => decideAccess('approved')}
           />
         }
       />
@@ -62,9 +61,7 @@ export function AccessRequestRow({ request }: { request: OperatorAccessRequest }
     <>
       <ListRow
         {...pilot}
-        trailing={
-          <Text variant="caption">{formatDate(getUkDate(request.createdAt), 'dayMonth')}</Text>
-        }
+        trailing={<Text variant="caption">{formatUkDate(request.createdAt, 'dayMonth')}</Text>}
       />
       <Column style={styles.decision}>
         {request.message !== '' && <Text>{request.message}</Text>}

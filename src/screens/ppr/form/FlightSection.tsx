@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../../components/Card';
 import { Chip, ChipRow } from '../../../components/Chip';
+import { AircraftTypeField, RegistrationField } from '../../../components/forms/aircraftFields';
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { PickerField } from '../../../components/forms/PickerField';
 import { StepperRow } from '../../../components/forms/StepperRow';
-import { TextField } from '../../../components/forms/TextField';
 import { Section } from '../../../components/Section';
 import { useAirfieldFinder } from '../../../state/logbook/airfieldFinder';
 import { useFlyableAircraft } from '../../../state/ppr/formDefaults';
-import { type Aircraft, MAX_TEXT_LENGTHS } from '../../../utils/logbook/records';
+import type { Aircraft } from '../../../utils/logbook/records';
 import { getRouteEndName } from '../../../utils/logbook/routeEnds';
 import { MAX_PERSONS_ON_BOARD, type MovementFormValues } from '../../../utils/ppr/formSchemas';
 import { RouteEndSheet } from '../../flightForm/RouteEndSheet';
@@ -87,24 +87,11 @@ export function FlightSection({ placeName, hasFleetChips = true }: FlightSection
       {hasFleetChips && <FleetChips />}
       <ListCard>
         <FieldRow>
-          <TextField
-            isFigure
-            control={control}
-            name="registration"
-            label={t('ppr.fields.registration')}
-            placeholder="G-ABCD"
-            autoCapitalize="characters"
-            autoCorrect={false}
-            maxLength={MAX_TEXT_LENGTHS.registration}
-          />
-          <TextField
-            isFigure
+          <RegistrationField control={control} name="registration" />
+          <AircraftTypeField
             control={control}
             name="aircraftType"
-            label={t('ppr.fields.aircraftType')}
-            placeholder={t('ppr.fields.optional')}
-            autoCorrect={false}
-            maxLength={MAX_TEXT_LENGTHS.aircraftType}
+            placeholder={t('common.optional')}
           />
         </FieldRow>
         <PlaceField name={placeName} />

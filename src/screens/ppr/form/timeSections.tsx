@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../../components/Card';
 import { Chip, ChipRow } from '../../../components/Chip';
-import { DateChips } from '../../../components/forms/DateChips';
+import { UpcomingDateChips } from '../../../components/forms/DateChips';
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { DurationField, TimeField } from '../../../components/forms/figureFields';
 import { StepperRow } from '../../../components/forms/StepperRow';
@@ -30,16 +30,12 @@ export function VisitTimesSection(): ReactNode {
   const { field: nightCount } = useController({ control, name: 'nightCount', rules });
   const departureDate = formatDate(addDays(date.value, nightCount.value), 'weekdayDayMonth');
   return (
-    <Section title={t('ppr.fields.when')} detail={t('ppr.ukTime')}>
-      <DateChips
-        shortcuts={[
-          { value: today, label: t('common.today') },
-          { value: addDays(today, 1), label: t('common.tomorrow') },
-        ]}
+    <Section title={t('common.when')} detail={t('common.ukTime')}>
+      <UpcomingDateChips
+        today={today}
+        maxDaysAhead={MAX_DAYS_AHEAD}
         value={date.value}
         onChange={date.onChange}
-        minDate={today}
-        maxDate={addDays(today, MAX_DAYS_AHEAD)}
       />
       <ListCard>
         <FieldRow>
@@ -48,7 +44,7 @@ export function VisitTimesSection(): ReactNode {
             control={control}
             name="departureTime"
             label={t('ppr.fields.depart')}
-            placeholder={t('ppr.fields.optional')}
+            placeholder={t('common.optional')}
           />
         </FieldRow>
         <StepperRow
@@ -73,7 +69,7 @@ export function DepartureTimeSection(): ReactNode {
   const { control } = useFormContext<MovementFormValues>();
   const { field: departureTime } = useController({ control, name: 'departureTime' });
   return (
-    <Section title={t('ppr.fields.when')} detail={t('ppr.ukTime')}>
+    <Section title={t('common.when')} detail={t('common.ukTime')}>
       <ChipRow>
         {DEPARTURE_DELAYS_MINUTES.map((count) => (
           <Chip

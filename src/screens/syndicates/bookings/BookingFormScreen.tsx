@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { OtherBookings } from './OtherBookings';
 import { PeriodFields } from './PeriodFields';
 import { ListCard } from '../../../components/Card';
+import { DestructiveButton } from '../../../components/destructiveActions';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { TextField } from '../../../components/forms/TextField';
@@ -28,7 +29,6 @@ import {
 import { formatPeriod, getPersonName } from '../../../utils/syndicates/labels';
 import type { Booking } from '../../../utils/syndicates/types';
 import type { ScreenProps } from '../../navigation/types';
-import { DestructiveButton } from '../destructiveActions';
 
 export function BookingFormScreen({ route }: ScreenProps<'BookingForm'>): ReactNode {
   const { t } = useTranslation();

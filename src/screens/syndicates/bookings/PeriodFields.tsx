@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../../components/Card';
 import { Chip, ChipRow } from '../../../components/Chip';
-import { DateField } from '../../../components/forms/DateField';
-import { FieldRow } from '../../../components/forms/FieldRow';
-import { TimeField } from '../../../components/forms/figureFields';
+import { DateTimeFields } from '../../../components/forms/DateTimeFields';
 import { Section } from '../../../components/Section';
 import { useToday } from '../../../state/clock';
 import {
@@ -40,9 +38,9 @@ export function PeriodFields({ form, values }: PeriodFieldsProps): ReactNode {
     form.clearErrors();
   }
 
-  function moveStartDate(startDate: string): void {
+  /** The booking keeps its length when its start moves. */
+  function moveEndDate(startDate: string): void {
     updateValue('endDate', addDays(values.endDate, countDaysBetween(values.startDate, startDate)));
-    updateValue('startDate', startDate);
   }
 
   function selectDuration(hours: number): void {
@@ -53,32 +51,27 @@ export function PeriodFields({ form, values }: PeriodFieldsProps): ReactNode {
   }
 
   return (
-    <Section title={t('syndicates.bookings.when')} detail={t('syndicates.bookings.zone')}>
+    <Section title={t('common.when')} detail={t('common.ukTime')}>
       <ListCard>
-        <FieldRow>
-          <DateField
-            label={t('syndicates.bookings.startDate')}
-            value={values.startDate}
-            minDate={today}
-            maxDate={addDays(today, MAX_DAYS_AHEAD)}
-            onChange={moveStartDate}
-          />
-          <TimeField
-            control={control}
-            name="startTime"
-            label={t('syndicates.bookings.startTime')}
-            onChangeText={() => form.clearErrors('endTime')}
-          />
-        </FieldRow>
-        <FieldRow>
-          <DateField
-            label={t('syndicates.bookings.endDate')}
-            value={values.endDate}
-            minDate={values.startDate}
-            onChange={(endDate) => updateValue('endDate', endDate)}
-          />
-          <TimeField control={control} name="endTime" label={t('syndicates.bookings.endTime')} />
-        </FieldRow>
+        <DateTimeFields
+          control={control}
+          date={{ name: 'startDate', label: t('syndicates.bookings.startDate') }}
+          time={{
+            name: 'startTime',
+            label: t('syndicates.bookings.startTime'),
+            onChangeText: () => form.clearErrors('endTime'),
+          }}
+          minDate={today}
+          maxDate={addDays(today, MAX_DAYS_AHEAD)}
+          onDateChange={moveEndDate}
+        />
+        <DateTimeFields
+          control={control}
+          date={{ name: 'endDate', label: t('syndicates.bookings.endDate') }}
+          time={{ name: 'endTime', label: t('syndicates.bookings.endTime') }}
+          minDate={values.startDate}
+          onDateChange={() => form.clearErrors()}
+        />
       </ListCard>
       <ChipRow>
         {DURATIONS_HOURS.map((hours) => (

@@ -5,6 +5,7 @@ import { AmountDueRow } from './chargeRows';
 import { CorrectionsSection, EntriesSection } from './flightSections';
 import { Banner } from '../../../components/Banner';
 import { ListCard, SummaryCard } from '../../../components/Card';
+import { DestructiveButton } from '../../../components/destructiveActions';
 import { IconButton } from '../../../components/IconButton';
 import { Column } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
@@ -21,7 +22,6 @@ import { computeMeterHours, formatMeterHours } from '../../../utils/syndicates/m
 import type { Syndicate, SyndicateFlight } from '../../../utils/syndicates/types';
 import { formatDate } from '../../../utils/time/plainDates';
 import type { ScreenProps } from '../../navigation/types';
-import { DestructiveButton } from '../destructiveActions';
 import { MissingSyndicate } from '../MissingSyndicate';
 
 interface FlightDetailsProps {

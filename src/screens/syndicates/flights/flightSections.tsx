@@ -9,8 +9,7 @@ import { useLinkedEntries } from '../../../state/syndicates/charges';
 import { useChargeSyncQuery } from '../../../state/syndicates/syndicateSync';
 import type { Schemas } from '../../../utils/api/types';
 import { describeChange, getPersonName } from '../../../utils/syndicates/labels';
-import { formatDate } from '../../../utils/time/plainDates';
-import { getUkDate } from '../../../utils/time/ukTime';
+import { formatUkDate } from '../../../utils/time/dayLabels';
 import { FlightRow } from '../../logbook/FlightRow';
 
 export function EntriesSection({ chargeId }: { chargeId: string }): ReactNode {
@@ -43,7 +42,7 @@ export function CorrectionsSection({
             icon="history"
             title={getPersonName(author)}
             caption={changes.map(describeChange).join('\n')}
-            trailing={<Text variant="caption">{formatDate(getUkDate(createdAt), 'dayMonth')}</Text>}
+            trailing={<Text variant="caption">{formatUkDate(createdAt, 'dayMonth')}</Text>}
           />
         ))}
       </ListCard>

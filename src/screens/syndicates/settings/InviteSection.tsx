@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { runDestructiveAction } from '../../../components/destructiveActions';
 import { InviteCodeCard } from '../../../components/invites/InviteCodeCard';
 import { Section } from '../../../components/Section';
 import { showErrorToast } from '../../../components/toast';
 import { useInviteCodeMutation } from '../../../state/syndicates/syndicates';
 import type { Syndicate } from '../../../utils/syndicates/types';
-import { runDestructiveAction } from '../destructiveActions';
 
 export function InviteSection({ syndicate }: { syndicate: Syndicate }): ReactNode {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { Badge } from '../../../components/Badge';
 import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
+import { runDestructiveAction } from '../../../components/destructiveActions';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
@@ -15,7 +16,6 @@ import {
 } from '../../../state/syndicates/syndicates';
 import { getPersonName } from '../../../utils/syndicates/labels';
 import type { Syndicate, SyndicateMember } from '../../../utils/syndicates/types';
-import { runDestructiveAction } from '../destructiveActions';
 
 interface RoleSwitchProps {
   syndicateId: string;

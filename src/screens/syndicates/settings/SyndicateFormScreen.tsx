@@ -20,15 +20,13 @@ import {
 } from '../../../utils/syndicates/settingsForm';
 import type { Syndicate } from '../../../utils/syndicates/types';
 import type { ScreenProps } from '../../navigation/types';
-import { openSyndicateFromModal } from '../openFromModal';
+import { useOpenInPlansTab } from '../../plans/useOpenInPlansTab';
 
 const formSchema = settingsSchema.safeExtend({ userName: userNameSchema });
 
-export function SyndicateFormScreen({
-  navigation,
-  route,
-}: ScreenProps<'SyndicateForm'>): ReactNode {
+export function SyndicateFormScreen({ route }: ScreenProps<'SyndicateForm'>): ReactNode {
   const { t } = useTranslation();
+  const openInPlansTab = useOpenInPlansTab();
   const existing = route.params?.syndicate;
   const profileName = useProfile()?.name ?? '';
   const [id] = useState(() => existing?.id ?? randomUUID());
@@ -41,7 +39,11 @@ export function SyndicateFormScreen({
 
   function closeForm({ name }: Syndicate): void {
     showToast(t('syndicates.form.saved', { name }));
-    leaveForm(existing ? undefined : () => openSyndicateFromModal(navigation, id));
+    leaveForm(
+      existing
+        ? undefined
+        : () => openInPlansTab({ screen: 'Syndicate', params: { syndicateId: id } }),
+    );
   }
 
   return (

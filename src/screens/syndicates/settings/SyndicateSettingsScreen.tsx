@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { InviteSection } from './InviteSection';
 import { MembersSection } from './MembersSection';
 import { ListCard } from '../../../components/Card';
+import { DestructiveButton } from '../../../components/destructiveActions';
 import { ListRow } from '../../../components/ListRow';
 import { StaleDataBanner } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
@@ -20,7 +21,6 @@ import { describeHours, describeRate } from '../../../utils/syndicates/labels';
 import type { Syndicate } from '../../../utils/syndicates/types';
 import { formatDate } from '../../../utils/time/plainDates';
 import type { ScreenProps } from '../../navigation/types';
-import { DestructiveButton } from '../destructiveActions';
 import { MissingSyndicate } from '../MissingSyndicate';
 
 function AircraftFacts({ syndicate }: { syndicate: Syndicate }): ReactNode {

@@ -3,14 +3,17 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../../components/Card';
+import {
+  AircraftClassField,
+  AircraftTypeField,
+  RegistrationField,
+} from '../../../components/forms/aircraftFields';
+import { SelectField } from '../../../components/forms/choiceFields';
 import { DateField } from '../../../components/forms/DateField';
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { MoneyField, NumberField } from '../../../components/forms/figureFields';
-import { SelectRow } from '../../../components/forms/SelectRow';
-import { TextField } from '../../../components/forms/TextField';
 import { Section } from '../../../components/Section';
 import type { Schemas } from '../../../utils/api/types';
-import { AIRCRAFT_CLASSES, MAX_TEXT_LENGTHS } from '../../../utils/logbook/records';
 import { METER_KINDS, type SettingsFormValues } from '../../../utils/syndicates/settingsForm';
 
 type WithUserName<Values> = Values & { userName: string };
@@ -25,36 +28,14 @@ interface SectionProps {
 
 export function AircraftFields({ control }: SectionProps): ReactNode {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'aircraftClass' }).field;
-  const inputProps = { control, isFigure: true, autoCorrect: false };
   return (
     <Section title={t('flightForm.aircraft')}>
       <ListCard>
         <FieldRow>
-          <TextField
-            {...inputProps}
-            name="registration"
-            label={t('aircraft.registration')}
-            placeholder="G-ABCD"
-            autoCapitalize="characters"
-          />
-          <TextField
-            {...inputProps}
-            name="aircraftType"
-            label={t('aircraft.type')}
-            placeholder="PA-28"
-            maxLength={MAX_TEXT_LENGTHS.aircraftType}
-          />
+          <RegistrationField control={control} name="registration" />
+          <AircraftTypeField control={control} name="aircraftType" />
         </FieldRow>
-        <SelectRow
-          title={t('aircraft.class')}
-          options={AIRCRAFT_CLASSES.map((name) => ({
-            value: name,
-            label: t(`aircraft.classes.${name}`),
-          }))}
-          value={value}
-          onChange={onChange}
-        />
+        <AircraftClassField control={control} name="aircraftClass" />
       </ListCard>
     </Section>
   );
@@ -62,7 +43,6 @@ export function AircraftFields({ control }: SectionProps): ReactNode {
 
 export function RateFields({ control }: SectionProps): ReactNode {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'meterKind' }).field;
   return (
     <Section title={t('syndicates.form.rates')} detail={t('syndicates.form.rateDetail')}>
       <ListCard>
@@ -77,17 +57,17 @@ export function RateFields({ control }: SectionProps): ReactNode {
             control={control}
             name="fuelPricePerLitreGbp"
             label={t('syndicates.form.fuelPrice')}
-            placeholder={t('syndicates.form.optional')}
+            placeholder={t('common.optional')}
           />
         </FieldRow>
-        <SelectRow
+        <SelectField
+          control={control}
+          name="meterKind"
           title={t('aircraft.rateBasis')}
           options={METER_KINDS.map((kind) => ({
             value: kind,
             label: t(`syndicates.meters.${kind}`),
           }))}
-          value={value}
-          onChange={onChange}
         />
       </ListCard>
     </Section>
@@ -98,7 +78,7 @@ export function HoursFields({ control }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const meterKind = useWatch({ control, name: 'meterKind' });
   const { value, onChange } = useController({ control, name: 'checkDueDate' }).field;
-  const optionalProps = { control, placeholder: t('syndicates.form.optional') };
+  const optionalProps = { control, placeholder: t('common.optional') };
   return (
     <>
       <Section title={t('syndicates.form.opening')} detail={t('syndicates.form.openingDetail')}>

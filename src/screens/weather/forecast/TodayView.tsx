@@ -17,10 +17,10 @@ import type { WeatherViewProps } from '../viewProps';
 /** The daylight hours of today or tomorrow. After sunset, only tomorrow remains. */
 export function TodayView({ airfield, snapshot, nowMs }: WeatherViewProps): ReactNode {
   const { t } = useTranslation();
-  const [chosenDate, setChosenDate] = useState<string>();
+  const [requestedDate, setRequestedDate] = useState<string>();
   const { forecast } = snapshot;
   const days = groupRemainingDays(forecast?.hours ?? [], nowMs);
-  const day = days.find(([date]) => date === chosenDate) ?? days[0];
+  const day = days.find(([date]) => date === requestedDate) ?? days[0];
   if (!forecast || !day) return <NoForecast airfieldId={airfield.id} />;
 
   const [selectedDate, hours] = day;
@@ -32,7 +32,7 @@ export function TodayView({ airfield, snapshot, nowMs }: WeatherViewProps): Reac
             key={date}
             label={formatDate(date, 'weekdayDayMonth')}
             isSelected={date === selectedDate}
-            onPress={() => setChosenDate(date)}
+            onPress={() => setRequestedDate(date)}
           />
         ))}
       </ChipRow>

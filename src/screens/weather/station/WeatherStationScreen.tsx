@@ -5,10 +5,11 @@ import { StationSettings } from './StationSettings';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { requestConfirmation } from '../../../components/confirmation';
+import { DestructiveButton } from '../../../components/destructiveActions';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
-import { showErrorToast, showToast } from '../../../components/toast';
+import { showErrorToast } from '../../../components/toast';
 import { useNowMs } from '../../../state/clock';
 import {
   useDisconnectStationMutation,
@@ -21,26 +22,14 @@ import { StationCard } from '../now/StationCard';
 function DisconnectButton({ airfieldId }: { airfieldId: string }): ReactNode {
   const { t } = useTranslation();
   const disconnection = useDisconnectStationMutation(airfieldId);
-
-  async function confirmDisconnection(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('weather.station.disconnectTitle'),
-      message: t('weather.station.disconnectMessage'),
-      confirmLabel: t('weather.station.disconnect'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    disconnection
-      .mutateAsync()
-      .then(() => showToast(t('weather.station.disconnected')), showErrorToast);
-  }
-
   return (
-    <Button
-      variant="destructive"
+    <DestructiveButton
       label={t('weather.station.disconnect')}
+      title={t('weather.station.disconnectTitle')}
+      message={t('weather.station.disconnectMessage')}
+      doneMessage={t('weather.station.disconnected')}
       isBusy={disconnection.isPending}
-      onPress={confirmDisconnection}
+      sendRequest={disconnection.mutateAsync}
     />
   );
 }

@@ -41,7 +41,6 @@ export const airfieldEditing = {
     webcamUrl: 'Webcam',
   },
   placeholders: {
-    optional: 'Optional',
     name: 'As pilots know it',
     town: 'Town, county',
     circuitNotes: 'Gliding, parachuting, other ways to join',

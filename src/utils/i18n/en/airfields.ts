@@ -73,7 +73,7 @@ export const airfields = {
     unavailableTitle: 'Airfield not available',
     unavailableMessage: 'It has left the guide, or it’s private and you don’t have access.',
   },
-  actions: { nearby: 'Nearby', call: 'Call' },
+  actions: { nearby: 'Nearby' },
   notices: {
     source: 'From the airfield',
     until: 'until {{end}}',
@@ -189,7 +189,6 @@ export const airfields = {
   },
   daylight: {
     title: 'Daylight today',
-    zone: 'UK time',
     sunrise: 'Sunrise',
     sunset: 'Sunset',
     nightStart: 'Night from',

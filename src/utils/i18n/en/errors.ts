@@ -1,14 +1,11 @@
 import { airfieldEditingErrors } from './airfieldEditing';
 import { airfieldsErrors } from './airfields';
 import { contributionsErrors } from './contributions';
-import { eventsErrors } from './events';
 import { flyOutsErrors } from './flyOuts';
 import { invitesErrors } from './invites';
 import { nearbyErrors } from './nearby';
-import { positionsErrors } from './positions';
 import { pprErrors } from './ppr';
 import { syndicatesErrors } from './syndicates';
-import { weatherErrors } from './weather';
 
 /** Wording for each API error code. */
 export const errors = {
@@ -29,12 +26,9 @@ export const errors = {
   ...airfieldsErrors,
   ...airfieldEditingErrors,
   ...contributionsErrors,
-  ...eventsErrors,
   ...flyOutsErrors,
   ...invitesErrors,
   ...nearbyErrors,
-  ...positionsErrors,
   ...pprErrors,
   ...syndicatesErrors,
-  ...weatherErrors,
 };

@@ -7,7 +7,6 @@ export const events = {
   dayCount: '{{count}} days',
   inDays: 'In {{count}} days',
   onNow: 'On now',
-  ukTime: 'UK time',
   ukZone: 'UK',
   starts: 'Starts',
   ends: 'Ends',
@@ -37,7 +36,6 @@ export const events = {
     nameRequired: 'Give it a name',
     airfield: 'Airfield',
     airfieldRequired: 'Say where it is',
-    when: 'When',
     startTime: 'Start time',
     endTime: 'End time',
     tooLong: 'A fly-in can last up to {{count}} days',
@@ -45,5 +43,3 @@ export const events = {
     descriptionPlaceholder: 'Who it’s for, landing fees, food, slots',
   },
 };
-
-export const eventsErrors = {};

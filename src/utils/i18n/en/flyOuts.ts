@@ -9,7 +9,6 @@ export const flyOuts = {
   title: 'Fly-Outs',
   flyOut: 'Fly-Out',
   flyOutTo: 'Fly-Out to {{name}}',
-  comingUp: 'Coming up',
   pilots: 'Pilots',
   pilotCount_one: '{{count}} pilot',
   pilotCount_other: '{{count}} pilots',

@@ -22,7 +22,6 @@ export const nearby = {
       '24/7': 'Always open',
     },
     nearest: { cafe: 'Nearest café', pub: 'Pub', restaurant: 'Restaurant' },
-    call: 'Call {{phone}}',
     showAll: '{{count}} places within 3 miles',
     emptyTitle: 'Bring sandwiches',
     emptyMessage: 'We know of no café, pub or restaurant within 3 miles of {{name}}.',

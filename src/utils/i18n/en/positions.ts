@@ -35,5 +35,3 @@ export const positions = {
   onGround: 'On ground',
   footnote: 'GPS altitude, ground speed and direct ETA in UK time. Not for collision avoidance.',
 };
-
-export const positionsErrors = {};

@@ -1,7 +1,5 @@
 export const ppr = {
   titles: { ppr: 'Request PPR', bookOut: 'Book out' },
-  ukTime: 'UK local time',
-  call: 'Call {{name}}',
   quotedMessage: '“{{message}}”',
   states: {
     pending: 'Pending',
@@ -22,16 +20,13 @@ export const ppr = {
     landed: 'Landed',
   },
   fields: {
-    when: 'When',
     arrive: 'Arrive',
     depart: 'Depart',
-    optional: 'Optional',
     nights: 'Nights',
     sameDay: 'Day trip',
     leavingOn: 'Leaving {{date}}',
     flight: 'Flight',
     aircraft: 'Aircraft',
-    registration: 'Registration',
     aircraftType: 'Type',
     origin: 'From',
     destination: 'To',
@@ -137,7 +132,6 @@ export const ppr = {
     waitingMessage: 'You don’t have permission yet. We’ll email you their answer.',
     noPermission: 'You don’t have permission to land for this flight.',
     airfield: 'Airfield',
-    call: 'Call',
     requestAgain: 'Request again',
     cancel: 'Cancel PPR',
     cancelTitle: 'Cancel this PPR?',

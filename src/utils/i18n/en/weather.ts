@@ -2,12 +2,6 @@ export const weather = {
   action: 'Weather',
   title: '{{name}} weather',
   views: { now: 'Now', today: 'Today', week: '7 days' },
-  age: {
-    now: 'just now',
-    minutes: '{{count}} min ago',
-    hours: '{{count}} h ago',
-    days: '{{count}} days ago',
-  },
   sources: { forecast: 'Forecast', observed: 'Observed' },
   sampleSources: { forecast: 'Sample forecast', observed: 'Sample reading' },
   credit: 'Forecast by Open-Meteo.com',
@@ -205,5 +199,3 @@ export const weather = {
     disconnected: 'Station disconnected',
   },
 };
-
-export const weatherErrors = {};

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { radii } from '../../../components/theme/metrics';
-import { useTheme } from '../../../components/theme/theme';
-import { fonts } from '../../../components/theme/typography';
-import { Touchable } from '../../../components/Touchable';
-import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { radii } from './theme/metrics';
+import { useTheme } from './theme/theme';
+import { fonts } from './theme/typography';
+import { Touchable } from './Touchable';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface ActionTileProps {
   icon: IconName;

@@ -5,11 +5,11 @@ import { getPprAppearance } from './pprAppearance';
 import { useToday } from '../../state/clock';
 import { useUpcomingPprs } from '../../state/ppr/pprs';
 import { getShortName } from '../../utils/airfields/names';
-import { describeUkTime } from '../../utils/ppr/labels';
+import { describeUkTime } from '../../utils/time/dayLabels';
 import type { PlanItem } from '../plans/planItem';
 
 /** Each item has the ID of its PPR. */
-export function usePlanItems(): PlanItem[] {
+export function usePprPlanItems(): PlanItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();

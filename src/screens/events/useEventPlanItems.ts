@@ -12,7 +12,7 @@ import type { PlanItem } from '../plans/planItem';
 const MAX_ITEM_COUNT = 3;
 
 /** The next few fly-ins. */
-export function usePlanItems(): PlanItem[] {
+export function useEventPlanItems(): PlanItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();

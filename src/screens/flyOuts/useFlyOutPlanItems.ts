@@ -7,12 +7,12 @@ import { useToday } from '../../state/clock';
 import { useFlyOutsQuery } from '../../state/flyOuts/flyOuts';
 import { useSharingTarget } from '../../state/positions/sharing';
 import { getShortName } from '../../utils/airfields/names';
-import { formatFlyOutDate } from '../../utils/flyOuts/flyOuts';
 import { joinDetails } from '../../utils/format/text';
 import { convertToTimestampMs, formatIsoInstant } from '../../utils/time/clockTimes';
+import { formatRelativeDay } from '../../utils/time/dayLabels';
 import type { PlanItem } from '../plans/planItem';
 
-export function usePlanItems(): PlanItem[] {
+export function useFlyOutPlanItems(): PlanItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -30,7 +30,7 @@ export function usePlanItems(): PlanItem[] {
         ? t('flyOuts.flyOutTo', { name: getShortName(destination) })
         : t('flyOuts.flyOut'),
       caption: joinDetails(
-        formatFlyOutDate(date, today),
+        formatRelativeDay(date, today),
         t('flyOuts.pilotCount', { count: members.length }),
       ),
       badge: id === sharedId ? { tone: 'success', label: t('flyOuts.sharing') } : undefined,

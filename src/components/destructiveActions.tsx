@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
-import { requestConfirmation } from '../../components/confirmation';
-import { showErrorToast, showToast } from '../../components/toast';
+import { Button } from './Button';
+import { requestConfirmation } from './confirmation';
+import { showErrorToast, showToast } from './toast';
 
 interface DestructiveAction {
   label: string;
@@ -34,16 +35,21 @@ export async function runDestructiveAction({
   onDone?.();
 }
 
+/** `onDone` is skipped if the user has left the screen, so that it can safely navigate. */
 export function DestructiveButton({
   isBusy,
+  onDone,
   ...action
 }: DestructiveAction & { isBusy: boolean }): ReactNode {
+  const navigation = useNavigation();
   return (
     <Button
       variant="destructive"
       label={action.label}
       isBusy={isBusy}
-      onPress={() => runDestructiveAction(action)}
+      onPress={() =>
+        runDestructiveAction({ ...action, onDone: () => navigation.isFocused() && onDone?.() })
+      }
     />
   );
 }

@@ -8,7 +8,7 @@ import { getUkDate } from '../../utils/time/ukTime';
 import type { PlanItem } from '../plans/planItem';
 
 /** The user's own bookings that have not ended. */
-export function usePlanItems(): PlanItem[] {
+export function useBookingPlanItems(): PlanItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nowMs = useNowMs();
