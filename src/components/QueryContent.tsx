@@ -44,7 +44,6 @@ export function QueryError({ query, ...overrides }: QueryErrorProps): ReactNode 
         icon="account-clock-outline"
         title={t('common.loadFailed')}
         message={describeError(query.error)}
-        {...overrides}
       />
     );
   }
@@ -54,6 +53,7 @@ export function QueryError({ query, ...overrides }: QueryErrorProps): ReactNode 
       icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
       title={t(isOffline ? 'common.noSignal' : 'common.loadFailed')}
       message={describeError(query.error)}
+      {...overrides}
       action={{
         label: t('common.retry'),
         variant: 'surface',
