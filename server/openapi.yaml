@@ -124,6 +124,8 @@ paths:
   /aircraft-types:
     get:
       operationId: aircraftTypesList
+      description: Ignores the Authorization header, so an expired token cannot fail
+        the request.
       parameters:
       - name: limit
         required: false
@@ -211,6 +213,8 @@ paths:
   /airfields:
     get:
       operationId: airfieldsRetrieve
+      description: Ignores the Authorization header, so an expired token cannot fail
+        the request.
       parameters:
       - in: query
         name: sinceVersion
@@ -448,6 +452,8 @@ paths:
   /auth/refresh:
     post:
       operationId: authRefreshCreate
+      description: Ignores the Authorization header, so an expired token cannot fail
+        the request.
       tags:
       - auth
       requestBody:
@@ -474,6 +480,8 @@ paths:
   /auth/request-code:
     post:
       operationId: authRequestCodeCreate
+      description: Ignores the Authorization header, so an expired token cannot fail
+        the request.
       tags:
       - auth
       requestBody:
@@ -496,6 +504,8 @@ paths:
   /auth/sign-out:
     post:
       operationId: authSignOutCreate
+      description: Ignores the Authorization header, so an expired token cannot fail
+        the request.
       tags:
       - auth
       requestBody:
@@ -518,6 +528,8 @@ paths:
   /auth/verify:
     post:
       operationId: authVerifyCreate
+      description: Ignores the Authorization header, so an expired token cannot fail
+        the request.
       tags:
       - auth
       requestBody:
@@ -811,6 +823,8 @@ paths:
   /events:
     get:
       operationId: eventsList
+      description: Ignores the Authorization header, so an expired token cannot fail
+        the request.
       parameters:
       - name: limit
         required: false
@@ -867,6 +881,8 @@ paths:
   /events/{eventId}/fly-in.ics:
     get:
       operationId: eventsFlyIn.icsRetrieve
+      description: Ignores the Authorization header, so an expired token cannot fail
+        the request.
       parameters:
       - in: path
         name: eventId
@@ -3222,7 +3238,7 @@ components:
           $ref: '#/components/schemas/SearchFilters'
         origin:
           oneOf:
-          - $ref: '#/components/schemas/SearchOrigin'
+          - $ref: '#/components/schemas/Coordinates'
           - type: 'null'
       required:
       - filters
@@ -3754,6 +3770,22 @@ components:
       required:
       - email
       - name
+    Coordinates:
+      type: object
+      properties:
+        latitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        longitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      required:
+      - latitude
+      - longitude
     CorrectionProposal:
       type: object
       properties:
@@ -4595,7 +4627,7 @@ components:
       - kind
       - record
     LogbookRecord:
-      oneOf:
+      anyOf:
       - $ref: '#/components/schemas/Aircraft'
       - $ref: '#/components/schemas/Flight'
       - $ref: '#/components/schemas/Expense'
@@ -6650,22 +6682,6 @@ components:
       - minRunwayLengthM
       - requiresAnyFuel
       - surface
-    SearchOrigin:
-      type: object
-      properties:
-        latitude:
-          type: number
-          format: double
-          maximum: 90
-          minimum: -90
-        longitude:
-          type: number
-          format: double
-          maximum: 180
-          minimum: -180
-      required:
-      - latitude
-      - longitude
     ServerChange:
       type: object
       properties:
@@ -7382,11 +7398,6 @@ components:
     TrackPoint:
       type: object
       properties:
-        timestampMs:
-          type: integer
-          maximum: 9007199254740992
-          minimum: 0
-          format: int64
         latitude:
           type: number
           format: double
@@ -7397,6 +7408,11 @@ components:
           format: double
           maximum: 180
           minimum: -180
+        timestampMs:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 0
+          format: int64
         altitudeFt:
           type:
           - number

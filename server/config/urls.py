@@ -26,5 +26,6 @@ urlpatterns = [
     path("health", check_health),
 ]
 
+handler400 = "chocks.core.error_handlers.handle_bad_request"
 handler404 = "chocks.core.error_handlers.handle_not_found"
 handler500 = "chocks.core.error_handlers.handle_server_error"

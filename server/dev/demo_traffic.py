@@ -14,6 +14,7 @@ from chocks.core.uk_time import get_uk_today
 from chocks.positions.services import Fix, SharingEndedError, share_for_ppr, share_with_fly_out
 from chocks.ppr.models import Ppr
 from dev.demo import flyouts
+from dev.demo.airfields import get_demo_airfield
 from dev.demo.flyouts import DemoAircraft
 
 TICK_INTERVAL_SECONDS = 5
@@ -47,7 +48,7 @@ def compute_fix(aircraft: DemoAircraft, destination: Airfield, now: datetime) ->
 def move_aircraft() -> None:
     """An aircraft stops if a user has removed it from the Fly-Out or marked it as landed."""
     now = timezone.now()
-    destination = Airfield.objects.get(icao=flyouts.DESTINATION_ICAO)
+    destination = get_demo_airfield(flyouts.DESTINATION_ICAO)
     for aircraft in flyouts.FLY_OUT_AIRCRAFT:
         user, fix = flyouts.get_aircraft_user(aircraft), compute_fix(aircraft, destination, now)
         with suppress(SharingEndedError):

@@ -6,7 +6,7 @@ from rest_framework.response import Response
 from chocks.accounts.models import User
 from chocks.accounts.serializers import SessionSerializer
 from chocks.accounts.services import issue_session
-from chocks.accounts.views import TokenlessView
+from chocks.core.views import TokenlessView
 from dev.demo.accounts import get_demo_email
 
 

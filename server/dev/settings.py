@@ -1,7 +1,7 @@
 """Development settings: PostgreSQL is the only service required."""
 
 from config.settings.base import *  # noqa: F403
-from config.settings.base import BASE_DIR, INSTALLED_APPS, MIDDLEWARE, env
+from config.settings.base import BASE_DIR, INSTALLED_APPS, MEMORY_CACHE, MIDDLEWARE, env
 
 DEBUG = True
 SECRET_KEY = "development-only-secret-key-that-is-not-secret"
@@ -16,7 +16,7 @@ MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE, "dev.schedul
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 
 CACHES = {
-    "default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"},
+    "default": MEMORY_CACHE,
     # A cache that stores nothing disables throttling, so demo accounts can sign in repeatedly.
     "throttles": {"BACKEND": "django.core.cache.backends.dummy.DummyCache"},
 }

@@ -1,4 +1,5 @@
 from config.settings.base import *  # noqa: F403
+from config.settings.base import MEMORY_CACHE
 from dev import settings as dev_settings
 
 SECRET_KEY = "test-only-secret-key-that-is-not-secret"
@@ -6,10 +7,7 @@ DATABASES = dev_settings.DATABASES
 CHANNEL_LAYERS = dev_settings.CHANNEL_LAYERS
 DEFAULT_FROM_EMAIL = dev_settings.DEFAULT_FROM_EMAIL
 
-CACHES = {
-    name: {"BACKEND": "django.core.cache.backends.locmem.LocMemCache", "LOCATION": name}
-    for name in ("default", "throttles")
-}
+CACHES = {name: MEMORY_CACHE | {"LOCATION": name} for name in ("default", "throttles")}
 STORAGES = {
     "default": {"BACKEND": "django.core.files.storage.InMemoryStorage"},
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},

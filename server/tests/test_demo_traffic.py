@@ -11,8 +11,10 @@ from dev.demo_traffic import move_aircraft
 )
 def test_demo_aircraft_move_at_any_later_time(db, time_machine, now):
     time_machine.move_to("2027-07-10T09:00Z", tick=False)
-    AirfieldFactory(icao="EGHN")
-    AirfieldFactory(icao="EGBP")
+    for icao in ("EGHN", "EGBP"):
+        AirfieldFactory().sources.create(
+            name="ourairports", updated_on="2027-01-01", imported_values={"icao": icao}
+        )
     accounts.load_demo_data()
     flyouts.load_demo_data()
 

@@ -13,6 +13,7 @@ from django.utils.module_loading import import_string
 
 from chocks.accounts.errors import EmailUnavailableError, InvalidCodeError
 from chocks.accounts.models import EmailCode
+from chocks.core.database import release_connection
 from chocks.core.throttles import enforce_rate_limit
 
 CODE_LIFETIME = timedelta(minutes=10)
@@ -46,6 +47,7 @@ def send_email_code(*, email: str, purpose: str) -> None:
             "failed_attempt_count": 0,
         },
     )
+    release_connection()
     try:
         send_mail(
             subject=f"{code} is your Chocks code",

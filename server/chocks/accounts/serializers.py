@@ -3,8 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from chocks.accounts.models import User
-
-PHONE_PATTERN = r"^\+?[0-9 ()-]{7,29}$"
+from chocks.core.fields import PhoneField
 
 
 class LowercaseEmailField(serializers.EmailField):
@@ -31,7 +30,7 @@ class ProfileSerializer(serializers.ModelSerializer):
 
 class ProfileInputSerializer(serializers.Serializer):
     name = serializers.CharField(max_length=100, allow_blank=True)
-    phone = serializers.RegexField(PHONE_PATTERN, allow_blank=True)
+    phone = PhoneField(allow_blank=True)
 
 
 class RefreshTokenSerializer(serializers.Serializer):

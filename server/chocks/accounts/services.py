@@ -38,6 +38,8 @@ def create_session(*, email: str, code: str) -> Session:
 
 def issue_session(user: User) -> Session:
     token = RefreshToken.for_user(user)
+    # Revocation needs only the ID. A stored token would let a backup's reader sign in.
+    OutstandingToken.objects.filter(jti=token["jti"]).update(token="")
     return Session(access_token=str(token.access_token), refresh_token=str(token), profile=user)
 
 

@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 from drf_spectacular.utils import extend_schema
-from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -19,6 +18,7 @@ from chocks.accounts.serializers import (
 )
 from chocks.core.throttles import ClientThrottle
 from chocks.core.validation import validate_data
+from chocks.core.views import TokenlessView
 
 
 class CodeRequestThrottle(ClientThrottle):
@@ -29,11 +29,6 @@ class CodeRequestThrottle(ClientThrottle):
 class CodeVerificationThrottle(ClientThrottle):
     limit = 60
     window = timedelta(hours=1)
-
-
-class TokenlessView(APIView):
-    authentication_classes = []
-    permission_classes = [AllowAny]
 
 
 class RequestCodeView(TokenlessView):

@@ -8,12 +8,10 @@ from django.core.validators import URLValidator
 from django.utils import timezone
 from rest_framework import serializers
 
-from chocks.accounts.serializers import PHONE_PATTERN
-from chocks.airfields.importing.records import MAX_HEADING_DEVIATION_DEG, get_nominal_heading_deg
 from chocks.airfields.models import Airfield, Runway
-from chocks.core.fields import FiniteFloatField
+from chocks.airfields.runways import DESIGNATOR_PATTERN, is_plausible_heading
+from chocks.core.fields import FiniteFloatField, PhoneField
 
-DESIGNATOR_PATTERN = r"^(0[1-9]|[12][0-9]|3[0-6])[A-Z]?$"
 CHANNEL_STEP_MHZ = Decimal("0.005")
 MAX_RUNWAY_COUNT = 24
 MAX_FREQUENCY_COUNT = 20
@@ -46,11 +44,9 @@ class RunwayInputSerializer(serializers.Serializer):
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         heading_deg, designator = attrs["true_heading_deg"], attrs["designator"]
-        if heading_deg is not None:
-            difference_deg = abs(heading_deg - get_nominal_heading_deg(designator))
-            if min(difference_deg, 360 - difference_deg) > MAX_HEADING_DEVIATION_DEG:
-                message = f"{heading_deg} contradicts designator {designator!r}."
-                raise serializers.ValidationError({"true_heading_deg": message})
+        if heading_deg is not None and not is_plausible_heading(heading_deg, designator):
+            message = f"{heading_deg} contradicts designator {designator!r}."
+            raise serializers.ValidationError({"true_heading_deg": message})
         return attrs
 
 
@@ -79,7 +75,7 @@ class AirfieldDetailsSerializer(serializers.ModelSerializer):
     frequencies: serializers.ListSerializer = serializers.ListSerializer(
         child=FrequencyInputSerializer(), max_length=MAX_FREQUENCY_COUNT, required=False
     )
-    phone = serializers.RegexField(PHONE_PATTERN, **OPTIONAL)
+    phone = PhoneField(**OPTIONAL)
     ppr_form_url_template = WebUrlField(max_length=500, **OPTIONAL)
     website_url = WebUrlField(max_length=200, **OPTIONAL)
     webcam_url = WebUrlField(max_length=200, **OPTIONAL)

@@ -6,8 +6,8 @@ from typing import Any
 
 from chocks.airfield_search import vocabulary
 from chocks.airfield_search.serializers import MAX_DISTANCE_NM, MAX_RUNWAY_LENGTH_M
+from chocks.core.units import METRES_PER_NM
 
-METRES_PER_NM = 1852
 # "40m" is more likely to mean miles than a runway length, so it is left uninterpreted.
 MIN_RUNWAY_LENGTH_M = 100
 

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from chocks.airfields.models import Airfield
-from chocks.core.fields import FiniteFloatField
+from chocks.core.fields import CoordinatesSerializer, FiniteFloatField
 
 MAX_DESCRIPTION_LENGTH = 200
 MAX_DISTANCE_NM = 1000
@@ -38,14 +38,9 @@ class InterpretationSerializer(serializers.Serializer):
     )
 
 
-class SearchOriginSerializer(serializers.Serializer):
-    latitude = FiniteFloatField(min_value=-90, max_value=90)
-    longitude = FiniteFloatField(min_value=-180, max_value=180)
-
-
 class AirfieldSearchSerializer(serializers.Serializer):
     filters = SearchFiltersSerializer()
-    origin = SearchOriginSerializer(allow_null=True)
+    origin = CoordinatesSerializer(allow_null=True)
 
     def validate(self, attrs: dict) -> dict:
         if attrs["filters"]["max_distance_nm"] and attrs["origin"] is None:

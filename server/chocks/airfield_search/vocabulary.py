@@ -1,6 +1,7 @@
 """The regular expressions that the keyword interpreter recognises."""
 
 from chocks.airfields.models import Airfield
+from chocks.core.units import METRES_PER_FOOT, METRES_PER_NM, METRES_PER_STATUTE_MILE
 
 NEGATION = (
     r"(?:no|not|non|without|avoid|except|anything but|isn't|(?:don't|do not) (?:need|want)"
@@ -37,11 +38,11 @@ FACILITIES: dict[str, str] = {
 
 # Pilots say "miles" for nautical miles.
 METRES_PER_UNIT = {
-    r"nm|nautical miles?|miles?|mi": 1852,
-    r"sm|statute miles?": 1609.344,
+    r"nm|nautical miles?|miles?|mi": METRES_PER_NM,
+    r"sm|statute miles?": METRES_PER_STATUTE_MILE,
     r"kms?|kilomet(?:re|er)s?": 1000,
     r"m|met(?:re|er)s?": 1,
-    r"ft|feet|foot": 0.3048,
+    r"ft|feet|foot": METRES_PER_FOOT,
 }
 
 # UNIT stands for a key of METRES_PER_UNIT. The lookaheads exclude heights.

@@ -3,16 +3,18 @@
 import gzip
 from hashlib import sha256
 from typing import Any
+from uuid import UUID
 
 from django.core.cache import cache
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 
 from chocks.accounts.models import User
-from chocks.airfields.models import Airfield, GuideVersion
-from chocks.airfields.serializers import GuideChangesSerializer
+from chocks.airfields.models import Airfield, AirfieldQuerySet, GuideVersion
+from chocks.airfields.serializers import AirfieldSerializer
 from chocks.airfields.versions import get_guide_version
+from chocks.core.camel_case import render_json
 
-CACHE_TIMEOUT_SECONDS = 60 * 60
+RESPONSE_LIFETIME_SECONDS = 60 * 60
+AIRFIELD_LIFETIME_SECONDS = 24 * 60 * 60
 
 
 def get_compressed_changes(since_version: int) -> bytes:
@@ -25,21 +27,40 @@ def get_compressed_changes(since_version: int) -> bytes:
     content = cache.get(cache_key)
     if content is None:
         content = gzip.compress(render_changes(since_version, version), compresslevel=6)
-        cache.set(cache_key, content, CACHE_TIMEOUT_SECONDS)
+        cache.set(cache_key, content, RESPONSE_LIFETIME_SECONDS)
     return content
 
 
+def get_airfield_key(airfield_id: UUID, version: int) -> str:
+    return f"airfield:{airfield_id}:{version}"
+
+
+def render_airfields(airfields: AirfieldQuerySet) -> bytes:
+    """Return a JSON array. Each airfield is cached, so that an edit serialises only one again."""
+    keys = {row[0]: get_airfield_key(*row) for row in airfields.values_list("id", "version")}
+    cached_items = cache.get_many(keys.values())
+    missing_ids = [airfield_id for airfield_id, key in keys.items() if key not in cached_items]
+    serializer = AirfieldSerializer()
+    new_items = {
+        keys[airfield.id]: render_json(serializer.to_representation(airfield))
+        for airfield in airfields.filter(id__in=missing_ids).prefetch_details()
+    }
+    cache.set_many(new_items, AIRFIELD_LIFETIME_SECONDS)
+    return b"[%b]" % b",".join((cached_items | new_items).values())
+
+
 def render_changes(since_version: int, version: int) -> bytes:
+    """Return the JSON that GuideChangesSerializer describes."""
     is_complete = since_version == 0
     changed = Airfield.objects.filter(version__gt=since_version)
     removed = changed.filter(has_been_public=True).exclude(id__in=changed.filter_public())
-    changes = {
-        "version": version,
-        "is_complete": is_complete,
-        "airfields": changed.filter_public().prefetch_details(),
-        "removed_ids": [] if is_complete else removed.values_list("id", flat=True),
-    }
-    return CamelCaseJSONRenderer().render(GuideChangesSerializer(changes).data)
+    removed_ids = [] if is_complete else list(removed.values_list("id", flat=True))
+    return b'{"version":%d,"isComplete":%b,"removedIds":%b,"airfields":%b}' % (
+        version,
+        render_json(is_complete),
+        render_json(removed_ids),
+        render_airfields(changed.filter_public()),
+    )
 
 
 def get_private_guide(user: User, stored_digest: str) -> dict[str, Any]:

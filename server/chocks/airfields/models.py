@@ -5,17 +5,16 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
-from django.utils.crypto import get_random_string
 
 from chocks.accounts.models import User
+from chocks.airfields.runways import DESIGNATOR_PATTERN
+from chocks.core.codes import generate_code
 
-# Omits 0, 1, I, L and O, which are confused when a code is read out or copied.
-ACCESS_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 ACCESS_CODE_LENGTH = 8
 
 
 def generate_access_code() -> str:
-    return get_random_string(ACCESS_CODE_LENGTH, ACCESS_CODE_ALPHABET)
+    return generate_code(ACCESS_CODE_LENGTH)
 
 
 class GuideVersion(models.Model):
@@ -165,7 +164,7 @@ class Runway(models.Model):
         constraints = [
             models.CheckConstraint(
                 name="runway_designator_is_valid",
-                condition=Q(designator__regex=r"^(0[1-9]|[12][0-9]|3[0-6])[A-Z]?$"),
+                condition=Q(designator__regex=DESIGNATOR_PATTERN),
             )
         ]
 

@@ -1,10 +1,11 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.contrib.auth.models import AnonymousUser
 from django.shortcuts import get_object_or_404
 
 from chocks.accounts.models import User
-from chocks.airfields.models import Airfield
+from chocks.airfields.models import AccessRequest, Airfield
 
 
 def get_visible_airfield(user: User | AnonymousUser, airfield_id: UUID) -> Airfield:
@@ -15,3 +16,17 @@ def get_visible_airfield(user: User | AnonymousUser, airfield_id: UUID) -> Airfi
 def get_operated_airfield(user: User, airfield_id: UUID) -> Airfield:
     """Raise Http404 unless `user` operates the airfield."""
     return get_object_or_404(Airfield.objects.filter_operated_by(user), id=airfield_id)
+
+
+def filter_airfield_viewers(airfield: Airfield, user_ids: Iterable[UUID]) -> set[UUID]:
+    """The inverse of `filter_visible_to`, in constant queries. A public airfield needs none."""
+    if airfield.is_removed:
+        return set()
+    if not airfield.is_private:
+        return set(user_ids)
+    approvals = airfield.access_requests.filter(status=AccessRequest.Status.APPROVED)
+    viewer_ids = {
+        *airfield.operators.values_list("id", flat=True),
+        *approvals.values_list("pilot_id", flat=True),
+    }
+    return viewer_ids.intersection(user_ids)

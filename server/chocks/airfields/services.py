@@ -45,3 +45,15 @@ def create_airfield(values: dict[str, Any], *, source: Source.Name) -> Airfield:
 def appoint_operator(airfield: Airfield, user: User) -> None:
     airfield.operators.add(user)
     publish_airfield(airfield)
+
+
+@transaction.atomic
+def delete_airfield(airfield: Airfield) -> None:
+    """Delete `airfield` and its records. If it was ever public, an empty row announces that."""
+    lock_guide()
+    Airfield.objects.filter(id=airfield.id).delete()
+    if airfield.has_been_public:
+        tombstone = Airfield.objects.create(
+            id=airfield.id, latitude=0, longitude=0, is_removed=True, has_been_public=True
+        )
+        publish_airfield(tombstone)

@@ -7,7 +7,6 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from chocks.accounts.authentication import get_request_user
-from chocks.accounts.views import TokenlessView
 from chocks.airfields.guide import get_compressed_changes, get_private_guide
 from chocks.airfields.serializers import (
     GuideChangesSerializer,
@@ -16,6 +15,7 @@ from chocks.airfields.serializers import (
     PrivateGuideSerializer,
 )
 from chocks.core.validation import validate_data
+from chocks.core.views import TokenlessView
 
 
 class GuideView(TokenlessView):

@@ -11,7 +11,6 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from chocks.accounts.authentication import get_request_user
-from chocks.accounts.views import TokenlessView
 from chocks.contributions import services
 from chocks.contributions.models import AircraftType, Contribution
 from chocks.contributions.serializers import (
@@ -21,10 +20,14 @@ from chocks.contributions.serializers import (
     ContributionSerializer,
     ReviewItemSerializer,
 )
-from chocks.core.throttles import enforce_rate_limit
+from chocks.core.throttles import WriteThrottle
 from chocks.core.validation import validate_data
+from chocks.core.views import TokenlessView
 
-MAX_CONTRIBUTIONS_PER_DAY = 50
+
+class ContributionThrottle(WriteThrottle):
+    limit = 50
+    window = timedelta(days=1)
 
 
 class IsModerator(BasePermission):
@@ -34,6 +37,7 @@ class IsModerator(BasePermission):
 
 class ContributionsView(ListAPIView):
     serializer_class = ContributionSerializer
+    throttle_classes = [ContributionThrottle]
 
     def get_queryset(self) -> QuerySet[Contribution]:
         return get_request_user(self.request).contributions.all()
@@ -41,12 +45,6 @@ class ContributionsView(ListAPIView):
     @extend_schema(request=ContributionInputSerializer, responses=ContributionSerializer)
     def post(self, request: Request) -> Response:
         contributor = get_request_user(request)
-        enforce_rate_limit(
-            scope="contribution",
-            identity=str(contributor.id),
-            limit=MAX_CONTRIBUTIONS_PER_DAY,
-            window=timedelta(days=1),
-        )
         body = validate_data(ContributionInputSerializer, request.data)
         contribution = services.submit_contribution(contributor=contributor, **body)
         return Response(ContributionSerializer(contribution).data)

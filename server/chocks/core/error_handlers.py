@@ -40,6 +40,10 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
     return response
 
 
+def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return JsonResponse(build_error_body("invalid", "Bad request."), status=400)
+
+
 def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
     return JsonResponse(build_error_body("not_found", "Not found."), status=404)
 

@@ -1,7 +1,11 @@
 import math
+import re
 from typing import Any
 
 from rest_framework import serializers
+
+PHONE_PATTERN = r"^\+?[0-9 ()-]{7,29}$"
+MIN_PHONE_DIGIT_COUNT = 7
 
 
 class FiniteFloatField(serializers.FloatField):
@@ -12,3 +16,34 @@ class FiniteFloatField(serializers.FloatField):
         if not math.isfinite(value):
             self.fail("invalid")
         return value
+
+
+class SingleLineField(serializers.CharField):
+    def to_internal_value(self, data: Any) -> str:
+        return " ".join(super().to_internal_value(data).split())
+
+
+class RegistrationField(SingleLineField):
+    """Converts `gabcd` to `G-ABCD`."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=20, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        return re.sub(r"^G ?([A-Z]{4})$", r"G-\1", super().to_internal_value(data).upper())
+
+
+class PhoneField(serializers.RegexField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(PHONE_PATTERN, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        phone = super().to_internal_value(data)
+        if sum(map(str.isdigit, phone)) < MIN_PHONE_DIGIT_COUNT:
+            self.fail("invalid")
+        return phone
+
+
+class CoordinatesSerializer(serializers.Serializer):
+    latitude = FiniteFloatField(min_value=-90, max_value=90)
+    longitude = FiniteFloatField(min_value=-180, max_value=180)

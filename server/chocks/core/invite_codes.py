@@ -1,14 +1,10 @@
-import re
-import secrets
 from datetime import timedelta
 
 from rest_framework import serializers
 
+from chocks.core.codes import normalise_code
 from chocks.core.errors import ApiError
 from chocks.core.throttles import ClientThrottle
-
-# Omits 0, 1, I, L and O, which are easily misread.
-INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 
 
 class InvalidInviteCodeError(ApiError):
@@ -28,8 +24,4 @@ class InviteCodeSerializer(serializers.Serializer):
     invite_code = serializers.CharField(max_length=30)
 
     def validate_invite_code(self, text: str) -> str:
-        return re.sub(r"[\s-]", "", text).upper()
-
-
-def generate_invite_code(length: int) -> str:
-    return "".join(secrets.choice(INVITE_CODE_ALPHABET) for _ in range(length))
+        return normalise_code(text)

@@ -7,6 +7,8 @@ from typing import Any
 import httpx
 from django.conf import settings
 
+from chocks.core.database import release_connection
+
 # What reading a JSON document of an unexpected shape raises.
 MALFORMED_DATA_ERRORS = (ArithmeticError, AttributeError, LookupError, TypeError, ValueError)
 
@@ -21,6 +23,7 @@ def send_request(
     headers = {"User-Agent": settings.OUTBOUND_USER_AGENT}
     if bearer_token:
         headers["Authorization"] = f"Bearer {bearer_token}"
+    release_connection()
     return httpx.request(method, url, headers=headers, timeout=timeout_seconds, **options)
 
 

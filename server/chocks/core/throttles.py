@@ -4,19 +4,29 @@ from typing import Any
 
 from django.core.cache import caches
 from rest_framework.exceptions import Throttled
+from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
 
-def enforce_rate_limit(*, scope: str, identity: str, limit: int, window: timedelta) -> None:
-    """Count one use by `identity` and raise Throttled after `limit` uses within `window`.
-
-    The counter is atomic across processes, unlike the history list of DRF's own throttles.
-    """
+def increment_counter(key: str, window: timedelta) -> int:
+    """Return the new count. It is atomic across processes, unlike DRF's own throttles."""
     cache = caches["throttles"]
-    key = f"{scope}:{sha256(identity.encode()).hexdigest()}"
-    is_first_use = cache.add(key, 1, timeout=window.total_seconds())
-    if not is_first_use and cache.incr(key) > limit:
+    cache.add(key, 0, window.total_seconds())
+    try:
+        count = cache.incr(key)
+    except ValueError:
+        # The window ended after `add`.
+        return 1
+    if count == 1:
+        # If the window ends during `incr`, Redis recreates the key without an expiry.
+        cache.touch(key, window.total_seconds())
+    return count
+
+
+def enforce_rate_limit(*, scope: str, identity: str, limit: int, window: timedelta) -> None:
+    """Count one use by `identity` and raise Throttled after `limit` uses within `window`."""
+    if increment_counter(f"{scope}:{sha256(identity.encode()).hexdigest()}", window) > limit:
         raise Throttled(detail=f"Limit of {limit} requests exceeded for scope {scope!r}.")
 
 
@@ -34,3 +44,10 @@ class ClientThrottle(BaseThrottle):
             window=self.window,
         )
         return True
+
+
+class WriteThrottle(ClientThrottle):
+    """For a view that also lists: reads are neither counted nor limited."""
+
+    def allow_request(self, request: Request, view: Any) -> bool:
+        return request.method in SAFE_METHODS or super().allow_request(request, view)

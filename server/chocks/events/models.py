@@ -9,7 +9,7 @@ class Event(models.Model):
 
     id = models.UUIDField(primary_key=True)
     airfield = models.ForeignKey(Airfield, on_delete=models.CASCADE, related_name="events")
-    posted_by = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
+    posted_by = models.ForeignKey(User, null=True, on_delete=models.CASCADE, related_name="+")
     title = models.CharField(max_length=80)
     description = models.CharField(max_length=2000, blank=True)
     starts_at = models.DateTimeField()

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -11,7 +12,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from chocks.accounts.authentication import get_request_user
-from chocks.accounts.views import TokenlessView
+from chocks.core.views import TokenlessView
 from chocks.events.calendar_file import render_calendar_file
 from chocks.events.models import Event
 from chocks.events.selectors import list_public_events, list_removable_events
@@ -35,6 +36,10 @@ class EventView(APIView):
 
 
 class EventCalendarFileView(TokenlessView):
+    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
+        """Serve a client that accepts only text/calendar, for which there is no renderer."""
+        return super().perform_content_negotiation(request, force=True)
+
     @extend_schema(responses={(200, "text/calendar"): str})
     def get(self, request: Request, event_id: UUID) -> HttpResponse:
         event = get_object_or_404(list_public_events(), id=event_id)

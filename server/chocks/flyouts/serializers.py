@@ -2,6 +2,7 @@ import datetime
 
 from rest_framework import serializers
 
+from chocks.core.fields import RegistrationField
 from chocks.core.invite_codes import InviteCodeSerializer
 from chocks.core.uk_time import get_uk_today
 from chocks.notifications.sockets import SocketEventSerializer
@@ -10,7 +11,7 @@ MAX_DAYS_AHEAD = 365
 
 
 class FlyOutAircraftSerializer(serializers.Serializer):
-    registration = serializers.CharField(max_length=20, allow_blank=True)
+    registration = RegistrationField(allow_blank=True)
 
 
 class FlyOutDetailsSerializer(serializers.Serializer):

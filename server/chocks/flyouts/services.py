@@ -6,11 +6,12 @@ from django.shortcuts import get_object_or_404
 from rest_framework.exceptions import PermissionDenied
 
 from chocks.accounts.models import User
-from chocks.airfields.selectors import get_visible_airfield
-from chocks.core.invite_codes import InvalidInviteCodeError, generate_invite_code
+from chocks.airfields.selectors import filter_airfield_viewers, get_visible_airfield
+from chocks.core.codes import generate_code
+from chocks.core.invite_codes import InvalidInviteCodeError
 from chocks.flyouts.errors import FlyOutFullError, PrivateDestinationError, TooManyFlyOutsError
 from chocks.flyouts.models import INVITE_CODE_LENGTH, FlyOut, Member
-from chocks.flyouts.selectors import filter_airfield_viewers, list_member_user_ids
+from chocks.flyouts.selectors import list_member_user_ids
 from chocks.flyouts.serializers import FlyOutsChangedEventSerializer
 from chocks.notifications.sockets import send_event
 
@@ -25,7 +26,7 @@ def announce_change(fly_out: FlyOut) -> None:
 
 def generate_unused_code() -> str:
     while True:
-        invite_code = generate_invite_code(INVITE_CODE_LENGTH)
+        invite_code = generate_code(INVITE_CODE_LENGTH)
         if not FlyOut.objects.filter(invite_code=invite_code).exists():
             return invite_code
 

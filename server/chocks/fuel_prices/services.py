@@ -11,14 +11,14 @@ from chocks.core.errors import ApiError
 from chocks.core.geo import Position
 from chocks.core.proximity import compute_bounds, list_within_radius
 from chocks.core.sources import SourceError
+from chocks.core.units import NM_PER_STATUTE_MILE
 from chocks.fuel_prices.fuel_finder import FuelFinder
 from chocks.fuel_prices.models import Forecourt, FuelImport, FuelPrice
 
 FULL_IMPORT_INTERVAL = timedelta(days=1)
 INCREMENTAL_OVERLAP = timedelta(minutes=30)
 MAX_IMPORT_AGE = timedelta(hours=1)
-# Fifteen statute miles.
-SEARCH_RADIUS_NM = 13.035
+SEARCH_RADIUS_NM = 15 * NM_PER_STATUTE_MILE
 MAX_FORECOURT_COUNT = 12
 
 

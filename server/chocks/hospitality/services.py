@@ -8,11 +8,11 @@ from django.utils.module_loading import import_string
 
 from chocks.airfields.models import Airfield
 from chocks.core.proximity import Bounds, compute_bounds, list_within_radius
+from chocks.core.units import NM_PER_STATUTE_MILE
 from chocks.hospitality.models import Venue
 from chocks.hospitality.overpass import Overpass
 
-# Three statute miles.
-SEARCH_RADIUS_NM = 2.607
+SEARCH_RADIUS_NM = 3 * NM_PER_STATUTE_MILE
 
 
 def get_venue_source() -> Overpass:

@@ -1,7 +1,7 @@
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_field
 from rest_framework import serializers
 
-from chocks.core.fields import FiniteFloatField
+from chocks.core.fields import CoordinatesSerializer, FiniteFloatField
 from chocks.logbook.record_serializers import RECORD_SERIALIZERS
 
 MAX_BATCH_SIZE = 500
@@ -78,10 +78,8 @@ class PullResultSerializer(serializers.Serializer):
     changes = ServerChangeSerializer(many=True)
 
 
-class TrackPointSerializer(serializers.Serializer):
+class TrackPointSerializer(CoordinatesSerializer):
     timestamp_ms = serializers.IntegerField(min_value=0, max_value=2**53)
-    latitude = FiniteFloatField(min_value=-90, max_value=90)
-    longitude = FiniteFloatField(min_value=-180, max_value=180)
     altitude_ft = FiniteFloatField(allow_null=True)
     speed_kt = FiniteFloatField(allow_null=True)
     is_landing = serializers.BooleanField(required=False)

@@ -1,16 +1,15 @@
 import asyncio
-import json
 import time
 from typing import Any
 from uuid import UUID
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
-from djangorestframework_camel_case.util import underscoreize
 from rest_framework.exceptions import APIException
 
 from chocks.accounts.authentication import BearerAuthentication, get_token_user
 from chocks.accounts.serializers import AccessTokenSerializer
+from chocks.core.camel_case import parse_json
 from chocks.core.validation import validate_data
 from chocks.notifications.serializers import ReadyEventSerializer
 from chocks.notifications.sockets import BROADCAST_GROUP, get_user_group
@@ -24,7 +23,7 @@ def authenticate_message(text: str) -> tuple[UUID, float]:
     """Return the user ID and the expiry timestamp of the access token in the JSON `text`."""
     if len(text) > MAX_MESSAGE_LENGTH:
         raise ValueError(f"Message length {len(text)} exceeds {MAX_MESSAGE_LENGTH}.")
-    credentials = validate_data(AccessTokenSerializer, underscoreize(json.loads(text)))
+    credentials = validate_data(AccessTokenSerializer, parse_json(text))
     token = BearerAuthentication().get_validated_token(credentials["access_token"].encode())
     return get_token_user(token).id, token["exp"]
 

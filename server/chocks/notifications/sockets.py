@@ -8,8 +8,9 @@ from uuid import UUID
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.db import transaction
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 from rest_framework import serializers
+
+from chocks.core.camel_case import render_json
 
 BROADCAST_GROUP = "broadcast"
 PUBLISH_TIMEOUT_SECONDS = 2
@@ -27,7 +28,7 @@ class SocketEventSerializer(serializers.Serializer):
         return {"type": type_field, **super().get_fields()}
 
     def render_json(self) -> str:
-        return CamelCaseJSONRenderer().render(self.data).decode()
+        return render_json(self.data).decode()
 
 
 def get_user_group(user_id: UUID) -> str:

@@ -4,8 +4,9 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from chocks.airfields.models import Airfield
+from chocks.airfields.selectors import filter_airfield_viewers
 from chocks.flyouts.models import FlyOut
-from chocks.flyouts.selectors import filter_airfield_viewers, list_member_user_ids
+from chocks.flyouts.selectors import list_member_user_ids
 from chocks.notifications.sockets import send_event
 from chocks.positions.inbound import is_visible_to_visitors, list_inbound_pprs
 from chocks.positions.models import Position
@@ -36,7 +37,8 @@ def get_fly_out_audience(fly_out: FlyOut) -> Audience:
 def get_inbound_audience(airfield: Airfield, position: Position) -> Audience:
     user_ids = {position.user_id, *airfield.operators.values_list("id", flat=True)}
     if is_visible_to_visitors(position, airfield):
-        user_ids |= {ppr.pilot_id for ppr in list_inbound_pprs(airfield) if ppr.pilot_id}
+        pilot_ids = list_inbound_pprs(airfield).values_list("pilot_id", flat=True)
+        user_ids.update(filter(None, pilot_ids))
     return Audience(airfield.id, filter_airfield_viewers(airfield, user_ids))
 
 

@@ -4,7 +4,7 @@ from django.db import models
 from django.utils import timezone
 from rest_framework import serializers
 
-from chocks.core.fields import FiniteFloatField
+from chocks.core.fields import CoordinatesSerializer
 from chocks.notifications.sockets import SocketEventSerializer
 from chocks.positions.inbound import InboundRole
 from chocks.ppr.serializers import MovementSerializer
@@ -19,9 +19,7 @@ class SharingKind(models.TextChoices):
     PPR = "ppr"
 
 
-class FixSerializer(serializers.Serializer):
-    latitude = FiniteFloatField(min_value=-90, max_value=90)
-    longitude = FiniteFloatField(min_value=-180, max_value=180)
+class FixSerializer(CoordinatesSerializer):
     altitude_ft = serializers.IntegerField(min_value=-5000, max_value=100_000, allow_null=True)
     speed_kt = serializers.IntegerField(min_value=0, max_value=1000, allow_null=True)
     track_deg = serializers.IntegerField(min_value=0, max_value=360, allow_null=True)

@@ -10,7 +10,7 @@ from rest_framework.views import APIView
 
 from chocks.accounts.authentication import get_request_user
 from chocks.airfields.selectors import get_operated_airfield
-from chocks.core.uk_time import get_uk_today
+from chocks.core.uk_time import get_uk_day_start, get_uk_today
 from chocks.core.validation import validate_data
 from chocks.ppr.input_serializers import (
     PhonedBookOutSerializer,
@@ -21,7 +21,6 @@ from chocks.ppr.models import Movement, Ppr
 from chocks.ppr.selectors import list_operated_pprs
 from chocks.ppr.serializers import PprSerializer, TrafficCompletionSerializer, TrafficSerializer
 from chocks.ppr.services import Sender, create_book_out, create_ppr
-from chocks.ppr.time_limits import get_day_start
 from chocks.ppr.traffic import get_traffic, set_completion
 from chocks.ppr.transitions import decide_ppr
 
@@ -35,7 +34,7 @@ class InboxView(ListAPIView):
 
     def get_queryset(self) -> QuerySet[Ppr]:
         airfield = get_operated_airfield(get_request_user(self.request), self.kwargs["airfield_id"])
-        return airfield.pprs.filter(eta__gte=get_day_start())
+        return airfield.pprs.filter(eta__gte=get_uk_day_start())
 
     @extend_schema(request=PhonedPprSerializer, responses=PprSerializer)
     def post(self, request: Request, airfield_id: UUID) -> Response:

@@ -1,11 +1,12 @@
 from typing import Any
 
-from django.db.models.signals import post_save
+from django.db.models.signals import post_save, pre_delete
 from django.dispatch import receiver
 from django.utils import timezone
 
 from chocks.accounts.models import User
 from chocks.accounts.services import account_deleting
+from chocks.airfields.models import Airfield
 from chocks.notifications.models import Alert
 from chocks.ppr.models import BookOut, Ppr
 from chocks.ppr.notifications import send_change_event
@@ -20,6 +21,11 @@ def link_website_pprs(instance: User, created: bool, **kwargs: Any) -> None:
     """Give a new account the PPRs that its address requested through an embedded form."""
     if created:
         Ppr.objects.filter(email=instance.email).update(pilot=instance)
+
+
+@receiver(pre_delete, sender=Airfield)
+def delete_airfield_alerts(instance: Airfield, **kwargs: Any) -> None:
+    Alert.objects.filter(target_id__in=instance.pprs.values("id")).delete()
 
 
 @receiver(account_deleting)

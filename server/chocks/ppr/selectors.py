@@ -5,6 +5,11 @@ from chocks.airfields.models import Airfield
 from chocks.ppr.models import BookOut, Ppr
 
 
+def list_own_pprs(pilot: User) -> QuerySet[Ppr]:
+    """A PPR describes its airfield, so it is hidden while `pilot` may not see that."""
+    return Ppr.objects.filter(pilot=pilot, airfield__in=Airfield.objects.filter_visible_to(pilot))
+
+
 def list_operated_pprs(operator: User) -> QuerySet[Ppr]:
     return Ppr.objects.filter(airfield__in=Airfield.objects.filter_operated_by(operator))
 

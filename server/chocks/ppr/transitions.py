@@ -7,11 +7,11 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from chocks.accounts.models import User
+from chocks.core.uk_time import get_uk_day_start
 from chocks.ppr import notifications
 from chocks.ppr.errors import PprClosedError
 from chocks.ppr.models import Ppr
-from chocks.ppr.selectors import list_operated_pprs
-from chocks.ppr.time_limits import get_day_start
+from chocks.ppr.selectors import list_operated_pprs, list_own_pprs
 
 
 def require_open_ppr(ppr: Ppr) -> None:
@@ -30,7 +30,7 @@ def decide_ppr(*, operator: User, ppr_id: UUID, status: str, message: str) -> Pp
             raise PprClosedError(f"The PPR already has status {status!r}, with another message.")
         return ppr
     require_open_ppr(ppr)
-    if ppr.eta < get_day_start():
+    if ppr.eta < get_uk_day_start():
         raise PprClosedError(f"eta {ppr.eta.isoformat()} is before today.")
     ppr.is_withdrawn = ppr.status == Ppr.Status.CONFIRMED
     ppr.status = status
@@ -42,7 +42,7 @@ def decide_ppr(*, operator: User, ppr_id: UUID, status: str, message: str) -> Pp
 
 @transaction.atomic
 def cancel_ppr(*, pilot: User, ppr_id: UUID) -> Ppr:
-    ppr = get_object_or_404(Ppr.objects.select_for_update(), id=ppr_id, pilot=pilot)
+    ppr = get_object_or_404(list_own_pprs(pilot).select_for_update(), id=ppr_id)
     if ppr.status == Ppr.Status.CANCELLED:
         return ppr
     require_open_ppr(ppr)

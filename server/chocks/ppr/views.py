@@ -14,6 +14,7 @@ from chocks.airfields.selectors import get_visible_airfield
 from chocks.core.validation import validate_data
 from chocks.ppr.input_serializers import BookOutInputSerializer, PprInputSerializer
 from chocks.ppr.models import Movement, Ppr
+from chocks.ppr.selectors import list_own_pprs
 from chocks.ppr.serializers import PprSerializer
 from chocks.ppr.services import Sender, create_book_out, create_ppr
 from chocks.ppr.transitions import cancel_ppr
@@ -34,7 +35,7 @@ class PprsView(ListAPIView):
     serializer_class = PprSerializer
 
     def get_queryset(self) -> QuerySet[Ppr]:
-        return get_request_user(self.request).pprs.select_related("airfield").reverse()
+        return list_own_pprs(get_request_user(self.request)).select_related("airfield").reverse()
 
     @extend_schema(request=PprInputSerializer, responses=PprSerializer)
     def post(self, request: Request) -> Response:

@@ -6,7 +6,8 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from chocks.accounts.models import User
-from chocks.core.invite_codes import InvalidInviteCodeError, generate_invite_code
+from chocks.core.codes import generate_code
+from chocks.core.invite_codes import InvalidInviteCodeError
 from chocks.core.uk_time import get_uk_today
 from chocks.syndicates.access import lock_syndicate, require_admin
 from chocks.syndicates.errors import LastAdminError, SyndicateFullError, TooManySyndicatesError
@@ -28,7 +29,7 @@ def add_member(syndicate: Syndicate, user: User, role: str) -> None:
 @transaction.atomic
 def create_syndicate(*, user: User, id: UUID, **settings: Any) -> None:
     """Create a syndicate with `user` as its admin. A retry with the same `id` updates it."""
-    invite_code = generate_invite_code(INVITE_CODE_LENGTH)
+    invite_code = generate_code(INVITE_CODE_LENGTH)
     syndicate, is_created = Syndicate.objects.get_or_create(
         id=id, defaults={**settings, "invite_code": invite_code, "opening_date": get_uk_today()}
     )
@@ -49,7 +50,7 @@ def update_syndicate(*, user: User, syndicate_id: UUID, **values: Any) -> None:
 
 
 def replace_invite_code(*, user: User, syndicate_id: UUID) -> None:
-    invite_code = generate_invite_code(INVITE_CODE_LENGTH)
+    invite_code = generate_code(INVITE_CODE_LENGTH)
     update_syndicate(user=user, syndicate_id=syndicate_id, invite_code=invite_code)
 
 

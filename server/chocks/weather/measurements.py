@@ -2,11 +2,6 @@ from typing import TypedDict
 
 from rest_framework import serializers
 
-FEET_PER_METRE = 1 / 0.3048
-HPA_PER_INHG = 33.8639
-KNOTS_PER_MPH = 0.868976
-KNOTS_PER_MPS = 3600 / 1852
-
 
 class Wind(TypedDict):
     direction_deg: int | None

@@ -60,6 +60,12 @@ STATIC_URL = "static/"
 STATIC_ROOT = BASE_DIR / ".data" / "static"
 MEDIA_URL = "media/"
 MEDIA_ROOT = BASE_DIR / ".data" / "media"
+# The airfield guide caches one entry for each airfield.
+MEMORY_CACHE = {
+    "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+    "OPTIONS": {"MAX_ENTRIES": 50_000},
+}
+
 DATA_UPLOAD_MAX_MEMORY_SIZE = 10 * 1024 * 1024
 
 EMAIL_TIMEOUT = 8
@@ -84,8 +90,8 @@ LANGUAGE_MODEL_API_KEY = env.str("LANGUAGE_MODEL_API_KEY", default="")
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["chocks.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_PARSER_CLASSES": ["chocks.core.camel_case.CamelCaseParser"],
+    "DEFAULT_RENDERER_CLASSES": ["chocks.core.camel_case.CamelCaseRenderer"],
     "DEFAULT_PAGINATION_CLASS": "chocks.core.pagination.OffsetPagination",
     "DEFAULT_SCHEMA_CLASS": "chocks.core.schema.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "chocks.core.error_handlers.handle_api_exception",
@@ -110,6 +116,7 @@ SPECTACULAR_SETTINGS = {
     "SERVERS": [{"url": "/api/v1"}],
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "POSTPROCESSING_HOOKS": [
-        "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields"
+        "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
+        "chocks.logbook.schema.allow_overlapping_records",
     ],
 }

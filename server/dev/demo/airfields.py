@@ -32,6 +32,13 @@ NOTICE_TEXTS = {
 }
 
 
+def get_demo_airfield(icao: str) -> Airfield:
+    """Match the imported code, since a user may have edited the airfield's own."""
+    return Airfield.objects.get(
+        sources__name=Source.Name.OURAIRPORTS, sources__imported_values__icao=icao
+    )
+
+
 def parse_record(line: str) -> SourceRecord:
     external_id, *values = json.loads(line)
     values[6] = [ImportedRunway(*runway) for runway in values[6]]
@@ -42,7 +49,7 @@ def create_public_airfields() -> None:
     records = [parse_record(line) for line in DATA_PATH.read_text(encoding="utf-8").splitlines()]
     store_records(Source.Name.OURAIRPORTS, records, ImportReport())
     for index, sample in enumerate(SAMPLES):
-        airfield = Airfield.objects.get(icao=sample.icao)
+        airfield = get_demo_airfield(sample.icao)
         edit_airfield(
             airfield, build_sample_values(airfield, sample, index), source=Source.Name.SAMPLE
         )
@@ -65,9 +72,7 @@ def create_private_strip() -> None:
 
 def create_home_and_favourites() -> None:
     for role in DEMO_PROFILES:
-        Home.objects.create(
-            pilot=get_demo_user(role), airfield=Airfield.objects.get(icao=HOME_CODE)
-        )
+        Home.objects.create(pilot=get_demo_user(role), airfield=get_demo_airfield(HOME_CODE))
     pilot = get_demo_user("pilot")
     for airfield in Airfield.objects.filter(icao__in=FAVOURITE_CODES):
         Favourite.objects.create(pilot=pilot, airfield=airfield)
@@ -80,7 +85,7 @@ def refresh_notices(*, is_first_load: bool) -> None:
     for icao, text in NOTICE_TEXTS.items():
         identity = {"id": get_demo_id(f"notice/{icao}"), "text": text}
         if is_first_load:
-            Airfield.objects.get(icao=icao).notices.create(**identity, **validity)
+            get_demo_airfield(icao).notices.create(**identity, **validity)
         notices = Notice.objects.filter(**identity)
         if notices.update(**validity):
             publish_airfield(notices.get().airfield)

@@ -5,7 +5,6 @@ from typing import Any
 
 from django.utils import timezone
 
-from chocks.airfields.models import Airfield
 from chocks.contributions.models import Contribution
 from chocks.contributions.proposals import validate_proposal
 from chocks.contributions.services import (
@@ -14,6 +13,7 @@ from chocks.contributions.services import (
     submit_contribution,
 )
 from dev.demo.accounts import get_demo_user
+from dev.demo.airfields import get_demo_airfield
 from dev.demo.events import build_event_times
 from dev.demo.records import get_demo_id
 
@@ -52,7 +52,7 @@ def submit_sample(
 
 
 def build_proposal(kind: str, icao: str, **values: Any) -> dict[str, Any]:
-    return {"kind": kind, "airfield_id": Airfield.objects.get(icao=icao).id, **values}
+    return {"kind": kind, "airfield_id": get_demo_airfield(icao).id, **values}
 
 
 def create_history() -> None:

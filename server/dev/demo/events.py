@@ -4,9 +4,9 @@ from calendar import SATURDAY
 from datetime import datetime, time, timedelta
 from typing import NamedTuple
 
-from chocks.airfields.models import Airfield
 from chocks.core.uk_time import UK_TIME_ZONE, get_uk_today
 from chocks.events.models import Event
+from dev.demo.airfields import get_demo_airfield
 from dev.demo.records import get_demo_id
 
 
@@ -49,7 +49,7 @@ def load_demo_data() -> None:
         event_id = get_demo_id(f"event/{sample.icao}")
         times = build_event_times(sample.days_after_next_saturday, sample.day_count)
         if is_first_load:
-            Airfield.objects.get(icao=sample.icao).events.create(
+            get_demo_airfield(sample.icao).events.create(
                 id=event_id,
                 title=sample.title,
                 description=f"{sample.description}\nThis is a sample, not a real event.",

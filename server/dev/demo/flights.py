@@ -10,6 +10,7 @@ from chocks.airfields.models import Airfield
 from chocks.core.uk_time import get_uk_today
 from chocks.logbook.models import Track
 from dev.demo.accounts import get_demo_user
+from dev.demo.airfields import get_demo_airfield
 from dev.demo.flight_records import build_flight_record
 from dev.demo.records import get_demo_id, push_demo_records
 from dev.demo.tracks import build_track_points
@@ -171,8 +172,7 @@ def build_flights(airfields: dict[str | None, Airfield]) -> list[dict[str, Any]]
 
 
 def load_airfields() -> dict[str | None, Airfield]:
-    airfields = Airfield.objects.filter(icao__in=[HOME, *DESTINATIONS])
-    return {airfield.icao: airfield for airfield in airfields}
+    return {icao: get_demo_airfield(icao) for icao in {HOME, *DESTINATIONS}}
 
 
 def load_demo_data() -> None:

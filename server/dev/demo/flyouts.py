@@ -11,6 +11,7 @@ from chocks.flyouts.models import FlyOut
 from chocks.flyouts.tasks import delete_past_fly_outs
 from chocks.ppr.models import Ppr
 from dev.demo.accounts import get_demo_email, get_demo_user
+from dev.demo.airfields import get_demo_airfield
 from dev.demo.ppr import get_instant
 from dev.demo.records import get_demo_id
 
@@ -81,7 +82,7 @@ def load_fly_out(destination: Airfield) -> None:
 
 def load_later_fly_out() -> None:
     details = {
-        "destination": Airfield.objects.get(icao="EGBP"),
+        "destination": get_demo_airfield("EGBP"),
         "date": get_uk_today() + timedelta(days=9),
         "organiser": get_demo_user("admin"),
         "invite_code": "KEM234",
@@ -114,7 +115,7 @@ def load_ppr(
 
 def load_demo_data() -> None:
     """Recreate the rows on each new day. Within a day, a user's changes to them are kept."""
-    destination = Airfield.objects.get(icao=DESTINATION_ICAO)
+    destination = get_demo_airfield(DESTINATION_ICAO)
     delete_past_fly_outs()
     load_fly_out(destination)
     load_later_fly_out()

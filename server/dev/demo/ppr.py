@@ -3,13 +3,12 @@ from typing import Any
 
 from django.utils import timezone
 
-from chocks.airfields.models import Airfield
-from chocks.core.uk_time import UK_TIME_ZONE, get_uk_today
+from chocks.core.uk_time import UK_TIME_ZONE, get_uk_day_start, get_uk_today
 from chocks.notifications.models import Alert
 from chocks.ppr.models import BookOut, Ppr
 from chocks.ppr.notifications import alert_pilot
-from chocks.ppr.time_limits import get_day_start
 from dev.demo.accounts import get_demo_user
+from dev.demo.airfields import get_demo_airfield
 from dev.demo.records import get_demo_id
 
 # ICAO code, days ahead, ETA, ETD, status and the operator's message.
@@ -54,11 +53,13 @@ def get_completion_time(estimated_at: datetime) -> datetime | None:
 def store_movement(model: Any, key: str, icao: str, **values: Any) -> Any:
     """Recreate the row on each new day. Within a day, a user's changes to it are kept."""
     movement_id = get_demo_id(f"movement/{key}")
-    deleted_count, _ = model.objects.filter(id=movement_id, created_at__lt=get_day_start()).delete()
+    deleted_count, _ = model.objects.filter(
+        id=movement_id, created_at__lt=get_uk_day_start()
+    ).delete()
     if deleted_count:
         Alert.objects.filter(target_id=movement_id).delete()
     defaults = {
-        "airfield": Airfield.objects.get(icao=icao),
+        "airfield": get_demo_airfield(icao),
         "source": Ppr.Source.APP,
         "pilot_name": "Demo Visitor",
         "phone": "07700 900200",

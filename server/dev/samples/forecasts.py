@@ -5,9 +5,9 @@ from typing import Any
 from django.utils import timezone
 
 from chocks.core.uk_time import get_uk_day_bounds, get_uk_today
+from chocks.core.units import FEET_PER_METRE
 from chocks.weather.forecasts.open_meteo import OpenMeteo, Site
 from chocks.weather.forecasts.parsing import PRESSURE_LEVELS_HPA, Row
-from chocks.weather.measurements import FEET_PER_METRE
 from dev.samples.climate import SampleWeather, compute_weather
 
 MEDIUM_CLOUD_BASE_FT = 7000

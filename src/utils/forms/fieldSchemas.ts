@@ -63,8 +63,8 @@ export const emailSchema = z
   .toLowerCase()
   .pipe(z.email(t('common.validation.email')));
 
-/** Accepts empty text. */
+/** Accepts empty text, or a number with at least seven digits. */
 export const phoneSchema = z
   .string()
   .trim()
-  .regex(/^(\+?[0-9 ()-]{7,29})?$/, t('common.validation.phone'));
+  .regex(/^((?=(\D*\d){7})\+?[0-9 ()-]{7,29})?$/, t('common.validation.phone'));

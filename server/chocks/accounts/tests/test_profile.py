@@ -1,3 +1,6 @@
+import pytest
+
+
 def test_profile_update_is_stored(pilot_client):
     pilot_client.put("/api/v1/account", {"name": "Amy", "phone": "+44 7700 900123"})
 
@@ -6,8 +9,9 @@ def test_profile_update_is_stored(pilot_client):
     assert (profile["name"], profile["phone"]) == ("Amy", "+44 7700 900123")
 
 
-def test_invalid_phone_is_named_in_the_error(pilot_client):
-    error = pilot_client.put("/api/v1/account", {"name": "Amy", "phone": "call me"}).json()
+@pytest.mark.parametrize("phone", ["call me", "(---) ---"])
+def test_invalid_phone_is_named_in_the_error(pilot_client, phone):
+    error = pilot_client.put("/api/v1/account", {"name": "Amy", "phone": phone}).json()
 
     assert (error["code"], list(error["fields"])) == ("invalid", ["phone"])
 

@@ -1,10 +1,12 @@
 import pytest
-from rest_framework_simplejwt.tokens import RefreshToken
+from rest_framework_simplejwt.token_blacklist.models import OutstandingToken
+
+from chocks.accounts.services import issue_session
 
 
 @pytest.fixture
 def token_body(pilot):
-    return {"refreshToken": str(RefreshToken.for_user(pilot))}
+    return {"refreshToken": issue_session(pilot).refresh_token}
 
 
 def test_refresh_gives_a_working_access_token(guest_client, token_body):
@@ -13,6 +15,10 @@ def test_refresh_gives_a_working_access_token(guest_client, token_body):
     guest_client.credentials(HTTP_AUTHORIZATION=f"Bearer {access_token}")
 
     assert guest_client.get("/api/v1/account").status_code == 200
+
+
+def test_refresh_token_is_not_stored(token_body):
+    assert OutstandingToken.objects.get().token == ""
 
 
 def test_sign_out_revokes_the_refresh_token(guest_client, token_body):

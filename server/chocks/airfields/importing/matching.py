@@ -3,8 +3,9 @@
 from chocks.airfields.importing.records import ImportedAirfield, SourceRecord
 from chocks.airfields.models import Airfield
 from chocks.core.geo import Position, compute_distance_nm
+from chocks.core.units import METRES_PER_NM
 
-MAX_SAME_SITE_DISTANCE_NM = 1500 / 1852
+MAX_SAME_SITE_DISTANCE_NM = 1500 / METRES_PER_NM
 # Codes are reassigned, so an equal code beyond this distance belongs to another airfield.
 MAX_SAME_CODE_DISTANCE_NM = 5
 

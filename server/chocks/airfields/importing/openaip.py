@@ -8,7 +8,6 @@ from typing import Any
 
 from chocks.airfields.importing.records import (
     MAX_TEXT_LENGTH,
-    METRES_PER_FOOT,
     ImportedAirfield,
     ImportedFrequency,
     ImportedRunway,
@@ -16,11 +15,12 @@ from chocks.airfields.importing.records import (
     InvalidDownloadError,
     SourceRecord,
     find_icao_code,
-    get_nominal_heading_deg,
     parse_designator,
     round_dimension,
     validate_heading,
 )
+from chocks.airfields.runways import compute_heading_deviation_deg
+from chocks.core.units import METRES_PER_FOOT
 
 CLOSED_TYPE = 8
 EXCLUDED_TYPES = {4: "heliport", 7: "heliport", 10: "water"}
@@ -126,7 +126,7 @@ def parse_runway(runway: JsonObject, report: ImportReport) -> ImportedRunway | N
 def parse_heading(heading_deg: float | None, designator: str, report: ImportReport) -> int | None:
     if heading_deg is None:
         return None
-    if (heading_deg - get_nominal_heading_deg(designator)) % 360 == 0:
+    if compute_heading_deviation_deg(heading_deg, designator) == 0:
         report.count_skipped("headings that only repeat their designator")
         return None
     return validate_heading(heading_deg, designator, report)

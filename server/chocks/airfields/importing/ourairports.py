@@ -6,7 +6,6 @@ from collections import defaultdict
 
 from chocks.airfields.importing.records import (
     MAX_TEXT_LENGTH,
-    METRES_PER_FOOT,
     ImportedAirfield,
     ImportedRunway,
     ImportReport,
@@ -17,6 +16,7 @@ from chocks.airfields.importing.records import (
     round_dimension,
     validate_heading,
 )
+from chocks.core.units import METRES_PER_FOOT
 
 COUNTRY_CODES = {"GB", "IM", "JE", "GG"}
 AIRPORT_TYPES = {"small_airport", "medium_airport", "large_airport", "closed"}

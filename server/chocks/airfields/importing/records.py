@@ -5,8 +5,8 @@ from collections import Counter
 from dataclasses import dataclass, field
 from datetime import date
 
-METRES_PER_FOOT = 0.3048
-MAX_HEADING_DEVIATION_DEG = 30
+from chocks.airfields.runways import is_plausible_heading
+
 MAX_TEXT_LENGTH = 100
 
 
@@ -90,14 +90,9 @@ def parse_designator(text: str) -> str | None:
     return f"{int(match[1]):02d}{match[2]}" if match and 1 <= int(match[1]) <= 36 else None
 
 
-def get_nominal_heading_deg(designator: str) -> int:
-    return int(designator[:2]) * 10
-
-
 def validate_heading(heading_deg: float, designator: str, report: ImportReport) -> int | None:
     """Return the rounded heading, or None if it contradicts `designator`."""
-    deviation_deg = abs((heading_deg - get_nominal_heading_deg(designator) + 180) % 360 - 180)
-    if deviation_deg <= MAX_HEADING_DEVIATION_DEG:
+    if is_plausible_heading(heading_deg, designator):
         return round(heading_deg) % 360 or 360
     report.count_skipped("headings that contradict their designator")
     return None

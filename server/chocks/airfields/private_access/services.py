@@ -1,10 +1,10 @@
-import re
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 
 from chocks.accounts.models import User
 from chocks.airfields.models import AccessRequest, Airfield, generate_access_code
+from chocks.core.codes import normalise_code
 from chocks.core.errors import ApiError
 
 
@@ -21,7 +21,7 @@ class AccessRevokedError(ApiError):
 
 def request_access(*, pilot: User, access_code: str, message: str) -> AccessRequest:
     """Idempotent: a pilot has one request for each airfield."""
-    access_code = re.sub(r"[\W_]", "", access_code).upper()
+    access_code = normalise_code(access_code)
     airfield = Airfield.objects.filter(
         access_code=access_code, is_private=True, is_removed=False
     ).first()

@@ -19,14 +19,18 @@ from chocks.airfields.private_access.serializers import (
     PilotAccessRequestSerializer,
 )
 from chocks.airfields.selectors import get_operated_airfield
-from chocks.core.throttles import enforce_rate_limit
+from chocks.core.throttles import WriteThrottle
 from chocks.core.validation import validate_data
 
-MAX_CODE_ATTEMPTS_PER_HOUR = 10
+
+class AccessCodeThrottle(WriteThrottle):
+    limit = 10
+    window = timedelta(hours=1)
 
 
 class PilotAccessRequestsView(ListAPIView):
     serializer_class = PilotAccessRequestSerializer
+    throttle_classes = [AccessCodeThrottle]
 
     def get_queryset(self) -> QuerySet[AccessRequest]:
         return get_request_user(self.request).access_requests.all()
@@ -34,12 +38,6 @@ class PilotAccessRequestsView(ListAPIView):
     @extend_schema(request=AccessRequestInputSerializer, responses=PilotAccessRequestSerializer)
     def post(self, request: Request) -> Response:
         pilot = get_request_user(request)
-        enforce_rate_limit(
-            scope="access-code",
-            identity=str(pilot.id),
-            limit=MAX_CODE_ATTEMPTS_PER_HOUR,
-            window=timedelta(hours=1),
-        )
         body = validate_data(AccessRequestInputSerializer, request.data)
         access_request = services.request_access(pilot=pilot, **body)
         return Response(PilotAccessRequestSerializer(access_request).data)

@@ -8,7 +8,7 @@ from django.db import connection, transaction
 
 from chocks.accounts.services import delete_account
 from chocks.airfields.models import GuideVersion
-from chocks.airfields.services import edit_airfield
+from chocks.airfields.services import delete_airfield, edit_airfield
 from chocks.airfields.tests.factories import AirfieldFactory, RunwayFactory
 from tests.clients import create_client
 from tests.concurrency import run_concurrently
@@ -140,7 +140,7 @@ def test_deleting_the_operator_account_reaches_phones(pilot):
 def test_sync_query_count(airfield_count, django_assert_num_queries):
     RunwayFactory.create_batch(airfield_count)
 
-    with django_assert_num_queries(8):
+    with django_assert_num_queries(9):
         sync_guide()
 
 
@@ -151,3 +151,22 @@ def test_unusual_since_version(guest_client, since_version, expected_status):
     response = guest_client.get(f"/api/v1/airfields?sinceVersion={since_version}")
 
     assert response.status_code == expected_status
+
+
+def test_full_sync_after_an_edit_combines_it_with_the_cached_airfields():
+    edited = AirfieldFactory(name="Old")
+    AirfieldFactory(name="Unchanged")
+    sync_guide()
+
+    edit_airfield(edited, {"name": "New"}, source="operator")
+
+    assert list_names(sync_guide()) == ["New", "Unchanged"]
+
+
+def test_sync_announces_a_deleted_airfield():
+    airfield = AirfieldFactory()
+    version = sync_guide()["version"]
+
+    delete_airfield(airfield)
+
+    assert sync_guide(version)["removedIds"] == [str(airfield.id)]

@@ -1,7 +1,9 @@
 import pytest
 from django.contrib.auth.models import AnonymousUser
 
-from chocks.airfields.models import Airfield
+from chocks.accounts.models import User
+from chocks.airfields.models import AccessRequest, Airfield
+from chocks.airfields.selectors import filter_airfield_viewers
 from chocks.airfields.services import edit_airfield
 from chocks.airfields.tests.factories import AccessRequestFactory, AirfieldFactory
 from tests.clients import create_client
@@ -151,3 +153,17 @@ def test_request_list_query_count(strip, operator_client, request_count, django_
 
     with django_assert_num_queries(4):
         operator_client.get(f"/api/v1/operator/airfields/{strip.id}/access-requests")
+
+
+@pytest.mark.parametrize("is_private", [False, True])
+@pytest.mark.parametrize("is_removed", [False, True])
+def test_viewer_filter_agrees_with_the_visibility_rule(pilot, is_private, is_removed):
+    airfield = AirfieldFactory(
+        is_private=is_private, is_removed=is_removed, operators=[UserFactory()]
+    )
+    for status in AccessRequest.Status:
+        AccessRequestFactory(airfield=airfield, status=status)
+    users = User.objects.all()
+    expected = {user.id for user in users if airfield in Airfield.objects.filter_visible_to(user)}
+
+    assert filter_airfield_viewers(airfield, [user.id for user in users]) == expected

@@ -81,11 +81,11 @@ def test_a_private_airfield_is_visible_only_to_its_contributor(pilot):
 
 
 def test_account_deletion_removes_the_contributors_private_airfield(pilot):
-    post_approval(submit_proposal(pilot, build_new_airfield(isPrivate=True, phone="07700 900000")))
+    post_approval(submit_proposal(pilot, build_new_airfield(isPrivate=True)))
 
     delete_account(pilot)
 
-    assert list(Airfield.objects.values_list("is_removed", "phone")) == [(True, None)]
+    assert not Airfield.objects.exists()
 
 
 def test_account_deletion_keeps_a_private_airfield_with_another_operator(pilot):

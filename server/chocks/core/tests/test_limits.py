@@ -1,4 +1,5 @@
 import pytest
+from django.core.cache import caches
 
 
 def request_code(client, index, forwarded_for):
@@ -35,3 +36,15 @@ def test_unknown_route_has_the_error_shape(guest_client):
     error = guest_client.get("/api/v1/unknown").json()
 
     assert error == {"code": "not_found", "message": "Not found.", "fields": {}}
+
+
+def test_too_many_query_parameters_have_the_error_shape(guest_client):
+    response = guest_client.get("/api/v1/hospitality", {"airfieldIds": ["1"] * 1001})
+
+    assert (response.status_code, response.json()["code"]) == (400, "invalid")
+
+
+def test_request_succeeds_if_its_throttle_window_ends_meanwhile(guest_client, monkeypatch):
+    monkeypatch.setattr(caches["throttles"], "add", lambda *args: False)
+
+    assert request_code(guest_client, 0, "192.0.2.1").status_code == 204

@@ -69,10 +69,10 @@ def test_an_airfield_made_private_hides_its_events(airfield, event_id):
     assert fetch_events() == []
 
 
-def test_an_event_outlasts_the_account_that_posted_it(pilot, event_id):
+def test_an_event_is_deleted_with_the_account_that_posted_it(pilot, event_id):
     delete_account(pilot)
 
-    assert len(fetch_events()) == 1
+    assert fetch_events() == []
 
 
 def test_approving_twice_alerts_once(pilot, event_id):
@@ -138,6 +138,12 @@ def test_the_calendar_file_has_the_times_in_utc(guest_client, event_id):
     content = guest_client.get(f"/api/v1/events/{event_id}/fly-in.ics").content
 
     assert b"DTSTART:20270612T090000Z\r\nDTEND:20270612T150000Z" in content
+
+
+def test_a_calendar_app_can_ask_for_its_own_media_type(guest_client, event_id):
+    url = f"/api/v1/events/{event_id}/fly-in.ics"
+
+    assert guest_client.get(url, HTTP_ACCEPT="text/calendar").status_code == 200
 
 
 def test_line_breaks_stay_text_in_the_calendar_file(pilot, guest_client, proposal):

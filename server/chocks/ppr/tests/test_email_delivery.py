@@ -1,7 +1,8 @@
 import pytest
 
 from chocks.notifications.models import OutboxEmail
-from chocks.notifications.tests.processes import (
+from chocks.ppr.tests.requests import get_outcome, send_decision
+from tests.processes import (
     HOST,
     find_free_port,
     run_celery,
@@ -9,7 +10,6 @@ from chocks.notifications.tests.processes import (
     run_smtp_server,
     wait_until,
 )
-from chocks.ppr.tests.requests import get_outcome, send_decision
 
 pytestmark = [pytest.mark.integration, pytest.mark.django_db(transaction=True)]
 

@@ -133,3 +133,9 @@ def test_repeated_book_out_is_stored_once(pilot_client, airfield):
 def test_book_out_time_limits(pilot_client, airfield, etd, expected_status):
     response = pilot_client.post("/api/v1/book-outs", build_book_out_body(airfield, etd=etd))
     assert response.status_code == expected_status
+
+
+def test_ppr_is_hidden_from_a_pilot_without_access_to_its_airfield(pilot, pilot_client):
+    PprFactory(pilot=pilot, airfield__is_private=True)
+
+    assert pilot_client.get("/api/v1/ppr").json()["results"] == []

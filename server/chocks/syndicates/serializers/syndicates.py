@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from chocks.core.fields import RegistrationField
 from chocks.logbook.models import AircraftClass
 from chocks.syndicates.models import Membership, Syndicate
 from chocks.syndicates.serializers.fields import MAX_AMOUNT, MAX_READING, QuantityField
@@ -9,7 +10,7 @@ from chocks.syndicates.serializers.fields import MAX_AMOUNT, MAX_READING, Quanti
 
 class SyndicateSettingsSerializer(serializers.Serializer):
     name = serializers.CharField(max_length=60)
-    registration = serializers.CharField(max_length=20)
+    registration = RegistrationField()
     aircraft_type = serializers.CharField(max_length=60)
     aircraft_class = serializers.ChoiceField(AircraftClass.choices)
     meter_kind = serializers.ChoiceField(Syndicate.MeterKind.choices)

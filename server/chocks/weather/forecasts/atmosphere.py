@@ -2,7 +2,7 @@
 
 from typing import TypedDict
 
-from chocks.weather.measurements import FEET_PER_METRE, KNOTS_PER_MPS
+from chocks.core.units import FEET_PER_METRE, KNOTS_PER_MPS
 
 GRAVITY_MPS2 = 9.81
 AIR_HEAT_CAPACITY_J_PER_M3_K = 1.2 * 1005

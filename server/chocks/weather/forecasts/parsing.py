@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 from typing import Any
 
 from chocks.core.uk_time import UK_TIME_ZONE
+from chocks.core.units import FEET_PER_METRE
 from chocks.weather.forecasts.atmosphere import (
     CloudLevel,
     Thermal,
@@ -11,7 +12,7 @@ from chocks.weather.forecasts.atmosphere import (
     compute_thermal,
     estimate_cloud_base_ft,
 )
-from chocks.weather.measurements import FEET_PER_METRE, Wind, build_wind
+from chocks.weather.measurements import Wind, build_wind
 
 PRESSURE_LEVELS_HPA = [1000, 975, 950, 925, 900, 850, 800, 750, 700]
 WIND_VARIABLES = ["wind_direction_10m", "wind_speed_10m", "wind_gusts_10m"]

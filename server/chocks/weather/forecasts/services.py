@@ -9,9 +9,10 @@ from django.utils import timezone
 from django.utils.module_loading import import_string
 
 from chocks.airfields.models import Airfield
+from chocks.core.database import release_connection
 from chocks.core.sources import SourceError
+from chocks.core.units import FEET_PER_METRE
 from chocks.weather.forecasts.open_meteo import OpenMeteo, Site
-from chocks.weather.measurements import FEET_PER_METRE
 
 logger = logging.getLogger(__name__)
 
@@ -35,6 +36,7 @@ def build_site(airfield: Airfield) -> Site:
 
 
 def wait_for_fetch(status_key: str) -> None:
+    release_connection()
     deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
     while cache.get(status_key) == "running" and time.monotonic() < deadline:
         time.sleep(POLL_INTERVAL_SECONDS)

@@ -7,7 +7,8 @@ from typing import Any
 from avwx.current import metar, taf
 from avwx.structs import Cloud, MetarData, Number, TafLineData, Timestamp, Units
 
-from chocks.weather.measurements import HPA_PER_INHG, KNOTS_PER_MPS, Wind, build_wind, scale_value
+from chocks.core.units import HPA_PER_INHG, KNOTS_PER_MPS, METRES_PER_STATUTE_MILE
+from chocks.weather.measurements import Wind, build_wind, scale_value
 
 # The parser reads a station's prefix only to choose between the ICAO and North American formats.
 ICAO_FORMAT_STATION = "EGLL"
@@ -15,7 +16,7 @@ UNIT_FACTORS = {
     "kt": 1,
     "m/s": KNOTS_PER_MPS,
     "m": 1,
-    "sm": 1609.344,
+    "sm": METRES_PER_STATUTE_MILE,
     "hPa": 1,
     "inHg": HPA_PER_INHG,
 }

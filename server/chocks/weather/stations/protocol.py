@@ -6,7 +6,8 @@ from typing import Any
 
 from django.utils import timezone
 
-from chocks.weather.measurements import HPA_PER_INHG, KNOTS_PER_MPH, build_wind, scale_value
+from chocks.core.units import HPA_PER_INHG, KNOTS_PER_MPH
+from chocks.weather.measurements import build_wind, scale_value
 
 MAX_CLOCK_ERROR = timedelta(minutes=5)
 DIRECTION_RANGE_DEG = (0, 360)

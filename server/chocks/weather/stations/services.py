@@ -2,9 +2,8 @@ from datetime import datetime
 from hashlib import sha256
 from typing import Any
 
-from django.utils.crypto import get_random_string
-
-from chocks.airfields.models import ACCESS_CODE_ALPHABET, Airfield
+from chocks.airfields.models import Airfield
+from chocks.core.codes import generate_code
 from chocks.weather.models import WeatherStation
 
 KEY_LENGTH = 16
@@ -16,7 +15,7 @@ def hash_key(key: str) -> str:
 
 def issue_station_key(airfield: Airfield) -> str:
     """Return a new key, which replaces any earlier one. Only its hash is stored."""
-    key = get_random_string(KEY_LENGTH, ACCESS_CODE_ALPHABET)
+    key = generate_code(KEY_LENGTH)
     WeatherStation.objects.update_or_create(
         airfield=airfield,
         defaults={"key_hash": hash_key(key), "reading": None, "observed_at": None},

@@ -38,6 +38,12 @@ def create_database(*, drop_existing: bool) -> None:
         raise CommandError(f"Cannot use PostgreSQL at DATABASE_URL: {reason}") from error
 
 
+def load_demo_data() -> None:
+    for module_name in DEMO_MODULES:
+        with transaction.atomic():
+            import_module(f"dev.demo.{module_name}").load_demo_data()
+
+
 class Command(BaseCommand):
     help = "Create the database if it is absent, migrate it and load the demo data."
     requires_system_checks = []
@@ -48,6 +54,4 @@ class Command(BaseCommand):
     def handle(self, *args: Any, reset: bool, **options: Any) -> None:
         create_database(drop_existing=reset)
         call_command("migrate", verbosity=0)
-        for module_name in DEMO_MODULES:
-            with transaction.atomic():
-                import_module(f"dev.demo.{module_name}").load_demo_data()
+        load_demo_data()

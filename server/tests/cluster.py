@@ -8,7 +8,7 @@ from functools import partial
 from django.db import connection
 from websockets.asyncio.client import connect
 
-from chocks.notifications.tests.processes import (
+from tests.processes import (
     HOST,
     find_free_port,
     is_listening,
@@ -23,7 +23,7 @@ def run_server(redis_port):
     port = find_free_port()
     command = [sys.executable, "-m", "daphne", "-v", "0", "-b", HOST, "-p", str(port)]
     environment = {
-        "DJANGO_SETTINGS_MODULE": "chocks.positions.tests.server_settings",
+        "DJANGO_SETTINGS_MODULE": "tests.server_settings",
         "TEST_DATABASE_NAME": connection.settings_dict["NAME"],
         "TEST_REDIS_URL": f"redis://{HOST}:{redis_port}",
     }

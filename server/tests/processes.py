@@ -69,7 +69,7 @@ def run_smtp_server(port):
 def run_celery(*arguments, smtp_port):
     """Run a Celery command on the test database, with the broker at CELERY_BROKER_URL."""
     environment = {
-        "DJANGO_SETTINGS_MODULE": "chocks.notifications.tests.worker_settings",
+        "DJANGO_SETTINGS_MODULE": "tests.worker_settings",
         "TEST_DATABASE_NAME": connection.settings_dict["NAME"],
         "TEST_SMTP_PORT": str(smtp_port),
     }

@@ -7,9 +7,9 @@ from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken
 
 from chocks.flyouts.tests.factories import FlyOutFactory
-from chocks.notifications.tests.processes import HOST
-from chocks.positions.tests.cluster import connect_socket, run_cluster
 from chocks.positions.tests.requests import build_position_body
+from tests.cluster import connect_socket, run_cluster
+from tests.processes import HOST
 
 pytestmark = [pytest.mark.integration, pytest.mark.django_db(transaction=True)]
 
@@ -40,3 +40,12 @@ async def test_position_posted_to_one_process_reaches_a_socket_on_another(ports,
         event = json.loads(await asyncio.wait_for(socket.recv(), TIMEOUT_SECONDS))
 
     assert event["position"]["latitude"] == 51.1
+
+
+def test_processes_share_their_throttle_counts(ports):
+    urls = [f"http://{HOST}:{port}/api/v1/auth/request-code" for port in ports * 3]
+
+    with httpx.Client(timeout=TIMEOUT_SECONDS, trust_env=False) as client:
+        statuses = [client.post(url, json={"email": "a@example.com"}).status_code for url in urls]
+
+    assert statuses == [204] * 5 + [429]
