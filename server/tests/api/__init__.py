@@ -1,0 +1,1 @@
+"""Tests that cover every operation in the OpenAPI file."""
