@@ -81,6 +81,16 @@ test('denied location leads to Settings', async () => {
   expect(services.location.requestUpgrade).toHaveBeenCalledWith('denied');
 });
 
+test('the sharing bar stays visible on a page that covers the tabs', async () => {
+  const app = await openFlyOut();
+  await turnSharingOn(app);
+  const target = { screen: 'Weather', params: { airfieldId: SANDOWN.id } };
+  act(() => app.services.notifications.pressNotification({ target }));
+  await screen.findByRole('tab', { name: '7 days' });
+
+  expect(screen.getByRole('button', { name: 'Sharing your position' })).toBeOnTheScreen();
+});
+
 test('the sharing bar leads back from another tab', async () => {
   await turnSharingOn(await openFlyOut());
   await pressControl('tab', 'Account');

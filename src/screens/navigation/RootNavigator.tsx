@@ -14,6 +14,7 @@ import { useTheme } from '../../components/theme/theme';
 import { useIsSessionExpired } from '../../state/account/profile';
 import { useHomeAirfield } from '../../state/airfields/myAirfields';
 import { usePreferences } from '../../state/preferences';
+import { SharingBarLayout } from '../positions/SharingBar';
 import { WelcomeScreen } from '../welcome/WelcomeScreen';
 
 /** The airfield's page on top of the map, so that Back leads to the map. */
@@ -45,7 +46,12 @@ export function RootNavigator(): ReactNode {
         >
           <Stack.Navigator screenOptions={STACK_OPTIONS}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            {renderScreens(['page', 'fullScreen', 'modal'])}
+            <Stack.Group
+              screenLayout={({ children }) => <SharingBarLayout>{children}</SharingBarLayout>}
+            >
+              {renderScreens(['page', 'fullScreen'])}
+            </Stack.Group>
+            {renderScreens(['modal'])}
           </Stack.Navigator>
         </NavigationContainer>
       ) : (

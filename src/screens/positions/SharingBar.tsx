@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ActivityBar } from '../../components/ActivityBar';
+import { useScreenInsets } from '../../components/useScreenInsets';
 import { useSharingHealth, useSharingTarget } from '../../state/positions/sharing';
 import type { SharingTarget } from '../../state/positions/sharingStore';
 import { useOpenInPlansTab } from '../plans/useOpenInPlansTab';
@@ -33,4 +35,20 @@ function ActiveSharingBar({ target }: { target: SharingTarget }): ReactNode {
 export function SharingBar(): ReactNode {
   const target = useSharingTarget();
   return target && <ActiveSharingBar target={target} />;
+}
+
+/** Keeps the bar visible under a page that covers the tabs. */
+export function SharingBarLayout({ children }: { children: ReactNode }): ReactNode {
+  const insets = useScreenInsets();
+  const target = useSharingTarget();
+  return (
+    <>
+      {children}
+      {target && (
+        <View style={{ paddingBottom: insets.bottom }}>
+          <ActiveSharingBar target={target} />
+        </View>
+      )}
+    </>
+  );
 }

@@ -157,6 +157,15 @@ test('leaving the alerts list marks its alerts as read', async () => {
   expect(await screen.findByRole('button', { name: 'Alerts' })).toBeOnTheScreen();
 });
 
+test('refusing notifications offers Settings', async () => {
+  const services = createTestServices();
+  services.notifications.isPermitted = false;
+  await renderApp({ services, isSignedIn: true, tab: 'Plans' });
+  await pressButton('Alerts');
+  await pressButton('Turn on');
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
 test('an alert switch is saved on the server', async () => {
   const { server } = await renderApp({ isSignedIn: true, tab: 'Account' });
   await pressButton(/^Settings/);

@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { Linking } from 'react-native';
 
 import { useRuntime } from '../runtimeContext';
 
-/** `requestPermission` opens the phone's Settings if the system does not grant it. */
+/** `requestPermission` resolves to whether the permission was granted. */
 export function useNotificationPermission(): {
   isMissing: boolean;
-  requestPermission(): Promise<void>;
+  requestPermission(): Promise<boolean>;
 } {
   const { notifications } = useRuntime().services;
   const { data: isGranted, refetch } = useQuery({
@@ -16,8 +15,8 @@ export function useNotificationPermission(): {
   return {
     isMissing: isGranted === false,
     async requestPermission() {
-      if (await notifications.requestPermission()) await refetch();
-      else await Linking.openSettings();
+      await notifications.requestPermission();
+      return (await refetch()).data === true;
     },
   };
 }

@@ -13,6 +13,7 @@ export const alerts = {
   },
   delay: 'While Chocks is closed, an alert can be hours late. Open the app before you fly.',
   permissionOff: 'Notifications are off, so alerts show only inside Chocks.',
+  permissionRefused: 'Notifications aren’t allowed.',
   allow: 'Turn on',
   channelName: 'Alerts and reminders',
 };
