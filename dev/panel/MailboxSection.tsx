@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { showErrorToast } from '../../src/components/toast';
 import { previewServices } from '../services/previewServices';
 
-const VISIBLE_MESSAGE_COUNT = 5;
+const VISIBLE_MESSAGE_COUNT = 3;
 
 interface Message {
   id: string;

@@ -1,5 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-
+import { listSeriousViolations } from './accessibility';
 import { expect, type Phone } from './phone';
 
 // The last variant is the default, so the test continues as it began.
@@ -11,17 +10,6 @@ const VARIANTS = [
 ] as const;
 const TRANSITION_MS = 450;
 const LAYOUT_MS = 200;
-
-export async function listSeriousViolations({ page }: Phone) {
-  const { violations } = await new AxeBuilder({ page })
-    // These two rules concern keyboard focus in a browser, which a phone does not have.
-    .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)}`));
-}
 
 /** Saves the current screen in both themes and sizes under screenshots/, and audits it with axe. */
 export async function captureScreen(phone: Phone, name: string) {

@@ -1,0 +1,40 @@
+import type { Route } from '@playwright/test';
+
+import { SERVER_URL } from './addresses';
+import type { Phone } from './phone';
+import { callApi } from './server';
+
+function interceptApi({ page }: Phone, handleRoute: (route: Route) => unknown) {
+  return page.route(`${SERVER_URL}/api/**`, handleRoute);
+}
+
+export function refuseConnections(phone: Phone) {
+  return interceptApi(phone, (route) => route.abort('connectionrefused'));
+}
+
+/** Leaves every request unanswered, so that the app's timeout ends it. */
+export function withholdResponses(phone: Phone) {
+  return interceptApi(phone, () => undefined);
+}
+
+export function respondWithServerError(phone: Phone) {
+  const json = { code: 'server_error', message: 'Internal server error.' };
+  return interceptApi(phone, (route) => route.fulfill({ status: 500, json }));
+}
+
+/** Responds as a captive portal does, with status 200. */
+export function respondWithHtml(phone: Phone) {
+  const body = '<h1>Clubhouse Wi-Fi</h1>';
+  return interceptApi(phone, (route) => route.fulfill({ contentType: 'text/html', body }));
+}
+
+/** Makes the server refuse both of the phone's tokens. A new sign-in is unaffected. */
+export async function expireSession(phone: Phone) {
+  const { accessToken, refreshToken } = phone.session;
+  await callApi('POST', '/auth/sign-out', { body: { refreshToken } });
+  await interceptApi(phone, (route) => {
+    const headers = route.request().headers();
+    if (headers.authorization !== `Bearer ${accessToken}`) return route.continue();
+    return route.continue({ headers: { ...headers, authorization: 'Bearer expired' } });
+  });
+}
