@@ -36,7 +36,8 @@ test('bookings', async ({ openPhone }) => {
   await phone.pressButton(/show the month$/);
   await captureScreen(phone, 'syndicates/month');
   await phone.pressSheetButton('Close');
-  await phone.pressButton('Back');
+  await phone.pressButton('Syndicate settings');
+  await phone.pressButton('Join or start another');
   await captureScreen(phone, 'syndicates/list');
 });
 

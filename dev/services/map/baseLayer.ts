@@ -20,8 +20,15 @@ const SATELLITE_TILES = {
   attribution: '© Esri',
 };
 
+const DISTANT_POINT_STRIDE = 25;
+
 function isNearUk([longitude = 0, latitude = 0]: number[]): boolean {
-  return longitude > -25 && longitude < 20 && latitude > 42 && latitude < 67;
+  return longitude > -14 && longitude < 5 && latitude > 47 && latitude < 63;
+}
+
+/** Leaflet projects every point at each zoom, and the mainland's outline reaches the Pacific. */
+function simplifyOutline(outline: number[][]): number[][] {
+  return outline.filter((point, index) => isNearUk(point) || index % DISTANT_POINT_STRIDE === 0);
 }
 
 /** Natural Earth's coastline (public domain), reduced to the land masses around the UK. */
@@ -29,7 +36,8 @@ const LAND: MultiPolygon = {
   type: 'MultiPolygon',
   coordinates: (feature(world, 'land') as unknown as FeatureCollection<MultiPolygon>).features
     .flatMap((landFeature) => landFeature.geometry.coordinates)
-    .filter(([outline]) => outline?.some(isNearUk)),
+    .filter(([outline]) => outline?.some(isNearUk))
+    .map((outlines) => outlines.map(simplifyOutline)),
 };
 
 /** The land outline, under online tiles if EXPO_PUBLIC_MAP_TILES is `online`. */

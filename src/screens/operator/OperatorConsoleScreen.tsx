@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { PrivateAccessRow } from './access/PrivateAccessRow';
 import { AirfieldSummary } from '../../components/airfields/AirfieldSummary';
+import { ErrorBanner } from '../../components/Banner';
 import { Divider, ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { StaleDataBanner } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useAirfield } from '../../state/airfields/guide';
+import { useTrafficQuery } from '../../state/traffic/traffic';
 import { OperatorEditingRows } from '../airfieldEditing/entryRows';
 import { UnavailableAirfieldScreen } from '../airfields/UnavailableAirfieldScreen';
 import type { ScreenProps } from '../navigation/types';
@@ -18,9 +21,11 @@ export function OperatorConsoleScreen({
 }: ScreenProps<'OperatorConsole'>): ReactNode {
   const { t } = useTranslation();
   const airfield = useAirfield(route.params.airfieldId);
+  const query = useTrafficQuery(route.params.airfieldId);
   if (!airfield) return <UnavailableAirfieldScreen />;
   return (
     <Screen title={t('operator.title')}>
+      {query.data ? <StaleDataBanner query={query} /> : <ErrorBanner error={query.error} />}
       <AirfieldSummary
         airfield={airfield}
         caption={t(airfield.isPrivate ? 'operator.privateCaption' : 'operator.publicCaption')}

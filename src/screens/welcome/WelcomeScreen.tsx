@@ -40,7 +40,7 @@ export function WelcomeScreen(): ReactNode {
           },
         ]}
       >
-        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={styles.content}>
           <Logo gap={16}>
             <AppMark size={isShort ? 56 : 88} />
             <Text role="heading" variant="display">

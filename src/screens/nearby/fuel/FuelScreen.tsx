@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { useAirfield } from '../../../state/airfields/guide';
 import { useFuelPricesQuery } from '../../../state/nearby/places';
 import { getShortName } from '../../../utils/airfields/names';
-import { isConnectionError } from '../../../utils/api/errors';
+import { hasErrorCode } from '../../../utils/api/errors';
 import { joinDetails } from '../../../utils/format/text';
 import { UnavailableAirfieldScreen } from '../../airfields/UnavailableAirfieldScreen';
 import type { ScreenProps } from '../../navigation/types';
@@ -23,7 +23,8 @@ export function FuelScreen({ route }: ScreenProps<'Fuel'>): ReactNode {
 
   const name = getShortName(airfield);
   const aviationFuels = joinDetails(...airfield.fuels.map((fuel) => t(`airfields.fuels.${fuel}`)));
-  const hasOfflineData = query.data !== undefined && isConnectionError(query.error);
+  const isUnavailable =
+    query.isLoadingError || hasErrorCode(query.error, 'fuel_prices_unavailable');
   return (
     <Screen
       title={t('nearby.fuel.title', { name })}
@@ -33,7 +34,7 @@ export function FuelScreen({ route }: ScreenProps<'Fuel'>): ReactNode {
         <Text variant="caption">{t('nearby.fuel.aviation', { name })}</Text>
         <Text variant="subtitle">{aviationFuels || t('nearby.fuel.noAviation')}</Text>
       </SummaryCard>
-      {query.error && !hasOfflineData ? (
+      {isUnavailable ? (
         <QueryError
           query={query}
           icon="gas-station-off-outline"
