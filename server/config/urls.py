@@ -3,6 +3,8 @@ from django.urls import include, path
 from chocks.core.health import check_health
 
 api_patterns = [
+    # Patterns are tried in order, and positions are the most frequent request.
+    path("", include("chocks.positions.urls")),
     path("", include("chocks.accounts.urls")),
     path("", include("chocks.airfields.urls")),
     path("", include("chocks.logbook.urls")),
@@ -17,7 +19,6 @@ api_patterns = [
     path("", include("chocks.events.urls")),
     path("", include("chocks.contributions.urls")),
     path("", include("chocks.flyouts.urls")),
-    path("", include("chocks.positions.urls")),
 ]
 
 urlpatterns = [

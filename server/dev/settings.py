@@ -11,7 +11,8 @@ ASGI_APPLICATION = "dev.asgi.application"
 
 DATABASES = {"default": env.db("DATABASE_URL", default="postgres:///chocks")}
 
-INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+# Daphne gives `runserver` WebSockets.
+INSTALLED_APPS = ["daphne", *INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE, "dev.scheduler.run_due_tasks"]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 

@@ -17,11 +17,22 @@ from tests.processes import (
     wait_until,
 )
 
+SERVER_OPTIONS = ["--log-level=warning", "--lifespan=off", "--ws-per-message-deflate=false"]
+
 
 @contextmanager
 def run_server(redis_port):
     port = find_free_port()
-    command = [sys.executable, "-m", "daphne", "-v", "0", "-b", HOST, "-p", str(port)]
+    command = [
+        sys.executable,
+        "-m",
+        "uvicorn",
+        "--host",
+        HOST,
+        "--port",
+        str(port),
+        *SERVER_OPTIONS,
+    ]
     environment = {
         "DJANGO_SETTINGS_MODULE": "tests.server_settings",
         "TEST_DATABASE_NAME": connection.settings_dict["NAME"],

@@ -7,6 +7,7 @@ from tests.settings import CACHES, DATABASES
 EMAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"
 ALLOWED_HOSTS = ["127.0.0.1"]
 DATABASES["default"]["NAME"] = env.str("TEST_DATABASE_NAME")
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {"min_size": 2, "max_size": 16}
 CACHES["throttles"] = {
     "BACKEND": "chocks.core.cache.FallbackRedisCache",

@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import Iterable
-from typing import Any, ClassVar
+from typing import ClassVar
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
@@ -11,8 +11,9 @@ from django.db import transaction
 from rest_framework import serializers
 
 from chocks.core.camel_case import render_json
+from chocks.core.validation import get_shared_serializer
+from chocks.notifications.relay import RELAY_GROUP, RelayMessage
 
-BROADCAST_GROUP = "broadcast"
 PUBLISH_TIMEOUT_SECONDS = 2
 
 
@@ -28,34 +29,30 @@ class SocketEventSerializer(serializers.Serializer):
         return {"type": type_field, **super().get_fields()}
 
     def render_json(self) -> str:
-        return render_json(self.data).decode()
+        return render_json(
+            get_shared_serializer(type(self)).to_representation(self.instance)
+        ).decode()
 
 
-def get_user_group(user_id: UUID) -> str:
-    return f"user.{user_id}"
+async def publish_message(message: RelayMessage) -> None:
+    async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
+        await get_channel_layer().group_send(RELAY_GROUP, message)
 
 
-async def publish_message(groups: list[str], message: dict[str, Any]) -> None:
-    channel_layer = get_channel_layer()
-    for group in groups:
-        async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-            await channel_layer.group_send(group, message)
-
-
-def publish_on_commit(groups: list[str], message: dict[str, Any]) -> None:
+def publish_on_commit(message: RelayMessage) -> None:
     # robust=True logs a failure instead of raising it, so a request succeeds while Redis is down.
-    transaction.on_commit(lambda: async_to_sync(publish_message)(groups, message), robust=True)
+    transaction.on_commit(lambda: async_to_sync(publish_message)(message), robust=True)
 
 
 def send_event(user_ids: Iterable[UUID], event: SocketEventSerializer) -> None:
     """Send `event` to the users' open sockets after the current transaction, if any, commits."""
-    groups = [get_user_group(user_id) for user_id in set(user_ids)]
-    publish_on_commit(groups, {"type": "forward_event", "text": event.render_json()})
+    recipient_ids = [str(user_id) for user_id in set(user_ids)]
+    publish_on_commit({"user_ids": recipient_ids, "text": event.render_json()})
 
 
 def broadcast_event(event: SocketEventSerializer) -> None:
-    publish_on_commit([BROADCAST_GROUP], {"type": "forward_event", "text": event.render_json()})
+    publish_on_commit({"user_ids": None, "text": event.render_json()})
 
 
 def close_sockets(user_id: UUID) -> None:
-    publish_on_commit([get_user_group(user_id)], {"type": "close_socket"})
+    publish_on_commit({"user_ids": [str(user_id)], "text": None})

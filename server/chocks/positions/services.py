@@ -2,12 +2,13 @@ from typing import Any
 from uuid import UUID
 
 from django.db import IntegrityError, transaction
+from django.shortcuts import get_object_or_404
 
 from chocks.accounts.models import User
 from chocks.core.errors import ApiError
 from chocks.core.uk_time import get_uk_today
-from chocks.flyouts.models import Member
-from chocks.positions.audiences import Audience, get_audience
+from chocks.flyouts.models import FlyOut, Member
+from chocks.positions.audiences import Audience, get_audience, get_fly_out_audience
 from chocks.positions.models import Position
 from chocks.ppr.models import Ppr
 
@@ -52,7 +53,7 @@ def replace_position(position: Position) -> bool:
 def store_position(position: Position, fix: Fix) -> bool:
     """Return False for a late fix. The cheapest and most frequent case is tried first."""
     older_positions = Position.objects.filter(
-        member=position.member, ppr=position.ppr, recorded_at__lt=position.recorded_at
+        member=position.member_id, ppr=position.ppr_id, recorded_at__lt=position.recorded_at
     )
     if older_positions.update(**fix) > 0 or insert_position(position):
         return True
@@ -63,27 +64,30 @@ def store_position(position: Position, fix: Fix) -> bool:
         raise SharingEndedError from error
 
 
-def publish_position(position: Position, fix: Fix) -> Audience | None:
-    """Store and send `position`. Return its audience, or None for a late fix."""
-    audience = get_audience(position)
+def publish_position(position: Position, fix: Fix, audience: Audience) -> bool:
+    """Store `position` and send it to `audience`. Return False for a late fix."""
     if position.user_id not in audience.user_ids:
         raise SharingEndedError
-    if not store_position(position, fix):
-        return None
-    audience.send_position(position)
-    return audience
+    is_stored = store_position(position, fix)
+    if is_stored:
+        audience.send_position(position)
+    return is_stored
 
 
 def share_with_fly_out(*, user: User, fly_out_id: UUID, fix: Fix) -> None:
-    member = (
-        Member.objects.filter(user=user, fly_out_id=fly_out_id, fly_out__date=get_uk_today())
-        .select_related("fly_out__destination")
-        .only("fly_out__destination__is_private", "fly_out__destination__is_removed")
-        .first()
+    # This is the most frequent request, so one query finds both the sender and the audience.
+    rows = (
+        Member.objects.filter(fly_out_id=fly_out_id, fly_out__date=get_uk_today())
+        .order_by()
+        .values_list(
+            "user_id", "id", "fly_out__destination__is_private", "fly_out__destination__is_removed"
+        )
     )
-    if member is None:
-        raise SharingEndedError
-    publish_position(Position(user=user, member=member, **fix), fix)
+    member_ids = {user_id: member_id for user_id, member_id, _, _ in rows}
+    audience = Audience(fly_out_id, set(member_ids))
+    if any(is_private or is_removed for _, _, is_private, is_removed in rows):
+        audience = get_fly_out_audience(get_object_or_404(FlyOut, id=fly_out_id))
+    publish_position(Position(user=user, member_id=member_ids.get(user.id), **fix), fix, audience)
 
 
 def share_for_ppr(*, user: User, ppr_id: UUID, fix: Fix) -> None:
@@ -92,8 +96,9 @@ def share_for_ppr(*, user: User, ppr_id: UUID, fix: Fix) -> None:
     if ppr is None:
         raise SharingEndedError
     previous = Position.objects.filter(ppr=ppr).select_related("ppr__airfield").first()
-    audience = publish_position(Position(user=user, ppr=ppr, **fix), fix)
-    if audience and previous:
+    position = Position(user=user, ppr=ppr, **fix)
+    audience = get_audience(position)
+    if publish_position(position, fix, audience) and previous:
         # An aircraft that flies out of the visitors' radius leaves their maps.
         former_user_ids = get_audience(previous).user_ids - audience.user_ids
         Audience(audience.map_id, former_user_ids).send_removal(previous)

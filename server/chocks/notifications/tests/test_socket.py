@@ -1,3 +1,4 @@
+from contextlib import AsyncExitStack
 from datetime import timedelta
 
 import pytest
@@ -94,3 +95,13 @@ async def test_unknown_path_is_refused():
     is_connected, _ = await socket.connect(TIMEOUT_SECONDS)
     await socket.disconnect(timeout=TIMEOUT_SECONDS)
     assert not is_connected
+
+
+async def test_socket_still_receives_after_an_earlier_one_closes(pilot):
+    async with AsyncExitStack() as stack:
+        async with open_socket(pilot):
+            later_socket = await stack.enter_async_context(open_socket(pilot))
+
+        await database_sync_to_async(send_event)([pilot.id], AlertsChangedEventSerializer({}))
+
+        assert await receive_event(later_socket) == {"type": "alertsChanged"}

@@ -150,5 +150,5 @@ def test_report_query_count(pilot, django_assert_num_queries, member_count):
     fly_out = FlyOutFactory(organiser=pilot, users=UserFactory.create_batch(member_count))
     post_position(pilot, fly_out)
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(3):
         post_position(pilot, fly_out, recordedAt="2027-07-10T12:00:15Z")
