@@ -3,7 +3,7 @@ import { createTestServices } from './services';
 import { signIn } from '../src/state/account/accountActions';
 import { createRuntime, type Runtime } from '../src/state/runtime';
 
-export const PILOT_EMAIL = 'pilot@example.com';
+const PILOT_EMAIL = 'pilot@example.com';
 
 export function signInPhone(phone: Runtime, email = PILOT_EMAIL) {
   return signIn(phone, { email, code: VALID_CODE });

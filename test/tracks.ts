@@ -10,7 +10,7 @@ import {
 } from '../dev/services/replay/sampleFlight';
 import { generateTrack, type Segment } from '../dev/services/replay/trackGenerator';
 
-export const TRACK_START = '2026-08-10T10:00:00Z';
+const TRACK_START = '2026-08-10T10:00:00Z';
 
 /** One fix a second, from a standstill at Popham. */
 export function buildTrack(segments: Segment[], startAt = TRACK_START) {

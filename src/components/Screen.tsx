@@ -30,7 +30,7 @@ export function BackButton({ isFloating }: { isFloating?: boolean }): ReactNode 
   );
 }
 
-export function ScreenHeader({ title, kind = 'page', actions }: ScreenHeaderProps): ReactNode {
+function ScreenHeader({ title, kind = 'page', actions }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useScreenInsets();

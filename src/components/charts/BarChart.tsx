@@ -14,7 +14,7 @@ const AXIS_WIDTH = 36;
 const MAX_LABEL_COUNT = 12;
 const STEP_MULTIPLIERS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 
-export interface Bar {
+interface Bar {
   axisLabel: string;
   /** Names the bar and gives its value. It is unique within the chart. */
   accessibilityLabel: string;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from './choiceFields';
@@ -41,13 +41,21 @@ export function AircraftTypeField<Values extends FieldValues, Output>(
   );
 }
 
-export function AircraftClassField<Values extends FieldValues, Output>(
-  props: Pick<BoundProps<Values, Output>, 'control' | 'name'>,
-): ReactNode {
+export function AircraftClassField<Values extends FieldValues, Output>(props: {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}): ReactNode {
   const { t } = useTranslation();
   const options = AIRCRAFT_CLASSES.map((value) => ({
     value,
     label: t(`aircraft.classes.${value}`),
   }));
-  return <SelectField {...props} title={t('aircraft.class')} options={options} />;
+  return (
+    <SelectField
+      {...props}
+      title={t('aircraft.class')}
+      options={options}
+      placeholder={t('aircraft.classUnknown')}
+    />
+  );
 }

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 import { type Colors, darkColors, inverseColors, lightColors } from './colors';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
 }

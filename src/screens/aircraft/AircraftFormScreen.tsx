@@ -7,10 +7,14 @@ import { z } from 'zod';
 
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
+import {
+  AircraftClassField,
+  AircraftTypeField,
+  RegistrationField,
+} from '../../components/forms/aircraftFields';
 import { SelectField } from '../../components/forms/choiceFields';
 import { MoneyField } from '../../components/forms/figureFields';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { TextField } from '../../components/forms/TextField';
 import { Column } from '../../components/layout';
 import { Section } from '../../components/Section';
 import { useRecordEditor } from '../../state/logbook/recordEditor';
@@ -18,7 +22,7 @@ import { useRecords } from '../../state/logbook/records';
 import { formatAmountInput } from '../../utils/format/money';
 import { optionalAmountSchema, registrationSchema } from '../../utils/forms/fieldSchemas';
 import { i18n } from '../../utils/i18n';
-import { AIRCRAFT_CLASSES, MAX_TEXT_LENGTHS, RATE_BASES } from '../../utils/logbook/records';
+import { AIRCRAFT_CLASSES, RATE_BASES } from '../../utils/logbook/records';
 import { AircraftTypeSuggestions } from '../contributions/AircraftTypeSuggestions';
 import { useRecordFormActions } from '../logbook/useRecordFormActions';
 import type { ScreenProps } from '../navigation/types';
@@ -75,24 +79,12 @@ export function AircraftFormScreen({ route }: ScreenProps<'AircraftForm'>): Reac
       submitCount={formState.submitCount}
     >
       <ListCard>
-        <TextField
-          control={control}
-          name="registration"
-          label={t('aircraft.registration')}
-          isFigure
-          placeholder="G-ABCD"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <RegistrationField control={control} name="registration" />
         <Column>
-          <TextField
+          <AircraftTypeField
             control={control}
             name="aircraftType"
-            label={t('aircraft.type')}
             placeholder={t('contributions.aircraftType.placeholder')}
-            isFigure
-            autoCorrect={false}
-            maxLength={MAX_TEXT_LENGTHS.aircraftType}
           />
           <AircraftTypeSuggestions
             typed={{ name: typeName, aircraftClass: aircraftClass ?? 'other' }}
@@ -102,16 +94,7 @@ export function AircraftFormScreen({ route }: ScreenProps<'AircraftForm'>): Reac
             }}
           />
         </Column>
-        <SelectField
-          control={control}
-          name="aircraftClass"
-          title={t('aircraft.class')}
-          options={AIRCRAFT_CLASSES.map((value) => ({
-            value,
-            label: t(`aircraft.classes.${value}`),
-          }))}
-          placeholder={t('aircraft.classUnknown')}
-        />
+        <AircraftClassField control={control} name="aircraftClass" />
       </ListCard>
       <Section title={t('aircraft.cost')}>
         <ListCard>

@@ -74,7 +74,6 @@ export function ReadyView(): ReactNode {
         {status === 'foregroundOnly' && (
           <LocationBanner status={status} onRequestUpgrade={requestUpgrade} />
         )}
-        {isGpsReady && <CurrentPosition />}
         {status && !isGpsReady && (
           <LocationPrompt status={status} onRequestUpgrade={requestUpgrade} />
         )}
@@ -84,6 +83,7 @@ export function ReadyView(): ReactNode {
             onSelect={({ id }) => setSelectedId(id)}
           />
         </Section>
+        {isGpsReady && <CurrentPosition />}
         {!isGpsBlocked && (
           <ListCard>
             {isGpsReady && <KeepAwakeRow />}

@@ -6,7 +6,7 @@ import { stopSharing } from '../positions/sharingActions';
 import type { Runtime } from '../runtime';
 
 /** Removes everything that the phone holds for the account. */
-export async function clearAccountData({ logbook, queryClient, services }: Runtime): Promise<void> {
+async function clearAccountData({ logbook, queryClient, services }: Runtime): Promise<void> {
   await logbook.clearLogbook();
   resetPersistedStores('account');
   void queryClient.resetQueries();

@@ -7,7 +7,7 @@ import type { Schemas } from '../../utils/api/types';
 const REQUEST_TIMEOUT_MS = 10_000;
 
 export type ApiClient = Client<paths>;
-export type SendRequest = (request: Request) => Promise<Response>;
+type SendRequest = (request: Request) => Promise<Response>;
 
 async function fetchText(request: Request): Promise<{ response: Response; text: string }> {
   const controller = new AbortController();

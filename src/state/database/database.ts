@@ -1,7 +1,7 @@
 import { MIGRATIONS } from './migrations';
 import { createTaskQueue } from '../../utils/taskQueue';
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's SQLiteDatabase that the app uses. */
 export interface SqlConnection {

@@ -1,4 +1,4 @@
-export interface PickedFile {
+interface PickedFile {
   name: string;
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;

@@ -49,7 +49,7 @@ export async function discardRecording({
   await locationSubscription.stopUnusedUpdates();
 }
 
-export interface RecordedEntry {
+interface RecordedEntry {
   flight: Flight;
   track?: TrackPoint[];
 }
@@ -65,7 +65,7 @@ async function writeEntry(
   await logbook.writeChanges(transaction, [{ kind: 'flight', id: flight.id, record }]);
 }
 
-export interface LegPosition {
+interface LegPosition {
   legIndex: number;
   legCount: number;
 }

@@ -22,7 +22,7 @@ import type { Database, Transaction } from '../database/database';
 
 type RecordLists = { [Kind in RecordKind]: RecordByKind[Kind][] };
 
-export interface LogbookState {
+interface LogbookState {
   /** The records that are not deleted. Flights are ordered newest first. */
   records: RecordLists;
   /** Pending, conflicting and rejected records by ID, deletions included. */

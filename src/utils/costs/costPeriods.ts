@@ -11,7 +11,7 @@ import {
 } from '../totals/periods';
 
 export const PERIOD_KINDS = ['month', 'year', 'twelveMonths', 'allTime'] as const;
-export type PeriodKind = (typeof PERIOD_KINDS)[number];
+type PeriodKind = (typeof PERIOD_KINDS)[number];
 
 export interface CostPeriod {
   kind: PeriodKind;

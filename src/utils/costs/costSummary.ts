@@ -20,7 +20,7 @@ import {
   splitByYear,
 } from '../totals/periods';
 
-export interface CostTotals {
+interface CostTotals {
   totalPence: number;
   directPence: number;
   fixedPence: number;
@@ -30,8 +30,8 @@ export interface CostTotals {
   allInHourlyPence: number | null;
 }
 
-export type CostBucket = Bucket<CostItem> & CostTotals;
-export type AircraftCosts = CostTotals & { registration: string };
+type CostBucket = Bucket<CostItem> & CostTotals;
+type AircraftCosts = CostTotals & { registration: string };
 
 export interface CostSummary extends CostTotals {
   period: CostPeriod;

@@ -20,7 +20,7 @@ const INTERVAL_MONTHS = { monthly: 1, yearly: 12 };
 
 export type AmountHistory = Pick<Expense, 'amountGbp' | 'amountChanges'>;
 
-export interface Payment {
+interface Payment {
   date: string;
   amountGbp: string;
 }

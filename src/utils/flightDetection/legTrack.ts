@@ -11,7 +11,7 @@ const MAX_INTERVAL_S = 60;
 const POSITION_TOLERANCE_DEG = 0.00022;
 const ALTITUDE_TOLERANCE_M = 8;
 
-export function selectLegSamples(samples: Sample[], { startMs, endMs }: Leg): Sample[] {
+function selectLegSamples(samples: Sample[], { startMs, endMs }: Leg): Sample[] {
   return samples.filter(({ timestampMs }) => timestampMs >= startMs && timestampMs <= endMs);
 }
 

@@ -1,7 +1,7 @@
 import { formatNumber, padNumber } from './numbers';
 
 export const DURATION_FORMATS = ['hoursMinutes', 'decimal'] as const;
-export type DurationFormat = (typeof DURATION_FORMATS)[number];
+type DurationFormat = (typeof DURATION_FORMATS)[number];
 
 export function formatDuration(minutes: number, format: DurationFormat = 'hoursMinutes'): string {
   if (format === 'decimal') return formatNumber(Math.round(minutes / 6) / 10, 1);

@@ -29,7 +29,7 @@ const CHOICE_LABELS: Record<string, string> = {
 };
 const FIELD_LABELS: Record<string, string> = en.sync.fields;
 
-export interface RecordDifference {
+interface RecordDifference {
   label: string;
   firstText: string;
   secondText: string;
@@ -38,8 +38,9 @@ export interface RecordDifference {
 /** Field names carry their unit, which selects the format. */
 function formatField(record: Record<string, unknown>, name: string): string {
   const value = record[name];
+  if (typeof value === 'boolean' || name.endsWith('Id'))
+    return t(value ? 'common.yes' : 'common.no');
   if (value === null || value === '') return UNKNOWN_VALUE;
-  if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
   if (name === 'amountChanges') {
     return (value as Expense['amountChanges'])
       .map((change) => `${formatDate(change.fromDate)}: ${formatGbp(change.amountGbp)}`)

@@ -12,7 +12,7 @@ export type PrintColumn = { heading?: HeadingKey; widthMm: number } & (
   { getText(flight: Flight): string } | { total: keyof PrintTotals }
 );
 
-export interface PrintColumnGroup {
+interface PrintColumnGroup {
   heading: HeadingKey;
   columns: PrintColumn[];
 }

@@ -15,7 +15,7 @@ import type { BroughtForward, Flight } from '../logbook/records';
 import type { DateRange } from '../time/dateRanges';
 import { isBroughtForward } from '../totals/totals';
 
-export interface PrintedLogbook {
+interface PrintedLogbook {
   /** Empty for a line to write the name on. */
   pilotName: string;
   /** The whole logbook, oldest first. */

@@ -40,3 +40,11 @@ test('times headed as local are converted from UK time', () => {
 
   expect(flights).toMatchObject([{ date: '2026-07-01', offBlocksAt: '2026-07-01T23:30:00Z' }]);
 });
+
+test('rows without a stated duration have no say in its unit', () => {
+  const { flights } = importText(
+    'Date,Off blocks,On blocks,Total\n14/06/2026,0905,1017,\n15/06/2026,0900,0948,0.48',
+  );
+
+  expect(flights.map(({ blockMinutes }) => blockMinutes)).toEqual([72, 48]);
+});

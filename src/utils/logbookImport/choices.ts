@@ -65,6 +65,7 @@ function getClockMinutes({ cells }: TableRow, fields: ColumnFields): number | nu
 function findUnitByClockTimes(rows: TableRow[], fields: ColumnFields): DurationUnit | undefined {
   const columnIndexes = listGroupColumns(fields, 'statedDuration');
   const timedRows = rows
+    .filter(({ cells }) => columnIndexes.some((index) => cells[index]?.trim()))
     .map((row) => ({ cells: row.cells, minutes: getClockMinutes(row, fields) }))
     .filter(({ minutes }) => minutes);
   const units = DURATION_UNITS.filter((unit) => {

@@ -4,7 +4,7 @@ import type { en } from '../i18n/en';
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_ROW_COUNT = 50_000;
 
-export type RefusalReason = keyof typeof en.logbookImport.refusals;
+type RefusalReason = keyof typeof en.logbookImport.refusals;
 
 /** Why a whole file cannot be imported. */
 export interface Refusal {

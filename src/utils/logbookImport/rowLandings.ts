@@ -1,7 +1,7 @@
 import type { ImportField } from './headings';
 import type { RowReader } from './rowReader';
 
-export interface DayNightCounts {
+interface DayNightCounts {
   day: number;
   night: number;
 }

@@ -18,7 +18,7 @@ export interface MovementCounts {
   landingCount: number;
 }
 
-export interface MovementRecency {
+interface MovementRecency {
   /** Null if any take-off or landing is missing. */
   untilDate: string | null;
   missing: MovementCounts;

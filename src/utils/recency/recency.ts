@@ -24,7 +24,7 @@ const ACTIVE_CLASS_MONTHS = 24;
 export type ClassRule = RevalidationRule | 'lapl' | 'check';
 
 /** Something other than the 90-day rule that a pilot needs in order to fly. */
-export type Prerequisite = 'medical' | 'rating' | 'laplRecency';
+type Prerequisite = 'medical' | 'rating' | 'laplRecency';
 
 export interface ClassRecency {
   aircraftClass: AircraftClass;
@@ -42,7 +42,7 @@ export interface ClassRecency {
   missingPassengerMinutes: number;
 }
 
-export type PassengerStatus =
+type PassengerStatus =
   | { kind: 'current'; untilDate: string; limitedBy: Prerequisite | null }
   | { kind: 'lapsed'; prerequisite: Prerequisite }
   | { kind: 'needsCommandTime' }

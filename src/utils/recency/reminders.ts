@@ -9,7 +9,7 @@ const REMINDER_MINUTE_OF_DAY = 9 * 60;
 /** iOS keeps at most 64 scheduled notifications. */
 const MAX_REMINDER_COUNT = 60;
 
-export interface Reminder {
+interface Reminder {
   id: string;
   qualificationId: string;
   title: string;

@@ -6,7 +6,7 @@ import type { Flight } from '../logbook/records';
 
 export const MINUTES_PER_HOUR = 60;
 
-export type RequirementName =
+type RequirementName =
   'flightTime' | 'finalYearTime' | 'commandTime' | 'circuits' | 'refresher' | 'instruction';
 
 /** `circuits` counts pairs of a take-off and a landing. The others count minutes. */

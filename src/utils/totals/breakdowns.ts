@@ -15,7 +15,7 @@ const GROUP_KEY_GETTERS: Record<Dimension, (flight: Flight) => string> = {
   year: (flight) => getYear(flight.date),
 };
 
-export interface HoursGroup {
+interface HoursGroup {
   label: string;
   minutes: number;
   flights: Flight[];

@@ -6,7 +6,7 @@ export const settings = {
     logbook: { title: 'Flights log themselves', caption: 'Times, landings and cost, from GPS' },
     airfields: {
       title: 'Airfields without signal',
-      caption: 'Runways, radio and joins on your phone',
+      caption: 'Runways, radio and joins',
     },
     ppr: { title: 'PPR in a few taps', caption: 'Filled in from your profile' },
     accept: 'Accept and continue',

@@ -32,6 +32,8 @@ export const sync = {
     broughtForward: 'Totals brought forward',
   },
   fields: {
+    trackId: 'GPS track',
+    syndicateFlightId: 'In the syndicate’s log',
     date: 'Date',
     registration: 'Registration',
     aircraftType: 'Type',
