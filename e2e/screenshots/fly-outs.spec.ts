@@ -29,6 +29,10 @@ test('live Fly-Out', async ({ openPhone }) => {
   await phone.pressButton(/^Inbound today/);
   await captureScreen(phone, 'fly-outs/inbound-visitor');
   await phone.pressButton('Back');
+  await phone.pressButton(/^Sandown Runways/);
+  await phone.pressButton('Weather');
+  await captureScreen(phone, 'fly-outs/sharing-over-weather');
+  await phone.pressButton(/^Sharing (your|on)/);
   await phone.pressButton('Fly-Out options');
   await captureScreen(phone, 'fly-outs/options');
   await phone.pressSheetButton('Pilots and invite code');

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAircraft, buildFlight } from '../../../test/builders';
 import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
@@ -100,4 +100,16 @@ test('the legs of a day out are logged as one syndicate flight', async () => {
   await waitFor(() => expect(data.charges).toMatchObject([{ costGbp: '140.00' }]));
   const expectedLeg = { syndicateFlightId: data.charges[0].id, blockMinutes: 60 };
   expect(logbook.getRecords('flight')).toMatchObject([expectedLeg, expectedLeg]);
+});
+
+test('a booking keeps its length when its start date moves', async () => {
+  const { services } = await renderApp({ isSignedIn: true });
+  const period = { startsAt: '2027-01-09T10:00:00Z', endsAt: '2027-01-10T16:00:00Z' };
+  const target = { screen: 'BookingForm', params: { syndicate: buildSyndicate(), period } };
+  act(() => services.notifications.pressNotification({ target }));
+
+  await pressButton('From 9 Jan 2027');
+  await fillField('Date picker', '2027-01-16');
+
+  expect(await screen.findByRole('button', { name: 'Until 17 Jan 2027' })).toBeOnTheScreen();
 });

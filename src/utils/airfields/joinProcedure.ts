@@ -47,9 +47,8 @@ function describeCrossing(
   heightFt: number | null,
 ): string {
   if (heightFt === null) return t(`airfields.join.steps.${step}`);
-  return t(`airfields.join.steps.${step}At`, {
-    height: joinMeasurement(formatQfeHeight(heightFt)),
-  });
+  const height = joinMeasurement(formatQfeHeight(heightFt)).replaceAll(' ', '\u00A0');
+  return t(`airfields.join.steps.${step}At`, { height });
 }
 
 export function listJoinSteps({
