@@ -4,7 +4,7 @@ from typing import Protocol
 EARTH_RADIUS_NM = 3440.065
 
 
-class Position(Protocol):
+class Coordinates(Protocol):
     @property
     def latitude(self) -> float: ...
 
@@ -12,7 +12,7 @@ class Position(Protocol):
     def longitude(self) -> float: ...
 
 
-def compute_distance_nm(start: Position, end: Position) -> float:
+def compute_distance_nm(start: Coordinates, end: Coordinates) -> float:
     """Return the great-circle distance."""
     haversine = (
         sin(radians(end.latitude - start.latitude) / 2) ** 2

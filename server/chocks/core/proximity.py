@@ -4,11 +4,11 @@ from typing import NamedTuple, TypeVar
 
 from django.db.models import Q
 
-from chocks.core.geo import Position, compute_distance_nm
+from chocks.core.geo import Coordinates, compute_distance_nm
 
 NM_PER_DEGREE = 60
 
-Located = TypeVar("Located", bound=Position)
+Located = TypeVar("Located", bound=Coordinates)
 
 
 class Point(NamedTuple):
@@ -29,7 +29,7 @@ class Bounds(NamedTuple):
         return Q(latitude__range=(self.south, self.north), longitude__range=(self.west, self.east))
 
 
-def compute_bounds(centre: Position, radius_nm: float) -> Bounds:
+def compute_bounds(centre: Coordinates, radius_nm: float) -> Bounds:
     latitude_span = radius_nm / NM_PER_DEGREE
     longitude_span = min(180, latitude_span / cos(radians(centre.latitude)))
     return Bounds(
@@ -41,7 +41,7 @@ def compute_bounds(centre: Position, radius_nm: float) -> Bounds:
 
 
 def list_within_radius(
-    candidates: Iterable[Located], centre: Position, radius_nm: float
+    candidates: Iterable[Located], centre: Coordinates, radius_nm: float
 ) -> list[Located]:
     """Return the `candidates` within `radius_nm` of `centre`, nearest first."""
     return sorted(

@@ -2,6 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils.formats import date_format
 
 from chocks.accounts.models import User
@@ -29,6 +30,8 @@ def publish_event(*, event_id: UUID, posted_by: User, values: dict[str, Any]) ->
 
 
 @transaction.atomic
-def remove_event(event: Event) -> None:
-    Alert.objects.filter(target_kind=Alert.TargetKind.EVENT, target_id=event.id).delete()
-    event.delete()
+def remove_events(events: QuerySet[Event]) -> None:
+    Alert.objects.filter(
+        target_kind=Alert.TargetKind.EVENT, target_id__in=events.values("id")
+    ).delete()
+    events.delete()

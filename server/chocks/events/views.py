@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.http import HttpResponse
+from django.http import Http404, HttpResponse
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
@@ -17,7 +17,7 @@ from chocks.events.calendar_file import render_calendar_file
 from chocks.events.models import Event
 from chocks.events.selectors import list_public_events, list_removable_events
 from chocks.events.serializers import EventSerializer
-from chocks.events.services import remove_event
+from chocks.events.services import remove_events
 
 
 class EventsView(TokenlessView, ListAPIView):
@@ -30,8 +30,10 @@ class EventsView(TokenlessView, ListAPIView):
 class EventView(APIView):
     @extend_schema(responses={204: None})
     def delete(self, request: Request, event_id: UUID) -> Response:
-        events = list_removable_events(get_request_user(request))
-        remove_event(get_object_or_404(events, id=event_id))
+        events = list_removable_events(get_request_user(request)).filter(id=event_id)
+        if not events.exists():
+            raise Http404
+        remove_events(events)
         return Response(status=204)
 
 

@@ -8,7 +8,7 @@ from django.utils import timezone
 from django.utils.module_loading import import_string
 
 from chocks.core.errors import ApiError
-from chocks.core.geo import Position
+from chocks.core.geo import Coordinates
 from chocks.core.proximity import compute_bounds, list_within_radius
 from chocks.core.sources import SourceError
 from chocks.core.units import NM_PER_STATUTE_MILE
@@ -75,7 +75,7 @@ def import_fuel_prices() -> None:
         FuelImport.objects.update_or_create(is_full=is_full, defaults={"started_at": now})
 
 
-def get_nearby_prices(position: Position) -> dict[str, Any]:
+def get_nearby_prices(position: Coordinates) -> dict[str, Any]:
     checked_at = get_last_import_time()
     if checked_at is None or timezone.now() - checked_at > MAX_IMPORT_AGE:
         raise FuelPricesUnavailableError

@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.db.models import QuerySet
 from django.db.models.signals import post_save, pre_delete
 from django.dispatch import receiver
 from django.utils import timezone
@@ -16,6 +17,11 @@ BLANK_TEXT = dict.fromkeys(
 )
 
 
+def delete_alerts(pprs: QuerySet[Ppr]) -> None:
+    # A client chooses a PPR's ID, so it can equal that of an event.
+    Alert.objects.filter(type=Alert.Type.PPR, target_id__in=pprs.values("id")).delete()
+
+
 @receiver(post_save, sender=User)
 def link_website_pprs(instance: User, created: bool, **kwargs: Any) -> None:
     """Give a new account the PPRs that its address requested through an embedded form."""
@@ -25,7 +31,7 @@ def link_website_pprs(instance: User, created: bool, **kwargs: Any) -> None:
 
 @receiver(pre_delete, sender=Airfield)
 def delete_airfield_alerts(instance: Airfield, **kwargs: Any) -> None:
-    Alert.objects.filter(target_id__in=instance.pprs.values("id")).delete()
+    delete_alerts(instance.pprs.all())
 
 
 @receiver(account_deleting)
@@ -33,9 +39,9 @@ def anonymise_movements(user: User, **kwargs: Any) -> None:
     """Cancel the user's upcoming PPRs, and leave operators only times and counts."""
     pprs = Ppr.objects.filter(email=user.email)
     upcoming_pprs = pprs.filter_active().filter(eta__gt=timezone.now(), landed_at=None)
-    for ppr in upcoming_pprs:
+    for ppr in upcoming_pprs.order_by().distinct("airfield"):
         send_change_event(ppr)
     upcoming_pprs.update(status=Ppr.Status.CANCELLED)
-    Alert.objects.filter(target_id__in=pprs.values("id")).delete()
+    delete_alerts(pprs)
     pprs.update(**BLANK_TEXT, origin="", operator_message="")
     BookOut.objects.filter(email=user.email).update(**BLANK_TEXT, destination="")

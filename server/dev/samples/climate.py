@@ -7,7 +7,7 @@ from math import cos, radians, sin, tau
 from django.conf import settings
 from django.utils import timezone
 
-from chocks.core.geo import Position
+from chocks.core.geo import Coordinates
 from chocks.weather.forecasts.atmosphere import compute_condensation_height_ft
 
 OVERRIDE_WINDOW = timedelta(hours=1)
@@ -35,14 +35,14 @@ class SampleWeather:
         return compute_condensation_height_ft(self.temperature_c, self.dew_point_c)
 
 
-def compute_insolation(position: Position, day_of_year: int, utc_hour: float) -> float:
+def compute_insolation(position: Coordinates, day_of_year: int, utc_hour: float) -> float:
     declination = radians(-23.44) * cos(tau * (day_of_year + 10) / 365)
     hour_angle = radians(15 * (utc_hour - 12) + position.longitude)
     latitude = radians(position.latitude)
     return sin(latitude) * sin(declination) + cos(latitude) * cos(declination) * cos(hour_angle)
 
 
-def compute_weather(position: Position, instant: datetime) -> SampleWeather:
+def compute_weather(position: Coordinates, instant: datetime) -> SampleWeather:
     """SAMPLE_WEATHER_OVERRIDES replaces fields within OVERRIDE_WINDOW of the present."""
     utc_time = instant.astimezone(UTC).timetuple()
     utc_hour = utc_time.tm_hour + utc_time.tm_min / 60

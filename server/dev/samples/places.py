@@ -40,7 +40,7 @@ ROAD_NAMES = ["LONDON ROAD", "STATION ROAD", "HIGH STREET", "THE BYPASS", "MILL 
 TYPICAL_PENCE = {"E10": 145.9, "B7_STANDARD": 153.9, "E5": 163.9, "B7_PREMIUM": 172.9}
 
 
-def pick_point(random: Random, airfield: Airfield, distance_nm: float) -> Point:
+def generate_point(random: Random, airfield: Airfield, distance_nm: float) -> Point:
     bounds, bearing = compute_bounds(airfield, distance_nm), random.uniform(0, tau)
     return Point(
         airfield.latitude + (bounds.north - airfield.latitude) * cos(bearing),
@@ -64,7 +64,7 @@ def build_venues(airfield: Airfield) -> list[Venue]:
             opening_hours=random.choice(OPENING_HOURS[kind]),
             # Ofcom reserves this range for drama.
             phone=f"01632 960{random.randint(200, 899)}" if random.random() < 0.75 else None,
-            **pick_point(random, airfield, distance_nm)._asdict(),
+            **generate_point(random, airfield, distance_nm)._asdict(),
         )
         for name, kind, distance_nm in entries
     ]
@@ -90,7 +90,7 @@ def build_forecourt_record(airfield: Airfield, name: str, index: int) -> Record:
     grade_count = random.choice([2, 3, 3, 4, 4, 4, 4, 4]) if index else 4
     markup_pence = random.randint(-5, 8)
     updated_at = timezone.now() - timedelta(hours=random.randint(2, 120))
-    point = pick_point(random, airfield, 2 * index + random.uniform(0.8, 2.6))
+    point = generate_point(random, airfield, 2 * index + random.uniform(0.8, 2.6))
     return {
         "node_id": f"{ID_PREFIX}{airfield.id}/{index}",
         "trading_name": name,

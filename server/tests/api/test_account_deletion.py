@@ -126,3 +126,11 @@ def test_only_the_deletion_record_retains_the_id_of_a_deleted_account(users):
     call_operation(users["pilot"], "DELETE /account")
 
     assert find_tables(str(users["pilot"].id)) == ["accounts.DeletedAccount"]
+
+
+def test_deletion_keeps_the_alerts_of_an_event_that_shares_a_pprs_id(users):
+    call_operation(users["member"], "POST /ppr", id=IDS["eventId"])
+
+    call_operation(users["member"], "DELETE /account")
+
+    assert users["stranger"].alerts.count() == 1

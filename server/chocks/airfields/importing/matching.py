@@ -2,7 +2,7 @@
 
 from chocks.airfields.importing.records import ImportedAirfield, SourceRecord
 from chocks.airfields.models import Airfield
-from chocks.core.geo import Position, compute_distance_nm
+from chocks.core.geo import Coordinates, compute_distance_nm
 from chocks.core.units import METRES_PER_NM
 
 MAX_SAME_SITE_DISTANCE_NM = 1500 / METRES_PER_NM
@@ -10,7 +10,7 @@ MAX_SAME_SITE_DISTANCE_NM = 1500 / METRES_PER_NM
 MAX_SAME_CODE_DISTANCE_NM = 5
 
 
-def is_same_site(first: Position, second: Position) -> bool:
+def is_same_site(first: Coordinates, second: Coordinates) -> bool:
     return compute_distance_nm(first, second) <= MAX_SAME_SITE_DISTANCE_NM
 
 

@@ -2,7 +2,7 @@ from django.conf import settings
 from django.utils import timezone
 from django.utils.module_loading import import_string
 
-from chocks.core.geo import Position, compute_distance_nm
+from chocks.core.geo import Coordinates, compute_distance_nm
 from chocks.weather.models import Report
 from chocks.weather.reports.aviation_weather import AviationWeather
 
@@ -11,7 +11,7 @@ def get_report_source() -> AviationWeather:
     return import_string(settings.REPORT_SOURCE)()
 
 
-def find_nearest_report(kind: Report.Kind, position: Position) -> Report | None:
+def find_nearest_report(kind: Report.Kind, position: Coordinates) -> Report | None:
     reports = Report.objects.filter(kind=kind, expires_at__gt=timezone.now())
     nearest = min(
         reports.only("latitude", "longitude"),
