@@ -7,6 +7,14 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+/* A covered screen keeps its layout on a phone. Without one, FlashList renders every row. */
+.phone div[style='display: none;'] {
+  display: flex !important;
+  visibility: hidden;
+}
+.phone div[style='display: none;'] * {
+  visibility: hidden !important;
+}
 /* react-native-web ignores `thumbColor` while a switch is on. */
 div:has(+ input[role='switch']) {
   background-color: #fff !important;

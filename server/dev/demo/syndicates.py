@@ -34,7 +34,7 @@ class DemoBooking:
 
 
 DEMO_BOOKINGS = [
-    DemoBooking("admin", 0, time(9), 1, "Circuits"),
+    DemoBooking("admin", 0, time(8, 30), 2, "Circuits"),
     DemoBooking("pilot", 0, time(10, 30), 5, "Fly-Out to Sandown"),
     DemoBooking("pilot", 1, time(9, 30), 3, "Compton Abbas"),
     DemoBooking("member", 1, time(13, 30), 2, "Local"),

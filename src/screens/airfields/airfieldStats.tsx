@@ -12,7 +12,13 @@ import { formatAltitude, formatRunwayLength } from '../../utils/format/units';
 
 const UNKNOWN_FIGURE = { value: UNKNOWN_VALUE };
 
-export function MainRunwayStats({ airfield }: { airfield: Airfield }): ReactNode {
+export function MainRunwayStats({
+  airfield,
+  hasLength,
+}: {
+  airfield: Airfield;
+  hasLength: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const [strip] = listStrips(airfield.runways);
@@ -28,10 +34,12 @@ export function MainRunwayStats({ airfield }: { airfield: Airfield }): ReactNode
   return (
     <>
       <Stat label={t('airfields.runways.runway')} value={getStripName(strip)} />
-      <Stat
-        label={t(surface ? `airfields.surfaces.${surface}` : 'airfields.runways.length')}
-        {...(lengthM === null ? UNKNOWN_FIGURE : formatRunwayLength(lengthM, units))}
-      />
+      {hasLength && (
+        <Stat
+          label={t(surface ? `airfields.surfaces.${surface}` : 'airfields.runways.length')}
+          {...(lengthM === null ? UNKNOWN_FIGURE : formatRunwayLength(lengthM, units))}
+        />
+      )}
     </>
   );
 }

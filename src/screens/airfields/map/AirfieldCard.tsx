@@ -10,6 +10,7 @@ import { Column, Row } from '../../../components/layout';
 import { Stat, StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../components/theme/theme';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { useHomeAirfield } from '../../../state/airfields/myAirfields';
 import { getShortName } from '../../../utils/airfields/names';
 import type { Airfield } from '../../../utils/airfields/types';
@@ -24,6 +25,7 @@ export function AirfieldCard({ airfield }: { airfield: Airfield }): ReactNode {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const windSummary = useWindSummary(airfield);
+  const isNarrow = useIsNarrowScreen();
   const isHome = useHomeAirfield() === airfield;
   return (
     <Card style={{ borderWidth: 1, borderColor: colors.border }}>
@@ -39,7 +41,7 @@ export function AirfieldCard({ airfield }: { airfield: Airfield }): ReactNode {
         {airfield.isPprRequired && <Badge tone="warning" label={t('airfields.ppr')} />}
       </Row>
       <StatRow>
-        <MainRunwayStats airfield={airfield} />
+        <MainRunwayStats airfield={airfield} hasLength={!(isNarrow && windSummary)} />
         {windSummary ? (
           <Stat label={joinDetails(windSummary.source, windSummary.age)} {...windSummary.wind} />
         ) : (

@@ -1,6 +1,6 @@
 export const airfieldEditing = {
   title: 'Edit the page',
-  caption: 'Runways, radio, fees and more',
+  caption: 'Runways, radio, fees',
   publishHint: 'Changes go straight to pilots.',
   save: 'Publish changes',
   saved: 'Your page is updated',
