@@ -28,7 +28,7 @@ export const SCREENS = {
   bookings: { tab: 'Plans', buttons: [/^G-DEMO booked/], content: 'You' },
   syndicateSettings: {
     tab: 'Plans',
-    buttons: ['Syndicates', 'Syndicate settings'],
+    buttons: [/^G-DEMO booked/, 'Syndicate settings'],
     content: 'Aircraft and rates',
   },
   flyOut: { tab: 'Plans', buttons: [/^Fly-Out to Sandown/], content: 'Share my position' },

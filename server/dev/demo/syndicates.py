@@ -39,6 +39,7 @@ DEMO_BOOKINGS = [
     DemoBooking("pilot", 1, time(9, 30), 3, "Compton Abbas"),
     DemoBooking("member", 1, time(13, 30), 2, "Local"),
     DemoBooking("member", 2, time(11), 3, "Goodwood"),
+    DemoBooking("admin", 3, time(13), 2, "Local"),
     DemoBooking("admin", 4, time(8), 33, "New tyres and brake pads", Booking.Kind.MAINTENANCE),
     DemoBooking("member", 7, time(9), 31, "Night stop in Devon"),
     DemoBooking("pilot", 9, time(11), 5, "Kemble"),
