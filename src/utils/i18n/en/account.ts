@@ -49,7 +49,7 @@ export const account = {
     heading: 'This can’t be undone',
     removed: 'Deleted for good',
     removedCaption:
-      'Your profile, logbook, tracks, favourites, positions and alerts, here and on our server',
+      'Your profile, logbook, tracks, favourites, positions, alerts and fly-ins, and any private airfield that only you run',
     anonymised: 'Kept without your name',
     anonymisedCaption: 'Airfields’ movement records and your syndicates’ aircraft hours',
     export: 'Export your logbook first',
