@@ -18,7 +18,11 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    // Emulating a GPU slows the tests, and the app needs none.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-software-rasterizer'],
+    },
   },
   projects: [
     { name: 'flows', testDir: 'e2e', testIgnore: 'screenshots/**' },

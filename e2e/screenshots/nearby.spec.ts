@@ -8,20 +8,20 @@ test('food and fuel', async ({ openPhone }) => {
   await openAirfield(phone, 'Popham');
   await phone.pressButton('Food');
   await phone.getText('Within a mile').waitFor();
-  await captureScreen(phone, 'food');
+  await captureScreen(phone, 'food/main');
   await phone.getText(/^Café/).click();
-  await captureScreen(phone, 'food-venue');
+  await captureScreen(phone, 'food/venue');
   await phone.pressSheetButton('Close');
   await phone.pressButton('Back');
 
   await phone.goOffline();
   await phone.pressButton('Fuel');
-  await captureScreen(phone, 'fuel-unavailable');
+  await captureScreen(phone, 'fuel/unavailable');
   await phone.goOnline();
   await phone.getText('Cheapest E5').waitFor();
-  await captureScreen(phone, 'fuel');
+  await captureScreen(phone, 'fuel/main');
   await phone.getText('E5').click();
-  await captureScreen(phone, 'fuel-forecourt');
+  await captureScreen(phone, 'fuel/forecourt');
 });
 
 test('no food', async ({ openPhone }) => {
@@ -29,7 +29,7 @@ test('no food', async ({ openPhone }) => {
   await openAirfield(phone, 'Larkwhistle Meadow');
   await phone.pressButton('Food');
   await phone.getText('Bring sandwiches').waitFor();
-  await captureScreen(phone, 'food-empty');
+  await captureScreen(phone, 'food/empty');
 });
 
 test('search tabs', async ({ openPhone }) => {
@@ -38,18 +38,18 @@ test('search tabs', async ({ openPhone }) => {
   await phone.pressButton('Set as home');
   await phone.pressButton('Back');
   await phone.selectTab('Describe');
-  await captureScreen(phone, 'describe');
+  await captureScreen(phone, 'describe/main');
   await phone.pressButton(/^Grass with/);
   await phone.getText('From Popham').waitFor();
-  await captureScreen(phone, 'describe-results');
+  await captureScreen(phone, 'describe/results');
   await phone.fillField('Describe an airfield', 'grass over 3000 m by the sea');
   await phone.pressButton('Search');
   await phone.getText('No airfield matches').waitFor();
-  await captureScreen(phone, 'describe-no-match');
+  await captureScreen(phone, 'describe/no-match');
   await phone.fillField('Describe an airfield', 'somewhere sunny');
   await phone.pressButton('Search');
-  await captureScreen(phone, 'describe-not-understood');
+  await captureScreen(phone, 'describe/not-understood');
   await phone.selectTab('Food');
   await phone.getText('Nearest first').waitFor();
-  await captureScreen(phone, 'food-search');
+  await captureScreen(phone, 'food/search');
 });

@@ -18,21 +18,21 @@ test('weather views', async ({ openPhone }) => {
   const phone = await openPhone();
   await openAirfield(phone, 'Popham');
   await phone.getText('26 into wind').waitFor();
-  await captureScreen(phone, 'weather-airfield');
+  await captureScreen(phone, 'weather/airfield');
   await phone.pressButton('Weather');
-  await captureScreen(phone, 'weather-now');
+  await captureScreen(phone, 'weather/now');
   await phone.pressButton('In plain English');
   await scrollScreen(phone, 480);
-  await captureScreen(phone, 'weather-plain-english');
+  await captureScreen(phone, 'weather/plain-english');
   await phone.selectTab('Today');
-  await captureScreen(phone, 'weather-today');
+  await captureScreen(phone, 'weather/today');
   await scrollScreen(phone);
-  await captureScreen(phone, 'weather-today-wind');
+  await captureScreen(phone, 'weather/today-wind');
   await phone.selectTab('7 days');
-  await captureScreen(phone, 'weather-week');
+  await captureScreen(phone, 'weather/week');
   await phone.pressButton('Back');
   await phone.pressButton(/^Show on/);
-  await captureScreen(phone, 'weather-map-card');
+  await captureScreen(phone, 'weather/map-card');
 });
 
 test('weather states', async ({ openPhone }) => {
@@ -41,7 +41,7 @@ test('weather states', async ({ openPhone }) => {
   await phone.pressButton('Weather');
   await phone.getText('Suggested runway').waitFor();
   await scrollScreen(phone);
-  await captureScreen(phone, 'weather-own-station');
+  await captureScreen(phone, 'weather/own-station');
 
   await interceptWeather(phone, (snapshot) => {
     snapshot.station.reading.wind = { directionDeg: 40, speedKt: 2, gustKt: null };
@@ -53,15 +53,15 @@ test('weather states', async ({ openPhone }) => {
   await phone.returnToForeground();
   await phone.getText(/^Offline/).waitFor();
   await scrollScreen(phone, -5000);
-  await captureScreen(phone, 'weather-calm-offline');
+  await captureScreen(phone, 'weather/calm-offline');
 
   await interceptWeather(phone, (snapshot) =>
     Object.assign(snapshot, { forecast: null, station: null }),
   );
   await phone.getText('No forecast just now').waitFor();
-  await captureScreen(phone, 'weather-reports-only');
+  await captureScreen(phone, 'weather/reports-only');
   await phone.selectTab('Today');
-  await captureScreen(phone, 'weather-no-forecast');
+  await captureScreen(phone, 'weather/no-forecast');
 });
 
 test('weather without runways or elevation', async ({ openPhone }) => {
@@ -70,7 +70,7 @@ test('weather without runways or elevation', async ({ openPhone }) => {
   await openAirfield(phone, airfield.name);
   await phone.pressButton('Weather');
   await phone.getText('Suggested runway').waitFor();
-  await captureScreen(phone, 'weather-sparse');
+  await captureScreen(phone, 'weather/sparse');
 });
 
 test('weather station', async ({ openPhone }) => {
