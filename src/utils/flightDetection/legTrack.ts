@@ -32,17 +32,18 @@ function thinSamples(
   minIntervalS: number,
   requiredTimestamps: Set<number>,
 ): Sample[] {
-  let keptIndex = 0;
+  let lastRetainedIndex = 0;
   return samples.filter((sample, index) => {
-    const kept = samples[keptIndex] ?? sample;
-    const middle = samples[Math.floor((keptIndex + index) / 2)] ?? sample;
-    const intervalS = countSecondsBetween(kept, sample);
+    const lastRetained = samples[lastRetainedIndex] ?? sample;
+    const middle = samples[Math.floor((lastRetainedIndex + index) / 2)] ?? sample;
+    const intervalS = countSecondsBetween(lastRetained, sample);
     const isRequired =
       index === 0 || index === samples.length - 1 || requiredTimestamps.has(sample.timestampMs);
     const addsDetail =
-      intervalS >= minIntervalS && (intervalS >= MAX_INTERVAL_S || !isOnLine(kept, middle, sample));
-    if (isRequired || addsDetail) keptIndex = index;
-    return keptIndex === index;
+      intervalS >= minIntervalS &&
+      (intervalS >= MAX_INTERVAL_S || !isOnLine(lastRetained, middle, sample));
+    if (isRequired || addsDetail) lastRetainedIndex = index;
+    return lastRetainedIndex === index;
   });
 }
 
