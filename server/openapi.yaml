@@ -2847,19 +2847,13 @@ components:
           type: string
           format: uuid
           readOnly: true
+        name:
+          type: string
+          readOnly: true
         icao:
           type:
           - string
           - 'null'
-          readOnly: true
-        name:
-          type: string
-          readOnly: true
-        searchKeywords:
-          type: array
-          items:
-            type: string
-            maxLength: 100
           readOnly: true
         town:
           type:
@@ -2879,6 +2873,14 @@ components:
           - integer
           - 'null'
           readOnly: true
+        runways:
+          type: array
+          items:
+            $ref: '#/components/schemas/Runway'
+        frequencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Frequency'
         overheadJoin:
           enum:
           - allowed
@@ -2962,9 +2964,6 @@ components:
           - string
           - 'null'
           readOnly: true
-        autoAcceptsPpr:
-          type: boolean
-          readOnly: true
         pprFormUrlTemplate:
           type:
           - string
@@ -2993,20 +2992,21 @@ components:
           - 'null'
           format: uri
           readOnly: true
+        searchKeywords:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          readOnly: true
+        autoAcceptsPpr:
+          type: boolean
+          readOnly: true
         isPrivate:
           type: boolean
           readOnly: true
         hasOperator:
           type: boolean
           readOnly: true
-        runways:
-          type: array
-          items:
-            $ref: '#/components/schemas/Runway'
-        frequencies:
-          type: array
-          items:
-            $ref: '#/components/schemas/Frequency'
         notices:
           type: array
           items:

@@ -2,6 +2,34 @@ from rest_framework import serializers
 
 from chocks.airfields.models import Airfield, Frequency, Notice, Runway, Source
 
+# The published fields that any pilot may suggest a correction to.
+AIRFIELD_DETAIL_FIELDS = [
+    "name",
+    "icao",
+    "town",
+    "latitude",
+    "longitude",
+    "elevation_ft",
+    "runways",
+    "frequencies",
+    "overhead_join",
+    "overhead_height_ft",
+    "circuit_notes",
+    "briefing",
+    "opening_hours",
+    "landing_fee_gbp",
+    "fee_notes",
+    "fuels",
+    "facilities",
+    "is_ppr_required",
+    "ppr_notes",
+    "ppr_form_url_template",
+    "phone",
+    "email",
+    "website_url",
+    "webcam_url",
+]
+
 
 class RunwaySerializer(serializers.ModelSerializer):
     class Meta:
@@ -44,36 +72,16 @@ class AirfieldSerializer(serializers.ModelSerializer):
 
     class Meta:
         model = Airfield
-        read_only_fields = [
+        fields = read_only_fields = [
             "id",
-            "icao",
-            "name",
+            *AIRFIELD_DETAIL_FIELDS,
             "search_keywords",
-            "town",
-            "latitude",
-            "longitude",
-            "elevation_ft",
-            "overhead_join",
-            "overhead_height_ft",
-            "circuit_notes",
-            "briefing",
-            "opening_hours",
-            "landing_fee_gbp",
-            "fee_notes",
-            "fuels",
-            "facilities",
-            "is_ppr_required",
-            "ppr_notes",
             "auto_accepts_ppr",
-            "ppr_form_url_template",
-            "phone",
-            "email",
-            "website_url",
-            "webcam_url",
             "is_private",
             "has_operator",
+            "notices",
+            "sources",
         ]
-        fields = [*read_only_fields, "runways", "frequencies", "notices", "sources"]
 
 
 class GuideQuerySerializer(serializers.Serializer):

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useAirfieldLinks } from './useAirfieldLinks';
 import { ActionTile } from '../../../components/ActionTile';
+import { CallTile } from '../../../components/airfields/CallTile';
 import { Row } from '../../../components/layout';
-import { callPhone } from '../../../components/links';
 import type { Airfield } from '../../../utils/airfields/types';
 
 export function ActionsSection({ airfield }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { searchNearby } = useAirfieldLinks(airfield);
-  const { id: airfieldId, phone } = airfield;
+  const airfieldId = airfield.id;
   return (
     <Row>
       <ActionTile
@@ -43,13 +43,7 @@ export function ActionsSection({ airfield }: { airfield: Airfield }): ReactNode 
         label={t('nearby.fuel.action')}
         onPress={() => navigation.navigate('Fuel', { airfieldId })}
       />
-      {phone ? (
-        <ActionTile
-          icon="phone-outline"
-          label={t('common.call')}
-          onPress={() => callPhone(phone)}
-        />
-      ) : null}
+      <CallTile phone={airfield.phone} />
     </Row>
   );
 }
