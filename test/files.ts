@@ -4,5 +4,6 @@ export function createTestFiles() {
     pickImage: jest.fn().mockResolvedValue(null),
     shareTextFile: jest.fn().mockResolvedValue(undefined),
     sharePdf: jest.fn().mockResolvedValue(undefined),
+    deleteCachedFiles: jest.fn().mockResolvedValue(undefined),
   };
 }

@@ -1,12 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { FileService, TextFile } from '../../src/state/device/files';
+import type { FileService } from '../../src/state/device/files';
 
 async function pickBrowserFile(type: string[]): Promise<File | null> {
   return (await getDocumentAsync({ type, base64: false })).assets?.[0]?.file ?? null;
 }
 
-async function downloadFile({ name, mimeType, text }: TextFile): Promise<void> {
+async function downloadFile(name: string, mimeType: string, text: string): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
   link.download = name;
@@ -25,7 +25,8 @@ export const browserFiles: FileService = {
     };
   },
   pickImage: () => pickBrowserFile(['image/jpeg', 'image/png']),
-  shareTextFile: downloadFile,
-  sharePdf: ({ name, html }) =>
-    downloadFile({ name: `${name}.html`, mimeType: 'text/html', text: html }),
+  shareTextFile: ({ name, mimeType, text }) => downloadFile(name, mimeType, text),
+  sharePdf: ({ name, html }) => downloadFile(`${name}.html`, 'text/html', html),
+  // A browser makes no copies.
+  deleteCachedFiles: async () => undefined,
 };

@@ -5,7 +5,7 @@ interface PickedFile {
 }
 
 export interface TextFile {
-  name: string;
+  name: `${string}.${'csv' | 'gpx'}`;
   mimeType: string;
   text: string;
 }
@@ -17,5 +17,7 @@ export interface FileService {
   pickImage(): Promise<Blob | null>;
   shareTextFile(file: TextFile): Promise<void>;
   /** Renders `html` on A4 landscape pages and opens the share sheet. */
-  sharePdf(document: { name: string; html: string }): Promise<void>;
+  sharePdf(document: { name: `${string}.pdf`; html: string }): Promise<void>;
+  /** Deletes the app's own copies of the files that were picked or shared. */
+  deleteCachedFiles(): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -15,7 +16,7 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
+  Paths: { cache: { list: jest.fn(), toString: () => 'file:///cache' } },
   File: jest.fn((...segments) => {
     const uri = segments.join('/');
     return {
@@ -59,6 +60,23 @@ test('text is shared as a named file', async () => {
     mimeType: 'text/csv',
     content: 'Date',
   });
+});
+
+test.each([
+  ['flights-2026-01-01-to-2026-12-31.csv', 1],
+  ['2026-06-06-EGBJ-EGBW.gpx', 1],
+  ['logbook.pdf', 1],
+  ['DocumentPicker', 1],
+  ['ImagePicker', 1],
+  ['Print', 1],
+  ['ExponentAsset-1a2b.ttf', 0],
+])('deleting cached files deletes %s %i times', async (name, expectedCount) => {
+  const entry = { name, delete: jest.fn() };
+  Paths.cache.list.mockReturnValue([entry]);
+
+  await nativeFiles.deleteCachedFiles();
+
+  expect(entry.delete).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('a printed PDF is shared under its own name', async () => {

@@ -11,6 +11,11 @@ import type { FileService } from '../files';
 
 const A4_LANDSCAPE_POINTS = { width: 842, height: 595 };
 
+// The pickers and the printer write to these directories of the cache.
+const LIBRARY_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'Print'];
+// A shared file must outlast the share sheet, since an Android app may read it later.
+const SHARED_FILE_PATTERN = /\.(csv|gpx|pdf)$/;
+
 const IMAGE_PICKER_OPTIONS = {
   // Compression lets a camera photo upload within the request timeout.
   quality: 0.6,
@@ -43,5 +48,12 @@ export const nativeFiles: FileService = {
     const file = new File(Paths.cache, name);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });
+  },
+
+  async deleteCachedFiles() {
+    for (const entry of Paths.cache.list()) {
+      if (LIBRARY_DIRECTORY_NAMES.includes(entry.name) || SHARED_FILE_PATTERN.test(entry.name))
+        entry.delete();
+    }
   },
 };
