@@ -20,6 +20,16 @@ div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
 
+/* In the position of Apple's and Google's logos, so that a card which would cover them covers it. */
+.map-attribution {
+  position: absolute;
+  margin: 6px 12px;
+  font:
+    9px/12px system-ui,
+    sans-serif;
+  pointer-events: none;
+}
+
 .preview {
   display: flex;
   flex: 1;

@@ -2,14 +2,20 @@ import L from 'leaflet';
 import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import 'leaflet/dist/leaflet.css';
 
-import { createBaseLayer, MAP_PALETTES } from './baseLayer';
+import { createBaseLayer, getAttribution, MAP_PALETTES } from './baseLayer';
 import { LeafletMarker } from './LeafletMarker';
-import type { MapCircle, MapLine, MapViewProps } from '../../../src/components/map/types';
+import {
+  type MapCircle,
+  type MapLine,
+  type MapPadding,
+  type MapViewProps,
+  NO_PADDING,
+} from '../../../src/components/map/types';
 import { useTheme } from '../../../src/components/theme/theme';
 import { METRES_PER_NM } from '../../../src/utils/format/units';
+import type { Bounds } from '../../../src/utils/geo/bounds';
 import type { Coordinates } from '../../../src/utils/geo/coordinates';
 
-const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const DASH_ARRAY = '4 7';
 
 function convertToLatLng({ latitude, longitude }: Coordinates): L.LatLng {
@@ -44,6 +50,12 @@ function showLayer(map: L.Map, layer: L.Layer): () => void {
   return () => layer.remove();
 }
 
+function getUncoveredBounds(map: L.Map, { top, right, bottom, left }: MapPadding): Bounds {
+  const northWest = map.containerPointToLatLng([left, top]);
+  const southEast = map.containerPointToLatLng(map.getSize().subtract([right, bottom]));
+  return { north: northWest.lat, south: southEast.lat, east: southEast.lng, west: northWest.lng };
+}
+
 function MapContent({
   map,
   bounds,
@@ -54,6 +66,8 @@ function MapContent({
   ...props
 }: MapViewProps & { map: L.Map }): ReactNode {
   const { isDark } = useTheme();
+  const coveredEdges = { ...NO_PADDING, ...props.coveredEdges };
+  const { top, right, bottom, left } = coveredEdges;
 
   useEffect(() => {
     const palette = isSatellite ? MAP_PALETTES.satellite : MAP_PALETTES[isDark ? 'dark' : 'light'];
@@ -69,19 +83,13 @@ function MapContent({
       // Leaflet reports a long touch and a right click alike.
       contextmenu: ({ latlng }) =>
         props.onLongPress?.({ latitude: latlng.lat, longitude: latlng.lng }),
-      moveend: () => {
-        const visible = map.getBounds();
-        props.onBoundsChange?.({
-          north: visible.getNorth(),
-          south: visible.getSouth(),
-          east: visible.getEast(),
-          west: visible.getWest(),
-        });
-      },
+      moveend: () => props.onBoundsChange?.(getUncoveredBounds(map, coveredEdges)),
     };
     map.on(handlers);
     return () => void map.off(handlers);
   });
+
+  useEffect(() => void map.fire('moveend'), [map, top, right, bottom, left]);
 
   const fitBounds = useEffectEvent(() => {
     map.fitBounds(
@@ -90,8 +98,8 @@ function MapContent({
         [bounds.north, bounds.east],
       ],
       {
-        paddingTopLeft: [padding.left, padding.top],
-        paddingBottomRight: [padding.right, padding.bottom],
+        paddingTopLeft: [left + padding.left, top + padding.top],
+        paddingBottomRight: [right + padding.right, bottom + padding.bottom],
         animate: false,
       },
     );
@@ -110,9 +118,19 @@ function MapContent({
     return () => observer.disconnect();
   }, [map, bounds]);
 
-  return props.markers?.map((marker) => (
-    <LeafletMarker key={marker.id} map={map} marker={marker} />
-  ));
+  return (
+    <>
+      {props.markers?.map((marker) => (
+        <LeafletMarker key={marker.id} map={map} marker={marker} />
+      ))}
+      <small
+        className="map-attribution"
+        style={{ bottom, left, color: isDark || isSatellite ? '#DDE2EA' : '#44505F' }}
+      >
+        {getAttribution(isSatellite)}
+      </small>
+    </>
+  );
 }
 
 export function LeafletMapView(props: MapViewProps): ReactNode {
@@ -125,11 +143,11 @@ export function LeafletMapView(props: MapViewProps): ReactNode {
       maxZoom: 17,
       zoomSnap: 0,
       zoomControl: false,
+      attributionControl: false,
       keyboard: false,
       trackResize: false,
     };
     const createdMap = L.map(container, options);
-    createdMap.attributionControl.setPrefix(false);
     setMap(createdMap);
     return () => void createdMap.remove();
   }, []);

@@ -40,6 +40,15 @@ const LAND: MultiPolygon = {
     .map((outlines) => outlines.map(simplifyOutline)),
 };
 
+function getOnlineTiles(isSatellite: boolean): typeof STANDARD_TILES | null {
+  if (process.env.EXPO_PUBLIC_MAP_TILES !== 'online') return null;
+  return isSatellite ? SATELLITE_TILES : STANDARD_TILES;
+}
+
+export function getAttribution(isSatellite: boolean): string {
+  return getOnlineTiles(isSatellite)?.attribution ?? 'Natural Earth';
+}
+
 /** The land outline, under online tiles if EXPO_PUBLIC_MAP_TILES is `online`. */
 export function createBaseLayer(palette: typeof MAP_PALETTES.light, isSatellite: boolean): L.Layer {
   const pane = 'tilePane';
@@ -51,9 +60,7 @@ export function createBaseLayer(palette: typeof MAP_PALETTES.light, isSatellite:
     fillOpacity: 1,
   };
   const layers = L.layerGroup([L.geoJSON(LAND, { pane, interactive: false, style })]);
-  if (process.env.EXPO_PUBLIC_MAP_TILES === 'online') {
-    const { url, attribution } = isSatellite ? SATELLITE_TILES : STANDARD_TILES;
-    layers.addLayer(L.tileLayer(url, { attribution, zIndex: 200 }));
-  }
+  const tiles = getOnlineTiles(isSatellite);
+  if (tiles) layers.addLayer(L.tileLayer(tiles.url, { zIndex: 200 }));
   return layers;
 }

@@ -57,10 +57,6 @@ function listRingMarkers(
   return [{ id: 'ringLabel', position, accessibilityLabel: label, contentKey: label, content }];
 }
 
-function trimTop(bounds: Bounds, fraction: number): Bounds {
-  return { ...bounds, north: bounds.north - (bounds.north - bounds.south) * fraction };
-}
-
 /** A MapView with clustered pins for `airfields`. */
 export function AirfieldMap({
   airfields,
@@ -75,16 +71,14 @@ export function AirfieldMap({
   ...mapProps
 }: AirfieldMapProps): ReactNode {
   const { colors } = useTheme();
-  const [size, setSize] = useState<{ width: number; height: number }>(useWindowDimensions());
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const [reportedBounds, setReportedBounds] = useState<Bounds>();
   const visibleBounds = reportedBounds ?? mapProps.bounds;
   const index = useMemo(() => createClusterIndex(airfields), [airfields]);
 
   const leadingIds = selectedId ? [selectedId, ...preferredIds] : preferredIds;
-  const zoom = computeZoom(visibleBounds, size.width);
-  // The top padding lies under floating controls, where a pin could not be read or pressed.
-  const pinBounds = trimTop(visibleBounds, (mapProps.padding?.top ?? 0) / size.height);
-  const pins = (isCompact ? listCompactPins : listPins)(index, pinBounds, zoom, leadingIds);
+  const zoom = computeZoom(visibleBounds, width);
+  const pins = (isCompact ? listCompactPins : listPins)(index, visibleBounds, zoom, leadingIds);
   const pinMarkers = pins.map((pin) => ({
     ...createPinMarker(pin, pin.airfield.id === selectedId),
     onPress: onPinPress && (() => onPinPress(pin)),
@@ -94,7 +88,7 @@ export function AirfieldMap({
     <View
       style={StyleSheet.absoluteFill}
       // A map on a hidden screen reports a width of 0.
-      onLayout={({ nativeEvent: { layout } }) => setSize(layout.width > 0 ? layout : size)}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width || width)}
     >
       <MapView
         {...mapProps}

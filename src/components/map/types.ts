@@ -38,11 +38,19 @@ export interface MapPadding {
   left: number;
 }
 
+export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
+
 /** A MapView fills its parent. */
 export interface MapViewProps {
   accessibilityLabel: string;
   /** The camera moves to these bounds whenever the object's identity changes. */
   bounds: Bounds;
+  /**
+   * How far cards and controls reach over each edge. The map's logo and legal link, `bounds` and
+   * `onBoundsChange` keep to the uncovered area.
+   */
+  coveredEdges?: Partial<MapPadding>;
+  /** Space between `bounds` and the edges of the uncovered area. */
   padding?: MapPadding;
   markers?: MapMarker[];
   lines?: MapLine[];

@@ -38,6 +38,34 @@ test('the camera does not move while the map has no size', () => {
   expect(fitToCoordinates).not.toHaveBeenCalled();
 });
 
+test('the camera does not move while the whole map is covered', () => {
+  const { fitToCoordinates } = renderMap({ coveredEdges: { top: 120, bottom: 180 } });
+
+  emitMapEvent('mapReady');
+  emitMapEvent('layout', { nativeEvent: { layout: { width: 390, height: 300 } } });
+
+  expect(fitToCoordinates).not.toHaveBeenCalled();
+});
+
+test('covered edges pad the map once it is ready', () => {
+  renderMap({ coveredEdges: { bottom: 170 } });
+
+  emitMapEvent('mapReady');
+
+  expect(screen.getByLabelText('Map')).toHaveProp('mapPadding', {
+    top: 0,
+    right: 0,
+    bottom: 170,
+    left: 0,
+  });
+});
+
+test('a map that is not ready has no padding', () => {
+  renderMap({ coveredEdges: { bottom: 170 } });
+
+  expect(screen.getByLabelText('Map').props.mapPadding).toBeUndefined();
+});
+
 test('a moved region is reported as bounds', () => {
   const onBoundsChange = jest.fn();
   renderMap({ onBoundsChange });

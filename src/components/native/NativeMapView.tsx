@@ -5,7 +5,7 @@ import PlatformMap, { Circle, Marker, Polyline, type Region } from 'react-native
 import { METRES_PER_NM } from '../../utils/format/units';
 import type { Bounds } from '../../utils/geo/bounds';
 import type { Coordinates } from '../../utils/geo/coordinates';
-import type { MapMarker, MapViewProps } from '../map/types';
+import { type MapMarker, type MapViewProps, NO_PADDING } from '../map/types';
 import { useTheme } from '../theme/theme';
 
 const DASH_PATTERN = [6, 6];
@@ -58,12 +58,20 @@ function NativeMarker({ marker }: { marker: MapMarker }): ReactNode {
   );
 }
 
-function ThemedMap({ bounds, padding, isInteractive = true, ...props }: MapViewProps): ReactNode {
+function ThemedMap({
+  bounds,
+  padding = NO_PADDING,
+  isInteractive = true,
+  ...props
+}: MapViewProps): ReactNode {
   const { isDark } = useTheme();
   const mapRef = useRef<PlatformMap>(null);
   const [isReady, setIsReady] = useState(false);
-  // Google Maps throws if it fits bounds before its view has a size.
-  const [hasSize, setHasSize] = useState(false);
+  const [height, setHeight] = useState(0);
+  const coveredEdges = { ...NO_PADDING, ...props.coveredEdges };
+  // Google Maps throws if it fits bounds into an area that has no height.
+  const canFit =
+    isReady && height > coveredEdges.top + coveredEdges.bottom + padding.top + padding.bottom;
 
   const fitBounds = useEffectEvent(({ north, south, east, west }: Bounds) => {
     const corners = [
@@ -73,8 +81,8 @@ function ThemedMap({ bounds, padding, isInteractive = true, ...props }: MapViewP
     mapRef.current?.fitToCoordinates(corners, { edgePadding: padding, animated: isInteractive });
   });
   useEffect(() => {
-    if (isReady && hasSize) fitBounds(bounds);
-  }, [bounds, isReady, hasSize]);
+    if (canFit) fitBounds(bounds);
+  }, [bounds, canFit]);
 
   return (
     <PlatformMap
@@ -82,6 +90,8 @@ function ThemedMap({ bounds, padding, isInteractive = true, ...props }: MapViewP
       style={StyleSheet.absoluteFill}
       accessibilityLabel={props.accessibilityLabel}
       initialRegion={convertToRegion(bounds)}
+      // On Android, padding a map that is not ready throws a NullPointerException.
+      mapPadding={isReady ? coveredEdges : undefined}
       mapType={props.isSatellite ? 'hybrid' : 'standard'}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       scrollEnabled={isInteractive}
@@ -92,7 +102,7 @@ function ThemedMap({ bounds, padding, isInteractive = true, ...props }: MapViewP
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onLayout={({ nativeEvent }) => {
-        if (nativeEvent.layout.height > 0) setHasSize(true);
+        if (nativeEvent.layout.height > 0) setHeight(nativeEvent.layout.height);
       }}
       onMapReady={() => setIsReady(true)}
       onPress={({ nativeEvent }) => {
