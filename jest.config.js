@@ -12,17 +12,30 @@ const UNTRANSPILED_PACKAGES = [
   'supercluster',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
-  resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  testEnvironmentOptions: { customExportConditions: ['node', 'require'] },
-  // With an empty cache, the first screen test also compiles React Native.
-  testTimeout: 180_000,
-  transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+const babelTransform = expoPreset.transform['\\.[jt]sx?$'];
+const transformOptions = {
+  transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
     ...expoPreset.transformIgnorePatterns.slice(1),
+  ],
+};
+
+module.exports = {
+  // With an empty cache, the first screen test also compiles React Native.
+  testTimeout: 180_000,
+  projects: [
+    // Pure functions need no React Native, whose set-up would take most of their time.
+    { ...transformOptions, displayName: 'utils', roots: ['<rootDir>/src/utils'] },
+    {
+      ...transformOptions,
+      displayName: 'app',
+      preset: 'jest-expo',
+      roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/utils/'],
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+      testEnvironmentOptions: { customExportConditions: ['node', 'require'] },
+    },
   ],
 };

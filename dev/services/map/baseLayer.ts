@@ -1,9 +1,7 @@
-import type { FeatureCollection, MultiPolygon } from 'geojson';
+import type { MultiPolygon } from 'geojson';
 import L from 'leaflet';
-import { feature } from 'topojson-client';
-import type { Topology } from 'topojson-specification';
 
-const world: Topology = require('world-atlas/land-10m.json');
+import coastline from './coastline.json';
 
 export const MAP_PALETTES = {
   light: { sea: '#CFE2F1', land: '#EEF1E6', coast: '#B4C7D6' },
@@ -20,25 +18,8 @@ const SATELLITE_TILES = {
   attribution: '© Esri',
 };
 
-const DISTANT_POINT_STRIDE = 25;
-
-function isNearUk([longitude = 0, latitude = 0]: number[]): boolean {
-  return longitude > -14 && longitude < 5 && latitude > 47 && latitude < 63;
-}
-
-/** Leaflet projects every point at each zoom, and the mainland's outline reaches the Pacific. */
-function simplifyOutline(outline: number[][]): number[][] {
-  return outline.filter((point, index) => isNearUk(point) || index % DISTANT_POINT_STRIDE === 0);
-}
-
-/** Natural Earth's coastline (public domain), reduced to the land masses around the UK. */
-const LAND: MultiPolygon = {
-  type: 'MultiPolygon',
-  coordinates: (feature(world, 'land') as unknown as FeatureCollection<MultiPolygon>).features
-    .flatMap((landFeature) => landFeature.geometry.coordinates)
-    .filter(([outline]) => outline?.some(isNearUk))
-    .map((outlines) => outlines.map(simplifyOutline)),
-};
+/** Natural Earth's coastline (public domain), from `npm run generate:coastline`. */
+const LAND: MultiPolygon = { type: 'MultiPolygon', coordinates: coastline };
 
 function getOnlineTiles(isSatellite: boolean): typeof STANDARD_TILES | null {
   if (process.env.EXPO_PUBLIC_MAP_TILES !== 'online') return null;
