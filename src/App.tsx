@@ -17,7 +17,7 @@ import { darkTheme, lightTheme, ThemeContext } from './components/theme/theme';
 import { FONT_ASSETS } from './components/theme/typography';
 import { ToastHost } from './components/toast';
 import { RootNavigator } from './screens/navigation/RootNavigator';
-import { queryPersistOptions } from './state/api/queryClient';
+import { queryPersistOptions } from './state/api/queryPersistence';
 import type { DeviceServices } from './state/device/deviceServices';
 import { usePreferences } from './state/preferences';
 import { getRuntime, type Runtime } from './state/runtime';

@@ -8,7 +8,7 @@ import { ExpiredSessionBanner } from './ExpiredSessionBanner';
 import type { IconName } from './Icon';
 import { SignInPrompt } from './SignInPrompt';
 import { ListSkeleton } from './Skeleton';
-import { describeError, hasErrorCode, isConnectionError } from '../utils/api/errors';
+import { describeError, hasErrorCode, isAccessError, isConnectionError } from '../utils/api/errors';
 import { formatUpdateTime } from '../utils/time/relativeTimes';
 
 /** "Offline – last updated hh:mm". Renders nothing unless the last refresh of `query` failed. */
@@ -76,8 +76,7 @@ export function QueryContent<Data>({
   skeleton = <ListSkeleton />,
   children,
 }: QueryContentProps<Data>): ReactNode {
-  if (hasErrorCode(query.error, 'not_found', 'permission_denied'))
-    return <QueryError query={query} />;
+  if (isAccessError(query.error)) return <QueryError query={query} />;
   if (query.data === undefined) return query.error ? <QueryError query={query} /> : skeleton;
   return (
     <>

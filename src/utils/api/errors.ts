@@ -19,6 +19,11 @@ export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'offline', 'timeout');
 }
 
+/** The resource is deleted, or the user may no longer see it. */
+export function isAccessError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found', 'permission_denied');
+}
+
 /** Returns the user-facing wording for `error`. */
 export function describeError(error: unknown): string {
   const wordingByCode: Partial<Record<string, string>> = errors;
