@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
@@ -8,7 +8,6 @@ import { Text } from './Text';
 import { type Tone, TONE_COLORS } from './theme/colors';
 import { radii } from './theme/metrics';
 import { useTheme } from './theme/theme';
-import { describeError } from '../utils/api/errors';
 
 interface BannerProps {
   title?: string;
@@ -39,15 +38,6 @@ export function Banner({ title, message, tone = 'neutral', icon, action }: Banne
       {action && <LinkButton {...action} />}
     </Row>
   );
-}
-
-/** Shows and announces a failed request. Renders nothing while `error` is null. */
-export function ErrorBanner({ error }: { error: unknown }): ReactNode {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(describeError(error));
-  }, [error]);
-  if (!error) return null;
-  return <Banner tone="danger" icon="alert-circle-outline" message={describeError(error)} />;
 }
 
 const styles = StyleSheet.create({

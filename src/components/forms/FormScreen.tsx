@@ -2,14 +2,12 @@ import { type ComponentRef, type ReactNode, useCallback, useRef, useState } from
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { ErrorBanner } from '../Banner';
 import { Button, type ButtonProps } from '../Button';
-import { ExpiredSessionBanner } from '../ExpiredSessionBanner';
+import { ErrorBanner } from '../ErrorBanner';
 import { Screen, ScreenFooter } from '../Screen';
 import { CARD_GAP, SCREEN_MARGIN } from '../theme/metrics';
 import { useScreenInsets } from '../useScreenInsets';
 import { RevealErrorContext } from './FieldError';
-import { describeError, hasErrorCode } from '../../utils/api/errors';
 
 // Leaves the label and input above an error message visible.
 const ERROR_SCROLL_MARGIN = 140;
@@ -69,11 +67,7 @@ export function FormScreen({
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
         <ScreenFooter>
-          {hasErrorCode(error, 'session_expired') ? (
-            <ExpiredSessionBanner message={describeError(error)} />
-          ) : (
-            <ErrorBanner error={error} />
-          )}
+          <ErrorBanner error={error} />
           <Button {...submit} />
         </ScreenFooter>
       </KeyboardStickyView>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ErrorBanner } from '../../components/Banner';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { requestConfirmation } from '../../components/confirmation';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';

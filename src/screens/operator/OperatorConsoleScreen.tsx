@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PrivateAccessRow } from './access/PrivateAccessRow';
 import { AirfieldSummary } from '../../components/airfields/AirfieldSummary';
-import { ErrorBanner } from '../../components/Banner';
 import { Divider, ListCard } from '../../components/Card';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { ListRow } from '../../components/ListRow';
 import { StaleDataBanner } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';

@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
 import { Chip, ChipRow } from '../../../components/Chip';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { TextField } from '../../../components/forms/TextField';
 import { Sheet } from '../../../components/Sheet';
 import { i18n } from '../../../utils/i18n';

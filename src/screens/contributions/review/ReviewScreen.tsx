@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { RejectionSheet } from './RejectionSheet';
 import { ReviewWarnings } from './ReviewWarnings';
-import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Row } from '../../../components/layout';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { InterpretedSearch } from './InterpretedSearch';
-import { Banner, ErrorBanner } from '../../../components/Banner';
+import { Banner } from '../../../components/Banner';
 import { ListCard } from '../../../components/Card';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
-import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
 import { runDestructiveAction } from '../../../components/destructiveActions';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
