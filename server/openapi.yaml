@@ -3291,8 +3291,9 @@ components:
           enum:
           - ppr
           - events
+          - groups
           type: string
-          x-spec-enum-id: 19f145e8f4301753
+          x-spec-enum-id: 03d45d500efa5255
           readOnly: true
         title:
           type: string
@@ -3305,8 +3306,10 @@ components:
           - ppr
           - operatorPpr
           - event
+          - syndicate
+          - flyOut
           type: string
-          x-spec-enum-id: 891e09875d32fb17
+          x-spec-enum-id: 01bd0042087eb2e4
           readOnly: true
         targetId:
           type: string
@@ -3335,8 +3338,11 @@ components:
           type: boolean
         events:
           type: boolean
+        groups:
+          type: boolean
       required:
       - events
+      - groups
       - ppr
     AlertsChangedEvent:
       type: object
@@ -5478,6 +5484,8 @@ components:
         ppr:
           type: boolean
         events:
+          type: boolean
+        groups:
           type: boolean
     PatchedMyAirfieldChanges:
       type: object

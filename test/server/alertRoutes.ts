@@ -3,7 +3,7 @@ import type { Schemas } from '../../src/utils/api/types';
 
 /** Returns the server's state, which a test can change. */
 export function addAlertRoutes(server: InMemoryServer) {
-  const state = { list: [] as Schemas['Alert'][], settings: { ppr: true, events: true } };
+  const state = { list: [] as Schemas['Alert'][], settings: { ppr: true, events: true, groups: true } };
   const buildPage = (results: Schemas['Alert'][]) => ({ count: results.length, results });
 
   server.addRoute('post', '/installations', ({ body }) => ({ pushToken: body.installationId }));

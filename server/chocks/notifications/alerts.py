@@ -3,10 +3,11 @@ from dataclasses import asdict, dataclass
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Model, QuerySet
+from django.forms import model_to_dict
 
 from chocks.accounts.models import User
-from chocks.notifications.models import Alert
+from chocks.notifications.models import Alert, OutboxBroadcast
 from chocks.notifications.serializers import AlertsChangedEventSerializer
 from chocks.notifications.sockets import broadcast_event, send_event
 
@@ -43,6 +44,25 @@ def broadcast_alert(content: AlertContent) -> None:
     """Alert every user who has `content.type` enabled."""
     store_alerts(User.objects.all(), content)
     broadcast_event(AlertsChangedEventSerializer({}))
+
+
+@transaction.atomic
+def send_next_broadcast() -> bool:
+    """Send one broadcast that no other worker has locked. Return whether there was one."""
+    broadcast = OutboxBroadcast.objects.select_for_update(skip_locked=True).first()
+    if broadcast is None:
+        return False
+    broadcast_alert(AlertContent(**model_to_dict(broadcast, exclude=["id"])))
+    broadcast.delete()
+    return True
+
+
+def delete_alerts(alert_type: Alert.Type, targets: QuerySet[Model]) -> None:
+    """Delete the alerts about `targets`. Clients choose IDs, so other types can share them."""
+    conditions = {"type": alert_type, "target_id__in": targets.values("pk")}
+    # This waits for a broadcast that is being sent, so that the next statement finds its alerts.
+    OutboxBroadcast.objects.filter(**conditions).delete()
+    Alert.objects.filter(**conditions).delete()
 
 
 def get_alert_settings(user: User) -> dict[str, bool]:

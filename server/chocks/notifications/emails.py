@@ -1,20 +1,11 @@
 from collections.abc import Iterable
 from typing import Any
 
-from django.db import transaction
 from django.template.loader import render_to_string
 
+from chocks.notifications.deferred_calls import defer_task
 from chocks.notifications.models import OutboxEmail
 from chocks.notifications.tasks import send_due_emails
-from config.celery import app
-
-# Kombu's defaults retry an unreachable broker for longer than the app's request timeout.
-PUBLISH_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 2, "socket_timeout": 2}
-
-
-def publish_send_task() -> None:
-    with app.connection_for_write(transport_options=PUBLISH_OPTIONS) as connection:
-        send_due_emails.apply_async(connection=connection, retry=False)
 
 
 def queue_email(
@@ -38,5 +29,4 @@ def queue_email(
     OutboxEmail.objects.bulk_create(
         OutboxEmail(recipient=recipient, **content) for recipient in recipients
     )
-    # If the broker is down, the periodic run of the same task sends the rows.
-    transaction.on_commit(publish_send_task, robust=True)
+    defer_task(send_due_emails)

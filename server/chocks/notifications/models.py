@@ -19,24 +19,39 @@ class OutboxEmail(models.Model):
     created_at = models.DateTimeField(auto_now_add=True)
 
 
-class Alert(models.Model):
+class AbstractAlert(models.Model):
+    """The fields of `AlertContent`."""
+
     class Type(models.TextChoices):
         PPR = "ppr"
         EVENTS = "events"
+        GROUPS = "groups"
 
     class TargetKind(models.TextChoices):
         PPR = "ppr"
         OPERATOR_PPR = "operatorPpr"
         EVENT = "event"
+        SYNDICATE = "syndicate"
+        FLY_OUT = "flyOut"
 
-    id = models.UUIDField(primary_key=True, default=uuid4, editable=False)
-    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="alerts")
     type = models.CharField(max_length=10, choices=Type)
     idempotency_key = models.CharField(max_length=100)
     title = models.TextField()
     body = models.TextField()
     target_kind = models.CharField(max_length=20, choices=TargetKind)
     target_id = models.UUIDField(db_index=True)
+
+    class Meta:
+        abstract = True
+
+
+class OutboxBroadcast(AbstractAlert):
+    """An alert for every user. Storing their copies deletes the row."""
+
+
+class Alert(AbstractAlert):
+    id = models.UUIDField(primary_key=True, default=uuid4, editable=False)
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="alerts")
     is_read = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
 

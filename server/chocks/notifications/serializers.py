@@ -26,6 +26,7 @@ class ReadAlertsSerializer(serializers.Serializer):
 class AlertSettingsSerializer(serializers.Serializer):
     ppr = serializers.BooleanField()
     events = serializers.BooleanField()
+    groups = serializers.BooleanField()
 
 
 class InstallationInputSerializer(serializers.Serializer):

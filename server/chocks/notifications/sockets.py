@@ -7,11 +7,11 @@ from uuid import UUID
 
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
-from django.db import transaction
 from rest_framework import serializers
 
 from chocks.core.camel_case import render_json
 from chocks.core.validation import get_shared_serializer
+from chocks.notifications.deferred_calls import defer_call
 from chocks.notifications.relay import RELAY_GROUP, RelayMessage
 
 PUBLISH_TIMEOUT_SECONDS = 2
@@ -39,20 +39,19 @@ async def publish_message(message: RelayMessage) -> None:
         await get_channel_layer().group_send(RELAY_GROUP, message)
 
 
-def publish_on_commit(message: RelayMessage) -> None:
-    # robust=True logs a failure instead of raising it, so a request succeeds while Redis is down.
-    transaction.on_commit(lambda: async_to_sync(publish_message)(message), robust=True)
+def defer_message(message: RelayMessage) -> None:
+    defer_call(lambda: async_to_sync(publish_message)(message))
 
 
 def send_event(user_ids: Iterable[UUID], event: SocketEventSerializer) -> None:
     """Send `event` to the users' open sockets after the current transaction, if any, commits."""
     recipient_ids = [str(user_id) for user_id in set(user_ids)]
-    publish_on_commit({"user_ids": recipient_ids, "text": event.render_json()})
+    defer_message({"user_ids": recipient_ids, "text": event.render_json()})
 
 
 def broadcast_event(event: SocketEventSerializer) -> None:
-    publish_on_commit({"user_ids": None, "text": event.render_json()})
+    defer_message({"user_ids": None, "text": event.render_json()})
 
 
 def close_sockets(user_id: UUID) -> None:
-    publish_on_commit({"user_ids": [str(user_id)], "text": None})
+    defer_message({"user_ids": [str(user_id)], "text": None})

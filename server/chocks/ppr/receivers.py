@@ -1,6 +1,5 @@
 from typing import Any
 
-from django.db.models import QuerySet
 from django.db.models.signals import post_save, pre_delete
 from django.dispatch import receiver
 from django.utils import timezone
@@ -8,6 +7,7 @@ from django.utils import timezone
 from chocks.accounts.models import User
 from chocks.accounts.services import account_deleting
 from chocks.airfields.models import Airfield
+from chocks.notifications.alerts import delete_alerts
 from chocks.notifications.models import Alert
 from chocks.ppr.models import BookOut, Ppr
 from chocks.ppr.notifications import send_change_event
@@ -15,11 +15,6 @@ from chocks.ppr.notifications import send_change_event
 BLANK_TEXT = dict.fromkeys(
     ["pilot_name", "phone", "email", "registration", "aircraft_type", "notes"], ""
 )
-
-
-def delete_alerts(pprs: QuerySet[Ppr]) -> None:
-    # A client chooses a PPR's ID, so it can equal that of an event.
-    Alert.objects.filter(type=Alert.Type.PPR, target_id__in=pprs.values("id")).delete()
 
 
 @receiver(post_save, sender=User)
@@ -31,7 +26,7 @@ def link_website_pprs(instance: User, created: bool, **kwargs: Any) -> None:
 
 @receiver(pre_delete, sender=Airfield)
 def delete_airfield_alerts(instance: Airfield, **kwargs: Any) -> None:
-    delete_alerts(instance.pprs.all())
+    delete_alerts(Alert.Type.PPR, instance.pprs.all())
 
 
 @receiver(account_deleting)
@@ -42,6 +37,6 @@ def anonymise_movements(user: User, **kwargs: Any) -> None:
     for ppr in upcoming_pprs.order_by().distinct("airfield"):
         send_change_event(ppr)
     upcoming_pprs.update(status=Ppr.Status.CANCELLED)
-    delete_alerts(pprs)
+    delete_alerts(Alert.Type.PPR, pprs)
     pprs.update(**BLANK_TEXT, origin="", operator_message="")
     BookOut.objects.filter(email=user.email).update(**BLANK_TEXT, destination="")

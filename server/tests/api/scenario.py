@@ -16,6 +16,7 @@ from chocks.flyouts.tests.factories import FlyOutFactory
 from chocks.fuel_prices.models import Forecourt, FuelImport
 from chocks.hospitality.models import Venue
 from chocks.logbook.models import Logbook
+from chocks.notifications.tasks import send_due_broadcasts
 from chocks.syndicates.models import Syndicate
 from chocks.syndicates.tests.members import build_slot
 from chocks.weather.models import Report
@@ -138,4 +139,5 @@ def create_scenario():
     create_syndicates(users)
     create_fly_out(users)
     create_contributions(users)
+    send_due_broadcasts()
     return {"guest": None, **users}

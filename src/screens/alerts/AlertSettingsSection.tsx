@@ -49,6 +49,7 @@ function AlertSwitches(): ReactNode {
           <NotificationPermissionBanner />
           <ListCard>
             <AlertSwitch type="ppr" settings={settings} />
+            <AlertSwitch type="groups" settings={settings} />
             <AlertSwitch type="events" settings={settings} />
           </ListCard>
           <Text variant="caption" style={{ paddingHorizontal: 4 }}>

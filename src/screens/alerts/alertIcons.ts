@@ -3,5 +3,6 @@ import type { Alert } from '../../state/alerts/alerts';
 
 export const ALERT_ICONS: Record<Alert['type'], IconName> = {
   ppr: 'clipboard-text-outline',
+  groups: 'account-group-outline',
   events: 'flag-outline',
 };

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { ALERTS_KEY, getAlertTarget } from './alerts';
+import { ALERT_POLL_INTERVAL_MS, ALERTS_KEY, getAlertTarget } from './alerts';
 import { createTaskQueue } from '../../utils/taskQueue';
 import { useIsSignedIn } from '../account/profile';
 import { readData } from '../api/client';
@@ -13,8 +13,6 @@ import { useRuntime } from '../runtimeContext';
 /** Older alerts than these appear only in the list. */
 const MAX_NOTIFICATION_COUNT = 20;
 const MAX_SHOWN_ID_COUNT = 500;
-/** Covers a network that blocks WebSockets. */
-const POLL_INTERVAL_MS = 5 * 60_000;
 
 const shownAlerts = createPersistedStore({
   key: 'shownAlerts',
@@ -62,7 +60,7 @@ export function useAlertDelivery(): void {
     queryKey: [ALERTS_KEY, 'delivery'],
     enabled: useIsSignedIn(),
     queryFn: () => deliverAlerts(runtime).then(() => null),
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: ALERT_POLL_INTERVAL_MS,
   });
   useRefetchOnEvent('alertsChanged', [ALERTS_KEY]);
 }

@@ -11,12 +11,16 @@ export type Alert = Schemas['Alert'];
 
 export const ALERTS_KEY = 'alerts';
 const LIST_KEY = [ALERTS_KEY, 'list'];
+/** Covers a network that blocks WebSockets. */
+export const ALERT_POLL_INTERVAL_MS = 5 * 60_000;
 
 export function getAlertTarget({ id, targetKind, targetId }: Alert): NotificationTarget {
   const targets: Record<Alert['targetKind'], NotificationTarget> = {
     ppr: { screen: 'Ppr', params: { pprId: targetId } },
     operatorPpr: { screen: 'OperatorPpr', params: { pprId: targetId } },
     event: { screen: 'Event', params: { eventId: targetId } },
+    syndicate: { screen: 'Syndicate', params: { syndicateId: targetId } },
+    flyOut: { screen: 'FlyOut', params: { flyOutId: targetId } },
   };
   // A newer server can send a kind that this version of the app does not know.
   return { ...(targets[targetKind] ?? { screen: 'Alerts' }), alertId: id };
@@ -29,6 +33,7 @@ export function useAlertsQuery(): UseQueryResult<Alert[]> {
     queryKey: LIST_KEY,
     enabled: useIsSignedIn(),
     queryFn: async () => (await readData(api.GET('/alerts'))).results,
+    refetchInterval: ALERT_POLL_INTERVAL_MS,
     meta: { isPersisted: true },
   });
 }
