@@ -37,7 +37,7 @@ export function buildExpense(values: Partial<Expense> = {}): Expense {
   };
 }
 
-function buildQualification(values: Partial<Qualification>): Qualification {
+export function buildQualification(values: Partial<Qualification>): Qualification {
   return { ...EMPTY_QUALIFICATION, id: randomUUID(), kind: 'otherRating', ...values };
 }
 

@@ -8,12 +8,13 @@ import { useLicence, useRecency } from '../../state/recency/recency';
 import { getPassengerStatus } from '../../utils/recency/recency';
 import { summarisePassengerStatus } from '../../utils/recency/recencyLabels';
 
-/** Passenger recency in the class that was flown last. A student has none. */
+/** Passenger recency in the rated class that was flown last. A student has none. */
 export function PassengerRecencyCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const licence = useLicence();
-  const [recency] = useRecency();
+  const classes = useRecency();
+  const recency = classes.find(({ isUnrated }) => !isUnrated) ?? classes[0];
   const openRecency = (): void => navigation.navigate('Logbook', { view: 'recency' });
 
   if (!licence) {

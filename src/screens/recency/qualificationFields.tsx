@@ -34,8 +34,8 @@ export function LicenceFields({ control }: FieldsProps): ReactNode {
         value={typeField.value}
         onChange={typeField.onChange}
       />
-      <ListCard>
-        {typeField.value !== 'student' && (
+      {typeField.value !== 'student' && (
+        <ListCard>
           <DateField
             label={t('recency.form.issueDate')}
             maxDate={today}
@@ -43,8 +43,8 @@ export function LicenceFields({ control }: FieldsProps): ReactNode {
             onChange={issueDateField.onChange}
             onClear={() => issueDateField.onChange(null)}
           />
-        )}
-      </ListCard>
+        </ListCard>
+      )}
       {typeField.value === 'lapl' && (
         <Banner icon="information-outline" message={t('recency.form.issueDateHint')} />
       )}

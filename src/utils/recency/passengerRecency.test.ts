@@ -1,12 +1,19 @@
 import { computeRecency, getPassengerStatus } from './recency';
-import { describePassengerStatus } from './recencyLabels';
+import { describePassengerStatus, summarisePassengerStatus } from './recencyLabels';
 import { buildFlight } from '../../../test/builders';
-import { buildLicence, buildMedical, buildRating } from '../../../test/pilotRecords';
+import {
+  buildLicence,
+  buildMedical,
+  buildQualification,
+  buildRating,
+} from '../../../test/pilotRecords';
 
 const TODAY = '2027-01-08';
 const THREE_CIRCUITS = { dayTakeoffCount: 3, dayLandingCount: 3 };
 const NIGHT_TAKEOFF = { dayTakeoffCount: 0, nightTakeoffCount: 1 };
 const NIGHT_LANDING = { dayLandingCount: 0, nightLandingCount: 1 };
+const NIGHT_CIRCUIT = { ...NIGHT_TAKEOFF, ...NIGHT_LANDING };
+const NIGHT_RATING = buildQualification({ name: 'Night rating' });
 const SPREAD_CIRCUITS = [{ date: '2027-01-02' }, { date: '2026-12-10' }, { date: '2026-11-20' }];
 
 function computeClasses(
@@ -77,11 +84,25 @@ describe('at night', () => {
 
   test('recency ends with the older night circuit', () => {
     expect(
-      describeStatus('night', [
-        THREE_CIRCUITS,
-        { ...NIGHT_TAKEOFF, ...NIGHT_LANDING, date: '2026-11-20' },
-      ]),
+      describeStatus('night', [THREE_CIRCUITS, { ...NIGHT_CIRCUIT, date: '2026-11-20' }], {
+        documents: [NIGHT_RATING],
+      }),
     ).toBe('Until 17 Feb');
+  });
+
+  test('a pilot who has entered no night rating is told that it is needed', () => {
+    expect(describeStatus('night', [THREE_CIRCUITS, NIGHT_CIRCUIT])).toBe(
+      'Until 1 Apr · Only with a night rating',
+    );
+  });
+
+  test.each([
+    ['SEP (land), day and night, until 1 Apr', [NIGHT_RATING]],
+    ['SEP (land), by day, until 1 Apr', []],
+  ])('the summary depends on the night rating: %s', (expected, documents) => {
+    const [recency] = computeClasses([THREE_CIRCUITS, NIGHT_CIRCUIT], { documents });
+
+    expect(summarisePassengerStatus(recency)).toBe(expected);
   });
 
   test.each([
@@ -122,7 +143,25 @@ describe('with three recent circuits', () => {
     },
   );
 
-  test('a class without a rating is not current once every rating has expired', () => {
+  test('a class flown only under training needs its rating', () => {
+    expect(describeStatus('day', [{ ...THREE_CIRCUITS, capacity: 'put' }])).toBe(
+      'Needs a rating. If you hold one, add it.',
+    );
+  });
+
+  test.each([
+    ['sep', 'mep', 'needsRating'],
+    ['microlightThreeAxis', 'sep', 'needsRating'],
+    ['sep', 'microlightThreeAxis', 'current'],
+  ])('with only a rating for %s, the status in %s is %s', (ratedClass, aircraftClass, expected) => {
+    const [recency] = computeClasses([{ ...THREE_CIRCUITS, aircraftClass }], {
+      documents: [buildRating({ aircraftClass: ratedClass })],
+    });
+
+    expect(getPassengerStatus(recency, 'day').kind).toBe(expected);
+  });
+
+  test('a microlight without a rating is not current once every rating has expired', () => {
     expect(
       describeStatus('day', [{ ...THREE_CIRCUITS, aircraftClass: 'microlightThreeAxis' }], {
         documents: [buildRating({ expiryDate: '2026-12-31' })],
@@ -146,7 +185,7 @@ describe('on a LAPL', () => {
   test.each([
     ['2025-05-01', 'Until 1 Apr'],
     ['2025-07-01', 'Needs 10:00 more as P1 since your licence’s issue date'],
-    [null, 'Needs 10:00 more as P1 since your licence’s issue date'],
+    [null, 'Add your licence’s issue date, or fly 10:00 more as P1'],
   ])('an issue date of %s reads "%s"', (issueDate, expected) => {
     expect(
       describeStatus('day', flightValues, {

@@ -53,6 +53,10 @@ export function findClassRating(
     .at(-1);
 }
 
+export function hasNightRating(qualifications: Qualification[]): boolean {
+  return qualifications.some(({ kind, name }) => kind === 'otherRating' && /night/i.test(name));
+}
+
 /** A qualification is valid to the end of its expiry date. */
 export function isExpired(qualification: Qualification | undefined, today: string): boolean {
   return (qualification?.expiryDate ?? NO_EXPIRY_DATE) < today;

@@ -6,6 +6,7 @@ import {
   findClassRating,
   findLicence,
   findMedical,
+  hasNightRating,
   isExpired,
   type LicenceType,
   listClassRatings,
@@ -16,6 +17,7 @@ import { computeRevalidation, type RevalidationRule } from './revalidation';
 import { compareStrings, groupBy } from '../collections';
 import type { AircraftClass, Flight, Qualification } from '../logbook/records';
 import { addMonths } from '../time/plainDates';
+import { isPilotInCommand } from '../totals/totals';
 
 /** An unrated class that has not been flown for this long is no longer shown. */
 const ACTIVE_CLASS_MONTHS = 24;
@@ -30,6 +32,9 @@ export interface ClassRecency {
   aircraftClass: AircraftClass;
   rule: ClassRule;
   rating: Qualification | undefined;
+  /** True if the pilot appears to be training in this class, and so has no privileges in it. */
+  isUnrated: boolean;
+  hasNightRating: boolean;
   /** The flights that count in this class, newest first. */
   flights: Flight[];
   /** Null if `rule` has no experience route, or needs an expiry date that is unknown. */
@@ -40,21 +45,25 @@ export interface ClassRecency {
   nextLapse: { prerequisite: Prerequisite; untilDate: string } | undefined;
   /** The P1 time that a LAPL holder still needs before carrying passengers. */
   missingPassengerMinutes: number;
+  licenceIssueDate: string | null;
 }
 
 type PassengerStatus =
   | { kind: 'current'; untilDate: string; limitedBy: Prerequisite | null }
   | { kind: 'lapsed'; prerequisite: Prerequisite }
+  | { kind: 'needsRating' }
   | { kind: 'needsCommandTime' }
   | { kind: 'needsMovements' };
 
 export type TimeOfDay = 'day' | 'night';
 
+function isMicrolight(aircraftClass: AircraftClass): boolean {
+  return aircraftClass === 'microlightThreeAxis' || aircraftClass === 'microlightFlexwing';
+}
+
 function getClassRule(licenceType: LicenceType, aircraftClass: AircraftClass): ClassRule {
   if (aircraftClass === 'mep') return 'check';
-  const isMicrolight =
-    aircraftClass === 'microlightThreeAxis' || aircraftClass === 'microlightFlexwing';
-  if (isMicrolight || licenceType === 'nppl') return 'national';
+  if (isMicrolight(aircraftClass) || licenceType === 'nppl') return 'national';
   return licenceType === 'lapl' ? 'lapl' : 'partFcl';
 }
 
@@ -72,6 +81,23 @@ function computeExperience(
   return rule !== 'check' && expiryDate
     ? computeRevalidation(rule, flights, expiryDate, today)
     : null;
+}
+
+/** A rating that is not entered is assumed only if the pilot has commanded the class. */
+function isUnrated(
+  {
+    aircraftClass,
+    rule,
+    rating,
+    flights,
+  }: Pick<ClassRecency, 'aircraftClass' | 'rule' | 'rating' | 'flights'>,
+  qualifications: Qualification[],
+): boolean {
+  if (rating) return false;
+  if (!flights.some(isPilotInCommand)) return true;
+  // Beside the ratings that are entered, P1 time in another class is a student's solo.
+  const needsOwnRating = rule !== 'lapl' && !isMicrolight(aircraftClass);
+  return needsOwnRating && listClassRatings(qualifications).length > 0;
 }
 
 function checkPrerequisites(
@@ -150,11 +176,14 @@ export function computeRecency(
       aircraftClass,
       rule,
       rating,
+      isUnrated: isUnrated({ aircraftClass, rule, rating, flights }, qualifications),
+      hasNightRating: hasNightRating(qualifications),
       flights,
       experience,
       ninetyDays: computeNinetyDayRecency(flights, today),
       missingPassengerMinutes:
         rule === 'lapl' ? computeMissingPassengerMinutes(laplFlights, issueDate) : 0,
+      licenceIssueDate: issueDate,
       ...checkPrerequisites({ rule, rating, experience }, qualifications, today),
     };
   });
@@ -162,6 +191,7 @@ export function computeRecency(
 
 export function getPassengerStatus(recency: ClassRecency, timeOfDay: TimeOfDay): PassengerStatus {
   const { lapsedPrerequisite, nextLapse, missingPassengerMinutes } = recency;
+  if (recency.isUnrated) return { kind: 'needsRating' };
   if (lapsedPrerequisite) return { kind: 'lapsed', prerequisite: lapsedPrerequisite };
   if (missingPassengerMinutes > 0) return { kind: 'needsCommandTime' };
 

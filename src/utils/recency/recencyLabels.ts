@@ -53,15 +53,21 @@ export function describePassengerStatus(recency: ClassRecency, timeOfDay: TimeOf
   const status = getPassengerStatus(recency, timeOfDay);
   switch (status.kind) {
     case 'current':
-      return t(`recency.passengers.until.${status.limitedBy ?? 'movements'}`, {
-        date: formatDate(status.untilDate, 'dayMonth'),
-      });
+      return joinDetails(
+        t(`recency.passengers.until.${status.limitedBy ?? 'movements'}`, {
+          date: formatDate(status.untilDate, 'dayMonth'),
+        }),
+        timeOfDay === 'night' && !recency.hasNightRating && t('recency.passengers.withNightRating'),
+      );
+    case 'needsRating':
+      return t('recency.passengers.needsRating');
     case 'lapsed':
       return t(`recency.lapsed.${status.prerequisite}`);
     case 'needsCommandTime':
-      return t('recency.passengers.needsCommandTime', {
-        time: formatDuration(recency.missingPassengerMinutes),
-      });
+      return t(
+        `recency.passengers.${recency.licenceIssueDate ? 'needsCommandTime' : 'needsIssueDate'}`,
+        { time: formatDuration(recency.missingPassengerMinutes) },
+      );
     case 'needsMovements':
       return t('recency.passengers.needs', {
         missing: describeMissingMovements(recency.ninetyDays, timeOfDay),
@@ -76,7 +82,8 @@ export function summarisePassengerStatus(recency: ClassRecency): string {
   if (day.kind !== 'current')
     return joinDetails(aircraftClass, describePassengerStatus(recency, 'day'));
   const night = getPassengerStatus(recency, 'night');
-  const includesNight = night.kind === 'current' && night.untilDate === day.untilDate;
+  const includesNight =
+    recency.hasNightRating && night.kind === 'current' && night.untilDate === day.untilDate;
   return t(`recency.passengers.${includesNight ? 'dayAndNightUntil' : 'byDayUntil'}`, {
     aircraftClass,
     date: formatDate(day.untilDate, 'dayMonth'),

@@ -129,7 +129,10 @@ export const recency = {
       laplRecency: 'Until {{date}}, when your LAPL recency ends',
     },
     listTitle: 'Last 90 days',
+    withNightRating: 'Only with a night rating',
     needs: 'Needs {{missing}}',
+    needsRating: 'Needs a rating. If you hold one, add it.',
+    needsIssueDate: 'Add your licence’s issue date, or fly {{time}} more as P1',
     needsCommandTime: 'Needs {{time}} more as P1 since your licence’s issue date',
   },
   documents: {
