@@ -38,8 +38,28 @@ test('import of an unusable file', async ({ openPhone }) => {
   await chooseFile(phone, 'My flying.csv', 'When,Kite,Aloft\n14/06/2026,G-TEST,1:10');
   await captureScreen(phone, 'import/unmatched');
   await phone.pressButton('Match columns');
-  await phone.pressButton(/^When/);
+  await phone.pressButton(/^Aloft/);
   await captureScreen(phone, 'import/column-choice');
+});
+
+test('import of a file that leaves questions open', async ({ openPhone }) => {
+  const phone = await openPhone({ tab: 'Logbook' });
+  await phone.pressButton(/^Import a logbook/);
+  const rows = [...'ABCD'].map((letter) => `14/06/2026,G-TES${letter},EGHP local,0905,,1.30`);
+  await chooseFile(
+    phone,
+    'Microlight training record, first year.csv',
+    ['Date,Reg,Route,Off blocks (local),P1,P2', ...rows].join('\n'),
+  );
+  await captureScreen(phone, 'import/questions');
+  await scrollScreen(phone, 480);
+  await captureScreen(phone, 'import/questions-end');
+});
+
+test('export of an empty logbook', async ({ openPhone }) => {
+  const phone = await openPhone({ tab: 'Logbook' });
+  await openLogbookMenuItem(phone, /^Export/);
+  await captureScreen(phone, 'export/empty');
 });
 
 test('export', async ({ openPhone }) => {

@@ -9,7 +9,7 @@ import { attemptLocalSave, showToast } from '../../components/toast';
 import { type ImportDraft, rememberChoices } from '../../state/logbookImport/importDraft';
 import { saveImport } from '../../state/logbookImport/savedImport';
 import { useRuntime } from '../../state/runtimeContext';
-import type { ImportPlan } from '../../utils/logbookImport/importPlan';
+import { type ImportPlan, isUpToDate } from '../../utils/logbookImport/importPlan';
 
 interface ImportButtonProps {
   plan: ImportPlan;
@@ -31,6 +31,8 @@ export function ImportButton({
   const [savedFraction, setSavedFraction] = useState(0);
   const count = plan.newFlights.length;
 
+  const returnToLogbook = (): void => navigation.dispatch(StackActions.popToTop());
+
   async function importFlights(): Promise<void> {
     const savedImport = await saveImport(
       runtime,
@@ -38,7 +40,7 @@ export function ImportButton({
       setSavedFraction,
     );
     rememberChoices(draft);
-    navigation.dispatch(StackActions.popToTop());
+    returnToLogbook();
     showToast(t('logbookImport.preview.imported', { count }), {
       action: { label: t('common.undo'), onPress: () => undoImport(savedImport) },
     });
@@ -50,6 +52,7 @@ export function ImportButton({
     if (!(await attemptLocalSave(importFlights()))) onSavingChange(false);
   }
 
+  if (isUpToDate(plan)) return <Button label={t('common.done')} onPress={returnToLogbook} />;
   return (
     <>
       {isSaving && <ProgressBar fraction={savedFraction} />}

@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { FieldSheet, getFieldLabel } from './FieldSheet';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column } from '../../components/layout';
-import { OptionSheet } from '../../components/OptionSheet';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -17,7 +17,7 @@ import { setColumnField, useImportDraft } from '../../state/logbookImport/import
 import { joinDetails } from '../../utils/format/text';
 import { getFullHeading } from '../../utils/logbookImport/columnMatching';
 import { findMissingGroup } from '../../utils/logbookImport/fieldGroups';
-import { IMPORT_FIELDS, type ImportField } from '../../utils/logbookImport/headings';
+import type { ImportField } from '../../utils/logbookImport/headings';
 import type { ScreenProps } from '../navigation/types';
 
 const VISIBLE_SAMPLE_COUNT = 3;
@@ -30,10 +30,7 @@ interface ColumnRowProps {
 }
 
 function ColumnRow({ heading, sampleValues, field, onChange }: ColumnRowProps): ReactNode {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const getLabel = (value: ImportField | null): string =>
-    t(value ? `logbookImport.fields.${value}` : 'logbookImport.columns.unmatched');
   return (
     <>
       <Touchable onPress={() => setIsOpen(true)} style={styles.row}>
@@ -45,13 +42,12 @@ function ColumnRow({ heading, sampleValues, field, onChange }: ColumnRowProps): 
             {joinDetails(...[...new Set(sampleValues)].slice(0, VISIBLE_SAMPLE_COUNT))}
           </Text>
         </Column>
-        <Badge label={getLabel(field)} tone={field ? 'success' : 'neutral'} />
+        <Badge label={getFieldLabel(field)} tone={field ? 'success' : 'neutral'} />
         <Icon name="chevron-down" color="textSecondary" />
       </Touchable>
       {isOpen && (
-        <OptionSheet
-          title={t('logbookImport.columns.question', { heading })}
-          options={[null, ...IMPORT_FIELDS].map((value) => ({ value, label: getLabel(value) }))}
+        <FieldSheet
+          heading={heading}
           value={field}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}

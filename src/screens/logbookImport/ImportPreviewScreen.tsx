@@ -18,6 +18,7 @@ import {
   applyClassChoices,
   type ClassChoices,
   type ImportPlan,
+  isUpToDate,
   planImport,
 } from '../../utils/logbookImport/importPlan';
 import { parseFlights } from '../../utils/logbookImport/parseFlights';
@@ -54,7 +55,7 @@ function ImportPreview({ draft }: { draft: ImportDraft }): ReactNode {
       }
     >
       <ImportSummaryCard draft={draft} plan={classifiedPlan} />
-      {plan.newFlights.length === 0 && plan.duplicateFlights.length > 0 && (
+      {isUpToDate(plan) && (
         <Banner
           tone="success"
           icon="check-circle-outline"
@@ -68,7 +69,7 @@ function ImportPreview({ draft }: { draft: ImportDraft }): ReactNode {
         choices={classChoices}
         onChange={setClassChoices}
       />
-      <IssueLists logbook={parsedLogbook} />
+      <IssueLists logbook={parsedLogbook} plan={plan} />
       <FlightLists plan={plan} />
       <ChoicesCard draft={draft} />
     </Screen>

@@ -24,7 +24,7 @@ async function importFlight({ logbook }) {
 test('the pilot can answer that the month comes first', async () => {
   const runtime = await chooseFile('Date,Total\n03/04/2026,1');
 
-  await pressControl('tab', 'Month first');
+  await pressControl('tab', '4 Mar 2026');
 
   expect((await importFlight(runtime)).date).toBe('2026-03-04');
 });
@@ -34,7 +34,7 @@ test('the pilot can match a column with an unknown heading', async () => {
 
   await pressButton('Match columns');
   await pressButton(/^Aloft/);
-  await pressControl('radio', 'Total time');
+  await pressControl('checkbox', 'Total time');
   await pressButton('Done');
 
   expect((await importFlight(runtime)).blockMinutes).toBe(70);
@@ -76,7 +76,7 @@ test('a failed import can be tried again', async () => {
 
 test('the same file is read with the earlier answers, and so adds nothing', async () => {
   const runtime = await chooseFile('Date,Hours\n03/04/2026,1');
-  await pressControl('tab', 'Month first');
+  await pressControl('tab', '4 Mar 2026');
   await importFlight(runtime);
 
   await pressButton('More options');

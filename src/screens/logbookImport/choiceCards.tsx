@@ -12,30 +12,47 @@ import type { Option } from '../../components/OptionSheet';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import { useToday } from '../../state/clock';
 import { type ImportDraft, updateAnswers } from '../../state/logbookImport/importDraft';
 import { formatDuration } from '../../utils/format/durations';
 import { t } from '../../utils/i18n';
-import { DATE_ORDERS } from '../../utils/logbookImport/cellDates';
+import { DATE_ORDERS, parseCellDate } from '../../utils/logbookImport/cellDates';
 import { DURATION_UNITS, parseCellDuration } from '../../utils/logbookImport/cellFigures';
-import type { ImportChoices, Question } from '../../utils/logbookImport/choices';
+import {
+  type ImportChoices,
+  listRelevantQuestions,
+  type Question,
+  QUESTIONS,
+} from '../../utils/logbookImport/choices';
 import { hasFieldGroup } from '../../utils/logbookImport/fieldGroups';
 import { CLOCK_ZONES } from '../../utils/time/clockTimes';
+import { formatDate } from '../../utils/time/plainDates';
 
 type Answer = ImportChoices[Question];
 
 const ANSWERS = { dateOrder: DATE_ORDERS, durationUnit: DURATION_UNITS, clockZone: CLOCK_ZONES };
-const QUESTIONS = Object.keys(ANSWERS) as Question[];
 
 function listAnswerOptions(question: Question): Option<Answer>[] {
   return ANSWERS[question].map((value) => ({ value, label: t(`logbookImport.answers.${value}`) }));
 }
 
 /** Offers `1.30` as `1:18` and `1:30`, which is easier to answer than the names of the units. */
-function listDurationReadings(example: string): Option<Answer>[] {
-  return (['hours', 'hoursDotMinutes'] as const).map((value) => ({
-    value,
-    label: formatDuration(parseCellDuration(example, value) ?? 0),
-  }));
+function listReadings(question: Question, example: string, today: string): Option<Answer>[] {
+  switch (question) {
+    case 'dateOrder':
+      return DATE_ORDERS.map((dateOrder) => {
+        const date = parseCellDate(example, { dateOrder, today });
+        const label = date ? formatDate(date) : t(`logbookImport.answers.${dateOrder}`);
+        return { value: dateOrder, label };
+      });
+    case 'durationUnit':
+      return (['hours', 'hoursDotMinutes'] as const).map((value) => ({
+        value,
+        label: formatDuration(parseCellDuration(example, value) ?? 0),
+      }));
+    case 'clockZone':
+      return listAnswerOptions(question);
+  }
 }
 
 function getAnswerProps(
@@ -50,14 +67,15 @@ function getAnswerProps(
 
 /** Asks about what the file leaves open, and says what it lacks. */
 export function QuestionCards({ draft }: { draft: ImportDraft }): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
   const { choices, openQuestions } = draft.suggestion;
   return (
     <>
       {QUESTIONS.map((question) => {
         const example = openQuestions[question];
         if (example === undefined) return null;
-        const options =
-          question === 'durationUnit' ? listDurationReadings(example) : listAnswerOptions(question);
+        const options = listReadings(question, example, today);
         return (
           <Card key={question}>
             <Row gap={12}>
@@ -84,15 +102,25 @@ export function QuestionCards({ draft }: { draft: ImportDraft }): ReactNode {
       {!hasFieldGroup(choices.fields, 'role') && (
         <Banner icon="information-outline" message={t('logbookImport.preview.noRoleColumn')} />
       )}
+      {choices.fields.includes('p2') && !hasFieldGroup(choices.fields, 'dual') && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          message={t('logbookImport.preview.p2WithoutDual')}
+          action={{
+            label: t('logbookImport.columns.row'),
+            onPress: () => navigation.navigate('ImportColumns'),
+          }}
+        />
+      )}
     </>
   );
 }
 
 export function ChoicesCard({ draft }: { draft: ImportDraft }): ReactNode {
   const navigation = useNavigation();
-  const filledFields = draft.suggestion.choices.fields.filter(
-    (_, index) => draft.file.columns[index]?.sampleValues.length,
-  );
+  const { fields } = draft.suggestion.choices;
+  const filledFields = fields.filter((_, index) => draft.file.columns[index]?.sampleValues.length);
   return (
     <Section title={t('logbookImport.preview.settings')}>
       <ListCard>
@@ -104,7 +132,7 @@ export function ChoicesCard({ draft }: { draft: ImportDraft }): ReactNode {
           })}
           onPress={() => navigation.navigate('ImportColumns')}
         />
-        {QUESTIONS.map((question) => (
+        {listRelevantQuestions(draft.file, fields).map((question) => (
           <SelectRow
             key={question}
             title={t(`logbookImport.questions.${question}.title`)}

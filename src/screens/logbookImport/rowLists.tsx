@@ -16,7 +16,7 @@ import { formatNumber } from '../../utils/format/numbers';
 import { joinDetails } from '../../utils/format/text';
 import { describeRoute } from '../../utils/logbook/flightLabels';
 import type { Flight } from '../../utils/logbook/records';
-import type { ImportPlan } from '../../utils/logbookImport/importPlan';
+import { type ImportPlan, listNewFlightIssues } from '../../utils/logbookImport/importPlan';
 import type { ParsedLogbook } from '../../utils/logbookImport/parseFlights';
 import { describeRowIssue, type RowIssue } from '../../utils/logbookImport/rowIssues';
 import { formatDate } from '../../utils/time/plainDates';
@@ -89,13 +89,18 @@ function PreviewFlightRow({ item: flight }: { item: Flight }): ReactNode {
   );
 }
 
-export function IssueLists({ logbook }: { logbook: ParsedLogbook }): ReactNode {
+export function IssueLists({
+  logbook,
+  plan,
+}: {
+  logbook: ParsedLogbook;
+  plan: ImportPlan;
+}): ReactNode {
   const { t } = useTranslation();
   const skippedRows = [
     ...logbook.issues.filter((issue) => issue.isSkipped),
     ...logbook.summaryLineNumbers.map((lineNumber) => ({ lineNumber })),
   ];
-  const flaggedRows = logbook.issues.filter((issue) => !issue.isSkipped);
   return (
     <>
       <PagedSection
@@ -105,7 +110,7 @@ export function IssueLists({ logbook }: { logbook: ParsedLogbook }): ReactNode {
       />
       <PagedSection
         title={t('logbookImport.rows.flagged')}
-        items={flaggedRows}
+        items={listNewFlightIssues(logbook, plan)}
         ItemRow={IssueRow}
       />
     </>

@@ -18,6 +18,8 @@ export interface CellTime {
   utcOffsetMinutes: number | null;
 }
 
+export type TimeParser = (text: string) => CellTime | null;
+
 type DateParts = [year: string | undefined, month: string | undefined, day: string | undefined];
 
 const MAX_TEXT_LENGTH = 60;
@@ -130,4 +132,14 @@ export function parseCellTime(text: string, options: DateOptions): CellTime | nu
     secondOfDay,
     utcOffsetMinutes: zone ? parseUtcOffset(zone) : null,
   };
+}
+
+function restoreTrailingZeros(text: string): string {
+  return /^\d\d?([.,]\d)?$/.test(text) ? Number(text.replace(',', '.')).toFixed(2) : text;
+}
+
+/** Among `sampleValues` such as `9.05`, a spreadsheet saves 9.30 as `9.3` and 10.00 as `10`. */
+export function createTimeParser(sampleValues: string[], options: DateOptions): TimeParser {
+  const hasNumericTimes = sampleValues.some((text) => /^[1-9]\d?[.,][0-5]\d?$/.test(text));
+  return (text) => parseCellTime(hasNumericTimes ? restoreTrailingZeros(text) : text, options);
 }

@@ -38,7 +38,14 @@ const TRAINING_MARK_TERMS: Terms<Flight['trainingMark']> = [
   [/^test/, 'test'],
 ];
 
-const CODE_LIST = /^[A-Z\d]{3,5}( [A-Z\d]{3,5})*$|^[a-z\d]{4}( [a-z\d]{3,5})*$/;
+// Only a waypoint has five characters, so `OLD SARUM` is a name.
+const CODE_LIST =
+  /^[A-Z\d]{3,4}( [A-Z\d]{3,5})* [A-Z\d]{3,4}$|^[a-z\d]{4}( [a-z\d]{3,5})* [a-z\d]{4}$/;
+const LOCAL_FLIGHT_SUFFIX = /(^|[\s,–-])(local|circuits)$/i;
+// The slash of an abbreviation such as `A/F` separates nothing.
+const PLACE_SEPARATOR = / - | to |->|[–→>,;]|\/(?= ?\w{3})|\s{2,}/i;
+// A part between hyphens, apart from those of a name such as `Lee-on-Solent`.
+const HYPHENATED_PLACE = /[^-]+(?:(?:-(?:on|upon|in|under|le|the))+-[^-]+)?/gi;
 
 function findTerm<Value>(terms: Terms<Value>, text: string): Value | null {
   return terms.find(([pattern]) => pattern.test(text))?.[1] ?? null;
@@ -69,12 +76,13 @@ export function isPlaceholderText(text: string): boolean {
   return /^([-–—./]+|n\/?a|nil|none|null|no|n|false)$/i.test(text);
 }
 
-/** Splits `Old Sarum - Popham`, `EGHP-EGHN` or `EGHP SAM EGHN` into its places. */
-export function splitRoute(route: string): string[] {
-  if (route === '' || /^(local|circuits)$/i.test(route)) return [];
+/** Splits `Old Sarum - Popham`, `EGHP-EGHN`, `EGHP SAM EGHN` or `EGHP local` into its places. */
+export function splitRoute(text: string): string[] {
+  if (isPlaceholderText(text)) return [];
+  const route = text.replace(LOCAL_FLIGHT_SUFFIX, '');
   if (CODE_LIST.test(route)) return route.split(' ');
-  const places = route.split(/ - | to |->|[–→>,;]/i);
-  return (places.length > 1 ? places : route.split(/-|\s{2,}/))
+  const places = route.split(PLACE_SEPARATOR);
+  return (places.length > 1 ? places : (route.match(HYPHENATED_PLACE) ?? []))
     .map((place) => place.trim())
     .filter(Boolean);
 }

@@ -29,8 +29,12 @@ test.each([
   ]);
 });
 
-test('the unit is asked if every total could be hours and minutes', () => {
-  expect(importTotals('1.30', '0.45').openQuestions.durationUnit).toBe('1.30');
+test.each([
+  [['1.30', '0.45'], '1.30'],
+  [['1.0', '1.3', '0.4'], '1.3'],
+  [['1.3', '0.8'], undefined],
+])('the unit of the totals %j is asked with the example %s', (totals, expected) => {
+  expect(importTotals(...totals).openQuestions.durationUnit).toBe(expected);
 });
 
 test('times headed as local are converted from UK time', () => {

@@ -1,4 +1,9 @@
-import { type DateOrder, getDateOrderEvidence, parseCellTime } from './cellDates';
+import {
+  createTimeParser,
+  type DateOrder,
+  getDateOrderEvidence,
+  type TimeParser,
+} from './cellDates';
 import {
   DURATION_UNITS,
   type DurationUnit,
@@ -6,7 +11,7 @@ import {
   parseCellNumber,
 } from './cellFigures';
 import { type ColumnFields, createKey, getFullHeading, matchColumns } from './columnMatching';
-import { listGroupColumns } from './fieldGroups';
+import { listGroupColumns, listGroupSamples } from './fieldGroups';
 import type { LogbookFile } from './logbookFile';
 import { listColumnValues, type TableRow } from './tableRows';
 import type { ClockZone } from '../time/clockTimes';
@@ -21,7 +26,8 @@ export interface ImportChoices {
   assumesOneLanding: boolean;
 }
 
-export type Question = 'dateOrder' | 'durationUnit' | 'clockZone';
+export const QUESTIONS = ['dateOrder', 'durationUnit', 'clockZone'] as const;
+export type Question = (typeof QUESTIONS)[number];
 
 export interface Suggestion {
   choices: ImportChoices;
@@ -53,20 +59,27 @@ function detectDateOrder({ rows }: LogbookFile, fields: ColumnFields): Detection
   return isDecided ? { value } : { value, ambiguousExample };
 }
 
-function getClockMinutes({ cells }: TableRow, fields: ColumnFields): number | null {
+function getClockMinutes(
+  { cells }: TableRow,
+  fields: ColumnFields,
+  parseTime: TimeParser,
+): number | null {
   const [start, end] = (['offBlocks', 'onBlocks'] as const).map((field) =>
-    parseCellTime(cells[fields.indexOf(field)]?.trim() ?? '', { dateOrder: 'dayFirst', today: '' }),
+    parseTime(cells[fields.indexOf(field)]?.trim() ?? ''),
   );
   if (!start || !end) return null;
   return ((end.secondOfDay - start.secondOfDay) / 60 + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
 /** The unit in which most durations equal the time between their clock times, if only one does. */
-function findUnitByClockTimes(rows: TableRow[], fields: ColumnFields): DurationUnit | undefined {
+function findUnitByClockTimes(file: LogbookFile, fields: ColumnFields): DurationUnit | undefined {
   const columnIndexes = listGroupColumns(fields, 'statedDuration');
-  const timedRows = rows
+  const timeSamples = listGroupSamples(file.columns, fields, 'clockTime');
+  const parseTime = createTimeParser(timeSamples, { dateOrder: 'dayFirst', today: '' });
+  const timedRows = file.rows
+    .slice(0, SAMPLE_ROW_COUNT)
     .filter(({ cells }) => columnIndexes.some((index) => cells[index]?.trim()))
-    .map((row) => ({ cells: row.cells, minutes: getClockMinutes(row, fields) }))
+    .map((row) => ({ cells: row.cells, minutes: getClockMinutes(row, fields, parseTime) }))
     .filter(({ minutes }) => minutes);
   const units = DURATION_UNITS.filter((unit) => {
     const agreeingRows = timedRows.filter(({ cells, minutes }) =>
@@ -86,10 +99,10 @@ function hasHeading(file: LogbookFile, columnIndexes: number[], pattern: RegExp)
 }
 
 function detectDurationUnit(file: LogbookFile, fields: ColumnFields): Detection<DurationUnit> {
-  const rows = file.rows.slice(0, SAMPLE_ROW_COUNT);
-  const knownUnit = file.format.durationUnit ?? findUnitByClockTimes(rows, fields);
+  const knownUnit = file.format.durationUnit ?? findUnitByClockTimes(file, fields);
   if (knownUnit) return { value: knownUnit };
 
+  const rows = file.rows.slice(0, SAMPLE_ROW_COUNT);
   const columnIndexes = listGroupColumns(fields, 'statedDuration');
   const texts = columnIndexes.flatMap((index) => listColumnValues(rows, index));
   const numbers = texts
@@ -104,7 +117,8 @@ function detectDurationUnit(file: LogbookFile, fields: ColumnFields): Detection<
   if (isUnrounded && numbers.every((value) => value < 1 / 3)) return { value: 'days' };
 
   const couldBeMinutes = numbers.every((value) => Math.round((value % 1) * 100) < 60);
-  const example = texts.find((text) => /^\d*[.,](?!00)\d\d$/.test(text));
+  // A spreadsheet saves 1.30 as `1.3`, so one decimal digit is ambiguous too.
+  const example = texts.find((text) => /^\d*[.,](?!0+$)\d\d?$/.test(text));
   return { value: 'hours', ambiguousExample: couldBeMinutes ? example : undefined };
 }
 
@@ -117,6 +131,16 @@ function detectClockZone(file: LogbookFile, fields: ColumnFields): Detection<Clo
     timeModeColumn?.sampleValues.some((value) => createKey(value) !== 'utc');
   if (!isLocal) return { value: 'utc' };
   return { value: 'uk', ambiguousExample: file.columns[columnIndexes[0] ?? -1]?.sampleValues[0] };
+}
+
+/** The choices that the file has values for. A file of H:MM durations has no unit to choose. */
+export function listRelevantQuestions({ columns }: LogbookFile, fields: ColumnFields): Question[] {
+  const isRelevant: Record<Question, boolean> = {
+    dateOrder: listGroupSamples(columns, fields, 'date').some(getDateOrderEvidence),
+    durationUnit: listGroupSamples(columns, fields, 'statedDuration').some(parseCellNumber),
+    clockZone: listGroupSamples(columns, fields, 'clockTime').length > 0,
+  };
+  return QUESTIONS.filter((question) => isRelevant[question]);
 }
 
 export function suggestChoices(file: LogbookFile, fields = matchColumns(file.columns)): Suggestion {

@@ -1,3 +1,4 @@
+import { isDateText } from './cellDates';
 import { parseCellDuration } from './cellFigures';
 import {
   AMBIGUOUS_HEADINGS,
@@ -116,6 +117,17 @@ export function getFullHeading({ groupHeading, heading }: TableColumn): string {
   return `${groupHeading} ${heading}`.trim();
 }
 
+function hasDateValues({ sampleValues }: TableColumn): boolean {
+  return sampleValues.filter(isDateText).length > sampleValues.length / 2;
+}
+
+/** If no heading led to a column of dates, the first such column is the flight's date. */
+function matchDateByValues(columns: TableColumn[], fields: ColumnFields): ColumnFields {
+  const dateIndexes = columns.flatMap((column, index) => (hasDateValues(column) ? [index] : []));
+  const isMatched = fields.includes('date') || dateIndexes.some((index) => fields[index]);
+  return isMatched ? fields : assignField(fields, dateIndexes[0] ?? -1, 'date');
+}
+
 /** Gives each field its best column. A column with values is preferred to an empty one. */
 export function matchColumns(columns: TableColumn[]): ColumnFields {
   const pairedTimes = matchPairedTimes(columns);
@@ -131,7 +143,7 @@ export function matchColumns(columns: TableColumn[]): ColumnFields {
   for (const { field, columnIndex } of matches) {
     if (REPEATABLE_FIELDS.includes(field) || !fields.includes(field)) fields[columnIndex] = field;
   }
-  return fields;
+  return matchDateByValues(columns, fields);
 }
 
 /** Sets a column's field, and clears the column that had it unless the field is repeatable. */

@@ -1,5 +1,6 @@
-import { applyClassChoices, planImport } from './importPlan';
+import { applyClassChoices, listNewFlightIssues, planImport } from './importPlan';
 import { buildAircraft, buildFlight } from '../../../test/builders';
+import { importText } from '../../../test/logbookFiles';
 
 const EMPTY_LOGBOOK = { flights: [], fleet: [] };
 
@@ -48,6 +49,25 @@ test('an aircraft is created once for each new registration', () => {
   const { newAircraft } = planImport(fileFlights, { flights: [], fleet: [buildAircraft()] });
 
   expect(newAircraft).toMatchObject([{ registration: 'G-DEMO', aircraftClass: 'sep' }]);
+});
+
+test('a new aircraft takes the rate of its latest flight that has one', () => {
+  const fileFlights = [
+    buildFlight({ date: '2026-06-01', hourlyRateGbp: '140.00' }),
+    buildFlight({ date: '2026-07-01', hourlyRateGbp: '150.00', rateBasis: 'tacho' }),
+    buildFlight({ date: '2026-08-01', hourlyRateGbp: null }),
+  ];
+
+  expect(planImport(fileFlights, EMPTY_LOGBOOK).newAircraft).toMatchObject([
+    { hourlyRateGbp: '150.00', rateBasis: 'tacho' },
+  ]);
+});
+
+test('the issues of a duplicate are not listed', () => {
+  const logbook = importText('Date,Total,Night\n2026-06-14,1,2\n2026-06-15,1,2');
+  const plan = planImport(logbook.flights, { flights: [logbook.flights[0]], fleet: [] });
+
+  expect(listNewFlightIssues(logbook, plan)).toMatchObject([{ lineNumber: 3 }]);
 });
 
 test('a flight without a class takes that of the existing aircraft', () => {

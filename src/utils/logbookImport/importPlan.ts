@@ -1,3 +1,5 @@
+import type { ParsedLogbook } from './parseFlights';
+import type { RowIssue } from './rowIssues';
 import { groupBy, sumBy } from '../collections';
 import { findDuplicates, getRegistrationKey } from '../logbook/duplicateFlights';
 import type { LogbookHistory } from '../logbook/flightDrafts';
@@ -23,13 +25,14 @@ function listNewAircraft(flights: Flight[], fleet: Aircraft[]): Aircraft[] {
       // Simulator time is sometimes logged against a real registration.
       const realFlights = ownFlights.filter((flight) => flight.aircraftClass !== 'simulator');
       const realClass = realFlights.find((flight) => flight.aircraftClass)?.aircraftClass ?? null;
+      const latestRatedFlight = ownFlights.filter((flight) => flight.hourlyRateGbp).at(-1);
       return {
         id: '',
         registration: ownFlights[0]?.registration ?? '',
         aircraftType: ownFlights.find((flight) => flight.aircraftType)?.aircraftType ?? '',
         aircraftClass: realFlights.length > 0 ? realClass : 'simulator',
-        hourlyRateGbp: null,
-        rateBasis: 'block',
+        hourlyRateGbp: latestRatedFlight?.hourlyRateGbp ?? null,
+        rateBasis: latestRatedFlight?.rateBasis ?? 'block',
       };
     });
 }
@@ -65,12 +68,27 @@ export function planImport(fileFlights: Flight[], history: LogbookHistory): Impo
   };
 }
 
+export function isUpToDate({ newFlights, duplicateFlights }: ImportPlan): boolean {
+  return newFlights.length === 0 && duplicateFlights.length > 0;
+}
+
 export function applyClassChoices(plan: ImportPlan, classChoices: ClassChoices): ImportPlan {
   const newAircraft = plan.newAircraft.map((aircraft) => ({
     ...aircraft,
     aircraftClass: aircraft.aircraftClass ?? classChoices[aircraft.registration] ?? null,
   }));
   return { ...plan, newAircraft, newFlights: completeFlights(plan.newFlights, newAircraft) };
+}
+
+/** What to check on the flights that `plan` adds. A duplicate's issues do not matter. */
+export function listNewFlightIssues(logbook: ParsedLogbook, plan: ImportPlan): RowIssue[] {
+  const duplicates = new Set(plan.duplicateFlights);
+  const newLineNumbers = new Set(
+    logbook.flights.flatMap((flight, index) =>
+      duplicates.has(flight) ? [] : [logbook.flightLineNumbers[index]],
+    ),
+  );
+  return logbook.issues.filter(({ lineNumber }) => newLineNumbers.has(lineNumber));
 }
 
 /** The figures of a preview. Like the logbook's totals, they leave out simulator and passenger time. */

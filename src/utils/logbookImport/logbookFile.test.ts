@@ -40,6 +40,8 @@ test.each(
     'a repeated header': `${HEADER}\n${FIRST_ROW}\n${HEADER}\n${SECOND_ROW}`,
     'a totals row': `${CLEAN_TEXT}Total,,2.0,4,1354.50,`,
     'an unlabelled totals row': `${CLEAN_TEXT},,2.0,4,£1354.50,`,
+    'an unknown heading above the dates': CLEAN_TEXT.replace('Date', 'When'),
+    'a ditto mark': CLEAN_TEXT.replace('G-TEST,0.8', '"""",0.8'),
     'a formatted amount': CLEAN_TEXT.replace('1234.50', '"£1,234.50"'),
   }),
 )('a file with %s gives the result of the clean file', (_, text) => {
@@ -109,6 +111,14 @@ test('a file of 50,000 rows keeps every row and its line number', () => {
 
   expect(flights).toHaveLength(49_999);
   expect(issues).toMatchObject([{ lineNumber: 50_001 }]);
+});
+
+test('a subheading may start with a digit', () => {
+  const { flights } = importText(
+    'Date,Aircraft,,Hours,\n,Type,Registration,1st pilot,Dual\n14/06/2026,C152,G-TEST,1:05,',
+  );
+
+  expect(flights).toMatchObject([{ registration: 'G-TEST', capacity: 'p1', blockMinutes: 65 }]);
 });
 
 test('each pair of hours and minutes columns is one duration', () => {

@@ -2,12 +2,14 @@ import { isDateText } from './cellDates';
 import { detectFormat, type LogbookFormat } from './formats';
 import { findFileRefusal, MAX_ROW_COUNT, type Refusal } from './refusals';
 import { joinSplitDurations } from './splitDurations';
-import { findTable, type Table } from './tableHeader';
+import { findTable, replaceRows, type Table } from './tableHeader';
 import { readTableRows, type TableRow } from './tableRows';
 
 export interface LogbookFile extends Table {
   format: LogbookFormat;
 }
+
+const DITTO_MARK = /^\s*(["“”〃]|''|ditto)\s*$/i;
 
 /** LogTen writes the line breaks of remarks without quotes, which splits a row in parts. */
 function joinSplitRows(rows: TableRow[], columnCount: number): TableRow[] {
@@ -26,6 +28,28 @@ function joinSplitRows(rows: TableRow[], columnCount: number): TableRow[] {
   return joinedRows;
 }
 
+/** Replaces each ditto mark with the cell above it. */
+function resolveDittoMarks(rows: TableRow[]): TableRow[] {
+  let previousCells: string[] = [];
+  return rows.map((row) => {
+    const cells = row.cells.map((cell, index) =>
+      DITTO_MARK.test(cell) ? (previousCells[index] ?? '') : cell,
+    );
+    previousCells = cells;
+    return { ...row, cells };
+  });
+}
+
+function repairRows(table: Table, format: LogbookFormat): Table {
+  if (format.name === 'logten') {
+    return replaceRows(table, joinSplitRows(table.rows, table.columns.length));
+  }
+  if (format.name === 'spreadsheet') {
+    return joinSplitDurations(replaceRows(table, resolveDittoMarks(table.rows)));
+  }
+  return table;
+}
+
 /** Finds the flights' table in a file. A byte that is not UTF-8 is decoded as U+FFFD. */
 export function openLogbookFile(bytes: Uint8Array): LogbookFile | Refusal {
   const allRows = findFileRefusal(bytes) ?? readTableRows(new TextDecoder().decode(bytes));
@@ -40,7 +64,5 @@ export function openLogbookFile(bytes: Uint8Array): LogbookFile | Refusal {
   if (table.rows.length > MAX_ROW_COUNT) return { refusalReason: 'tooManyRows' };
 
   const format = detectFormat(table.columns.map((column) => column.heading));
-  const rows =
-    format.name === 'logten' ? joinSplitRows(table.rows, table.columns.length) : table.rows;
-  return { ...joinSplitDurations({ ...table, rows }), format };
+  return { ...repairRows(table, format), format };
 }

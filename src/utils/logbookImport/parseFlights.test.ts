@@ -17,6 +17,21 @@ test.each([
     { Out: '2330', In: '0040' },
     { blockMinutes: 70, onBlocksAt: '2026-06-15T00:40:00Z' },
   ],
+  [
+    'times of 00:00 beside recorded times are left out',
+    { Out: '09:05', 'Take-off time': '00:00', 'Landing time': '10:10', In: '00:00' },
+    { takeoffAt: null, onBlocksAt: null, blockMinutes: 65 },
+  ],
+  [
+    'clock times saved as numbers regain their zeros',
+    { Departure: '9.3', 'On blocks': '11' },
+    { offBlocksAt: '2026-06-14T09:30:00Z', blockMinutes: 90 },
+  ],
+  [
+    'the instructor is the captain of a lesson',
+    { Dual: '1', 'PIC name': 'A Student', 'Instructor name': 'A Jones' },
+    { captain: 'A Jones' },
+  ],
   ['hours and minutes columns are added', { Hrs: '1', Mins: '25' }, { blockMinutes: 85 }],
   ['day and night time are added', { Day: '0:20', Night: '0:30' }, { blockMinutes: 50 }],
   ['a tick gives the role', { Total: '1', Dual: 'x' }, { capacity: 'put' }],
@@ -85,7 +100,10 @@ test.each([
   });
 });
 
-test('no landing is assumed unless the pilot chooses it', () => {
+test('no landing is assumed by default', () => {
   expect(importRow({ Total: '1' }).flights[0].dayLandingCount).toBe(0);
+});
+
+test('one landing is assumed if the pilot chooses it', () => {
   expect(importRow({ Total: '1' }, { assumesOneLanding: true }).flights[0].dayLandingCount).toBe(1);
 });

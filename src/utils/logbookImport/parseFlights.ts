@@ -14,6 +14,8 @@ import type { Flight } from '../logbook/records';
 /** Each row of the table is in `flights`, skipped in `issues`, or in `summaryLineNumbers`. */
 export interface ParsedLogbook {
   flights: Flight[];
+  /** The line of each of `flights`. */
+  flightLineNumbers: number[];
   issues: RowIssue[];
   /** The lines that hold totals, a note without figures, or the header again. */
   summaryLineNumbers: number[];
@@ -108,7 +110,12 @@ export function parseFlights(
     hasRoleColumn: hasFieldGroup(choices.fields, 'role'),
   };
 
-  const logbook: ParsedLogbook = { flights: [], issues: [], summaryLineNumbers: [] };
+  const logbook: ParsedLogbook = {
+    flights: [],
+    flightLineNumbers: [],
+    issues: [],
+    summaryLineNumbers: [],
+  };
   for (const row of file.rows) {
     const reader = new RowReader(row, layout);
     const result = parseRow(reader, context, row === file.rows[file.rows.length - 1]);
@@ -118,6 +125,7 @@ export function parseFlights(
       logbook.issues.push(reader.createSkipIssue(result, reader.getDateText()));
     } else {
       logbook.flights.push(result);
+      logbook.flightLineNumbers.push(row.lineNumber);
       logbook.issues.push(...reader.issues);
     }
   }

@@ -25,7 +25,7 @@ function deriveTotal(reader: RowReader, times: FlightTimes, format: LogbookForma
   const summedMinutes = sumRoleMinutes(reader) || sumDayAndNightMinutes(reader);
   const clockMinutes =
     measureInterval(times.offBlocksAt, times.onBlocksAt) ||
-    measureInterval(times.takeoffAt, times.landingAt);
+    measureInterval(times.takeoffAt ?? times.offBlocksAt, times.landingAt ?? times.onBlocksAt);
   // SkyDemon's own total is the interval between its timestamps.
   const prefersClock = format.name === 'skydemon' && clockMinutes > 0;
   if (summedMinutes > 0 && summedMinutes <= MAX_BLOCK_MINUTES && !prefersClock)

@@ -1,4 +1,4 @@
-import { type CellTime, type DateOptions, parseCellDate, parseCellTime } from './cellDates';
+import { type CellTime, createTimeParser, type DateOptions, parseCellDate } from './cellDates';
 import {
   type DurationUnit,
   parseCellAmount,
@@ -7,6 +7,7 @@ import {
 } from './cellFigures';
 import { isPlaceholderText, isTrueText, splitRoute } from './cellTerms';
 import { type ColumnFields, getFullHeading, type TableColumn } from './columnMatching';
+import { listGroupSamples } from './fieldGroups';
 import type { ImportField } from './headings';
 import type { FlagReason, RowIssue, SkipReason } from './rowIssues';
 import type { TableRow } from './tableRows';
@@ -57,7 +58,9 @@ export function createTableLayout(
       (index) => fields[index],
     ),
     parseDate: (text) => parseCellDate(text, options),
-    parseTime: cacheResults((text) => parseCellTime(text, options)),
+    parseTime: cacheResults(
+      createTimeParser(listGroupSamples(columns, fields, 'clockTime'), options),
+    ),
     parseMinutes: cacheResults((text) => {
       const minutes = parseCellDuration(text, options.durationUnit);
       return minutes !== null && minutes <= MAX_BLOCK_MINUTES ? minutes : null;

@@ -63,10 +63,11 @@ function findCrewName(reader: RowReader, personPattern: RegExp): string {
 
 /** Empty if the logbook's owner was the captain. */
 export function readCaptain(reader: RowReader, capacity: Capacity): string {
-  const statedName = reader.getText('captain') || findCrewName(reader, CAPTAIN_PERSON);
-  let name = /^self$/i.test(statedName) ? '' : statedName;
-  if (name === '' && (capacity === 'put' || capacity === 'p1s')) {
-    name = reader.getText('instructorName') || findCrewName(reader, INSTRUCTOR_PERSON);
-  }
-  return reader.cleanText('captain', name, MAX_TEXT_LENGTHS.captain);
+  // Apps that follow US rules name the student as PIC of a lesson.
+  const isSupervised = capacity === 'put' || capacity === 'p1s';
+  const instructorName = isSupervised
+    ? reader.getText('instructorName') || findCrewName(reader, INSTRUCTOR_PERSON)
+    : '';
+  const name = instructorName || reader.getText('captain') || findCrewName(reader, CAPTAIN_PERSON);
+  return /^self$/i.test(name) ? '' : reader.cleanText('captain', name, MAX_TEXT_LENGTHS.captain);
 }

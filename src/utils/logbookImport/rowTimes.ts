@@ -1,4 +1,5 @@
 import type { CellTime } from './cellDates';
+import { CLOCK_TIME_FIELDS } from './fieldGroups';
 import type { ImportField } from './headings';
 import type { RowReader } from './rowReader';
 import { formatDuration } from '../format/durations';
@@ -23,9 +24,15 @@ function readTimeOnDate(reader: RowReader, field: ImportField, date: string): Ce
   return null;
 }
 
-/** Several apps write an unrecorded pair of times as 00:00 and 00:00. */
-function isUnrecordedPair(start: CellTime | null, end: CellTime | null): boolean {
-  return start?.secondOfDay === 0 && end?.secondOfDay === 0 && start.date === null;
+function isBareMidnight(time: CellTime | null): boolean {
+  return time?.secondOfDay === 0 && time.date === null;
+}
+
+/** Several apps write an unrecorded time as 00:00, which a real flight has once at most. */
+function readRecordedTimes(reader: RowReader, date: string): (CellTime | null)[] {
+  const times = CLOCK_TIME_FIELDS.map((field) => readTimeOnDate(reader, field, date));
+  if (times.filter(isBareMidnight).length < 2) return times;
+  return times.map((time) => (isBareMidnight(time) ? null : time));
 }
 
 /** A clock time before `start` is on the day after `flightDate`. */
@@ -56,13 +63,10 @@ export function readFlightTimes(reader: RowReader, options: TimeOptions): Flight
   if (date === null) return null;
   if (date > options.today) reader.flagRow('futureDate', 'date', reader.getDateText());
 
-  let offBlocks = readTimeOnDate(reader, 'offBlocks', date);
-  let takeoff = readTimeOnDate(reader, 'takeoff', date);
-  let landing = readTimeOnDate(reader, 'landing', date);
-  let onBlocks = readTimeOnDate(reader, 'onBlocks', date);
-  if (isUnrecordedPair(offBlocks, onBlocks)) offBlocks = onBlocks = null;
-  if (isUnrecordedPair(takeoff, landing)) takeoff = landing = null;
-
+  const [offBlocks = null, takeoff = null, landing = null, onBlocks = null] = readRecordedTimes(
+    reader,
+    date,
+  );
   const { clockZone } = options;
   const start = offBlocks ?? takeoff;
   const offBlocksAt = convertToInstant(offBlocks, start, date, clockZone);

@@ -1,4 +1,4 @@
-import { collectSampleValues, type Table } from './tableHeader';
+import { replaceRows, type Table } from './tableHeader';
 
 const HOURS_HEADING = /\b(h|hrs?|hours)\W*$/i;
 const MINUTES_HEADING = /\b(m|mins?|minutes)\W*$/i;
@@ -30,10 +30,5 @@ export function joinSplitDurations(table: Table): Table {
   if (hoursIndexes.length === 0) return table;
 
   const rows = table.rows.map((row) => ({ ...row, cells: joinCells(row.cells, hoursIndexes) }));
-  const samples = collectSampleValues(rows, table.columns.length);
-  const columns = table.columns.map((column, index) => ({
-    ...column,
-    sampleValues: samples[index] ?? [],
-  }));
-  return { ...table, columns, rows };
+  return replaceRows(table, rows);
 }

@@ -40,7 +40,7 @@ function findHeaderIndex(rows: TableRow[], startIndex: number): number {
 }
 
 /** The first non-empty values of each column. */
-export function collectSampleValues(rows: TableRow[], columnCount: number): string[][] {
+function collectSampleValues(rows: TableRow[], columnCount: number): string[][] {
   const samples = Array.from({ length: columnCount }, (): string[] => []);
   for (const { cells } of rows) {
     for (let index = 0; index < cells.length; index += 1) {
@@ -51,6 +51,15 @@ export function collectSampleValues(rows: TableRow[], columnCount: number): stri
     }
   }
   return samples;
+}
+
+export function replaceRows(table: Table, rows: TableRow[]): Table {
+  const samples = collectSampleValues(rows, table.columns.length);
+  const columns = table.columns.map((column, index) => ({
+    ...column,
+    sampleValues: samples[index] ?? [],
+  }));
+  return { ...table, columns, rows };
 }
 
 /** Copies each group heading over the subheadings that follow it. */
@@ -97,7 +106,8 @@ function createTable(allRows: TableRow[], headerIndex: number, headerRowCount: n
 
 function isHeadingRow(row: TableRow | undefined): boolean {
   const values = row?.cells.map((cell) => cell.trim()).filter(Boolean) ?? [];
-  return values.length > 1 && !values.some((value) => /^\d/.test(value));
+  const isFigure = (value: string): boolean => /^\d[^a-z]*$/i.test(value) || isDateText(value);
+  return values.length > 1 && !values.some(isFigure);
 }
 
 /** Without known headings, the flights start at the first date and the pilot matches the columns. */

@@ -49,13 +49,14 @@ export const logbookImport = {
     upToDateMessage: 'Every flight in this file is already in your logbook.',
     settings: 'How it was read',
     noRoleColumn: 'No column gives your role, so every flight is P1.',
+    p2WithoutDual: 'P2 is read as co-pilot time. If it holds your lessons, match it to P/UT time.',
     oneLanding: 'One landing a flight',
     oneLandingCaption: 'No column gives landings, and recency needs them.',
   },
   questions: {
-    dateOrder: { title: 'Dates', question: 'Is {{example}} day first or month first?' },
+    dateOrder: { title: 'Dates', question: 'Which day is {{example}}?' },
     durationUnit: { title: 'Flight times', question: 'How long is a flight of {{example}}?' },
-    clockZone: { title: 'Clock times', question: 'Is {{example}} UK local time or UTC?' },
+    clockZone: { title: 'Clock times', question: 'Is {{example}} UK time or UTC?' },
   },
   answers: {
     dayFirst: 'Day first',
@@ -65,7 +66,7 @@ export const logbookImport = {
     minutes: 'Minutes',
     days: 'Fractions of a day',
     utc: 'UTC',
-    uk: 'UK local time',
+    uk: 'UK time',
   },
   classes: {
     title: 'Recency needs each aircraft’s class',
@@ -98,6 +99,15 @@ export const logbookImport = {
       date: 'No column is matched to the date. Choose the one that holds it.',
       duration: 'No column is matched to the flight time. Choose the total, or off and on blocks.',
     },
+  },
+  categories: {
+    flight: 'Flight',
+    duration: 'Hours',
+    clockTime: 'Clock times',
+    count: 'Take-offs and landings',
+    crew: 'People',
+    cost: 'Costs',
+    other: 'Other',
   },
   fields: {
     date: 'Date',
@@ -168,7 +178,7 @@ export const logbookImport = {
     broughtForward: 'Earlier totals, not a flight. Enter them under Bring totals forward.',
   },
   flagReasons: {
-    unreadableValue: '{{heading}} “{{value}}” can’t be right, so it’s left out.',
+    unreadableValue: '{{heading}} “{{value}}” wasn’t understood, so it’s left out.',
     unreadableAmount: '{{heading}} “{{value}}” isn’t pounds and pence, so it’s left out.',
     unreadableCharacters:
       '“{{value}}” has unreadable characters. Save the file as CSV UTF-8 to keep them.',
