@@ -6,6 +6,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from chocks.core.uk_time import get_uk_today
+from chocks.core.validation import get_shared_serializer
 from chocks.syndicates.models import Syndicate, SyndicateFlight
 from chocks.syndicates.serializers.fields import (
     MAX_AMOUNT,
@@ -87,8 +88,9 @@ class SyndicateFlightSerializer(SyndicateReadingsSerializer):
     @extend_schema_field(SyndicateBillingSerializer(allow_null=True))
     def get_billing(self, flight: SyndicateFlight) -> dict[str, Any] | None:
         membership = self.context["membership"]
-        is_visible = membership.is_admin or flight.pilot_id == membership.user_id
-        return SyndicateBillingSerializer(flight).data if is_visible else None
+        if not membership.is_admin and flight.pilot_id != membership.user_id:
+            return None
+        return get_shared_serializer(SyndicateBillingSerializer).to_representation(flight)
 
 
 class StatementQuerySerializer(serializers.Serializer):
