@@ -77,10 +77,10 @@ def list_inbound_positions(user: User, airfield: Airfield) -> list[Position]:
     role = get_inbound_role(user, airfield)
     if role == InboundRole.OBSERVER:
         return []
-    positions = Position.objects.filter(ppr__in=list_inbound_pprs(airfield).filter(landed_at=None))
+    pprs = list_inbound_pprs(airfield).filter(landed_at=None)
     return [
         position
-        for position in positions
+        for position in Position.objects.filter_unexpired().filter(ppr__in=pprs)
         if role == InboundRole.OPERATOR
         or position.user_id == user.id
         or is_visible_to_visitors(position, airfield)

@@ -1,11 +1,24 @@
+from datetime import timedelta
 from uuid import UUID
 
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from chocks.accounts.models import User
 from chocks.flyouts.models import Member
 from chocks.ppr.models import Ppr
+
+# A phone that stops sharing without signal cannot remove its position, so every position expires.
+POSITION_LIFETIME = timedelta(minutes=15)
+
+
+class PositionQuerySet(models.QuerySet["Position"]):
+    def filter_unexpired(self) -> "PositionQuerySet":
+        return self.filter(recorded_at__gt=timezone.now() - POSITION_LIFETIME)
+
+    def filter_expired(self) -> "PositionQuerySet":
+        return self.filter(recorded_at__lte=timezone.now() - POSITION_LIFETIME)
 
 
 class Position(models.Model):
@@ -20,6 +33,8 @@ class Position(models.Model):
     speed_kt = models.PositiveSmallIntegerField(null=True)
     track_deg = models.PositiveSmallIntegerField(null=True)
     recorded_at = models.DateTimeField()
+
+    objects = PositionQuerySet.as_manager()
 
     class Meta:
         constraints = [

@@ -7,11 +7,11 @@ from rest_framework import serializers
 from chocks.core.fields import CoordinatesSerializer
 from chocks.notifications.sockets import SocketEventSerializer
 from chocks.positions.inbound import InboundRole
+from chocks.positions.models import POSITION_LIFETIME
 from chocks.ppr.serializers import MovementSerializer
 
 # A fix dated in the future would outrank every true fix until that time.
 MAX_CLOCK_SKEW = timedelta(minutes=2)
-MAX_FIX_AGE = timedelta(hours=1)
 
 
 class SharingKind(models.TextChoices):
@@ -32,9 +32,9 @@ class PositionInputSerializer(FixSerializer):
 
     def validate_recorded_at(self, recorded_at: datetime) -> datetime:
         now = timezone.now()
-        if not now - MAX_FIX_AGE <= recorded_at <= now + MAX_CLOCK_SKEW:
+        if not now - POSITION_LIFETIME <= recorded_at <= now + MAX_CLOCK_SKEW:
             raise serializers.ValidationError(
-                f"recordedAt must be at most {MAX_FIX_AGE} ago and {MAX_CLOCK_SKEW} ahead."
+                f"recordedAt must be at most {POSITION_LIFETIME} ago and {MAX_CLOCK_SKEW} ahead."
             )
         return recorded_at
 

@@ -48,7 +48,9 @@ class FlyOutPositionsView(APIView):
         fly_out = get_object_or_404(fly_outs, id=fly_out_id)
         # A postponed Fly-Out can hold positions from its earlier date.
         day_start, _ = get_uk_day_bounds(fly_out.date)
-        positions = Position.objects.filter(member__fly_out=fly_out, recorded_at__gte=day_start)
+        positions = Position.objects.filter_unexpired().filter(
+            member__fly_out=fly_out, recorded_at__gte=day_start
+        )
         return Response(PositionSerializer(positions, many=True).data)
 
 

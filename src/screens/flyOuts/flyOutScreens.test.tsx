@@ -107,6 +107,15 @@ test('the sharing bar says when reports fail', async () => {
   expect(screen.getByText('Sharing on · not getting through')).toBeOnTheScreen();
 });
 
+test('turning sharing off without signal says how long the position stays', async () => {
+  const app = await openFlyOut();
+  await turnSharingOn(app);
+  app.server.setOffline(true);
+  fireEvent(screen.getByLabelText('Share my position'), 'valueChange', false);
+
+  expect(await screen.findByText(/disappears within 15 minutes/)).toBeOnTheScreen();
+});
+
 test('withdrawing the location permission removes the position', async () => {
   const app = await openFlyOut();
   await turnSharingOn(app);

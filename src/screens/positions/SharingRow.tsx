@@ -11,8 +11,9 @@ import { hasPreciseLocation } from '../../state/device/location';
 import { useLocationStatus } from '../../state/location/locationStatus';
 import { useSharingTarget } from '../../state/positions/sharing';
 import { startSharing, stopSharing } from '../../state/positions/sharingActions';
-import type { SharingTarget } from '../../state/positions/sharingStore';
+import { type SharingTarget, useSharingStore } from '../../state/positions/sharingStore';
 import { useRuntime } from '../../state/runtimeContext';
+import { POSITION_LIFETIME_MINUTES } from '../../utils/positions/progress';
 
 /** The "Share my position" row of a ListCard. Show it only on the date of `target`. */
 export function SharingRow({ target }: { target: SharingTarget }): ReactNode {
@@ -38,8 +39,14 @@ export function SharingRow({ target }: { target: SharingTarget }): ReactNode {
     if (canStart) await startSharing(runtime, target);
   }
 
+  async function requestStop(): Promise<void> {
+    await stopSharing(runtime);
+    if (useSharingStore.getState().isRemovalPending)
+      showToast(t('positions.removalPending', { minutes: POSITION_LIFETIME_MINUTES }));
+  }
+
   function changeSharing(isOn: boolean): void {
-    if (!isOn) return void stopSharing(runtime);
+    if (!isOn) return void requestStop();
     setIsStarting(true);
     requestStart()
       .catch(() => showToast(t('positions.startFailed'), { isError: true }))

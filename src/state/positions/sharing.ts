@@ -43,5 +43,6 @@ export function useSharingLifecycle(): void {
     queryKey: ['positionRemoval'],
     queryFn: () => runtime.positionSharer.sendPendingRemoval().then(() => null),
     enabled: isRemovalPending,
+    refetchInterval: REPORT_INTERVAL_MS,
   });
 }

@@ -19,6 +19,10 @@ test.each([
   expect(computeAtNoon({ recordedAt: `2027-01-08T${time}Z` }).isStale).toBe(expected);
 });
 
+test('a position expires after 15 minutes', () => {
+  expect(computeAtNoon({ recordedAt: '2027-01-08T11:45:00Z' })).toBeNull();
+});
+
 test.each([
   { speedKt: 0 },
   { speedKt: 29 },

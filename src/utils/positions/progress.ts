@@ -2,7 +2,9 @@ import type { Position, PositionReport } from './positions';
 import { computeDistanceNm, type Coordinates } from '../geo/coordinates';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../time/plainDates';
 
-const MAX_FRESH_AGE_MS = 5 * MS_PER_MINUTE;
+/** The server's limit. The phone applies it too, since it may have no signal to learn of it. */
+export const POSITION_LIFETIME_MINUTES = 15;
+const MAX_FRESH_AGE_MINUTES = 5;
 const AIRFIELD_RADIUS_NM = 1;
 const MAX_TAXI_SPEED_KT = 15;
 const MIN_FLYING_SPEED_KT = 30;
@@ -37,6 +39,7 @@ export function getPhase(
   return isAtAirfield(report, destination) ? 'arrived' : 'onGround';
 }
 
+/** Null if `position` is missing or has expired. */
 export function computeProgress(
   position: Position | undefined,
   destination: Coordinates,
@@ -44,8 +47,11 @@ export function computeProgress(
 ): AircraftProgress | null {
   if (!position) return null;
   const recordedAtMs = Date.parse(position.recordedAt);
+  const ageMinutes = (nowMs - recordedAtMs) / MS_PER_MINUTE;
+  if (ageMinutes >= POSITION_LIFETIME_MINUTES) return null;
+
   const distanceNm = computeDistanceNm(position, destination);
-  const isStale = nowMs - recordedAtMs > MAX_FRESH_AGE_MS;
+  const isStale = ageMinutes > MAX_FRESH_AGE_MINUTES;
   const { speedKt } = position;
   const hasEta = !isStale && speedKt !== null && speedKt >= MIN_FLYING_SPEED_KT;
   return {

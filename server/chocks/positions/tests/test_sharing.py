@@ -82,7 +82,7 @@ def test_newest_of_simultaneous_first_fixes_is_kept(fly_out, pilot):
         ("speedKt", -1),
         ("altitudeFt", 10**12),
         ("recordedAt", "2027-07-10T12:03:00Z"),
-        ("recordedAt", "2027-07-10T10:59:00Z"),
+        ("recordedAt", "2027-07-10T11:44:00Z"),
     ],
 )
 def test_implausible_fix_is_refused(fly_out, pilot, field, value):
@@ -135,10 +135,20 @@ def test_account_deletion_deletes_the_position(pilot, request, context_name):
     assert not Position.objects.exists()
 
 
-@pytest.mark.parametrize(("time", "expected_count"), [("11:59", 1), ("12:00", 0)])
-def test_position_is_deleted_after_24_hours(ppr, pilot, time_machine, time, expected_count):
+@pytest.mark.parametrize(("context_name", "map_name"), [("fly_out", "fly_out"), ("ppr", "airfield")])
+def test_expired_position_is_hidden_before_its_deletion(
+    pilot, request, time_machine, context_name, map_name
+):
+    assert post_position(pilot, request.getfixturevalue(context_name)).status_code == 204
+    time_machine.move_to("2027-07-10T12:15Z")
+
+    assert list_latitudes(pilot, request.getfixturevalue(map_name)) == []
+
+
+@pytest.mark.parametrize(("time", "expected_count"), [("12:14", 1), ("12:15", 0)])
+def test_position_is_deleted_after_15_minutes(ppr, pilot, time_machine, time, expected_count):
     post_position(pilot, ppr)
-    time_machine.move_to(f"2027-07-11T{time}Z")
+    time_machine.move_to(f"2027-07-10T{time}Z")
 
     delete_expired_positions()
 

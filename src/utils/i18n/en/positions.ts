@@ -16,6 +16,7 @@ export const positions = {
     approximate: 'Precise location is off.',
   },
   startFailed: 'Sharing couldn’t start. Check location in your phone’s settings.',
+  removalPending: 'Sharing is off. Your last position disappears within {{minutes}} minutes.',
   switch: {
     title: 'Share here instead?',
     message: 'You share with one Fly-Out or airfield at a time, so the other will stop seeing you.',
