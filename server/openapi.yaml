@@ -4441,6 +4441,20 @@ components:
       - longitude
       - name
       - prices
+    FormerRate:
+      type: object
+      properties:
+        hourlyRateGbp:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        lastDate:
+          type: string
+          format: date
+          description: The last flight date that has this rate.
+      required:
+      - hourlyRateGbp
+      - lastDate
     Frequency:
       type: object
       properties:
@@ -6940,6 +6954,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SyndicateMember'
+        formerRates:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormerRate'
+          description: Oldest first.
         meterReading:
           type: string
           format: decimal
@@ -6978,6 +6997,7 @@ components:
       - checkDueAirframeHours
       - checkDueDate
       - engineHours
+      - formerRates
       - fuelPricePerLitreGbp
       - hourlyRateGbp
       - hoursToCheck

@@ -13,6 +13,7 @@ export function buildSyndicate(values: Partial<Syndicate> = {}): Syndicate {
     aircraftClass: 'sep',
     meterKind: 'tacho',
     hourlyRateGbp: '150.00',
+    formerRates: [],
     fuelPricePerLitreGbp: '2.00',
     openingMeterReading: '100.00',
     openingEngineHours: null,
@@ -35,7 +36,7 @@ export function buildSyndicate(values: Partial<Syndicate> = {}): Syndicate {
 
 /** Tacho 100.0 to 101.2 with £40 of fuel paid by the pilot, which costs £140. */
 export function buildCharge({ isVoid = false, ...values }: Partial<Charge> = {}): Charge {
-  const charge = estimateCharge(buildSyndicate(), {
+  const flight = {
     id: 'charge',
     date: '2027-01-08',
     meterStart: '100.00',
@@ -44,8 +45,8 @@ export function buildCharge({ isVoid = false, ...values }: Partial<Charge> = {})
     fuelLitres: null,
     fuelPaidGbp: '40.00',
     ...values,
-  });
-  return { ...charge, isVoid };
+  };
+  return { ...estimateCharge(buildSyndicate(), flight, values.hourlyRateGbp), isVoid };
 }
 
 export function buildBooking(values: Partial<Booking> = {}): Booking {

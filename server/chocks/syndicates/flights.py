@@ -8,9 +8,14 @@ from chocks.accounts.models import User
 from chocks.syndicates.access import lock_syndicate, require_admin
 from chocks.syndicates.errors import IdInUseError
 from chocks.syndicates.models import SyndicateFlight
+from chocks.syndicates.rates import get_hourly_rate
 
 
 def apply_correction(flight: SyndicateFlight, author: User, values: dict[str, Any]) -> None:
+    """A date that crosses a rate change also changes the rate, unless `values` has its own."""
+    hourly_rate_gbp = get_hourly_rate(flight.syndicate, values.get("date", flight.date))
+    if hourly_rate_gbp != get_hourly_rate(flight.syndicate, flight.date):
+        values = {"hourly_rate_gbp": hourly_rate_gbp} | values
     changes = [
         {"field": field, "old_value": getattr(flight, field), "new_value": value}
         for field, value in values.items()
@@ -26,7 +31,7 @@ def apply_correction(flight: SyndicateFlight, author: User, values: dict[str, An
 
 @transaction.atomic
 def log_flight(*, user: User, syndicate_id: UUID, id: UUID, **values: Any) -> SyndicateFlight:
-    """Log a flight at the syndicate's current rate.
+    """Log a flight at the syndicate's rate on its date.
 
     A retry with the same `id` can carry an edit made after a lost response. It is applied as a
     correction, unless the flight has been corrected since.
@@ -38,7 +43,7 @@ def log_flight(*, user: User, syndicate_id: UUID, id: UUID, **values: Any) -> Sy
             **values,
             "syndicate": syndicate,
             "pilot": user,
-            "hourly_rate_gbp": syndicate.hourly_rate_gbp,
+            "hourly_rate_gbp": get_hourly_rate(syndicate, values["date"]),
         },
     )
     if (flight.syndicate_id, flight.pilot_id) != (syndicate_id, user.id):

@@ -12,6 +12,7 @@ from chocks.core.uk_time import get_uk_today
 from chocks.syndicates.access import lock_syndicate, require_admin
 from chocks.syndicates.errors import LastAdminError, SyndicateFullError, TooManySyndicatesError
 from chocks.syndicates.models import Booking, Membership, Syndicate
+from chocks.syndicates.rates import change_hourly_rate
 
 INVITE_CODE_LENGTH = 8
 MAX_MEMBER_COUNT = 100
@@ -29,9 +30,14 @@ def add_member(syndicate: Syndicate, user: User, role: str) -> None:
 @transaction.atomic
 def create_syndicate(*, user: User, id: UUID, **settings: Any) -> None:
     """Create a syndicate with `user` as its admin. A retry with the same `id` updates it."""
-    invite_code = generate_code(INVITE_CODE_LENGTH)
     syndicate, is_created = Syndicate.objects.get_or_create(
-        id=id, defaults={**settings, "invite_code": invite_code, "opening_date": get_uk_today()}
+        id=id,
+        defaults={
+            **settings,
+            "invite_code": generate_code(INVITE_CODE_LENGTH),
+            "opening_date": get_uk_today(),
+            "rate_start_date": get_uk_today(),
+        },
     )
     if is_created:
         add_member(syndicate, user, Membership.Role.ADMIN)
@@ -43,7 +49,10 @@ def create_syndicate(*, user: User, id: UUID, **settings: Any) -> None:
 def update_syndicate(*, user: User, syndicate_id: UUID, **values: Any) -> None:
     membership = lock_syndicate(user, syndicate_id)
     require_admin(membership)
-    opening_reading = membership.syndicate.opening_meter_reading
+    syndicate = membership.syndicate
+    if values.get("hourly_rate_gbp", syndicate.hourly_rate_gbp) != syndicate.hourly_rate_gbp:
+        change_hourly_rate(syndicate, values["hourly_rate_gbp"])
+    opening_reading = syndicate.opening_meter_reading
     if values.get("opening_meter_reading", opening_reading) != opening_reading:
         values["opening_date"] = get_uk_today()
     Syndicate.objects.filter(id=syndicate_id).update(**values)

@@ -28,6 +28,8 @@ class Syndicate(models.Model):
     aircraft_class = models.CharField(max_length=30, choices=AircraftClass)
     meter_kind = models.CharField(max_length=10, choices=MeterKind)
     hourly_rate_gbp = models.DecimalField(**QUANTITY)
+    # The day on which `hourly_rate_gbp` was set, if known.
+    rate_start_date = models.DateField(null=True)
     fuel_price_per_litre_gbp = models.DecimalField(**QUANTITY, null=True)
     opening_meter_reading = models.DecimalField(**QUANTITY)
     opening_engine_hours = models.DecimalField(**QUANTITY, null=True)
@@ -36,6 +38,20 @@ class Syndicate(models.Model):
     check_due_date = models.DateField(null=True)
     invite_code = models.CharField(max_length=8, unique=True, null=True)
     opening_date = models.DateField()
+
+
+class FormerRate(models.Model):
+    """A replaced hourly rate. It still applies to flights dated up to `last_date`."""
+
+    syndicate = models.ForeignKey(Syndicate, on_delete=models.CASCADE, related_name="former_rates")
+    hourly_rate_gbp = models.DecimalField(**QUANTITY)
+    last_date = models.DateField()
+
+    class Meta:
+        ordering = ["last_date"]
+        constraints = [
+            models.UniqueConstraint(name="one_rate_per_date", fields=["syndicate", "last_date"])
+        ]
 
 
 class Membership(models.Model):

@@ -11,7 +11,7 @@ from django.http import Http404
 
 from chocks.accounts.models import User
 from chocks.core.uk_time import get_uk_today
-from chocks.syndicates.models import Membership, Syndicate, SyndicateFlight
+from chocks.syndicates.models import FormerRate, Membership, Syndicate, SyndicateFlight
 from chocks.syndicates.statements import list_month_flights
 
 METER_HOURS = F("meter_end") - F("meter_start")
@@ -49,9 +49,9 @@ def compute_hours_to_check(syndicate: dict[str, Any]) -> Decimal | None:
 
 def list_overviews(user: User) -> list[dict[str, Any]]:
     syndicates = load_syndicates_with_hours(user)
-    memberships = Membership.objects.select_related("user").filter(
-        syndicate_id__in=[syndicate["id"] for syndicate in syndicates]
-    )
+    syndicate_ids = [syndicate["id"] for syndicate in syndicates]
+    memberships = Membership.objects.select_related("user").filter(syndicate_id__in=syndicate_ids)
+    former_rates = FormerRate.objects.filter(syndicate_id__in=syndicate_ids)
     month = get_uk_today().strftime("%Y-%m")
     flights = list_month_flights(month).filter(pilot=user)
 
@@ -61,6 +61,7 @@ def list_overviews(user: User) -> list[dict[str, Any]]:
             "invite_code": syndicate["invite_code"] if is_admin else None,
             "hours_to_check": compute_hours_to_check(syndicate),
             "members": [entry for entry in memberships if entry.syndicate_id == syndicate["id"]],
+            "former_rates": [rate for rate in former_rates if rate.syndicate_id == syndicate["id"]],
             "month": month,
             "month_due_gbp": sum(
                 flight.cost_gbp for flight in flights if flight.syndicate_id == syndicate["id"]

@@ -5,8 +5,13 @@ import type { Charge, Syndicate } from '../../utils/syndicates/types';
 import { createPersistedStore } from '../persistedStore';
 import type { Runtime } from '../runtime';
 
+// Earlier releases stored no `formerRates`.
+const syndicateSchema = z
+  .custom<Omit<Syndicate, 'formerRates'>>()
+  .transform((stored): Syndicate => ({ formerRates: [], ...stored }));
+
 const schema = z.object({
-  syndicates: z.array(z.custom<Syndicate>()),
+  syndicates: z.array(syndicateSchema),
   /** The server's charges to this user. */
   charges: z.array(z.custom<Charge>()),
   /** Estimates that the server has not confirmed. One counts only while an entry refers to it. */

@@ -9,6 +9,7 @@ import { createSignedInPhone } from '../../../test/phones';
 import { startServer } from '../../../test/server/startServer';
 import { buildCharge, buildSyndicate } from '../../../test/syndicates';
 import { signOut } from '../account/accountActions';
+import { hydratePersistedStores } from '../persistedStore';
 
 async function createPhoneWithLoggedEntry(charge = buildCharge()) {
   const server = startServer();
@@ -78,6 +79,15 @@ test('a response that arrives after sign-out is not stored', async () => {
   await syncCharges(phone).catch(() => undefined);
 
   expect(useSyndicateStore.getState().charges).toEqual([]);
+});
+
+test('a syndicate stored without former rates opens with none', async () => {
+  const state = { syndicates: [buildSyndicate({ formerRates: undefined })] };
+  await AsyncStorage.setItem('syndicates', JSON.stringify({ state, version: 0 }));
+
+  await hydratePersistedStores();
+
+  expect(useSyndicateStore.getState().syndicates).toEqual([buildSyndicate({ formerRates: [] })]);
 });
 
 test('a storage failure fails the save', async () => {

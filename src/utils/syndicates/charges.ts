@@ -3,6 +3,7 @@
 import Decimal from 'decimal.js';
 
 import { computeMeterHours } from './meter';
+import { getHourlyRate } from './rates';
 import type { Charge, Readings, Syndicate } from './types';
 import { groupBy, sumBy } from '../collections';
 import { convertToPence, PENCE_PER_POUND } from '../costs/pence';
@@ -12,15 +13,16 @@ import type { Flight } from '../logbook/records';
 export function estimateCharge(
   syndicate: Syndicate,
   flight: Readings & Pick<Charge, 'id' | 'date'>,
+  hourlyRateGbp = getHourlyRate(syndicate, flight.date),
 ): Charge {
-  const chargeGbp = computeMeterHours(flight).times(syndicate.hourlyRateGbp).toFixed(2);
+  const chargeGbp = computeMeterHours(flight).times(hourlyRateGbp).toFixed(2);
   return {
     ...flight,
     syndicateId: syndicate.id,
     syndicateName: syndicate.name,
     registration: syndicate.registration,
     meterKind: syndicate.meterKind,
-    hourlyRateGbp: syndicate.hourlyRateGbp,
+    hourlyRateGbp,
     chargeGbp,
     costGbp: new Decimal(chargeGbp).minus(flight.fuelPaidGbp).toFixed(2),
     isVoid: false,

@@ -44,12 +44,18 @@ class SyndicateMemberSerializer(SyndicateRoleSerializer):
     name = serializers.CharField(source="user.name", allow_blank=True)
 
 
+class FormerRateSerializer(serializers.Serializer):
+    hourly_rate_gbp = QuantityField()
+    last_date = serializers.DateField(help_text="The last flight date that has this rate.")
+
+
 class SyndicateSerializer(NewSyndicateSerializer, SyndicateRoleSerializer):
     joined_at = serializers.DateTimeField()
     invite_code = serializers.CharField(
         allow_null=True, help_text="Null if revoked, or if the user is not an admin."
     )
     members = SyndicateMemberSerializer(many=True)
+    former_rates = FormerRateSerializer(many=True, help_text="Oldest first.")
     meter_reading = QuantityField()
     engine_hours = QuantityField(allow_null=True)
     airframe_hours = QuantityField(allow_null=True)

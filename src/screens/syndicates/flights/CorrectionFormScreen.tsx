@@ -20,6 +20,7 @@ import { formatAmountInput } from '../../../utils/format/money';
 import { requireValue } from '../../../utils/forms/fieldSchemas';
 import { estimateCharge } from '../../../utils/syndicates/charges';
 import { amountSchema } from '../../../utils/syndicates/fieldSchemas';
+import { getCorrectedRate } from '../../../utils/syndicates/rates';
 import type { ScreenProps } from '../../navigation/types';
 
 const termsSchema = z.object({ date: z.string(), hourlyRateGbp: requireValue(amountSchema) });
@@ -42,8 +43,17 @@ export function CorrectionFormScreen({ route }: ScreenProps<'SyndicateCorrection
   const leaveForm = useDiscardGuard([form, termsForm].some(({ formState }) => formState.isDirty));
   const estimate =
     form.readings && hourlyRateGbp
-      ? estimateCharge({ ...syndicate, hourlyRateGbp }, { ...form.readings, id: charge.id, date })
+      ? estimateCharge(syndicate, { ...form.readings, id: charge.id, date }, hourlyRateGbp)
       : undefined;
+
+  /** The rate follows the date, unless an admin has typed another. */
+  function changeDate(newDate: string): void {
+    if (hourlyRateGbp === getCorrectedRate(syndicate, charge, date)) {
+      const newRateGbp = getCorrectedRate(syndicate, charge, newDate);
+      termsForm.setValue('hourlyRateGbp', formatAmountInput(newRateGbp));
+    }
+    termsForm.setValue('date', newDate, { shouldDirty: true });
+  }
 
   function closeForm(): void {
     showToast(t('syndicates.flight.corrected'));
@@ -73,7 +83,7 @@ export function CorrectionFormScreen({ route }: ScreenProps<'SyndicateCorrection
             label={t('syndicates.flight.changes.date')}
             value={date}
             maxDate={today}
-            onChange={(value) => termsForm.setValue('date', value, { shouldDirty: true })}
+            onChange={changeDate}
           />
           {isAdmin && (
             <MoneyField

@@ -210,7 +210,7 @@ export const syndicates = {
     name: 'Syndicate name',
     namePlaceholder: 'What your group calls itself',
     rates: 'Rates',
-    rateDetail: 'For flights logged from now on',
+    rateDetail: 'A change applies from today',
     ratePlaceholder: 'With fuel',
     fuelPrice: 'Fuel per litre',
     opening: 'Opening figures',
