@@ -64,8 +64,8 @@ test('a second leg joins the flight that is already logged', async () => {
   ]);
 });
 
-test('editing an entry from before joining does not bill it', async () => {
-  const flight = [buildFlight({ meterStart: '50.00', meterEnd: '51.00' })];
+test('editing a logbook-only entry does not bill it', async () => {
+  const flight = [buildFlight({ date: TODAY, meterStart: '100.00', meterEnd: '101.00' })];
   const { logbook } = await renderAsMember({ flight });
   await pressButton(/Popham → Sandown/);
   await pressButton('Edit flight');

@@ -1,7 +1,6 @@
 import { listUnlinkedCharges } from './charges';
 import type { Charge, Syndicate } from './types';
 import type { Aircraft, Flight } from '../logbook/records';
-import { getUkDate } from '../time/ukTime';
 
 export const NEW_CHARGE = 'new';
 export const NO_CHARGE = 'none';
@@ -36,20 +35,19 @@ export function listUnloggedEntries(
 }
 
 interface LinkContext {
-  syndicate: Syndicate;
   isNew: boolean;
   /** The pilot's other charges on the entry's date. */
   dayCharges: Charge[];
   flights: Flight[];
 }
 
-/** Editing an entry that predates the membership must not bill it unasked. */
+/** Only a new entry is billed by default: an existing one may have been left out on purpose. */
 export function getDefaultLinkTarget(
   entry: Flight,
-  { syndicate, isNew, dayCharges, flights }: LinkContext,
+  { isNew, dayCharges, flights }: LinkContext,
 ): LinkTarget {
   if (entry.capacity === 'passenger') return NO_CHARGE;
   const [unlinkedCharge] = listUnlinkedCharges(dayCharges, flights);
   if (unlinkedCharge) return unlinkedCharge.id;
-  return isNew || entry.date >= getUkDate(syndicate.joinedAt) ? NEW_CHARGE : NO_CHARGE;
+  return isNew ? NEW_CHARGE : NO_CHARGE;
 }

@@ -78,7 +78,7 @@ function useLinkChoice(entry: Flight, initialFlight: Flight, isNew: boolean): Li
   const targets = [NEW_CHARGE, NO_CHARGE, ...dayCharges.map(({ id }) => id)];
   let target = targets.find((option) => option === selectedTarget);
   if (linkedId !== null) target ??= isVoid ? NO_CHARGE : NEW_CHARGE;
-  target ??= getDefaultLinkTarget(entry, { syndicate, isNew: initial.isNew, dayCharges, flights });
+  target ??= getDefaultLinkTarget(entry, { isNew: initial.isNew, dayCharges, flights });
   return { syndicate, newChargeId, dayCharges, target, selectTarget };
 }
 
