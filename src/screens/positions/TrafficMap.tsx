@@ -7,7 +7,6 @@ import {
   createCourseLine,
   createRingLabel,
   isLocated,
-  listLabelledIds,
 } from './trafficOverlays';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
@@ -23,11 +22,15 @@ import type { Airfield } from '../../utils/airfields/types';
 import { type Bounds, computeBounds } from '../../utils/geo/bounds';
 import { computeDistanceNm, type Coordinates } from '../../utils/geo/coordinates';
 import { computeZoom } from '../../utils/geo/mapLabels';
+import { listLabelledIds } from '../../utils/positions/labels';
 import type { TrackedAircraft } from '../../utils/positions/progress';
 
 // A ring gives scale to a map that has no aircraft.
 const RING_RADIUS_NM = 15;
 const REFIT_DISTANCE_NM = 3;
+const RING_PADDING = { top: 0, right: 44, bottom: 16, left: 44 };
+// Keeps aircraft below the buttons, and their labels on the map.
+const FLEET_PADDING = { top: 60, right: 44, bottom: 30, left: 44 };
 
 /**
  * Frames the destination and `positions` when `fitKey` changes or an aircraft flies well beyond
@@ -83,8 +86,16 @@ export function TrafficMap({
     located.map(({ progress }) => progress.position),
     [fitCount, destination.id, ...located.map(({ id }) => id).sort()].join(),
   );
-  const zoom = computeZoom(visibleBounds ?? bounds, mapWidth);
-  const labelledIds = listLabelledIds(located, selectedId, zoom);
+  const name = getShortName(destination);
+  const labelledIds = listLabelledIds(
+    located.map(({ id, label, progress }) => ({ id, label, position: progress.position })),
+    {
+      destination: { id: destination.id, label: name, position: destination },
+      selectedId,
+      zoom: computeZoom(visibleBounds ?? bounds, mapWidth),
+    },
+  );
+  const destinationLabel = labelledIds.includes(destination.id) ? name : '';
   const markers = located.map((aircraft) => ({
     ...createAircraftMarker(aircraft, {
       isSelected: aircraft.id === selectedId,
@@ -110,16 +121,12 @@ export function TrafficMap({
       <MapView
         accessibilityLabel={t('positions.map')}
         bounds={bounds}
-        padding={{
-          top: insets.top + (hasRing ? 0 : 60),
-          right: 44,
-          bottom: radii.sheet + (hasRing ? 16 : 30),
-          left: 44,
-        }}
+        coveredEdges={{ top: insets.top, bottom: radii.sheet }}
+        padding={hasRing ? RING_PADDING : FLEET_PADDING}
         circles={hasRing ? [ring] : []}
         lines={lines}
         markers={[
-          createWaypointMarker(destination.id, destination, getShortName(destination)),
+          createWaypointMarker(destination.id, destination, destinationLabel),
           ...(hasRing ? [createRingLabel(ring, units)] : markers),
         ]}
         onPress={() => onSelect(null)}

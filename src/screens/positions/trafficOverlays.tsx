@@ -4,7 +4,7 @@ import type { MapCircle, MapLine, MapMarker } from '../../components/map/types';
 import type { Colors } from '../../components/theme/colors';
 import { formatDistance, joinMeasurement, type Units } from '../../utils/format/units';
 import { computeDestination, type Coordinates } from '../../utils/geo/coordinates';
-import { omitOverlappingLabels, truncateLabel } from '../../utils/geo/mapLabels';
+import { truncateLabel } from '../../utils/geo/mapLabels';
 import { t } from '../../utils/i18n';
 import type { AircraftProgress, TrackedAircraft } from '../../utils/positions/progress';
 
@@ -12,18 +12,6 @@ type LocatedAircraft = TrackedAircraft & { progress: AircraftProgress };
 
 export function isLocated(aircraft: TrackedAircraft): aircraft is LocatedAircraft {
   return aircraft.progress !== null;
-}
-
-/** The IDs of the aircraft that have room for a label. The selected one always has. */
-export function listLabelledIds(
-  fleet: LocatedAircraft[],
-  selectedId: string | null,
-  zoom: number,
-): string[] {
-  const pins = fleet
-    .map(({ id, label, progress }) => ({ id, label, position: progress.position }))
-    .sort((first, second) => Number(second.id === selectedId) - Number(first.id === selectedId));
-  return omitOverlappingLabels(pins, zoom).map(({ id }) => id);
 }
 
 export function createAircraftMarker(
@@ -37,7 +25,7 @@ export function createAircraftMarker(
     accessibilityLabel: t(progress.isStale ? 'positions.staleMarker' : 'positions.marker', {
       label,
     }),
-    zIndex: isSelected ? 2 : 1,
+    zIndex: isLabelled ? 2 : 1,
     contentKey: [
       label,
       progress.position.trackDeg,
