@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { UserNameField, userNameSchema } from './UserNameField';
+import { extractInviteCode } from '../../utils/inviteCodes';
 import { ListCard } from '../Card';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
@@ -21,10 +22,6 @@ interface JoinByCodeFormProps {
   isBusy: boolean;
   error: unknown;
   onSubmit(values: { inviteCode: string; userName: string }): void;
-}
-
-function maskInviteCode(text: string): string {
-  return text.replace(/[^a-z\d]/gi, '').toUpperCase();
 }
 
 export function JoinByCodeForm({
@@ -70,7 +67,7 @@ export function JoinByCodeForm({
           autoFocus
           autoCapitalize="characters"
           autoCorrect={false}
-          maskText={maskInviteCode}
+          maskText={(text) => extractInviteCode(text, codeLength)}
         />
         {userName === '' && <UserNameField control={control} name="userName" />}
       </ListCard>
