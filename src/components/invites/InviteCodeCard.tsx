@@ -10,12 +10,11 @@ import { Text } from '../Text';
 
 interface InviteCodeCardProps {
   code: string;
-  caption: string;
   /** The text for the share sheet. It should contain `code`. */
   shareMessage: string;
 }
 
-export function InviteCodeCard({ code, caption, shareMessage }: InviteCodeCardProps): ReactNode {
+export function InviteCodeCard({ code, shareMessage }: InviteCodeCardProps): ReactNode {
   const { t } = useTranslation();
   const halfLength = code.length / 2;
 
@@ -34,7 +33,7 @@ export function InviteCodeCard({ code, caption, shareMessage }: InviteCodeCardPr
           {code.slice(0, halfLength)} {code.slice(halfLength)}
         </Text>
         <Text variant="caption" align="center">
-          {caption}
+          {t('invites.caption')}
         </Text>
       </Column>
       <Row>

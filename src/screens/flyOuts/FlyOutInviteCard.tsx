@@ -15,7 +15,6 @@ export function FlyOutInviteCard({ flyOut, destination }: FlyOutProps): ReactNod
   return (
     <InviteCodeCard
       code={code}
-      caption={t('flyOuts.inviteCaption')}
       shareMessage={t('flyOuts.invitation', { name, date, code })}
     />
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,14 +8,14 @@ import { FlyOutGate, type FlyOutProps } from './FlyOutGate';
 import { FlyOutInviteCard } from './FlyOutInviteCard';
 import { FlyOutMenu } from './FlyOutMenu';
 import { MemberAircraftRow } from './MemberAircraftRow';
-import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/Card';
 import { StaleDataBanner } from '../../components/QueryContent';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useNowMs } from '../../state/clock';
-import { useFlyOutPositionsQuery } from '../../state/flyOuts/flyOuts';
+import { useFlyOutPositionsQuery, useFlyOutsQuery } from '../../state/flyOuts/flyOuts';
 import { REPORT_INTERVAL_MS } from '../../state/positions/positionSharer';
+import { useSharingTarget } from '../../state/positions/sharing';
 import { listMemberAircraft } from '../../utils/flyOuts/flyOuts';
 import { joinDetails } from '../../utils/format/text';
 import { findNextEtaMs } from '../../utils/positions/progress';
@@ -25,12 +26,26 @@ import type { ScreenProps } from '../navigation/types';
 import { LiveMapScreen } from '../positions/LiveMapScreen';
 import { SharingRow } from '../positions/SharingRow';
 
+/** Positions are not stored, so after a restart the time shown is that of the stored group. */
+function StaleFlyOutBanner({ positionsQuery }: { positionsQuery: UseQueryResult }): ReactNode {
+  const flyOutsQuery = useFlyOutsQuery();
+  const dataUpdatedAt = positionsQuery.dataUpdatedAt || flyOutsQuery.dataUpdatedAt;
+
+  function refetchBoth(): ReturnType<UseQueryResult['refetch']> {
+    void flyOutsQuery.refetch();
+    return positionsQuery.refetch();
+  }
+
+  return <StaleDataBanner query={{ ...positionsQuery, dataUpdatedAt, refetch: refetchBoth }} />;
+}
+
 function LiveFlyOut(props: FlyOutProps): ReactNode {
   const { flyOut, destination, ownMember } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nowMs = useNowMs(REPORT_INTERVAL_MS);
   const query = useFlyOutPositionsQuery(flyOut.id);
+  const isSharing = useSharingTarget()?.contextId === flyOut.id;
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const today = getUkDate(nowMs);
@@ -41,6 +56,8 @@ function LiveFlyOut(props: FlyOutProps): ReactNode {
     userId: ownMember.userId,
     nowMs,
   });
+  const hasPositions = isToday && query.data !== undefined;
+  const footnote = t(query.isLoadingError ? 'positions.unavailable' : 'positions.footnote');
   const nextEtaMs = findNextEtaMs(fleet);
   const figure =
     nextEtaMs === null
@@ -62,14 +79,7 @@ function LiveFlyOut(props: FlyOutProps): ReactNode {
       caption={joinDetails(t('flyOuts.flyOut'), formatRelativeDay(flyOut.date, today))}
       figure={figure}
     >
-      {query.data && <StaleDataBanner query={query} />}
-      {query.isLoadingError && (
-        <Banner
-          icon="cloud-off-outline"
-          message={t('flyOuts.positionsFailed')}
-          action={{ label: t('common.retry'), onPress: query.refetch }}
-        />
-      )}
+      <StaleFlyOutBanner positionsQuery={query} />
       {fleet.length === 1 && <FlyOutInviteCard {...props} />}
       {isToday && (
         <ListCard>
@@ -82,14 +92,14 @@ function LiveFlyOut(props: FlyOutProps): ReactNode {
             <MemberAircraftRow
               key={aircraft.id}
               aircraft={aircraft}
-              isSharingKnown={isToday && query.data !== undefined}
+              isSharingKnown={hasPositions && !(aircraft.isOwn && isSharing)}
               isSelected={aircraft.id === selectedId}
               onSelect={setSelectedId}
             />
           ))}
         </ListCard>
         <Text variant="caption" align="center">
-          {t(isToday ? 'positions.footnote' : 'flyOuts.notYetLive')}
+          {isToday ? footnote : t('flyOuts.notYetLive')}
         </Text>
       </Section>
       <DestinationCard {...props} />

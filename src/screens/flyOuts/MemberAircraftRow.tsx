@@ -15,7 +15,7 @@ import { ProgressStatus } from '../positions/ProgressStatus';
 
 interface MemberAircraftRowProps {
   aircraft: MemberAircraft;
-  /** False before the day, and until the positions have loaded. */
+  /** Whether a missing position means that the pilot is not sharing. */
   isSharingKnown: boolean;
   isSelected: boolean;
   onSelect(aircraftId: string | null): void;

@@ -1,11 +1,17 @@
+import { dehydrate } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
 
 import { SANDOWN } from '../../../test/airfields';
 import { addFlyOutRoutes, buildFix, buildPosition } from '../../../test/flyOuts';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
 import { startServer } from '../../../test/server/startServer';
 import { createTestServices } from '../../../test/services';
+import { queryPersistOptions } from '../../state/api/queryPersistence';
 import { dispatchSocketEvent } from '../../state/realtime/socketEvents';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const ARRIVAL = {
   id: 'arrival',
@@ -35,14 +41,20 @@ async function turnSharingOn({ runtime }) {
 }
 
 async function openInbound(role, arrivals) {
-  const { server } = await openFlyOut();
-  server.addRoute('get', '/airfields/{airfieldId}/inbound', () => ({
+  const app = await openFlyOut();
+  app.server.addRoute('get', '/airfields/{airfieldId}/inbound', () => ({
     date: '2027-01-08',
     role,
     arrivals,
   }));
-  server.addRoute('get', '/airfields/{airfieldId}/inbound/positions', () => []);
+  app.server.addRoute('get', '/airfields/{airfieldId}/inbound/positions', () => []);
   await pressButton(/^Inbound today/);
+  return app;
+}
+
+function listStoredData({ runtime }) {
+  const { queries } = dehydrate(runtime.queryClient, queryPersistOptions.dehydrateOptions);
+  return queries.map(({ state }) => state.data);
 }
 
 test('a row shows ETA, height, speed and distance to go', async () => {
@@ -66,6 +78,45 @@ test('a reconnection fetches the positions that were missed', async () => {
   act(() => dispatchSocketEvent({ type: 'ready' }));
 
   expect(await screen.findByText('104 kt')).toBeOnTheScreen();
+});
+
+test('without signal the group shows under its update time', async () => {
+  const server = startServer({ airfields: [SANDOWN] });
+  addFlyOutRoutes(server);
+  await renderApp({ server, isSignedIn: true, tab: 'Plans' });
+  await screen.findByText('Fly-Out to Sandown');
+  server.setOffline(true);
+  await pressButton(/^Fly-Out to Sandown/);
+  await screen.findByText('G-FRND');
+
+  expect(await screen.findByText('Offline – last updated 12:00')).toBeOnTheScreen();
+});
+
+test('positions are not stored on the phone', async () => {
+  const app = await openFlyOut();
+  await screen.findByText('90 kt');
+
+  expect(listStoredData(app)).not.toContainEqual([buildPosition()]);
+});
+
+test('Copy puts the invite code on the clipboard', async () => {
+  await openFlyOut();
+  await pressButton('Invite');
+  await pressButton('Copy');
+  await screen.findByText('Code copied');
+
+  expect(setStringAsync).toHaveBeenCalledWith('ABC234');
+});
+
+test('Share offers an invitation that ends with the code', async () => {
+  const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openFlyOut();
+  await pressButton('Invite');
+  await pressButton('Share');
+
+  expect(shareSpy).toHaveBeenCalledWith({
+    message: expect.stringMatching(/^Join my Fly-Out to Sandown on Fri 8 Jan\..* ABC234$/),
+  });
 });
 
 test('sharing is not offered before the day', async () => {
@@ -137,6 +188,13 @@ test('an inbound arrival without a registration is named by its type', async () 
   await openInbound('observer', [ARRIVAL]);
 
   expect(await screen.findByText('C152')).toBeOnTheScreen();
+});
+
+test('the inbound schedule is stored for use offline', async () => {
+  const app = await openInbound('observer', [ARRIVAL]);
+  await screen.findByText('C152');
+
+  expect(listStoredData(app)).toContainEqual(expect.objectContaining({ arrivals: [ARRIVAL] }));
 });
 
 test('the operator opens the details of an arrival', async () => {

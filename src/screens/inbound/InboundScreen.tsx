@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +18,7 @@ import { REPORT_INTERVAL_MS } from '../../state/positions/positionSharer';
 import { useSharingTarget } from '../../state/positions/sharing';
 import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
-import { hasErrorCode } from '../../utils/api/errors';
+import { isAccessError } from '../../utils/api/errors';
 import { buildTimeline, type InboundSchedule } from '../../utils/inbound/timeline';
 import { UnavailableAirfieldScreen } from '../airfields/UnavailableAirfieldScreen';
 import type { ScreenProps } from '../navigation/types';
@@ -57,14 +58,15 @@ interface LiveScheduleProps {
 function LiveSchedule({ airfield, schedule, banner }: LiveScheduleProps): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNowMs(REPORT_INTERVAL_MS);
-  const { data: positions = [] } = useInboundPositionsQuery(airfield.id);
+  const { data: positions = [], isLoadingError } = useInboundPositionsQuery(airfield.id);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const fleet = buildTimeline(schedule.arrivals, { positions, airfield, nowMs });
+  const isLive = schedule.role !== 'observer';
   const expectedCount = schedule.arrivals.filter(({ landedAt }) => !landedAt).length;
 
   return (
     <LiveMapScreen
-      isLive={schedule.role !== 'observer'}
+      isLive={isLive}
       destination={airfield}
       fleet={fleet}
       selectedId={selectedId}
@@ -82,7 +84,9 @@ function LiveSchedule({ airfield, schedule, banner }: LiveScheduleProps): ReactN
           onSelect={setSelectedId}
         />
         <Text variant="caption" align="center">
-          {t(`inbound.footnotes.${schedule.role}`)}
+          {isLive && isLoadingError
+            ? t('positions.unavailable')
+            : t(`inbound.footnotes.${schedule.role}`)}
         </Text>
       </Section>
     </LiveMapScreen>
@@ -91,8 +95,9 @@ function LiveSchedule({ airfield, schedule, banner }: LiveScheduleProps): ReactN
 
 function Schedule({ airfield }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useInboundScheduleQuery(airfield.id);
-  if (query.data?.arrivals.length && !hasErrorCode(query.error, 'not_found'))
+  if (query.data?.arrivals.length && !isAccessError(query.error))
     return (
       <LiveSchedule
         airfield={airfield}
@@ -104,11 +109,20 @@ function Schedule({ airfield }: { airfield: Airfield }): ReactNode {
     <Screen title={t('inbound.title')}>
       <OwnSharingCard airfield={airfield} />
       <QueryContent query={query}>
-        {() => (
+        {({ role, date }) => (
           <EmptyState
             icon="airplane-landing"
             title={t('inbound.empty.title')}
             message={t('inbound.empty.message', { name: getShortName(airfield) })}
+            action={
+              role === 'operator'
+                ? undefined
+                : {
+                    label: t('inbound.empty.action'),
+                    onPress: () =>
+                      navigation.navigate('RequestPpr', { airfieldId: airfield.id, date }),
+                  }
+            }
           />
         )}
       </QueryContent>

@@ -40,7 +40,6 @@ export function InviteSection({ syndicate }: { syndicate: Syndicate }): ReactNod
     >
       <InviteCodeCard
         code={code}
-        caption={t('syndicates.invite.caption')}
         shareMessage={t('syndicates.invite.shareMessage', { name, registration, code })}
       />
     </Section>

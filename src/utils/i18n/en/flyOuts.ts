@@ -39,12 +39,10 @@ export const flyOuts = {
   aircraft: 'Aircraft',
   nextArrival: 'Next arrival',
   notYetLive: 'Live positions start on the day.',
-  positionsFailed: 'Positions couldn’t be loaded',
   airfieldCaption: 'Runways, radio and weather',
   ppr: { request: 'Request PPR', caption: 'Each aircraft needs its own', own: 'Your PPR' },
   options: 'Fly-Out options',
   invite: 'Invite',
-  inviteCaption: 'Anyone with it can join and see the map',
   privateAirfield: 'a private airfield',
   invitation:
     'Join my Fly-Out to {{name}} on {{date}}. In Chocks, open Plans, then Fly-Outs, and enter the code {{code}}',
@@ -53,7 +51,6 @@ export const flyOuts = {
     open: 'Join with a code',
     title: 'Join a Fly-Out',
     hint: 'Ask anyone in the Fly-Out',
-
     done: 'You’ve joined the Fly-Out',
   },
   keep: 'Not now',
@@ -62,7 +59,7 @@ export const flyOuts = {
   cancel: {
     action: 'Cancel Fly-Out',
     title: 'Cancel this Fly-Out?',
-    message: 'It disappears for everyone. Any PPRs stay booked.',
+    message: 'The other pilots will be told. Any PPRs stay booked.',
     done: 'Fly-Out cancelled',
   },
   remove: {

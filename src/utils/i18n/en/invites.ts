@@ -1,5 +1,6 @@
 export const invites = {
   code: 'Invite code',
+  caption: 'Anyone with this code can join',
   copy: 'Copy',
   copied: 'Code copied',
   share: 'Share',

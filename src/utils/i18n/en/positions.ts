@@ -2,7 +2,7 @@ export const positions = {
   share: 'Share my position',
   audience: {
     flyOut: 'With this group, until midnight',
-    ppr: 'With the airfield, and its other visitors once within 15 nm. Ends when you land',
+    ppr: 'With the airfield, and its visitors from 15 nm out, until you land',
   },
   health: {
     sharing: 'Sharing your position',
@@ -35,4 +35,5 @@ export const positions = {
   arrived: 'Arrived',
   onGround: 'On ground',
   footnote: 'GPS altitude, ground speed and direct ETA in UK time. Not for collision avoidance.',
+  unavailable: 'Live positions need a connection.',
 };

@@ -36,7 +36,7 @@ export const syndicates = {
     calendarHint: 'A dot marks a day with a booking.',
     noneIn: 'Nothing is booked in {{month}}.',
     hasBookings: 'booked',
-    hint: 'UK local time. Tap a gap to book.',
+    hint: 'UK time. Tap a gap to book.',
     planTitle: '{{registration}} booked',
     newTitle: 'Book {{registration}}',
     editTitle: 'Change booking',
@@ -180,7 +180,6 @@ export const syndicates = {
   invite: {
     prompt: 'It’s just you so far.',
     action: 'Invite members',
-    caption: 'Anyone with this code can join.',
     shareMessage:
       'Join {{name}} on Chocks to book {{registration}}. Open Plans, then Syndicates, and enter the code {{code}}.',
     revoke: 'Revoke code',
