@@ -4222,7 +4222,7 @@ components:
         date:
           type: string
           format: date
-          description: In UK local time.
+          description: In UK time.
         note:
           type: string
           maxLength: 200
@@ -4264,7 +4264,7 @@ components:
         date:
           type: string
           format: date
-          description: In UK local time.
+          description: In UK time.
         note:
           type: string
           maxLength: 200
@@ -5003,7 +5003,7 @@ components:
         date:
           type: string
           format: date
-          description: In UK local time.
+          description: In UK time.
         note:
           type: string
           maxLength: 200
@@ -6752,6 +6752,7 @@ components:
       - $ref: '#/components/schemas/MovementChangedEvent'
       - $ref: '#/components/schemas/PositionEvent'
       - $ref: '#/components/schemas/ReadyEvent'
+      - $ref: '#/components/schemas/SyndicatesChangedEvent'
     Statement:
       type: object
       properties:
@@ -7367,6 +7368,19 @@ components:
       - openingEngineHours
       - openingMeterReading
       - registration
+    SyndicatesChangedEvent:
+      type: object
+      description: An admin has changed the user's booking, charge or membership.
+      properties:
+        type:
+          enum:
+          - syndicatesChanged
+          type: string
+          x-spec-enum-id: 7d0f2a10266b654f
+          readOnly: true
+          default: syndicatesChanged
+      required:
+      - type
     Taf:
       type: object
       properties:

@@ -16,7 +16,7 @@ class FlyOutAircraftSerializer(serializers.Serializer):
 
 class FlyOutDetailsSerializer(serializers.Serializer):
     destination_id = serializers.UUIDField()
-    date = serializers.DateField(help_text="In UK local time.")
+    date = serializers.DateField(help_text="In UK time.")
     note = serializers.CharField(max_length=200, allow_blank=True)
 
     def validate_date(self, day: datetime.date) -> datetime.date:

@@ -11,6 +11,7 @@ from chocks.core.codes import generate_code
 from chocks.core.invite_codes import InvalidInviteCodeError
 from chocks.flyouts.errors import FlyOutFullError, PrivateDestinationError, TooManyFlyOutsError
 from chocks.flyouts.models import INVITE_CODE_LENGTH, FlyOut, Member
+from chocks.flyouts.notices import announce_cancellation, announce_move, announce_removal
 from chocks.flyouts.selectors import list_member_user_ids
 from chocks.flyouts.serializers import FlyOutsChangedEventSerializer
 from chocks.notifications.sockets import send_event
@@ -19,7 +20,7 @@ MAX_MEMBER_COUNT = 50
 MAX_FLY_OUTS_PER_USER = 50
 
 
-def announce_change(fly_out: FlyOut) -> None:
+def send_change_event(fly_out: FlyOut) -> None:
     """Call it before deleting a member, so that their phone is told too."""
     send_event(list_member_user_ids(fly_out), FlyOutsChangedEventSerializer({}))
 
@@ -48,7 +49,7 @@ def add_member(fly_out: FlyOut, user: User, registration: str) -> None:
     if FlyOut.objects.filter_visible_to(user).count() >= MAX_FLY_OUTS_PER_USER:
         raise TooManyFlyOutsError
     fly_out.members.create(user=user, registration=registration)
-    announce_change(fly_out)
+    send_change_event(fly_out)
 
 
 @transaction.atomic
@@ -75,14 +76,17 @@ def update_fly_out(*, user: User, fly_out_id: UUID, **details: Any) -> None:
     if is_redirected and filter_airfield_viewers(destination, user_ids) != user_ids:
         raise PrivateDestinationError("A member has no access to destinationId.")
     FlyOut.objects.filter(id=fly_out_id).update(**details)
-    announce_change(fly_out)
+    send_change_event(fly_out)
+    if is_redirected or details["date"] != fly_out.date:
+        announce_move(fly_out, FlyOut.objects.get(id=fly_out_id))
 
 
 @transaction.atomic
 def cancel_fly_out(*, user: User, fly_out_id: UUID) -> None:
     fly_out = lock_fly_out(user, fly_out_id)
     require_organiser(fly_out, user)
-    announce_change(fly_out)
+    send_change_event(fly_out)
+    announce_cancellation(fly_out)
     fly_out.delete()
 
 
@@ -103,13 +107,13 @@ def join_fly_out(*, user: User, invite_code: str, registration: str) -> FlyOut:
 def set_registration(*, user: User, fly_out_id: UUID, registration: str) -> None:
     fly_out = lock_fly_out(user, fly_out_id)
     fly_out.members.filter(user=user).update(registration=registration)
-    announce_change(fly_out)
+    send_change_event(fly_out)
 
 
 def end_membership(member: Member) -> None:
     """The earliest remaining member succeeds an organiser. An empty Fly-Out is deleted."""
     fly_out = member.fly_out
-    announce_change(fly_out)
+    send_change_event(fly_out)
     member.delete()
     successor = fly_out.members.first()
     if successor is None:
@@ -128,4 +132,5 @@ def remove_member(*, user: User, fly_out_id: UUID, member_id: UUID) -> None:
         # The removed member knows the current code.
         fly_out.invite_code = generate_unused_code()
         fly_out.save(update_fields=["invite_code"])
+        announce_removal(fly_out, member.user_id)
     end_membership(member)

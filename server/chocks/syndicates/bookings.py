@@ -1,3 +1,4 @@
+from copy import copy
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -12,6 +13,7 @@ from chocks.accounts.models import User
 from chocks.syndicates.access import lock_syndicate, require_admin
 from chocks.syndicates.errors import IdInUseError, SlotTakenError
 from chocks.syndicates.models import Booking, Membership
+from chocks.syndicates.notices import announce_cancelled_booking, announce_moved_booking
 
 
 def list_overlapping_bookings(
@@ -72,12 +74,19 @@ def update_booking(
     # A member who returns early may shorten the booking to a time that has passed.
     if starts_at != booking.starts_at:
         require_future_end(ends_at)
+    previous = copy(booking)
     booking.starts_at, booking.ends_at, booking.note = starts_at, ends_at, note
     require_free_slot(booking)
     booking.save()
+    is_moved = (starts_at, ends_at) != (previous.starts_at, previous.ends_at)
+    if is_moved and booking.member_id != user.id:
+        announce_moved_booking(previous, booking)
     return booking
 
 
 @transaction.atomic
 def cancel_booking(*, user: User, booking_id: UUID) -> None:
-    lock_booking(user, booking_id).delete()
+    booking = lock_booking(user, booking_id)
+    if booking.member_id != user.id:
+        announce_cancelled_booking(booking)
+    booking.delete()

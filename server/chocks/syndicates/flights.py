@@ -1,3 +1,4 @@
+from copy import copy
 from typing import Any
 from uuid import UUID
 
@@ -8,6 +9,7 @@ from chocks.accounts.models import User
 from chocks.syndicates.access import lock_syndicate, require_admin
 from chocks.syndicates.errors import IdInUseError
 from chocks.syndicates.models import SyndicateFlight
+from chocks.syndicates.notices import announce_changed_cost, announce_void_flight
 from chocks.syndicates.rates import get_hourly_rate
 
 
@@ -62,5 +64,11 @@ def correct_flight(
     flight = get_object_or_404(membership.syndicate.flights, id=flight_id)
     if flight.pilot_id != user.id or "hourly_rate_gbp" in values:
         require_admin(membership)
+    previous = copy(flight)
     apply_correction(flight, user, values)
+    if flight.pilot_id != user.id and not previous.is_void:
+        if flight.is_void:
+            announce_void_flight(flight)
+        elif flight.cost_gbp != previous.cost_gbp:
+            announce_changed_cost(flight, previous.cost_gbp)
     return flight

@@ -12,6 +12,7 @@ from chocks.core.uk_time import get_uk_today
 from chocks.syndicates.access import lock_syndicate, require_admin
 from chocks.syndicates.errors import LastAdminError, SyndicateFullError, TooManySyndicatesError
 from chocks.syndicates.models import Booking, Membership, Syndicate
+from chocks.syndicates.notices import announce_removal
 from chocks.syndicates.rates import change_hourly_rate
 
 INVITE_CODE_LENGTH = 8
@@ -113,3 +114,5 @@ def remove_member(*, user: User, syndicate_id: UUID, member_id: UUID) -> None:
     end_membership(get_object_or_404(syndicate.memberships, user_id=member_id))
     if lacks_admin(syndicate):
         raise LastAdminError
+    if member_id != user.id:
+        announce_removal(syndicate, member_id)

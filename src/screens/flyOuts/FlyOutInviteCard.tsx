@@ -13,9 +13,6 @@ export function FlyOutInviteCard({ flyOut, destination }: FlyOutProps): ReactNod
   const name = destination.isPrivate ? t('flyOuts.privateAirfield') : getShortName(destination);
   const date = formatDate(flyOut.date, 'weekdayDayMonth');
   return (
-    <InviteCodeCard
-      code={code}
-      shareMessage={t('flyOuts.invitation', { name, date, code })}
-    />
+    <InviteCodeCard code={code} shareMessage={t('flyOuts.invitation', { name, date, code })} />
   );
 }

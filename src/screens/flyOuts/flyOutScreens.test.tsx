@@ -102,7 +102,7 @@ test('positions are not stored on the phone', async () => {
 test('Copy puts the invite code on the clipboard', async () => {
   await openFlyOut();
   await pressButton('Invite');
-  await pressButton('Copy');
+  fireEvent.press(await screen.findByRole('button', { name: 'Copy' }));
   await screen.findByText('Code copied');
 
   expect(setStringAsync).toHaveBeenCalledWith('ABC234');

@@ -60,7 +60,7 @@ def test_removed_member_stops_receiving_on_an_open_socket(fly_out, pilot):
         lambda: post_position(fly_out.organiser, fly_out),
     )
 
-    assert events == [{"type": "flyOutsChanged"}]
+    assert events == [{"type": "alertsChanged"}, {"type": "flyOutsChanged"}]
 
 
 @pytest.mark.parametrize(("viewer_name", "expected_count"), [("operator", 1), ("pilot", 0)])

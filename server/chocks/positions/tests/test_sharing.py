@@ -135,7 +135,9 @@ def test_account_deletion_deletes_the_position(pilot, request, context_name):
     assert not Position.objects.exists()
 
 
-@pytest.mark.parametrize(("context_name", "map_name"), [("fly_out", "fly_out"), ("ppr", "airfield")])
+@pytest.mark.parametrize(
+    ("context_name", "map_name"), [("fly_out", "fly_out"), ("ppr", "airfield")]
+)
 def test_expired_position_is_hidden_before_its_deletion(
     pilot, request, time_machine, context_name, map_name
 ):

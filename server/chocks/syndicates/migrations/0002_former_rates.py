@@ -5,28 +5,43 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('syndicates', '0001_initial'),
+        ("syndicates", "0001_initial"),
     ]
 
     operations = [
         migrations.AddField(
-            model_name='syndicate',
-            name='rate_start_date',
+            model_name="syndicate",
+            name="rate_start_date",
             field=models.DateField(null=True),
         ),
         migrations.CreateModel(
-            name='FormerRate',
+            name="FormerRate",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('hourly_rate_gbp', models.DecimalField(decimal_places=2, max_digits=9)),
-                ('last_date', models.DateField()),
-                ('syndicate', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='former_rates', to='syndicates.syndicate')),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("hourly_rate_gbp", models.DecimalField(decimal_places=2, max_digits=9)),
+                ("last_date", models.DateField()),
+                (
+                    "syndicate",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="former_rates",
+                        to="syndicates.syndicate",
+                    ),
+                ),
             ],
             options={
-                'ordering': ['last_date'],
-                'constraints': [models.UniqueConstraint(fields=('syndicate', 'last_date'), name='one_rate_per_date')],
+                "ordering": ["last_date"],
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("syndicate", "last_date"), name="one_rate_per_date"
+                    )
+                ],
             },
         ),
     ]

@@ -13,6 +13,10 @@ export const inbound = {
     visitor: 'Only pilots sharing within 15 nm are on the map. It isn’t a traffic service.',
     observer: 'With a confirmed PPR here today, you’d also see registrations and nearby positions.',
   },
-  empty: { title: 'Nobody’s due yet', message: 'Today’s confirmed PPRs for {{name}} appear here.', action: 'Request PPR' },
+  empty: {
+    title: 'Nobody’s due yet',
+    message: 'Today’s confirmed PPRs for {{name}} appear here.',
+    action: 'Request PPR',
+  },
   signIn: { title: 'See who’s flying in', message: 'Sign in to see today’s arrivals at {{name}}.' },
 };
