@@ -9,6 +9,7 @@ import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useRecords } from '../../state/logbook/records';
 import { useDurationFormatter } from '../../state/preferences';
+import { useCountedBroughtForward } from '../../state/totals/totals';
 import { computeBreakdown, type Dimension, DIMENSIONS } from '../../utils/totals/breakdowns';
 import { useFlightListLink } from '../logbook/useFlightListLink';
 
@@ -20,7 +21,7 @@ export function BreakdownSection({ totalMinutes }: { totalMinutes: number }): Re
   const formatHours = useDurationFormatter();
   const openFlightList = useFlightListLink();
   const flights = useRecords('flight');
-  const broughtForward = useRecords('broughtForward');
+  const broughtForward = useCountedBroughtForward();
   const [dimension, setDimension] = useState<Dimension>('type');
   const [expandedDimension, setExpandedDimension] = useState<Dimension | null>(null);
   const { groups, remainingMinutes } = useMemo(

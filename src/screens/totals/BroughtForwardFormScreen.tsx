@@ -48,7 +48,11 @@ export function BroughtForwardFormScreen({ route }: ScreenProps<'BroughtForwardF
   const coveredFlightCount = flights.filter((flight) => isBroughtForward(flight, coverage)).length;
 
   const submitTotals = handleSubmit(async (values) => {
-    if (otherRecords.some((record) => isClassMatch(record.aircraftClass, values.aircraftClass))) {
+    // An overlap that came from another phone must not block a correction of the hours.
+    const createsOverlap =
+      values.aircraftClass !== existing?.aircraftClass &&
+      otherRecords.some((record) => isClassMatch(record.aircraftClass, values.aircraftClass));
+    if (createsOverlap) {
       setError('aircraftClass', { message: t('totals.broughtForward.classOverlap') });
       return;
     }

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Stat, StatRow } from '../../components/Stat';
 import { useRecords } from '../../state/logbook/records';
+import { useCountedBroughtForward } from '../../state/totals/totals';
 import type { BroughtForward } from '../../utils/logbook/records';
 import { formatDate } from '../../utils/time/plainDates';
 import { computeTotals } from '../../utils/totals/totals';
@@ -19,6 +20,7 @@ import type { ScreenProps } from '../navigation/types';
 function BroughtForwardSection({ record }: { record: BroughtForward }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCounted = useCountedBroughtForward().includes(record);
   const getFigure = useTotalFigures(computeTotals([], [record]));
   const title = record.aircraftClass
     ? t(`aircraft.classes.${record.aircraftClass}`)
@@ -33,6 +35,13 @@ function BroughtForwardSection({ record }: { record: BroughtForward }): ReactNod
       }}
     >
       <Card>
+        {!isCounted && (
+          <Banner
+            tone="warning"
+            title={t('totals.broughtForward.notCounted')}
+            message={t('totals.broughtForward.notCountedReason')}
+          />
+        )}
         <Stat
           size="display"
           label={t('totals.broughtForward.asAt', { date: formatDate(record.asAtDate) })}
@@ -66,7 +75,7 @@ export function BroughtForwardScreen({ navigation }: ScreenProps<'BroughtForward
       {records.map((record) => (
         <BroughtForwardSection key={record.id} record={record} />
       ))}
-      {records.some((record) => record.aircraftClass !== null) && (
+      {records.length > 0 && records.every((record) => record.aircraftClass !== null) && (
         <Button
           variant="surface"
           icon="plus"

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useToday } from '../../state/clock';
 import { useRecords } from '../../state/logbook/records';
 import { useDurationFormatter } from '../../state/preferences';
+import { useCountedBroughtForward } from '../../state/totals/totals';
 import { sumBy } from '../../utils/collections';
 import { countsAsFlightTime, sumFlightMinutes } from '../../utils/logbook/flights';
 import { type DateRange, getLastDaysRange, getLastMonthsRange } from '../../utils/time/dateRanges';
@@ -44,7 +45,7 @@ export function RecentHoursCard({ totals }: { totals: Totals }): ReactNode {
   const today = useToday();
   const formatHours = useDurationFormatter();
   const getFigure = useTotalFigures(totals);
-  const broughtForwardMinutes = sumBy(useRecords('broughtForward'), sumBroughtForwardMinutes);
+  const broughtForwardMinutes = sumBy(useCountedBroughtForward(), sumBroughtForwardMinutes);
   return (
     <SummaryCard gap={10}>
       <View>

@@ -35,6 +35,14 @@ test('totals that overlap another set are refused', async () => {
   expect(await screen.findByText(/^Your other totals already cover this/)).toBeOnTheScreen();
 });
 
+test('overlapping totals from two phones count once', async () => {
+  await openTotals({
+    broughtForward: [buildBroughtForward(), buildBroughtForward({ aircraftClass: 'sep' })],
+  });
+
+  expect(screen.getByRole('button', { name: 'Total time 150:00' })).toBeOnTheScreen();
+});
+
 test('tapping a figure lists the flights behind it', async () => {
   await openTotals({
     flight: [buildFlight({ date: '2026-12-12' }), buildFlight({ date: '2026-12-11' })],

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,13 +7,30 @@ import { MonthlyHoursSection } from './MonthlyHoursSection';
 import { RecentHoursCard } from './RecentHoursCard';
 import { ConditionsSection, RoleSection } from './totalSections';
 import { VisitedAirfieldsSection } from './VisitedAirfieldsSection';
+import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { ScrollContent } from '../../components/Screen';
-import { useTotals } from '../../state/totals/totals';
+import { useRecords } from '../../state/logbook/records';
+import { useCountedBroughtForward, useTotals } from '../../state/totals/totals';
 import { FirstPullGate } from '../logbook/FirstPullGate';
 import { useLogbookActions } from '../logbook/useLogbookActions';
+
+function OverlapBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasOverlap = useCountedBroughtForward().length < useRecords('broughtForward').length;
+  if (!hasOverlap) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="book-alert-outline"
+      message={t('totals.broughtForward.overlap')}
+      action={{ label: t('sync.review'), onPress: () => navigation.navigate('BroughtForward') }}
+    />
+  );
+}
 
 export function TotalsView(): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +42,7 @@ export function TotalsView(): ReactNode {
       {hasTotals ? (
         <>
           <RecentHoursCard totals={totals} />
+          <OverlapBanner />
           <MonthlyHoursSection />
           <RoleSection totals={totals} />
           <ConditionsSection totals={totals} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRecords } from '../../state/logbook/records';
 import { useDurationFormatter } from '../../state/preferences';
+import { useCountedBroughtForward } from '../../state/totals/totals';
 import { formatNumber } from '../../utils/format/numbers';
 import { listContributingFlights, type TotalName, type Totals } from '../../utils/totals/totals';
 import { useFlightListLink } from '../logbook/useFlightListLink';
@@ -27,7 +28,7 @@ export function useTotalFigures(totals: Totals): (name: TotalName) => TotalFigur
   const formatHours = useDurationFormatter();
   const openFlightList = useFlightListLink();
   const flights = useRecords('flight');
-  const broughtForward = useRecords('broughtForward');
+  const broughtForward = useCountedBroughtForward();
 
   function openEntries(name: TotalName): void {
     const contributingFlights = listContributingFlights(name, flights, broughtForward);

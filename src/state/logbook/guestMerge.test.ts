@@ -51,6 +51,16 @@ test('one registration with two rates is a conflict', async () => {
   });
 });
 
+test('totals for one class and for the whole logbook are both kept', async () => {
+  const { logbook } = await joinAccount(
+    'broughtForward',
+    buildBroughtForward(),
+    buildBroughtForward({ aircraftClass: 'sep' }),
+  );
+
+  expect(logbook.getRecords('broughtForward')).toHaveLength(2);
+});
+
 test('two different flights of one day are both kept', async () => {
   const { logbook } = await joinAccount('flight', buildFlight(), buildFlight({ arrival: 'EGHA' }));
 

@@ -3,7 +3,6 @@
 import { markConcurrentEdit, type StoredRecord } from './storedRecords';
 import { findDuplicates } from '../../utils/logbook/duplicateFlights';
 import type { LogbookRecord, RecordByKind, RecordKind } from '../../utils/logbook/records';
-import { isClassMatch } from '../../utils/totals/totals';
 
 type RecordPair = [guestRecord: LogbookRecord, accountRecord: LogbookRecord];
 
@@ -53,8 +52,10 @@ function listDuplicatePairs(storedRecords: StoredRecord[]): RecordPair[] {
       'aircraft',
       (first, second) => first.registration === second.registration,
     ),
-    ...pairRecords(storedRecords, 'broughtForward', (first, second) =>
-      isClassMatch(first.aircraftClass, second.aircraftClass),
+    ...pairRecords(
+      storedRecords,
+      'broughtForward',
+      (first, second) => first.aircraftClass === second.aircraftClass,
     ),
     ...pairRecords(storedRecords, 'qualification', (first, second) =>
       first.kind === 'licence' ? second.kind === 'licence' : hasSameContent(first, second),

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
 import { countsAsFlightTime, sumFlightMinutes } from '../../utils/logbook/flights';
-import type { Flight } from '../../utils/logbook/records';
+import type { BroughtForward, Flight } from '../../utils/logbook/records';
+import { listCountedBroughtForward } from '../../utils/totals/broughtForward';
 import { type Bucket, getTwelveMonthsRange, splitByMonth } from '../../utils/totals/periods';
 import { computeTotals, type Totals } from '../../utils/totals/totals';
 import { listVisitedAirfields, type VisitedAirfield } from '../../utils/totals/visitedAirfields';
@@ -9,9 +10,15 @@ import { useToday } from '../clock';
 import { useAirfieldFinder } from '../logbook/airfieldFinder';
 import { useRecords } from '../logbook/records';
 
+/** Every total reads its brought-forward records from this hook. */
+export function useCountedBroughtForward(): BroughtForward[] {
+  const records = useRecords('broughtForward');
+  return useMemo(() => listCountedBroughtForward(records), [records]);
+}
+
 export function useTotals(): Totals {
   const flights = useRecords('flight');
-  const broughtForward = useRecords('broughtForward');
+  const broughtForward = useCountedBroughtForward();
   return useMemo(() => computeTotals(flights, broughtForward), [flights, broughtForward]);
 }
 

@@ -70,6 +70,9 @@ export const totals = {
     noHours: 'Enter your hours',
     exceedsP1: 'More than your P1 time',
     exceedsTotal: 'More than your total time',
+    overlap: 'Some totals brought forward overlap. They count once.',
+    notCounted: 'Not counted',
+    notCountedReason: 'Your other totals cover the same hours. Remove whichever you don’t need.',
     classOverlap: 'Your other totals already cover this. Give each set its own class.',
   },
 };
