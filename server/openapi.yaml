@@ -6257,9 +6257,16 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RejectedChange'
+        overQuotaIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Valid changes that the account has no room for.
       required:
       - accepted
       - conflicts
+      - overQuotaIds
       - rejected
     PushToken:
       type: object

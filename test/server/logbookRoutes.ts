@@ -29,14 +29,16 @@ class ServerLogbook {
     return { syncEpoch: this.syncEpoch, revision, changes, hasMore: newChanges.length > PAGE_SIZE };
   }
 
-  pushChanges({ installationId, syncEpoch, changes }: Schemas['Push']): Schemas['PushResult'] {
+  pushChanges({ installationId, syncEpoch, changes }: Schemas['Push'], maxRecordCount: number): Schemas['PushResult'] {
     if (syncEpoch !== this.syncEpoch) throw new HttpError(409, 'sync_epoch_changed');
-    const result: Schemas['PushResult'] = { accepted: [], conflicts: [], rejected: [] };
+    const result: Schemas['PushResult'] = { accepted: [], conflicts: [], rejected: [], overQuotaIds: [] };
     for (const { kind, id, record, baseRevision, editSequence } of changes) {
       const row = this.rows.get(id);
       const isLaterOwnEdit = row?.installationId === installationId && editSequence > row.editSequence;
       if (record && 'blockMinutes' in record && record.nightMinutes > record.blockMinutes) {
         result.rejected.push({ id, fieldErrors: { nightMinutes: ['Exceeds blockMinutes.'] } });
+      } else if (record && !row?.change.record && this.countRecords() >= maxRecordCount) {
+        result.overQuotaIds.push(id);
       } else if (!row || row.change.revision === baseRevision || isLaterOwnEdit) {
         const revision = ++this.revision;
         this.rows.set(id, { change: { kind, id, record, revision }, installationId, editSequence });
@@ -49,10 +51,15 @@ class ServerLogbook {
     }
     return result;
   }
+
+  private countRecords() {
+    return [...this.rows.values()].filter((row) => row.change.record).length;
+  }
 }
 
 export function addLogbookRoutes(server: InMemoryServer, getProfile) {
   const logbooks = new Map<string, ServerLogbook>();
+  const quota = { maxRecordCount: Infinity, maxTrackCount: Infinity };
 
   function getLogbook(accessToken) {
     const { id } = getProfile(accessToken);
@@ -61,9 +68,11 @@ export function addLogbookRoutes(server: InMemoryServer, getProfile) {
   }
 
   server.addRoute('get', '/logbook/changes', ({ accessToken, params }) => getLogbook(accessToken).pullChanges(Number(params.sinceRevision)));
-  server.addRoute('post', '/logbook/changes', ({ accessToken, body }) => getLogbook(accessToken).pushChanges(body));
+  server.addRoute('post', '/logbook/changes', ({ accessToken, body }) => getLogbook(accessToken).pushChanges(body, quota.maxRecordCount));
   server.addRoute('put', '/logbook/tracks/{trackId}', ({ accessToken, params, body }) => {
-    getLogbook(accessToken).tracks.set(params.trackId, body);
+    const { tracks } = getLogbook(accessToken);
+    if (tracks.size >= quota.maxTrackCount) throw new HttpError(409, 'track_quota_exceeded');
+    tracks.set(params.trackId, body);
   });
   server.addRoute('get', '/logbook/tracks/{trackId}', ({ accessToken, params }) => {
     const track = getLogbook(accessToken).tracks.get(params.trackId);
@@ -71,5 +80,5 @@ export function addLogbookRoutes(server: InMemoryServer, getProfile) {
     return track;
   });
 
-  return { restoreEmptyBackup: () => logbooks.clear() };
+  return { quota, restoreEmptyBackup: () => logbooks.clear() };
 }

@@ -10,6 +10,7 @@ from chocks.core.error_handlers import flatten_field_errors
 from chocks.core.errors import ApiError
 from chocks.logbook.models import Logbook, SyncedRecord, Tombstone
 from chocks.logbook.pull import SYNCED_MODELS, ServerChange, build_server_change
+from chocks.logbook.quotas import RecordQuota
 from chocks.logbook.record_serializers import RECORD_MODELS, RECORD_SERIALIZERS
 
 
@@ -33,6 +34,7 @@ class PushResult:
     accepted: list[dict[str, Any]] = field(default_factory=list)
     conflicts: list[ServerChange] = field(default_factory=list)
     rejected: list[dict[str, Any]] = field(default_factory=list)
+    over_quota_ids: list[UUID] = field(default_factory=list)
 
 
 @transaction.atomic
@@ -45,6 +47,7 @@ def push_changes(
         raise SyncEpochChangedError
 
     stored_rows = fetch_rows(owner, [change.id for change in changes])
+    quota = RecordQuota(owner)
     result = PushResult()
     new_rows = []
     for change in changes:
@@ -56,15 +59,18 @@ def push_changes(
             continue
 
         stored_row = stored_rows.get(change.id)
-        if stored_row is None or supersedes_row(row, stored_row, change.base_revision):
+        if stored_row is not None and not supersedes_row(row, stored_row, change.base_revision):
+            if is_already_stored(row, stored_row):
+                result.accepted.append({"id": change.id, "revision": stored_row.revision})
+            else:
+                result.conflicts.append(build_server_change(stored_row))
+        elif quota.reserve_row(row, stored_row):
             logbook.revision += 1
             row.revision = logbook.revision
             new_rows.append(row)
             result.accepted.append({"id": change.id, "revision": row.revision})
-        elif is_already_stored(row, stored_row):
-            result.accepted.append({"id": change.id, "revision": stored_row.revision})
         else:
-            result.conflicts.append(build_server_change(stored_row))
+            result.over_quota_ids.append(change.id)
 
     replace_rows(owner, new_rows)
     logbook.save(update_fields=["revision"])

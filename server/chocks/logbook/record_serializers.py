@@ -5,6 +5,7 @@ from typing import Any
 from rest_framework import serializers
 
 from chocks.logbook import models
+from chocks.logbook.fields import BoundedListField
 
 SYNC_FIELDS = ["owner", "record_id", "revision", "installation_id", "edit_sequence"]
 
@@ -48,7 +49,7 @@ class AmountChangeSerializer(serializers.Serializer):
 
 
 class ExpenseSerializer(RecordSerializer):
-    amount_changes = serializers.ListField(child=AmountChangeSerializer(), max_length=200)
+    amount_changes = BoundedListField(child=AmountChangeSerializer(), max_length=200)
 
     class Meta:
         model = models.Expense

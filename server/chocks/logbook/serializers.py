@@ -1,11 +1,10 @@
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_field
 from rest_framework import serializers
 
-from chocks.core.fields import CoordinatesSerializer, FiniteFloatField
+from chocks.logbook.fields import BoundedListField
 from chocks.logbook.record_serializers import RECORD_SERIALIZERS
 
 MAX_BATCH_SIZE = 500
-MAX_TRACK_POINT_COUNT = 20_000
 
 
 @extend_schema_field(
@@ -43,7 +42,7 @@ class ServerChangeSerializer(ChangeSerializer):
 class PushSerializer(serializers.Serializer):
     installation_id = serializers.UUIDField()
     sync_epoch = serializers.UUIDField()
-    changes = serializers.ListField(child=LocalChangeSerializer(), max_length=MAX_BATCH_SIZE)
+    changes = BoundedListField(child=LocalChangeSerializer(), max_length=MAX_BATCH_SIZE)
 
     def validate_changes(self, changes: list[dict]) -> list[dict]:
         if len({change["id"] for change in changes}) < len(changes):
@@ -65,6 +64,9 @@ class PushResultSerializer(serializers.Serializer):
     accepted = AcceptedChangeSerializer(many=True)
     conflicts = ServerChangeSerializer(many=True)
     rejected = RejectedChangeSerializer(many=True)
+    over_quota_ids = serializers.ListField(
+        child=serializers.UUIDField(), help_text="Valid changes that the account has no room for."
+    )
 
 
 class PullQuerySerializer(serializers.Serializer):
@@ -76,14 +78,3 @@ class PullResultSerializer(serializers.Serializer):
     revision = serializers.IntegerField(help_text="The sinceRevision of the next pull.")
     has_more = serializers.BooleanField()
     changes = ServerChangeSerializer(many=True)
-
-
-class TrackPointSerializer(CoordinatesSerializer):
-    timestamp_ms = serializers.IntegerField(min_value=0, max_value=2**53)
-    altitude_ft = FiniteFloatField(allow_null=True)
-    speed_kt = FiniteFloatField(allow_null=True)
-    is_landing = serializers.BooleanField(required=False)
-
-
-class TrackSerializer(serializers.Serializer):
-    points = serializers.ListField(child=TrackPointSerializer(), max_length=MAX_TRACK_POINT_COUNT)

@@ -11,13 +11,14 @@ from chocks.core.validation import validate_data
 from chocks.logbook.models import Track
 from chocks.logbook.pull import pull_changes
 from chocks.logbook.push import LocalChange, push_changes
+from chocks.logbook.quotas import enforce_track_quota
 from chocks.logbook.serializers import (
     PullQuerySerializer,
     PullResultSerializer,
     PushResultSerializer,
     PushSerializer,
-    TrackSerializer,
 )
+from chocks.logbook.track_serializers import TrackSerializer
 
 
 class ChangesView(APIView):
@@ -47,9 +48,13 @@ class TrackView(APIView):
 
     @extend_schema(request=TrackSerializer, responses={204: None})
     def put(self, request: Request, track_id: UUID) -> Response:
-        Track.objects.update_or_create(
-            owner=get_request_user(request),
-            track_id=track_id,
-            defaults=validate_data(TrackSerializer, request.data),
+        owner = get_request_user(request)
+        enforce_track_quota(Track.objects.filter(owner=owner).exclude(track_id=track_id))
+        # One upsert. update_or_create would first load the stored points.
+        Track.objects.bulk_create(
+            [Track(owner=owner, track_id=track_id, **validate_data(TrackSerializer, request.data))],
+            update_conflicts=True,
+            unique_fields=["owner", "track_id"],
+            update_fields=["points"],
         )
         return Response(status=204)

@@ -6,7 +6,7 @@ import { LinkButton } from '../../components/LinkButton';
 import { ListRow } from '../../components/ListRow';
 import { useNowMs } from '../../state/clock';
 import { useSyncProblems, useUnsyncedRecordCount } from '../../state/logbook/records';
-import { useLogbookSyncQuery } from '../../state/logbook/syncQuery';
+import { isQuotaError, useLogbookSyncQuery } from '../../state/logbook/syncQuery';
 import { describeError } from '../../utils/api/errors';
 import { formatUpdateTime } from '../../utils/time/relativeTimes';
 
@@ -25,6 +25,16 @@ export function BackupStatusRow(): ReactNode {
         tone="warning"
         title={t('sync.problems', { count: problemCount })}
         onPress={() => navigation.navigate('SyncProblems')}
+      />
+    );
+  }
+  if (isQuotaError(query.error)) {
+    return (
+      <ListRow
+        icon="cloud-alert-outline"
+        tone="warning"
+        title={t('sync.full')}
+        caption={describeError(query.error)}
       />
     );
   }

@@ -15,7 +15,7 @@ import {
   type LocalChange,
   type StoredRecord,
 } from './storedRecords';
-import { selectPendingTrackIds } from './trackTable';
+import { deleteTracksExcept, selectPendingTrackIds } from './trackTable';
 import { compareNewestFirst } from '../../utils/logbook/flights';
 import type { RecordByKind, RecordKind } from '../../utils/logbook/records';
 import type { Database, Transaction } from '../database/database';
@@ -49,6 +49,8 @@ export class Logbook {
   async loadLogbook(): Promise<void> {
     this.publishRecords(await selectRecords(this.database));
     this.store.setState({ cursor: await selectCursor(this.database) });
+    // The launch neither waits for this nor fails with it. The next launch tries again.
+    this.deleteOrphanedTracks().catch(() => undefined);
   }
 
   getRecords<Kind extends RecordKind>(kind: Kind): RecordLists[Kind] {
@@ -69,7 +71,7 @@ export class Logbook {
 
   /** The tracks that still need uploading. A deleted flight's track is not sent. */
   async listUnsentTrackIds(): Promise<string[]> {
-    const trackIds = new Set(this.getRecords('flight').map((flight) => flight.trackId));
+    const trackIds = new Set(this.listTrackIds());
     return (await selectPendingTrackIds(this.database)).filter((id) => trackIds.has(id));
   }
 
@@ -136,6 +138,21 @@ export class Logbook {
   async writeCursor(transaction: Transaction, cursor: SyncCursor): Promise<void> {
     await upsertCursor(transaction, cursor);
     transaction.onCommit(() => this.store.setState({ cursor }));
+  }
+
+  private listTrackIds(): string[] {
+    return this.getRecords('flight').flatMap((flight) => flight.trackId ?? []);
+  }
+
+  /** Runs at launch, when Undo can no longer restore a deleted flight. */
+  private deleteOrphanedTracks(): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      // The server's version of an unsynced record can still win a conflict and need its track.
+      const unsyncedRecords = [...this.store.getState().unsyncedRecords.values()];
+      if (unsyncedRecords.some(({ revision, sync }) => revision > 0 || sync.status === 'conflict'))
+        return;
+      await deleteTracksExcept(transaction, this.listTrackIds());
+    });
   }
 
   private countLocalWrite(): void {

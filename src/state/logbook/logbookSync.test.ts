@@ -1,5 +1,5 @@
 import { loadTrack } from './tracks';
-import { upsertTrack } from './trackTable';
+import { selectTrackPoints, upsertTrack } from './trackTable';
 import { buildFlight } from '../../../test/builders';
 import {
   createGuestPhone,
@@ -103,16 +103,73 @@ test('a restored server gets the whole logbook again', async () => {
   expect(listRemarks(otherPhone)).toEqual(['original']);
 });
 
-test('an uploaded track opens on another phone', async () => {
+describe('with a recorded track', () => {
   const points = [{ timestampMs: 1, latitude: 51, longitude: -1, altitudeFt: 550, speedKt: 0 }];
-  await phone.database.runTransaction((transaction) =>
-    upsertTrack(transaction, { id: 'track-1', points, isPending: true }),
-  );
-  await phone.logbook.saveRecord('flight', { ...flight, trackId: 'track-1' });
 
-  await syncPhones(phone);
+  beforeEach(async () => {
+    await phone.database.runTransaction((transaction) =>
+      upsertTrack(transaction, { id: 'track-1', points, isPending: true }),
+    );
+    await phone.logbook.saveRecord('flight', { ...flight, trackId: 'track-1' });
+  });
 
-  expect(await loadTrack(otherPhone, 'track-1')).toEqual(points);
+  test('it opens on another phone', async () => {
+    await syncPhones(phone);
+
+    expect(await loadTrack(otherPhone, 'track-1')).toEqual(points);
+  });
+
+  test('it stays pending if the quota is full', async () => {
+    server.logbooks.quota.maxTrackCount = 0;
+
+    await syncPhones(phone).catch(() => undefined);
+
+    expect(await phone.logbook.listUnsentTrackIds()).toEqual(['track-1']);
+  });
+
+  test('it survives a restart', async () => {
+    const { database } = await restartPhone(phone);
+
+    expect(await selectTrackPoints(database, 'track-1')).toEqual(points);
+  });
+
+  test('it is removed at the launch after its flight is deleted', async () => {
+    await phone.logbook.deleteRecord('flight', flight.id);
+
+    const { database } = await restartPhone(phone);
+
+    expect(await selectTrackPoints(database, 'track-1')).toBeNull();
+  });
+
+  test('it is kept while another phone could still restore its flight', async () => {
+    await syncPhones(phone);
+    await phone.logbook.deleteRecord('flight', flight.id);
+
+    const { database } = await restartPhone(phone);
+
+    expect(await selectTrackPoints(database, 'track-1')).toEqual(points);
+  });
+});
+
+describe('with a flight over the quota', () => {
+  beforeEach(async () => {
+    server.logbooks.quota.maxRecordCount = 1;
+    await saveRemarks(otherPhone, 'original');
+    await phone.logbook.saveRecord('flight', buildFlight({ remarks: 'excess' }));
+    await syncPhones(otherPhone, phone).catch(() => undefined);
+  });
+
+  test('each sync reports it', async () => {
+    await expect(syncPhones(phone)).rejects.toMatchObject({ code: 'record_quota_exceeded' });
+  });
+
+  test('it is sent once a deletion makes room', async () => {
+    await phone.logbook.deleteRecord('flight', flight.id);
+
+    await syncPhones(phone, otherPhone);
+
+    expect(listRemarks(otherPhone)).toEqual(['excess']);
+  });
 });
 
 describe('with one invalid flight', () => {

@@ -20,6 +20,12 @@ import type { Database, Transaction } from '../database/database';
 // Half of the server's limit, so that a batch uploads within the timeout on a weak connection.
 const PUSH_BATCH_SIZE = 250;
 
+/** Pushing in this order gets deletions and edits through when the account's quota is full. */
+function getRecordCountChange({ record, revision }: StoredRecord): number {
+  if (record === null) return -1;
+  return revision === 0 ? 1 : 0;
+}
+
 /** Exchanges logbook changes with the server. docs/logbook-sync.md describes the protocol. */
 export class LogbookSync {
   private readonly enqueueTask = createTaskQueue();
@@ -31,14 +37,17 @@ export class LogbookSync {
     private readonly session: Session,
   ) {}
 
-  /** Does nothing for a guest. A failure leaves every unsent change pending. */
+  /** Does nothing for a guest. A failure, or a full quota, leaves every unsent change pending. */
   syncLogbook(): Promise<void> {
     return this.enqueueTask(async () => {
       const credentials = this.session.getCredentials();
       if (!credentials) return;
       const syncEpoch = await this.pullChanges(credentials);
       if (this.logbook.getCursor().hasGuestRecords) await this.mergeGuestLogbook(credentials);
-      await this.pushPendingRecords(credentials, syncEpoch);
+      const { isOverQuota } = await this.pushPendingRecords(credentials, syncEpoch);
+      if (isOverQuota) {
+        throw new ApiError('record_quota_exceeded', 'The push result lists overQuotaIds.');
+      }
       await this.uploadTracks(credentials);
     });
   }
@@ -84,8 +93,15 @@ export class LogbookSync {
     });
   }
 
-  private async pushPendingRecords(credentials: Credentials, syncEpoch: string): Promise<void> {
-    const pending = this.logbook.getStoredRecords().filter(({ sync }) => sync.status === 'pending');
+  private async pushPendingRecords(
+    credentials: Credentials,
+    syncEpoch: string,
+  ): Promise<{ isOverQuota: boolean }> {
+    const pending = this.logbook
+      .getStoredRecords()
+      .filter(({ sync }) => sync.status === 'pending')
+      .sort((first, second) => getRecordCountChange(first) - getRecordCountChange(second));
+    let isOverQuota = false;
     for (const batch of splitIntoChunks(pending, PUSH_BATCH_SIZE)) {
       const changes = batch.map(({ kind, id, record, revision, editSequence }) => ({
         kind,
@@ -102,7 +118,10 @@ export class LogbookSync {
           batch.map((pushed) => this.applyPushResult(pushed, result)),
         ),
       );
+      isOverQuota ||= result.overQuotaIds.length > 0;
+      if (result.overQuotaIds.length === batch.length) break;
     }
+    return { isOverQuota };
   }
 
   private applyPushResult(pushed: StoredRecord, result: Schemas['PushResult']): StoredRecord {

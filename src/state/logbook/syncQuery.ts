@@ -2,11 +2,16 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { hasErrorCode } from '../../utils/api/errors';
 import { useIsSignedIn } from '../account/profile';
 import { useRuntime } from '../runtimeContext';
 
 const SYNC_INTERVAL_MS = 5 * 60_000;
 const RETRY_INTERVAL_MS = 30_000;
+
+export function isQuotaError(error: unknown): boolean {
+  return hasErrorCode(error, 'record_quota_exceeded', 'track_quota_exceeded');
+}
 
 /** Syncs at launch, on reconnection, on returning to the foreground and at an interval. */
 export function useLogbookSyncQuery(): UseQueryResult<null> {
@@ -18,7 +23,8 @@ export function useLogbookSyncQuery(): UseQueryResult<null> {
       await logbookSync.syncLogbook();
       return null;
     },
-    refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : SYNC_INTERVAL_MS),
+    refetchInterval: ({ state }) =>
+      state.error && !isQuotaError(state.error) ? RETRY_INTERVAL_MS : SYNC_INTERVAL_MS,
   });
 }
 

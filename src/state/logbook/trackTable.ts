@@ -31,6 +31,16 @@ export async function selectPendingTrackIds(database: Database): Promise<string[
   return rows.map((row) => row.id);
 }
 
+export async function deleteTracksExcept(
+  transaction: Transaction,
+  trackIds: string[],
+): Promise<void> {
+  await transaction.runStatement(
+    'DELETE FROM tracks WHERE id NOT IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(trackIds)],
+  );
+}
+
 export async function markTrackUploaded(transaction: Transaction, trackId: string): Promise<void> {
   await transaction.runStatement('UPDATE tracks SET is_pending = 0 WHERE id = ?', [trackId]);
 }

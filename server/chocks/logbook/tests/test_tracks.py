@@ -1,3 +1,4 @@
+import json
 from datetime import timedelta
 from uuid import uuid4
 
@@ -28,6 +29,39 @@ def run_cleanup_across_days(time_machine, day_count):
 
 def test_owner_downloads_the_uploaded_track(pilot_client):
     assert pilot_client.get(TRACK_URL).json() == {"points": [POINT]}
+
+
+def test_unknown_field_of_a_point_is_not_stored(pilot_client):
+    pilot_client.put(TRACK_URL, {"points": [POINT, POINT | {"note": "text"}]})
+
+    assert pilot_client.get(TRACK_URL).json() == {"points": [POINT, POINT]}
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("latitude", 90.1),
+        ("latitude", None),
+        ("longitude", -180.1),
+        ("timestampMs", -1),
+        ("timestampMs", 1.5),
+        ("timestampMs", True),
+        ("altitudeFt", float("nan")),
+        ("speedKt", float("inf")),
+    ],
+)
+def test_invalid_value_of_a_point_is_named(pilot_client, name, value):
+    body = json.dumps({"points": [POINT, POINT | {name: value}]})
+
+    response = pilot_client.put(TRACK_URL, body, content_type="application/json")
+
+    assert list(response.json()["fields"]) == [f"points.1.{name}"]
+
+
+def test_oversized_track_is_refused_before_its_points_are_validated(pilot_client):
+    response = pilot_client.put(TRACK_URL, {"points": [{}] * 20_001})
+
+    assert list(response.json()["fields"]) == ["points"]
 
 
 def test_another_user_cannot_read_the_track():

@@ -5,6 +5,7 @@ import { flyOutsErrors } from './flyOuts';
 import { invitesErrors } from './invites';
 import { nearbyErrors } from './nearby';
 import { pprErrors } from './ppr';
+import { syncErrors } from './sync';
 import { syndicatesErrors } from './syndicates';
 
 /** Wording for each API error code. */
@@ -30,5 +31,6 @@ export const errors = {
   ...invitesErrors,
   ...nearbyErrors,
   ...pprErrors,
+  ...syncErrors,
   ...syndicatesErrors,
 };

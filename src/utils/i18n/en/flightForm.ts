@@ -6,7 +6,7 @@ export const flightForm = {
   saved: 'Flight saved',
   aircraft: 'Aircraft',
   routeAndTimes: 'Route and times',
-  zones: { utc: 'Times in UTC', uk: 'Times in UK local' },
+  zones: { utc: 'Times in UTC', uk: 'In UK time' },
   from: 'From',
   to: 'To',
   chooseAirfield: 'Choose',

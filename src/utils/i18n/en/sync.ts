@@ -3,6 +3,7 @@ export const sync = {
   backingUp: 'Backing up…',
   checkedAt: 'Last checked {{time}}',
   failed: 'Couldn’t check the backup',
+  full: 'Your backup is full',
   notDownloaded: 'Your logbook hasn’t downloaded',
   unsent_one: '1 change to back up',
   unsent_other: '{{count}} changes to back up',
@@ -85,4 +86,9 @@ export const sync = {
     dualMinutes: 'Dual',
     instructorMinutes: 'Instructor',
   },
+};
+
+export const syncErrors = {
+  record_quota_exceeded: 'New entries stay on this phone until you delete some to make room.',
+  track_quota_exceeded: 'New GPS tracks stay on this phone. Your flights are still backed up.',
 };
