@@ -7,7 +7,7 @@ import { useWeatherQuery } from '../../state/weather/snapshots';
 import type { Airfield, Runway } from '../../utils/airfields/types';
 import type { Measurement } from '../../utils/format/units';
 import { describeAge } from '../../utils/time/ages';
-import { getCurrentWind, isStale } from '../../utils/weather/currentWeather';
+import { getCurrentWind } from '../../utils/weather/currentWeather';
 import { formatWindCode } from '../../utils/weather/labels';
 import { findIntoWindRunway } from '../../utils/weather/runwayWind';
 
@@ -31,8 +31,6 @@ export function useWindSummary(airfield: Airfield): WindSummary | null {
     wind: formatWindCode(wind.value, units),
     source: t(`weather.${snapshot.isSample ? 'sampleSources' : 'sources'}.${wind.source}`),
     age: describeAge(wind.time, nowMs),
-    intoWindRunway: isStale(wind.time, nowMs)
-      ? undefined
-      : findIntoWindRunway(airfield.runways, wind.value),
+    intoWindRunway: findIntoWindRunway(airfield.runways, wind),
   };
 }

@@ -14,6 +14,8 @@ import {
   buildWind,
 } from '../../../test/weather';
 
+const STALE_FORECAST = buildForecast({ fetchedAt: '2027-01-08T07:00:00Z' });
+
 async function selectPin(snapshotValues = {}, airfieldValues = {}) {
   const server = startServer({
     airfields: [{ ...POPHAM, runways: buildStrip('08/26'), ...airfieldValues }],
@@ -37,11 +39,25 @@ test('the map card gives the wind with its gust, source and age', async () => {
 });
 
 test('the airfield page marks no runway for a stale wind', async () => {
-  await selectPin({ forecast: buildForecast({ fetchedAt: '2027-01-08T07:00:00Z' }) });
+  await selectPin({ forecast: STALE_FORECAST });
   await pressButton('Details');
   await screen.findByText('Forecast 270/15G22 kt · 5 h ago');
 
   expect(screen.queryByText('26 into wind')).toBeNull();
+});
+
+test('a stale wind favours no runway', async () => {
+  await openWeather({ forecast: STALE_FORECAST });
+
+  expect(screen.getByLabelText('Suggested runway None')).toBeOnTheScreen();
+  expect(screen.queryByText('Headwind')).toBeNull();
+});
+
+test('a stale wind stays visible with its age', async () => {
+  await openWeather({ forecast: STALE_FORECAST, station: buildObservation('2027-01-08T11:15:00Z') });
+
+  expect(screen.getByLabelText('Wind on the runway plan: 250° 9 kt')).toBeOnTheScreen();
+  expect(screen.getAllByText('Stale · Observed · 45 min ago')).toHaveLength(2);
 });
 
 test('a calm wind refers the pilot to the published runway', async () => {
@@ -104,6 +120,18 @@ test('the lowest ceiling ignores hours that have passed', async () => {
   await pressControl('tab', 'Today');
 
   expect(screen.getByText('Ceiling 1,200 ft or lower at 14:00')).toBeOnTheScreen();
+});
+
+test('the wind of an hour that has passed is not listed', async () => {
+  const hours = [
+    buildHour('2027-01-08T09:00:00Z', { wind: buildWind(90, 10) }),
+    buildHour('2027-01-08T14:00:00Z', { wind: buildWind(270, 10) }),
+  ];
+  await openWeather({ forecast: buildForecast({ hours }) });
+
+  await pressControl('tab', 'Today');
+
+  expect(screen.getByText(/^on \d\d$/)).toHaveTextContent('on 26');
 });
 
 test('a day of the week gives its best runway', async () => {

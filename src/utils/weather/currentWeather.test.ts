@@ -1,6 +1,6 @@
-import { computeQfeHpa, getCurrentTaf, getCurrentWind, isStale } from './currentWeather';
+import { computeQfeHpa, getCurrentTaf, getCurrentWind, getMetarProvenance } from './currentWeather';
 import { POPHAM } from '../../../test/airfields';
-import { buildMetar, buildObservation, buildSnapshot, WEATHER_NOW_MS } from '../../../test/weather';
+import { buildForecast, buildMetar, buildObservation, buildSnapshot, WEATHER_NOW_MS } from '../../../test/weather';
 
 test.each([
   [1020, 300, 1010],
@@ -16,7 +16,7 @@ test.each([
   ['2027-01-08T10:30:00Z', false],
   ['2027-01-08T10:29:00Z', true],
 ])('at noon, a report of %s is stale: %p', (issuedAt, expected) => {
-  expect(isStale(issuedAt, WEATHER_NOW_MS)).toBe(expected);
+  expect(getMetarProvenance(buildMetar({ issuedAt }), WEATHER_NOW_MS).isStale).toBe(expected);
 });
 
 test('a stored TAF stops being current when it expires', () => {
@@ -43,5 +43,18 @@ test.each([
   expect(getCurrentWind(buildSnapshot(values), POPHAM, WEATHER_NOW_MS)).toMatchObject({
     source,
     value: { directionDeg },
+  });
+});
+
+test('when every source is stale, the wind is the newest of them', () => {
+  const snapshot = buildSnapshot({
+    metar: buildMetar({ icao: 'EGHP', issuedAt: '2027-01-08T09:20:00Z' }),
+    station: buildObservation('2027-01-08T11:39:00Z'),
+    forecast: buildForecast({ fetchedAt: '2027-01-08T10:29:00Z' }),
+  });
+
+  expect(getCurrentWind(snapshot, POPHAM, WEATHER_NOW_MS)).toMatchObject({
+    time: '2027-01-08T11:39:00Z',
+    isStale: true,
   });
 });

@@ -1,21 +1,43 @@
-import type { Conditions, Metar, Taf, WeatherSnapshot, Wind } from './types';
+import type { Conditions, Metar, StationObservation, Taf, WeatherSnapshot, Wind } from './types';
 import type { Airfield } from '../airfields/types';
+import { findMaxBy } from '../collections';
 import { computeAgeMinutes } from '../time/ages';
 
 const STALE_AGE_MINUTES = 90;
-const MAX_STATION_WIND_AGE_MINUTES = 20;
+// A station uploads every few minutes, so a longer gap means that it has stopped.
+const STATION_STALE_AGE_MINUTES = 20;
 const FEET_PER_HPA = 30;
 
 export interface Provenance {
   source: 'observed' | 'forecast';
   /** When the data was observed, or the forecast fetched. */
   time: string;
+  /** Too old to act on. */
+  isStale: boolean;
 }
 
 export type Sourced<Value> = Provenance & { value: Value };
 
-export function isStale(time: string, nowMs: number): boolean {
-  return computeAgeMinutes(time, nowMs) > STALE_AGE_MINUTES;
+function isOlderThan(time: string, ageMinutes: number, nowMs: number): boolean {
+  return computeAgeMinutes(time, nowMs) > ageMinutes;
+}
+
+export function getMetarProvenance({ issuedAt: time }: Metar, nowMs: number): Provenance {
+  return { source: 'observed', time, isStale: isOlderThan(time, STALE_AGE_MINUTES, nowMs) };
+}
+
+export function getStationProvenance(
+  { observedAt: time }: StationObservation,
+  nowMs: number,
+): Provenance {
+  return { source: 'observed', time, isStale: isOlderThan(time, STATION_STALE_AGE_MINUTES, nowMs) };
+}
+
+export function getForecastProvenance(
+  { fetchedAt: time }: { fetchedAt: string },
+  nowMs: number,
+): Provenance {
+  return { source: 'forecast', time, isStale: isOlderThan(time, STALE_AGE_MINUTES, nowMs) };
 }
 
 export function computeQfeHpa(qnhHpa: number | null, elevationFt: number | null): number | null {
@@ -32,35 +54,40 @@ export function isOwnReport(report: Metar | Taf, airfield: Airfield): boolean {
   return report.icao === airfield.icao;
 }
 
-/** The airfield's own METAR unless it is stale, otherwise the forecast. */
+function getOwnConditions(metar: Metar, airfield: Airfield): Conditions | undefined {
+  return isOwnReport(metar, airfield) ? metar.decoded?.conditions : undefined;
+}
+
+/** Of the `candidates` that have a value, the first that is not stale, or else the newest. */
+function selectSource<Value>(
+  candidates: (Sourced<Value | null | undefined> | null)[],
+): Sourced<Value> | null {
+  const available = candidates.filter((candidate): candidate is Sourced<Value> =>
+    Boolean(candidate?.value),
+  );
+  const newest = findMaxBy(available, ({ time }) => Date.parse(time));
+  return available.find(({ isStale }) => !isStale) ?? newest ?? null;
+}
+
 export function getCurrentConditions(
   { metar, forecast }: WeatherSnapshot,
   airfield: Airfield,
   nowMs: number,
 ): Sourced<Conditions> | null {
-  if (metar?.decoded && isOwnReport(metar, airfield) && !isStale(metar.issuedAt, nowMs)) {
-    return { value: metar.decoded.conditions, source: 'observed', time: metar.issuedAt };
-  }
-  return forecast && { value: forecast.conditions, source: 'forecast', time: forecast.fetchedAt };
+  return selectSource([
+    metar && { ...getMetarProvenance(metar, nowMs), value: getOwnConditions(metar, airfield) },
+    forecast && { ...getForecastProvenance(forecast, nowMs), value: forecast.conditions },
+  ]);
 }
 
-/** The wind from the first source that has one: own METAR, own station, forecast. */
 export function getCurrentWind(
-  snapshot: WeatherSnapshot,
+  { metar, station, forecast }: WeatherSnapshot,
   airfield: Airfield,
   nowMs: number,
 ): Sourced<Wind> | null {
-  const { station, forecast } = snapshot;
-  const conditions = getCurrentConditions(snapshot, airfield, nowMs);
-  if (conditions?.source === 'observed' && conditions.value.wind) {
-    return { ...conditions, value: conditions.value.wind };
-  }
-  if (
-    station?.reading.wind &&
-    computeAgeMinutes(station.observedAt, nowMs) <= MAX_STATION_WIND_AGE_MINUTES
-  ) {
-    return { value: station.reading.wind, source: 'observed', time: station.observedAt };
-  }
-  if (!forecast?.conditions.wind) return null;
-  return { value: forecast.conditions.wind, source: 'forecast', time: forecast.fetchedAt };
+  return selectSource([
+    metar && { ...getMetarProvenance(metar, nowMs), value: getOwnConditions(metar, airfield)?.wind },
+    station && { ...getStationProvenance(station, nowMs), value: station.reading.wind },
+    forecast && { ...getForecastProvenance(forecast, nowMs), value: forecast.conditions.wind },
+  ]);
 }

@@ -11,11 +11,15 @@ import { DEFAULT_UNITS } from '../format/units';
 
 const RUNWAYS = buildStrip('06/24');
 
+function buildCurrentWind(directionDeg: number | null, speedKt: number) {
+  return { value: buildWind(directionDeg, speedKt), isStale: false };
+}
+
 test.each([
   [270, 'Crosswind, right'],
   [210, 'Crosswind, left'],
 ])('15 kt from %d° is 8 kt across runway 24', (directionDeg, label) => {
-  const suggestion = suggestRunway(RUNWAYS, buildWind(directionDeg, 15));
+  const suggestion = suggestRunway(RUNWAYS, buildCurrentWind(directionDeg, 15));
 
   expect(suggestion.runway.designator).toBe('24');
   expect(formatCrosswind(suggestion, DEFAULT_UNITS)).toEqual({ label, value: '8', unit: 'kt' });
@@ -32,7 +36,7 @@ test('the reciprocal runway has a tailwind, with its gust', () => {
 });
 
 test('the side is right across north', () => {
-  const suggestion = suggestRunway(buildStrip('17/35'), buildWind(20, 10));
+  const suggestion = suggestRunway(buildStrip('17/35'), buildCurrentWind(20, 10));
 
   expect(formatCrosswind(suggestion, DEFAULT_UNITS).label).toBe('Crosswind, right');
 });
@@ -40,7 +44,7 @@ test('the side is right across north', () => {
 test('the true heading is used instead of the designator', () => {
   const suggestion = suggestRunway(
     [buildRunway('24', { trueHeadingDeg: 234 })],
-    buildWind(234, 20),
+    buildCurrentWind(234, 20),
   );
 
   expect(formatCrosswind(suggestion, DEFAULT_UNITS)).toEqual({
@@ -51,17 +55,18 @@ test('the true heading is used instead of the designator', () => {
 });
 
 test.each([
-  [buildWind(240, 2), 'calm'],
-  [buildWind(null, 3), 'variable'],
-  [null, 'unknownWind'],
-])('%j suggests no runway', (wind, expected) => {
+  ['calm', buildCurrentWind(240, 2)],
+  ['variable', buildCurrentWind(null, 3)],
+  ['staleWind', { ...buildCurrentWind(240, 15), isStale: true }],
+  ['unknownWind', null],
+])('no runway is suggested for the reason %s', (expected, wind) => {
   expect(suggestRunway(RUNWAYS, wind)).toBe(expected);
 });
 
 test('a closed runway is never suggested', () => {
   const runways = [...buildStrip('06/24', { isClosed: true }), ...buildStrip('18/36')];
 
-  expect(suggestRunway(runways, buildWind(240, 10)).runway.designator).toBe('18');
+  expect(suggestRunway(runways, buildCurrentWind(240, 10)).runway.designator).toBe('18');
 });
 
 test('the longer of two parallel runways is suggested', () => {
@@ -70,7 +75,7 @@ test('the longer of two parallel runways is suggested', () => {
     ...buildStrip('06R/24L', { lengthM: 1200 }),
   ];
 
-  expect(suggestRunway(runways, buildWind(240, 10)).runway.designator).toBe('24L');
+  expect(suggestRunway(runways, buildCurrentWind(240, 10)).runway.designator).toBe('24L');
 });
 
 test('a short parallel strip that is recorded a few degrees nearer the wind is not suggested', () => {
@@ -79,11 +84,11 @@ test('a short parallel strip that is recorded a few degrees nearer the wind is n
     buildRunway('26R', { trueHeadingDeg: 266, lengthM: 450 }),
   ];
 
-  expect(suggestRunway(runways, buildWind(290, 15)).runway.designator).toBe('26');
+  expect(suggestRunway(runways, buildCurrentWind(290, 15)).runway.designator).toBe('26');
 });
 
 test('a one-way strip with a tailwind is not into wind', () => {
-  expect(findIntoWindRunway([buildRunway('06')], buildWind(240, 10))).toBeUndefined();
+  expect(findIntoWindRunway([buildRunway('06')], buildCurrentWind(240, 10))).toBeUndefined();
 });
 
 test('the worst crosswind of a day need not come from its strongest wind', () => {

@@ -1,4 +1,5 @@
 import { findMaxBy } from '../collections';
+import type { Sourced } from './currentWeather';
 import type { Wind } from './types';
 import { getHeadingDeg, getRunwayNumber, listStrips } from '../airfields/runways';
 import type { Runway } from '../airfields/types';
@@ -19,7 +20,7 @@ export interface RunwayWind {
   crosswind: WindComponent;
 }
 
-type NoSuggestionReason = 'unknownWind' | 'calm' | 'variable' | 'noOpenRunway';
+type NoSuggestionReason = 'unknownWind' | 'staleWind' | 'calm' | 'variable' | 'noOpenRunway';
 
 function scaleWind({ speedKt, gustKt }: Wind, factor: number): WindComponent {
   // Math.sin gives 0.49999999999999994 for 30°, which would round 7.5 kt down.
@@ -57,16 +58,17 @@ function findBestRunway(runways: Runway[], wind: Wind | null): RunwayWind | unde
 
 export function suggestRunway(
   runways: Runway[],
-  wind: Wind | null,
+  wind: Sourced<Wind> | null,
 ): RunwayWind | NoSuggestionReason {
   if (!wind) return 'unknownWind';
-  if (wind.speedKt < MIN_NON_CALM_SPEED_KT) return 'calm';
-  if (wind.directionDeg === null) return 'variable';
-  return findBestRunway(runways, wind) ?? 'noOpenRunway';
+  if (wind.isStale) return 'staleWind';
+  if (wind.value.speedKt < MIN_NON_CALM_SPEED_KT) return 'calm';
+  if (wind.value.directionDeg === null) return 'variable';
+  return findBestRunway(runways, wind.value) ?? 'noOpenRunway';
 }
 
 /** The suggested runway, provided that it has a headwind. */
-export function findIntoWindRunway(runways: Runway[], wind: Wind): Runway | undefined {
+export function findIntoWindRunway(runways: Runway[], wind: Sourced<Wind>): Runway | undefined {
   const suggestion = suggestRunway(runways, wind);
   return typeof suggestion !== 'string' && suggestion.headwind.speedKt > 0
     ? suggestion.runway

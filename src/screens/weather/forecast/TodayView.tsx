@@ -10,7 +10,8 @@ import { Chip, ChipRow } from '../../../components/Chip';
 import { Section } from '../../../components/Section';
 import { formatClockTime } from '../../../utils/time/clockTimes';
 import { formatDate } from '../../../utils/time/plainDates';
-import { groupRemainingDays } from '../../../utils/weather/dayForecast';
+import { getForecastProvenance } from '../../../utils/weather/currentWeather';
+import { groupRemainingDays, listRemainingHours } from '../../../utils/weather/dayForecast';
 import { describeSource, formatDegrees } from '../../../utils/weather/labels';
 import type { WeatherViewProps } from '../viewProps';
 
@@ -38,7 +39,7 @@ export function TodayView({ airfield, snapshot, nowMs }: WeatherViewProps): Reac
       </ChipRow>
       <Section
         title={t('weather.today.cloud')}
-        detail={describeSource({ source: 'forecast', time: forecast.fetchedAt }, nowMs)}
+        detail={describeSource(getForecastProvenance(forecast, nowMs), nowMs)}
       >
         <CloudCard hours={hours} nowMs={nowMs} />
       </Section>
@@ -47,7 +48,7 @@ export function TodayView({ airfield, snapshot, nowMs }: WeatherViewProps): Reac
       </Section>
       <Section title={t('weather.wind.title')} detail={t('weather.outlook.crosswind')}>
         <ListCard>
-          {hours.map((hour) => (
+          {listRemainingHours(hours, nowMs).map((hour) => (
             <OutlookRow
               key={hour.startsAt}
               title={formatClockTime(hour.startsAt, 'uk')}

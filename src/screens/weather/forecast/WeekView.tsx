@@ -8,6 +8,7 @@ import { ListCard } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { formatDate } from '../../../utils/time/plainDates';
 import { getUkDate } from '../../../utils/time/ukTime';
+import { getForecastProvenance } from '../../../utils/weather/currentWeather';
 import { describeSource, formatDegrees } from '../../../utils/weather/labels';
 import type { WeatherViewProps } from '../viewProps';
 
@@ -20,7 +21,7 @@ export function WeekView({ airfield, snapshot, nowMs }: WeatherViewProps): React
   return (
     <>
       <Section
-        title={describeSource({ source: 'forecast', time: forecast.fetchedAt }, nowMs)}
+        title={describeSource(getForecastProvenance(forecast, nowMs), nowMs)}
         detail={t('weather.outlook.crosswind')}
       >
         <ListCard>

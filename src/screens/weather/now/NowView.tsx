@@ -25,7 +25,7 @@ export function NowView({ airfield, snapshot, nowMs }: WeatherViewProps): ReactN
           conditions={conditions}
           elevationFt={airfield.elevationFt}
           footer={
-            conditions.time !== wind?.time && <SourceCaption data={conditions} nowMs={nowMs} />
+            (conditions.isStale || conditions.time !== wind?.time) && <SourceCaption provenance={conditions} nowMs={nowMs} />
           }
         />
       ) : (
@@ -37,7 +37,7 @@ export function NowView({ airfield, snapshot, nowMs }: WeatherViewProps): ReactN
         />
       )}
       <ReportsSection airfield={airfield} snapshot={snapshot} nowMs={nowMs} />
-      {wind && <RunwayWindsSection runways={airfield.runways} wind={wind.value} />}
+      {wind && !wind.isStale && <RunwayWindsSection runways={airfield.runways} wind={wind.value} />}
       {snapshot.station && (
         <Section title={t('weather.station.title')}>
           <StationCard observation={snapshot.station} nowMs={nowMs} />

@@ -11,7 +11,7 @@ import { useUnits } from '../../../state/preferences';
 import { joinDetails } from '../../../utils/format/text';
 import { describeOffset } from '../../../utils/geo/compass';
 import { describeAge } from '../../../utils/time/ages';
-import { getCurrentTaf, isOwnReport, isStale } from '../../../utils/weather/currentWeather';
+import { getCurrentTaf, getMetarProvenance, isOwnReport } from '../../../utils/weather/currentWeather';
 import {
   describeMetar,
   describeTaf,
@@ -23,7 +23,7 @@ import type { WeatherViewProps } from '../viewProps';
 function AgeBadge({ metar, nowMs }: { metar: Metar; nowMs: number }): ReactNode {
   const { t } = useTranslation();
   const age = describeAge(metar.issuedAt, nowMs);
-  if (!isStale(metar.issuedAt, nowMs)) return <Badge tone="success" label={age} />;
+  if (!getMetarProvenance(metar, nowMs).isStale) return <Badge tone="success" label={age} />;
   return <Badge tone="warning" label={joinDetails(t('weather.reports.stale'), age)} />;
 }
 

@@ -3,15 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../../components/Text';
 import { joinDetails } from '../../../utils/format/text';
-import { isStale, type Provenance } from '../../../utils/weather/currentWeather';
+import type { Provenance } from '../../../utils/weather/currentWeather';
 import { describeSource } from '../../../utils/weather/labels';
 
-export function SourceCaption({ data, nowMs }: { data: Provenance; nowMs: number }): ReactNode {
+interface SourceCaptionProps {
+  provenance: Provenance;
+  nowMs: number;
+}
+
+export function SourceCaption({ provenance, nowMs }: SourceCaptionProps): ReactNode {
   const { t } = useTranslation();
-  const isDataStale = isStale(data.time, nowMs);
+  const { isStale } = provenance;
   return (
-    <Text variant="caption" color={isDataStale ? 'warning' : undefined}>
-      {joinDetails(isDataStale && t('weather.reports.stale'), describeSource(data, nowMs))}
+    <Text variant="caption" color={isStale ? 'warning' : undefined}>
+      {joinDetails(isStale && t('weather.reports.stale'), describeSource(provenance, nowMs))}
     </Text>
   );
 }

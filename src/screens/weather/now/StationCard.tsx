@@ -8,6 +8,7 @@ import { Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { useUnits } from '../../../state/preferences';
 import { formatPressure } from '../../../utils/format/units';
+import { getStationProvenance } from '../../../utils/weather/currentWeather';
 import { describeWind, formatTemperature } from '../../../utils/weather/labels';
 import type { StationObservation } from '../../../utils/weather/types';
 
@@ -19,12 +20,12 @@ interface StationCardProps {
 export function StationCard({ observation, nowMs }: StationCardProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
-  const { reading, observedAt } = observation;
+  const { reading } = observation;
   return (
     <Card>
       <Row isWrapping gap={2} justify="space-between">
         <Text variant="bodyStrong">{describeWind(reading.wind, units)}</Text>
-        <SourceCaption data={{ source: 'observed', time: observedAt }} nowMs={nowMs} />
+        <SourceCaption provenance={getStationProvenance(observation, nowMs)} nowMs={nowMs} />
       </Row>
       <Divider />
       <ReadingGrid>

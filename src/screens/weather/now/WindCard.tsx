@@ -15,7 +15,12 @@ import { describeWind, formatCrosswind, formatHeadwind } from '../../../utils/we
 import { suggestRunway } from '../../../utils/weather/runwayWind';
 import type { Wind } from '../../../utils/weather/types';
 
-function Suggestion({ runways, wind }: { runways: Runway[]; wind: Wind | null }): ReactNode {
+interface WindProps {
+  runways: Runway[];
+  wind: Sourced<Wind> | null;
+}
+
+function Suggestion({ runways, wind }: WindProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const suggestion = suggestRunway(runways, wind);
@@ -40,25 +45,18 @@ function Suggestion({ runways, wind }: { runways: Runway[]; wind: Wind | null })
   );
 }
 
-interface WindCardProps {
-  runways: Runway[];
-  wind: Sourced<Wind> | null;
-  nowMs: number;
-}
-
-export function WindCard({ runways, wind, nowMs }: WindCardProps): ReactNode {
+export function WindCard({ runways, wind, nowMs }: WindProps & { nowMs: number }): ReactNode {
   const units = useUnits();
-  const windValue = wind?.value ?? null;
   return (
     <Card>
       <Row gap={16} justify="space-between">
-        <WindRose runways={runways} wind={windValue} />
-        <Suggestion runways={runways} wind={windValue} />
+        <WindRose runways={runways} wind={wind} />
+        <Suggestion runways={runways} wind={wind} />
       </Row>
       <Divider />
       <Row isWrapping gap={2} justify="space-between">
-        <Text variant="bodyStrong">{describeWind(windValue, units)}</Text>
-        {wind && <SourceCaption data={wind} nowMs={nowMs} />}
+        <Text variant="bodyStrong">{describeWind(wind?.value ?? null, units)}</Text>
+        {wind && <SourceCaption provenance={wind} nowMs={nowMs} />}
       </Row>
     </Card>
   );

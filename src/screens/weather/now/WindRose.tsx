@@ -8,6 +8,7 @@ import { useTheme } from '../../../components/theme/theme';
 import { fonts } from '../../../components/theme/typography';
 import { useUnits } from '../../../state/preferences';
 import type { Runway } from '../../../utils/airfields/types';
+import type { Sourced } from '../../../utils/weather/currentWeather';
 import { describeWind } from '../../../utils/weather/labels';
 import type { Wind } from '../../../utils/weather/types';
 import { WindArrowShape } from '../WindArrowShape';
@@ -57,24 +58,34 @@ function CompassShape(): ReactNode {
   );
 }
 
-export function WindRose({ runways, wind }: { runways: Runway[]; wind: Wind | null }): ReactNode {
-  const { t } = useTranslation();
+function WindMarker({ wind: { value, isStale } }: { wind: Sourced<Wind> }): ReactNode {
   const { colors } = useTheme();
+  if (value.directionDeg === null || value.speedKt === 0) return null;
+  return (
+    <WindArrowShape
+      transform={`rotate(${value.directionDeg}) translate(0 ${17 - RADIUS}) scale(1 0.75)`}
+      fill={isStale ? colors.surfaceMuted : colors.accent}
+      stroke={isStale ? colors.textSecondary : colors.onAccent}
+      strokeWidth={1.3}
+    />
+  );
+}
+
+interface WindRoseProps {
+  runways: Runway[];
+  wind: Sourced<Wind> | null;
+}
+
+export function WindRose({ runways, wind }: WindRoseProps): ReactNode {
+  const { t } = useTranslation();
   const units = useUnits();
-  const label = t('weather.wind.diagram', { wind: describeWind(wind, units) });
+  const label = t('weather.wind.diagram', { wind: describeWind(wind?.value ?? null, units) });
   return (
     <View accessible role="img" aria-label={label} style={styles.rose}>
       <Svg width="100%" height="100%" viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
         <CompassShape />
         <RunwayPlanShape runways={runways} diameter={112} />
-        {wind && wind.directionDeg !== null && wind.speedKt > 0 && (
-          <WindArrowShape
-            transform={`rotate(${wind.directionDeg}) translate(0 ${17 - RADIUS}) scale(1 0.75)`}
-            fill={colors.accent}
-            stroke={colors.onAccent}
-            strokeWidth={1.3}
-          />
-        )}
+        {wind && <WindMarker wind={wind} />}
       </Svg>
     </View>
   );

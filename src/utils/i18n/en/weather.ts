@@ -41,6 +41,7 @@ export const weather = {
       calm: 'Calm – use the published runway',
       variable: 'Variable wind – it may be across any runway',
       unknownWind: 'The wind isn’t known',
+      staleWind: 'This wind is too old to go by',
       noOpenRunway: 'No open runway is listed',
     },
   },
