@@ -13,6 +13,7 @@ export function useReviewQueueQuery(): UseQueryResult<ReviewItem[]> {
   return useQuery({
     queryKey: ['reviewQueue'],
     queryFn: () => readAllPages((query) => api.GET('/review-queue', { params: { query } })),
+    meta: { isPersisted: true },
   });
 }
 

@@ -16,12 +16,14 @@ export function useUploadAddress(): { host: string; path: string } {
   return { host, path: `${pathname}?` };
 }
 
+/** The status is stored on the phone. It never contains the station's key. */
 export function useStationQuery(airfieldId: string): UseQueryResult<Schemas['StationStatus']> {
   const { api } = useRuntime();
   return useQuery({
     queryKey: [QUERY_KEY, airfieldId],
     queryFn: () => readData(api.GET(STATION_PATH, { params: { path: { airfieldId } } })),
     refetchInterval: REFRESH_INTERVAL_MS,
+    meta: { isPersisted: true },
   });
 }
 
