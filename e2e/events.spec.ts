@@ -43,7 +43,7 @@ test('a posted fly-in joins the calendar after approval', async ({ openPhone }) 
   await guest.selectTab('Calendar');
   await guest.pressButton('Next month');
   await guest.getControl('radio', / 15 /).click();
-  await guest.pressButton(new RegExp(`${title} .* 10:00–16:00$`));
+  await guest.pressButton(new RegExp(`${title} 10:00–16:00`));
   const calendarFile = guest.page
     .context()
     .waitForEvent('response', (response) => response.url().endsWith('.ics'));

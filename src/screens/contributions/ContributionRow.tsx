@@ -12,7 +12,7 @@ interface ContributionRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'
   contribution: Contribution;
 }
 
-/** A rejection's reason takes the place of the kind and date. */
+/** A rejection's reason replaces the date and kind. */
 export function ContributionRow({ contribution, ...row }: ContributionRowProps): ReactNode {
   const { t } = useTranslation();
   const { proposal, reason, createdAt } = contribution;
@@ -22,7 +22,7 @@ export function ContributionRow({ contribution, ...row }: ContributionRowProps):
       title={getContributionTitle(contribution)}
       caption={
         reason ||
-        joinDetails(t(`contributions.kinds.${proposal.kind}`), formatUkDate(createdAt, 'dayMonth'))
+        joinDetails(formatUkDate(createdAt, 'dayMonth'), t(`contributions.kinds.${proposal.kind}`))
       }
       hasChevron={!row.trailing}
       {...row}

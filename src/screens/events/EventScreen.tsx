@@ -34,7 +34,6 @@ function FlyInHeadline({ flyIn }: { flyIn: FlyIn }): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const nowMs = useNowMs();
-  const zone = t('events.ukZone');
   return (
     <SummaryCard>
       <Column gap={4}>
@@ -48,12 +47,8 @@ function FlyInHeadline({ flyIn }: { flyIn: FlyIn }): ReactNode {
       </Column>
       <Divider />
       <StatRow>
-        <Stat
-          label={t('events.starts')}
-          value={formatClockTime(flyIn.startsAt, 'uk')}
-          unit={zone}
-        />
-        <Stat label={t('events.ends')} value={formatClockTime(flyIn.endsAt, 'uk')} unit={zone} />
+        <Stat label={t('events.startsInUkTime')} value={formatClockTime(flyIn.startsAt, 'uk')} />
+        <Stat label={t('events.ends')} value={formatClockTime(flyIn.endsAt, 'uk')} />
         {flyIn.distanceFromHomeNm ? (
           <Stat
             label={t('airfields.location.fromHome')}

@@ -26,7 +26,7 @@ export function FlyInRow({ flyIn }: { flyIn: FlyIn }): ReactNode {
     <ListRow
       leading={<DateTile date={startDate} />}
       title={flyIn.title}
-      caption={joinDetails(getShortName(flyIn.airfield), describeDuration(flyIn))}
+      caption={joinDetails(describeDuration(flyIn), getShortName(flyIn.airfield))}
       trailing={distanceFromHomeNm !== null && <DistanceFromHome distanceNm={distanceFromHomeNm} />}
       hasChevron={distanceFromHomeNm === null}
       onPress={() => navigation.navigate('Event', { eventId: flyIn.id })}

@@ -19,7 +19,7 @@ function findEndError(startMs: number, endMs: number): string | null {
   return isTooLong ? t('events.form.tooLong', { count: MAX_DURATION_DAYS }) : null;
 }
 
-/** Dates and times are UK local. */
+/** Dates and times are in UK time. */
 export const eventSchema = z
   .object({
     airfieldId: z.string().min(1, t('events.form.airfieldRequired')),
