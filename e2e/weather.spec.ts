@@ -1,4 +1,4 @@
-import { createAirfield, openAirfield } from './support/airfields';
+import { createAirfield, createOperatedAirfield, openAirfield } from './support/airfields';
 import { expect, test } from './support/phone';
 import { openStationScreen, uploadReading } from './support/weatherStation';
 
@@ -38,7 +38,9 @@ test('the last snapshot is shown after a restart without signal', async ({ openP
 });
 
 test('a reading from the operator’s station becomes the pilot’s wind', async ({ openPhone }) => {
-  const { operator, airfield } = await openStationScreen(openPhone);
+  const { airfield, operatorEmail } = await createOperatedAirfield();
+  const operator = await openPhone({ email: operatorEmail });
+  await openStationScreen(operator, airfield.name);
   await operator.pressButton('Connect a station');
   await uploadReading(operator, 'winddir=50&windspeedmph=11.5');
 

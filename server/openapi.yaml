@@ -3754,6 +3754,11 @@ components:
         note:
           type: string
           maxLength: 500
+        previousValues:
+          allOf:
+          - $ref: '#/components/schemas/AirfieldDetails'
+          description: The values before editing. If one has changed since, it is
+            edit_conflict.
       required:
       - id
       - note
@@ -5184,6 +5189,29 @@ components:
           - string
           - 'null'
           format: date-time
+        previousValues:
+          allOf:
+          - $ref: '#/components/schemas/NoticeValues'
+          description: The values before editing. If one has changed since, it is
+            edit_conflict.
+      required:
+      - text
+      - validFrom
+      - validUntil
+    NoticeValues:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 500
+        validFrom:
+          type: string
+          format: date-time
+        validUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
       required:
       - text
       - validFrom
@@ -5673,6 +5701,11 @@ components:
           type: boolean
         isPrivate:
           type: boolean
+        previousValues:
+          allOf:
+          - $ref: '#/components/schemas/AirfieldDetails'
+          description: The values before editing. If one has changed since, it is
+            edit_conflict.
     PhonedBookOut:
       type: object
       properties:
@@ -6204,6 +6237,23 @@ components:
       - $ref: '#/components/schemas/AircraftTypeProposal'
       - $ref: '#/components/schemas/EventProposal'
       - $ref: '#/components/schemas/OperatorClaimProposal'
+      - $ref: '#/components/schemas/PublicationProposal'
+    PublicationProposal:
+      type: object
+      description: An operator's request to add their private airfield to the public
+        guide.
+      properties:
+        kind:
+          enum:
+          - publication
+          type: string
+          x-spec-enum-id: 382b734acd28b9ac
+        airfieldId:
+          type: string
+          format: uuid
+      required:
+      - airfieldId
+      - kind
     PullResult:
       type: object
       properties:

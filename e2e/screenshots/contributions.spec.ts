@@ -1,9 +1,14 @@
 import { getDemoEmail } from '../../dev/demoAccounts';
-import { openAirfield } from '../support/airfields';
+import { createOperatedAirfield, openAirfield } from '../support/airfields';
 import { captureScreen, scrollScreen } from '../support/captureScreen';
-import { MODERATOR_EMAIL, sendForReview } from '../support/contributions';
+import {
+  MODERATOR_EMAIL,
+  openReview,
+  sendForReview,
+  submitProposal,
+} from '../support/contributions';
 import { test } from '../support/phone';
-import { createUniqueEmail } from '../support/server';
+import { callApi, createSession, createUniqueEmail } from '../support/server';
 
 test('contributing', async ({ openPhone }) => {
   const phone = await openPhone({ email: getDemoEmail('pilot'), tab: 'Account' });
@@ -72,4 +77,32 @@ test('reviewing', async ({ openPhone }) => {
   await phone.pressButton('Reject');
   await phone.pressSheetButton('Reject');
   await captureScreen(phone, 'review/rejection');
+});
+
+test('review states', async ({ openPhone }) => {
+  const { airfield, operatorSession } = await createOperatedAirfield({
+    name: 'Kielder Moor',
+    landingFeeGbp: 10,
+  });
+  const changes = { landingFeeGbp: '15' };
+  await submitProposal(
+    { kind: 'correction', airfieldId: airfield.id, changes },
+    await createSession(getDemoEmail('member')),
+  );
+  const edit = { session: operatorSession, body: { landingFeeGbp: '20' } };
+  await callApi('PATCH', `/operator/airfields/${airfield.id}`, edit);
+  const phone = await openReview(openPhone, airfield.name);
+  await captureScreen(phone, 'review/outdated');
+
+  await phone.goOffline();
+  await phone.restartApp();
+  await phone.selectTab('Account');
+  await phone.pressButton(/^Review Queue/);
+  await phone.getText(/^Offline – last updated/).waitFor();
+  await captureScreen(phone, 'review/offline');
+
+  await phone.page.route('**/review-queue?*', (route) => route.fulfill({ json: { results: [] } }));
+  await phone.pressButton('Retry');
+  await phone.getText('All clear').waitFor();
+  await captureScreen(phone, 'review/empty');
 });

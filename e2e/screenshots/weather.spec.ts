@@ -1,4 +1,4 @@
-import { createAirfield, openAirfield } from '../support/airfields';
+import { createAirfield, createOperatedAirfield, openAirfield } from '../support/airfields';
 import { captureScreen, scrollScreen } from '../support/captureScreen';
 import { type Phone, test } from '../support/phone';
 import { openStationScreen, uploadReading } from '../support/weatherStation';
@@ -55,6 +55,13 @@ test('weather states', async ({ openPhone }) => {
   await scrollScreen(phone, -5000);
   await captureScreen(phone, 'weather/calm-offline');
 
+  await interceptWeather(phone, (snapshot) => {
+    snapshot.forecast.fetchedAt = new Date(Date.now() - 300 * 60_000).toISOString();
+    snapshot.station = null;
+  });
+  await phone.getText('This wind is too old to go by').waitFor();
+  await captureScreen(phone, 'weather/stale');
+
   await interceptWeather(phone, (snapshot) =>
     Object.assign(snapshot, { forecast: null, station: null }),
   );
@@ -74,14 +81,21 @@ test('weather without runways or elevation', async ({ openPhone }) => {
 });
 
 test('weather station', async ({ openPhone }) => {
-  const { operator } = await openStationScreen(openPhone);
+  const { airfield, operatorEmail } = await createOperatedAirfield();
+  const operator = await openPhone({ email: operatorEmail });
+  await openStationScreen(operator, airfield.name);
   await operator.getText('Connect a station').waitFor();
-  await captureScreen(operator, 'station-empty');
+  await captureScreen(operator, 'weather/station-empty');
   await operator.pressButton('Connect a station');
   await operator.getText('Station ID').waitFor();
-  await captureScreen(operator, 'station-key');
+  await captureScreen(operator, 'weather/station-key');
   await uploadReading(operator, 'winddir=250&windspeedmph=12&tempf=45&dewptf=38&baromin=30.1');
   await operator.returnToForeground();
   await operator.getText('Barometer').waitFor();
-  await captureScreen(operator, 'station-reading');
+  await captureScreen(operator, 'weather/station-reading');
+  await operator.goOffline();
+  await operator.restartApp();
+  await openStationScreen(operator, airfield.name);
+  await operator.getText(/^Offline – last updated/).waitFor();
+  await captureScreen(operator, 'weather/station-offline');
 });

@@ -35,6 +35,12 @@ export async function approveContribution(moderator: Phone) {
   await moderator.getText('Approved').waitFor();
 }
 
+export async function openAirfieldEditor(operator: Phone, airfieldName: string) {
+  await operator.selectTab('Account');
+  await operator.pressButton(new RegExp(`^${airfieldName}`));
+  await operator.pressButton(/^Edit the page/);
+}
+
 /** Uploads a drawing of a grass strip. Starts on "Edit the page". */
 export async function uploadPhoto(phone: Phone) {
   const canvas = await phone.page.context().newPage();

@@ -1,14 +1,9 @@
-import { createOperatedAirfield } from './airfields';
+import { openAirfieldEditor } from './contributions';
 import type { Phone } from './phone';
 
-/** Opens the station screen of a new airfield, as its operator. */
-export async function openStationScreen(openPhone) {
-  const { airfield, operatorEmail } = await createOperatedAirfield();
-  const operator: Phone = await openPhone({ email: operatorEmail, tab: 'Account' });
-  await operator.pressButton(new RegExp(`^${airfield.name}`));
-  await operator.pressButton(/^Edit the page/);
+export async function openStationScreen(operator: Phone, airfieldName: string) {
+  await openAirfieldEditor(operator, airfieldName);
   await operator.pressButton(/^Weather station/);
-  return { operator, airfield };
 }
 
 /** Uploads `measurements`, a query string, with the settings that are on the operator's screen. */

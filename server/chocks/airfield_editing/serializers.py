@@ -6,10 +6,12 @@ from urllib.parse import urlsplit
 
 from django.core.validators import URLValidator
 from django.utils import timezone
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from chocks.airfields.models import Airfield, Runway
 from chocks.airfields.runways import DESIGNATOR_PATTERN, is_plausible_heading
+from chocks.airfields.serializers import AIRFIELD_DETAIL_FIELDS
 from chocks.core.fields import FiniteFloatField, PhoneField
 
 CHANNEL_STEP_MHZ = Decimal("0.005")
@@ -19,6 +21,7 @@ MAX_FREQUENCY_COUNT = 20
 LATITUDE_RANGE: dict[str, Any] = {"min_value": 49, "max_value": 61}
 LONGITUDE_RANGE: dict[str, Any] = {"min_value": -11, "max_value": 2}
 OPTIONAL: dict[str, Any] = {"required": False, "allow_null": True}
+PREVIOUS_VALUES_HELP = "The values before editing. If one has changed since, it is edit_conflict."
 
 
 class WebUrlField(serializers.CharField):
@@ -82,32 +85,7 @@ class AirfieldDetailsSerializer(serializers.ModelSerializer):
 
     class Meta:
         model = Airfield
-        fields = [
-            "name",
-            "icao",
-            "town",
-            "latitude",
-            "longitude",
-            "elevation_ft",
-            "runways",
-            "frequencies",
-            "overhead_join",
-            "overhead_height_ft",
-            "circuit_notes",
-            "briefing",
-            "opening_hours",
-            "landing_fee_gbp",
-            "fee_notes",
-            "fuels",
-            "facilities",
-            "is_ppr_required",
-            "ppr_notes",
-            "ppr_form_url_template",
-            "phone",
-            "email",
-            "website_url",
-            "webcam_url",
-        ]
+        fields = AIRFIELD_DETAIL_FIELDS
         extra_kwargs = {
             "name": {"required": False},
             "elevation_ft": {"min_value": -50, "max_value": 4500},
@@ -135,11 +113,26 @@ class AirfieldDetailsSerializer(serializers.ModelSerializer):
         return attrs
 
 
+@extend_schema_field(AirfieldDetailsSerializer)
+class PreviousValuesField(serializers.DictField):
+    """Is only compared, never validated or stored: an imported value can break the input rules."""
+
+    def __init__(self) -> None:
+        super().__init__(required=False, help_text=PREVIOUS_VALUES_HELP)
+
+
 class OperatorEditSerializer(AirfieldDetailsSerializer):
     """The details, and the settings that only an operator changes."""
 
+    previous_values = PreviousValuesField()
+
     class Meta(AirfieldDetailsSerializer.Meta):
-        fields = [*AirfieldDetailsSerializer.Meta.fields, "auto_accepts_ppr", "is_private"]
+        fields = [
+            *AirfieldDetailsSerializer.Meta.fields,
+            "auto_accepts_ppr",
+            "is_private",
+            "previous_values",
+        ]
 
 
 class NewAirfieldSerializer(AirfieldDetailsSerializer):
@@ -154,10 +147,14 @@ class NewAirfieldSerializer(AirfieldDetailsSerializer):
         fields = [*AirfieldDetailsSerializer.Meta.fields, "is_private"]
 
 
-class NoticeInputSerializer(serializers.Serializer):
+class NoticeValuesSerializer(serializers.Serializer):
     text = serializers.CharField(max_length=500)
     valid_from = serializers.DateTimeField()
     valid_until = serializers.DateTimeField(allow_null=True)
+
+
+class NoticeInputSerializer(NoticeValuesSerializer):
+    previous_values = NoticeValuesSerializer(required=False, help_text=PREVIOUS_VALUES_HELP)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         valid_until = attrs["valid_until"]

@@ -1,17 +1,13 @@
 from typing import Any
-from uuid import UUID
 
 from django.db import transaction
-from django.http import Http404
-from django.utils import timezone
 
-from chocks.airfields.models import Airfield, Notice, Source
+from chocks.airfield_editing.conflicts import EditConflictError, has_conflict
+from chocks.airfields.models import Airfield, Source
 from chocks.airfields.services import create_airfield, edit_airfield
-from chocks.airfields.versions import lock_guide, publish_airfield
+from chocks.airfields.versions import lock_guide
 from chocks.core.errors import ApiError
 from chocks.core.uk_time import get_uk_today
-
-MAX_NOTICE_COUNT = 20
 
 
 class IcaoInUseError(ApiError):
@@ -20,9 +16,10 @@ class IcaoInUseError(ApiError):
     default_detail = "icao belongs to another public airfield."
 
 
-class TooManyNoticesError(ApiError):
-    default_code = "too_many_notices"
-    default_detail = f"The airfield already has {MAX_NOTICE_COUNT} unexpired notices."
+class ReviewRequiredError(ApiError):
+    status_code = 409
+    default_code = "review_required"
+    default_detail = "An airfield that has never been public requires a publication contribution."
 
 
 def check_icao_is_unused(icao: str | None, *, current_icao: str | None = None) -> None:
@@ -34,9 +31,19 @@ def check_icao_is_unused(icao: str | None, *, current_icao: str | None = None) -
 
 
 @transaction.atomic
-def apply_operator_edit(airfield: Airfield, changes: dict[str, Any]) -> None:
+def apply_operator_edit(
+    airfield: Airfield, changes: dict[str, Any], previous_values: dict[str, Any]
+) -> None:
     """Saving the frequencies also records that the operator confirmed them today."""
-    check_icao_is_unused(changes.get("icao"), current_icao=airfield.icao)
+    lock_guide()
+    airfield.refresh_from_db()
+    if has_conflict(airfield, changes, previous_values):
+        raise EditConflictError
+    icao = changes.get("icao", airfield.icao)
+    becomes_public = airfield.is_private and changes.get("is_private") is False
+    if becomes_public and not airfield.has_been_public:
+        raise ReviewRequiredError
+    check_icao_is_unused(icao, current_icao=None if becomes_public else airfield.icao)
     for frequency in changes.get("frequencies", []):
         frequency["confirmed_on"] = get_uk_today()
     edit_airfield(airfield, changes, source=Source.Name.OPERATOR)
@@ -59,20 +66,6 @@ def add_airfield(details: dict[str, Any]) -> Airfield:
 
 
 @transaction.atomic
-def save_notice(airfield: Airfield, notice_id: UUID, values: dict[str, Any]) -> None:
-    """Create or replace a notice, and delete the airfield's expired ones."""
-    lock_guide()
-    if Notice.objects.filter(id=notice_id).exclude(airfield=airfield).exists():
-        raise Http404
-    airfield.notices.filter(valid_until__lte=timezone.now()).delete()
-    if airfield.notices.exclude(id=notice_id).count() >= MAX_NOTICE_COUNT:
-        raise TooManyNoticesError
-    airfield.notices.update_or_create(id=notice_id, defaults=values)
-    publish_airfield(airfield)
-
-
-@transaction.atomic
-def delete_notice(airfield: Airfield, notice_id: UUID) -> None:
-    lock_guide()
-    airfield.notices.filter(id=notice_id).delete()
-    publish_airfield(airfield)
+def make_airfield_public(airfield: Airfield) -> None:
+    check_icao_is_unused(airfield.icao)
+    edit_airfield(airfield, {"is_private": False}, source=Source.Name.MODERATOR)

@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from chocks.accounts.authentication import get_request_user
-from chocks.airfield_editing import services
+from chocks.airfield_editing.notices import delete_notice, save_notice
 from chocks.airfield_editing.photos import convert_photo, replace_photo
 from chocks.airfield_editing.serializers import (
     AirfieldPhotoSerializer,
@@ -17,6 +17,7 @@ from chocks.airfield_editing.serializers import (
     OperatorEditSerializer,
     PhotoUploadSerializer,
 )
+from chocks.airfield_editing.services import apply_operator_edit
 from chocks.airfields.selectors import get_operated_airfield, get_visible_airfield
 from chocks.core.throttles import ClientThrottle
 from chocks.core.validation import validate_data
@@ -31,7 +32,9 @@ class OperatorAirfieldView(APIView):
     @extend_schema(request=OperatorEditSerializer, responses={204: None})
     def patch(self, request: Request, airfield_id: UUID) -> Response:
         airfield = get_operated_airfield(get_request_user(request), airfield_id)
-        services.apply_operator_edit(airfield, validate_data(OperatorEditSerializer, request.data))
+        changes = validate_data(OperatorEditSerializer, request.data)
+        previous_values = changes.pop("previous_values", {})
+        apply_operator_edit(airfield, changes, previous_values)
         return Response(status=204)
 
 
@@ -39,14 +42,13 @@ class OperatorNoticeView(APIView):
     @extend_schema(request=NoticeInputSerializer, responses={204: None})
     def put(self, request: Request, airfield_id: UUID, notice_id: UUID) -> Response:
         airfield = get_operated_airfield(get_request_user(request), airfield_id)
-        values = validate_data(NoticeInputSerializer, request.data)
-        services.save_notice(airfield, notice_id, values)
+        save_notice(airfield, notice_id, **validate_data(NoticeInputSerializer, request.data))
         return Response(status=204)
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request, airfield_id: UUID, notice_id: UUID) -> Response:
         airfield = get_operated_airfield(get_request_user(request), airfield_id)
-        services.delete_notice(airfield, notice_id)
+        delete_notice(airfield, notice_id)
         return Response(status=204)
 
 

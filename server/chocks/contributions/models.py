@@ -16,6 +16,7 @@ class Contribution(models.Model):
         AIRCRAFT_TYPE = "aircraftType"
         EVENT = "event"
         OPERATOR_CLAIM = "operatorClaim"
+        PUBLICATION = "publication"
 
     class Status(models.TextChoices):
         PENDING = "pending"
@@ -33,7 +34,7 @@ class Contribution(models.Model):
         Airfield, null=True, on_delete=models.CASCADE, related_name="contributions"
     )
     airfield_name = models.CharField(max_length=100, blank=True, help_text="At submission.")
-    # The values that the fields of a correction had at submission.
+    # The values at submission of the fields that a correction changes, or that a publication shows.
     previous_values = models.JSONField(default=dict)
 
     status = models.CharField(max_length=10, choices=Status, default=Status.PENDING, db_index=True)

@@ -50,12 +50,20 @@ class OperatorClaimProposalSerializer(serializers.Serializer):
     role = serializers.CharField(max_length=100)
 
 
+class PublicationProposalSerializer(serializers.Serializer):
+    """An operator's request to add their private airfield to the public guide."""
+
+    kind = serializers.ChoiceField([Kind.PUBLICATION.value])
+    airfield_id = serializers.UUIDField()
+
+
 PROPOSAL_SERIALIZERS: dict[str, type[serializers.Serializer]] = {
     Kind.CORRECTION: CorrectionProposalSerializer,
     Kind.AIRFIELD: AirfieldProposalSerializer,
     Kind.AIRCRAFT_TYPE: AircraftTypeProposalSerializer,
     Kind.EVENT: EventProposalSerializer,
     Kind.OPERATOR_CLAIM: OperatorClaimProposalSerializer,
+    Kind.PUBLICATION: PublicationProposalSerializer,
 }
 
 

@@ -3,16 +3,17 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from chocks.airfield_editing.serializers import AirfieldDetailsSerializer
+from chocks.airfield_editing.conflicts import read_details
+from chocks.airfield_editing.serializers import AirfieldDetailsSerializer, PreviousValuesField
 from chocks.contributions.models import AircraftType, Contribution
 from chocks.contributions.proposals import ProposalField
-from chocks.contributions.services import read_corrected_values
 
 
 class ContributionInputSerializer(serializers.Serializer):
     id = serializers.UUIDField(help_text="A repeated ID returns the existing contribution.")
     proposal = ProposalField()
     note = serializers.CharField(max_length=500, allow_blank=True)
+    previous_values = PreviousValuesField()
 
 
 class ContributionSerializer(serializers.ModelSerializer):
@@ -47,7 +48,7 @@ class ReviewItemSerializer(ContributionSerializer):
         airfield = contribution.airfield
         if airfield is None or airfield.is_private:
             return contribution.previous_values
-        return read_corrected_values(airfield, contribution.proposal)
+        return read_details(airfield, contribution.previous_values)
 
 
 class ContributionRejectionSerializer(serializers.Serializer):

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
@@ -7,16 +8,16 @@ from django.shortcuts import get_object_or_404
 from rest_framework.exceptions import ValidationError
 
 from chocks.accounts.models import User
-from chocks.airfield_editing.serializers import AirfieldDetailsSerializer
-from chocks.airfield_editing.services import add_airfield, apply_correction
+from chocks.airfield_editing.conflicts import EditConflictError, has_conflict, read_details
+from chocks.airfield_editing.services import add_airfield, apply_correction, make_airfield_public
 from chocks.airfields.models import Airfield
+from chocks.airfields.serializers import AIRFIELD_DETAIL_FIELDS
 from chocks.airfields.services import appoint_operator
+from chocks.airfields.versions import lock_guide
 from chocks.contributions.models import AircraftType, Contribution
 from chocks.contributions.proposals import validate_proposal
 from chocks.core.errors import ApiError
 from chocks.events.services import publish_event
-
-DETAIL_FIELDS = AirfieldDetailsSerializer().fields
 
 
 class AlreadyReviewedError(ApiError):
@@ -36,34 +37,45 @@ class ProposalOutdatedError(ApiError):
 
 
 def get_target_airfield(proposal: dict[str, Any]) -> Airfield:
-    """A private airfield takes no contributions, which would disclose it to moderators."""
+    """A private airfield is refused, since the contribution would disclose it to moderators."""
     airfield = Airfield.objects.filter_public().filter(id=proposal["airfield_id"]).first()
     if airfield is None:
         raise AirfieldNotPublicError
     return airfield
 
 
-def read_corrected_values(airfield: Airfield, proposal: dict[str, Any]) -> dict[str, Any]:
-    """Return the serialised current value of each field that `proposal` changes."""
-    values = {name: getattr(airfield, name) for name in proposal.get("changes", {})}
+def list_unpublished_airfields(operator: User) -> QuerySet[Airfield]:
+    return Airfield.objects.filter_operated_by(operator).filter(has_been_public=False)
+
+
+def build_airfield_values(airfield: Airfield, field_names: Iterable[str]) -> dict[str, Any]:
+    """Return the fields of a Contribution that record `airfield` at submission."""
     return {
-        name: None if value is None else DETAIL_FIELDS[name].to_representation(value)
-        for name, value in values.items()
+        "airfield": airfield,
+        "airfield_name": airfield.name,
+        "previous_values": read_details(airfield, field_names),
     }
 
 
 def submit_contribution(
-    *, contributor: User, id: UUID, proposal: dict[str, Any], note: str
+    *,
+    contributor: User,
+    id: UUID,
+    proposal: dict[str, Any],
+    note: str,
+    previous_values: dict[str, Any] | None = None,
 ) -> Contribution:
     """Idempotent. A stored proposal never changes, so a moderator approves what they read."""
     values = {"contributor": contributor, "proposal": proposal, "note": note}
-    if "airfield_id" in proposal:
-        airfield = get_target_airfield(proposal)
-        values |= {
-            "airfield": airfield,
-            "airfield_name": airfield.name,
-            "previous_values": read_corrected_values(airfield, proposal),
-        }
+    if proposal["kind"] == Contribution.Kind.PUBLICATION:
+        airfields = list_unpublished_airfields(contributor)
+        airfield = get_object_or_404(airfields, id=proposal["airfield_id"])
+        values |= build_airfield_values(airfield, AIRFIELD_DETAIL_FIELDS)
+    elif "airfield_id" in proposal:
+        airfield, changes = get_target_airfield(proposal), proposal.get("changes", {})
+        values |= build_airfield_values(airfield, changes)
+        if previous_values and has_conflict(airfield, changes, previous_values):
+            raise EditConflictError
     Contribution.objects.get_or_create(id=id, defaults=values)
     return get_object_or_404(contributor.contributions, id=id)
 
@@ -82,11 +94,31 @@ def withdraw_contribution(*, contributor: User, contribution_id: UUID) -> None:
     lock_pending_contribution(contributor.contributions.all(), contribution_id).delete()
 
 
+def approve_correction(contribution: Contribution, proposal: dict[str, Any]) -> None:
+    lock_guide()
+    airfield = get_target_airfield(proposal)
+    if has_conflict(airfield, proposal["changes"], contribution.previous_values):
+        raise ProposalOutdatedError("A corrected field has changed since submission.")
+    apply_correction(airfield, proposal["changes"])
+
+
+def approve_publication(contribution: Contribution, proposal: dict[str, Any]) -> None:
+    lock_guide()
+    airfields = list_unpublished_airfields(contribution.contributor)
+    airfield = airfields.filter(id=proposal["airfield_id"]).first()
+    if (
+        airfield is None
+        or read_details(airfield, AIRFIELD_DETAIL_FIELDS) != contribution.previous_values
+    ):
+        raise ProposalOutdatedError("The airfield has changed since submission.")
+    make_airfield_public(airfield)
+
+
 def apply_proposal(contribution: Contribution, proposal: dict[str, Any]) -> None:
     contributor = contribution.contributor
     match proposal.pop("kind"):
         case Contribution.Kind.CORRECTION:
-            apply_correction(get_target_airfield(proposal), proposal["changes"])
+            approve_correction(contribution, proposal)
         case Contribution.Kind.AIRFIELD:
             airfield = contribution.airfield = add_airfield(proposal["details"])
             if airfield.is_private:
@@ -98,6 +130,8 @@ def apply_proposal(contribution: Contribution, proposal: dict[str, Any]) -> None
             publish_event(event_id=contribution.id, posted_by=contributor, values=proposal)
         case Contribution.Kind.OPERATOR_CLAIM:
             appoint_operator(get_target_airfield(proposal), contributor)
+        case Contribution.Kind.PUBLICATION:
+            approve_publication(contribution, proposal)
 
 
 @transaction.atomic

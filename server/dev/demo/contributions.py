@@ -1,4 +1,4 @@
-"""A queue with each kind of contribution, and a history for the demo pilot. All are samples."""
+"""A queue of contributions, and a history for the demo pilot. All are samples."""
 
 from datetime import timedelta
 from typing import Any
@@ -70,9 +70,7 @@ def create_history() -> None:
 def create_queue() -> None:
     changes = {"landing_fee_gbp": "18.00", "fee_notes": "Singles. Microlights £10"}
     proposal = build_proposal("correction", "EGHO", changes=changes)
-    outdated = submit_sample("fee", "pilot", 4, proposal, "From the price list in the tower.")
-    outdated.previous_values["landing_fee_gbp"] = "12.00"
-    outdated.save()
+    submit_sample("fee", "pilot", 4, proposal, "From the price list in the tower.")
 
     proposal = {"kind": "airfield", "details": NEW_AIRFIELD}
     submit_sample("airfield", "member", 3, proposal, "The owner is happy to have visitors.")

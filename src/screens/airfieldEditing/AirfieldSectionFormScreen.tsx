@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DetailsConflictSheet } from './conflictSheets';
 import { SECTIONS } from './sections';
 import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -16,12 +17,17 @@ import {
   SECTION_SCHEMAS,
   type SectionName,
 } from '../../utils/airfieldEditing/airfieldForm';
-import { type AirfieldDetails, pickChanges } from '../../utils/airfieldEditing/details';
+import {
+  type AirfieldDetails,
+  pickChanges,
+  pickPreviousValues,
+} from '../../utils/airfieldEditing/details';
 import type { Airfield } from '../../utils/airfields/types';
+import { hasErrorCode } from '../../utils/api/errors';
 import type { ContributionDraft } from '../../utils/contributions/types';
 import { UnavailableAirfieldScreen } from '../airfields/UnavailableAirfieldScreen';
 import { ContributionForm } from '../contributions/ContributionForm';
-import { NoteField, noteSchema } from '../contributions/NoteField';
+import { NoteField, noteSchema } from '../contributions/noteFields';
 import type { ScreenProps } from '../navigation/types';
 
 interface SectionFormProps {
@@ -39,16 +45,24 @@ function OperatorEditForm({ original, section, children }: SectionFormProps): Re
     defaultValues: createFormValues(original),
   });
   const leaveForm = useDiscardGuard(form.formState.isDirty);
+  const { previousValues: sentPreviousValues, ...sentChanges } = editAirfield.variables ?? {};
+
+  function sendEdit(changes: AirfieldDetails, previousValues: AirfieldDetails): void {
+    editAirfield.mutate(
+      { ...changes, previousValues },
+      {
+        onSuccess: () => {
+          showToast(t('airfieldEditing.saved'));
+          leaveForm();
+        },
+      },
+    );
+  }
 
   const publishChanges = form.handleSubmit((details) => {
     // Unchanged frequencies are sent too, which confirms them.
-    const changes = { ...pickChanges(original, details), frequencies: details.frequencies };
-    editAirfield.mutate(changes, {
-      onSuccess: () => {
-        showToast(t('airfieldEditing.saved'));
-        leaveForm();
-      },
-    });
+    const changes = section === 'radio' ? details : pickChanges(original, details);
+    sendEdit(changes, pickPreviousValues(original, changes));
   });
 
   return (
@@ -65,6 +79,15 @@ function OperatorEditForm({ original, section, children }: SectionFormProps): Re
       <FormProvider {...form}>{children}</FormProvider>
       {section === 'radio' && (
         <Banner icon="information-outline" message={t('airfieldEditing.radio.confirmHint')} />
+      )}
+      {hasErrorCode(editAirfield.error, 'edit_conflict') && sentPreviousValues && (
+        <DetailsConflictSheet
+          airfieldId={original.id}
+          changes={sentChanges}
+          previousValues={sentPreviousValues}
+          onReplace={(currentValues) => sendEdit(sentChanges, currentValues)}
+          onClose={editAirfield.reset}
+        />
       )}
     </FormScreen>
   );
@@ -86,7 +109,11 @@ function CorrectionForm({ original, section, children }: SectionFormProps): Reac
       showToast(t('contributions.correction.unchanged'), { isError: true });
       return null;
     }
-    return { note, proposal: { kind: 'correction', airfieldId: original.id, changes } };
+    return {
+      note,
+      proposal: { kind: 'correction', airfieldId: original.id, changes },
+      previousValues: pickPreviousValues(original, changes),
+    };
   }
 
   return (

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { NoticeConflictSheet } from './conflictSheets';
 import { NoticeValiditySection } from './NoticeValiditySection';
 import { ListCard } from '../../components/Card';
 import { DestructiveButton } from '../../components/destructiveActions';
@@ -12,11 +13,13 @@ import { TextField } from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { showToast } from '../../components/toast';
 import {
+  type NoticeEdit,
   useDeleteNoticeMutation,
   useSaveNoticeMutation,
 } from '../../state/airfieldEditing/airfieldEdits';
 import { useToday } from '../../state/clock';
 import { createNoticeValues, noticeSchema } from '../../utils/airfieldEditing/noticeForm';
+import { hasErrorCode } from '../../utils/api/errors';
 import type { ScreenProps } from '../navigation/types';
 
 export function NoticeFormScreen({ route }: ScreenProps<'NoticeForm'>): ReactNode {
@@ -31,13 +34,19 @@ export function NoticeFormScreen({ route }: ScreenProps<'NoticeForm'>): ReactNod
   });
   const leaveForm = useDiscardGuard(form.formState.isDirty);
 
-  function closeForm(): void {
-    showToast(t('airfieldEditing.notices.published'));
-    leaveForm();
+  const refusedEdit = hasErrorCode(saveNotice.error, 'edit_conflict') ? saveNotice.variables : null;
+
+  function sendEdit(edit: NoticeEdit): void {
+    saveNotice.mutate(edit, {
+      onSuccess: () => {
+        showToast(t('airfieldEditing.notices.published'));
+        leaveForm();
+      },
+    });
   }
 
   const publishNotice = form.handleSubmit((values) =>
-    saveNotice.mutate({ id, ...values }, { onSuccess: closeForm }),
+    sendEdit({ id, ...values, previousValues: notice }),
   );
 
   return (
@@ -73,6 +82,14 @@ export function NoticeFormScreen({ route }: ScreenProps<'NoticeForm'>): ReactNod
           isBusy={deleteNotice.isPending}
           sendRequest={() => deleteNotice.mutateAsync(id)}
           onDone={leaveForm}
+        />
+      )}
+      {refusedEdit?.previousValues && (
+        <NoticeConflictSheet
+          airfieldId={airfieldId}
+          previousValues={refusedEdit.previousValues}
+          onReplace={(previousValues) => sendEdit({ ...refusedEdit, previousValues })}
+          onClose={saveNotice.reset}
         />
       )}
     </FormScreen>

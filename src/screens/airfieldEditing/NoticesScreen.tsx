@@ -1,37 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoticeRow } from './NoticeRow';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
 import { StaleDataBanner } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useAirfield, useGuideSyncQuery } from '../../state/airfields/guide';
 import { useNowMs } from '../../state/clock';
-import {
-  describeValidity,
-  hasNoticeStarted,
-  listUnexpiredNotices,
-} from '../../utils/airfields/notices';
-import type { Notice } from '../../utils/airfields/types';
+import { listUnexpiredNotices } from '../../utils/airfields/notices';
 import type { ScreenProps } from '../navigation/types';
-
-function NoticeRow({ notice, onPress }: { notice: Notice; onPress(): void }): ReactNode {
-  const { t } = useTranslation();
-  const nowMs = useNowMs();
-  const isInForce = hasNoticeStarted(notice, nowMs);
-  const status = t(`airfieldEditing.notices.${isInForce ? 'inForce' : 'scheduled'}`);
-  return (
-    <ListRow
-      icon={isInForce ? 'alert-outline' : 'calendar-clock-outline'}
-      tone={isInForce ? 'warning' : 'neutral'}
-      title={notice.text}
-      caption={`${status} ${describeValidity(notice, nowMs)}`}
-      onPress={onPress}
-    />
-  );
-}
 
 export function NoticesScreen({ navigation, route }: ScreenProps<'Notices'>): ReactNode {
   const { t } = useTranslation();

@@ -39,16 +39,19 @@ export function ContributeSection(): ReactNode {
         <ListRow
           icon={KIND_ICONS.event}
           title={t('contributions.actions.event')}
+          caption={t('contributions.eventCaption')}
           onPress={() => navigation.navigate('EventForm')}
         />
         <ListRow
           icon={KIND_ICONS.aircraftType}
           title={t('contributions.actions.aircraftType')}
+          caption={t('contributions.aircraftType.caption')}
           onPress={() => navigation.navigate('AircraftTypeForm')}
         />
         <ListRow
           icon={KIND_ICONS.operatorClaim}
           title={t('contributions.claim.menuLabel')}
+          caption={t('contributions.claim.caption')}
           onPress={() => navigation.navigate('OperatorClaimForm')}
         />
       </ListCard>

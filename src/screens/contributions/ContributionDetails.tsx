@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChangeCard } from './ChangeCard';
+import { ChangeCards } from './ChangeCards';
 import { EventView, FactsCard, NewAirfieldView } from './proposalViews';
 import { StatusBadge } from './StatusBadge';
 import { Divider, ListCard, SummaryCard } from '../../components/Card';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useAirfield } from '../../state/airfields/guide';
-import { getContributionTitle, listDetailNames } from '../../utils/contributions/labels';
+import { getContributionTitle } from '../../utils/contributions/labels';
+import { getPublicationDetails } from '../../utils/contributions/proposals';
 import type { Contribution, ReviewItem } from '../../utils/contributions/types';
 import { joinDetails } from '../../utils/format/text';
 import { formatUkDate } from '../../utils/time/dayLabels';
@@ -31,9 +32,10 @@ function Headline({ contribution }: ContributionProps): ReactNode {
           {!contributor && <StatusBadge status={status} />}
         </Row>
         <Text variant="subtitle">{getContributionTitle(contribution)}</Text>
+        {contributor?.name ? <Text variant="bodyMedium">{contributor.name}</Text> : null}
         {contributor && (
           <Text selectable variant="caption">
-            {joinDetails(contributor.name, contributor.email)}
+            {contributor.email}
           </Text>
         )}
       </Column>
@@ -48,17 +50,18 @@ function ProposalView({ contribution }: ContributionProps): ReactNode {
   const { proposal, previousValues, currentValues } = contribution;
   switch (proposal.kind) {
     case 'correction':
-      return listDetailNames(proposal.changes).map((name) => (
-        <ChangeCard
-          key={name}
-          name={name}
-          previousValues={previousValues}
-          currentValues={currentValues}
-          changes={proposal.changes}
+      return (
+        <ChangeCards
+          oldLabel={t(currentValues ? 'contributions.detail.now' : 'contributions.detail.before')}
+          oldValues={currentValues ?? previousValues}
+          newLabel={t('contributions.detail.suggested')}
+          newValues={proposal.changes}
         />
-      ));
+      );
     case 'airfield':
-      return <NewAirfieldView {...proposal} />;
+      return <NewAirfieldView details={proposal.details} />;
+    case 'publication':
+      return <NewAirfieldView details={getPublicationDetails(contribution)} />;
     case 'event':
       return <EventView {...proposal} />;
     case 'aircraftType': {

@@ -10,7 +10,9 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useIsSignedIn } from '../../state/account/profile';
 import { useSubmitContributionMutation } from '../../state/contributions/contributions';
+import { hasErrorCode } from '../../utils/api/errors';
 import type { ContributionDraft } from '../../utils/contributions/types';
+import { DetailsConflictSheet } from '../airfieldEditing/conflictSheets';
 
 export function ContributorSignInPrompt(): ReactNode {
   const { t } = useTranslation();
@@ -42,16 +44,22 @@ export function ContributionForm<Values extends FieldValues, Output>({
   const isSignedIn = useIsSignedIn();
   const submission = useSubmitContributionMutation();
   const leaveForm = useDiscardGuard(form.formState.isDirty);
+  const refusedDraft = hasErrorCode(submission.error, 'edit_conflict')
+    ? submission.variables
+    : null;
 
-  const sendForReview = form.handleSubmit((values) => {
-    const draft = createDraft(values);
-    if (!draft) return;
+  function sendDraft(draft: ContributionDraft): void {
     submission.mutate(draft, {
       onSuccess: () => {
         showToast(t('contributions.sent'));
         leaveForm();
       },
     });
+  }
+
+  const sendForReview = form.handleSubmit((values) => {
+    const draft = createDraft(values);
+    if (draft) sendDraft(draft);
   });
 
   if (!isSignedIn) {
@@ -76,6 +84,15 @@ export function ContributionForm<Values extends FieldValues, Output>({
       <Text variant="caption" align="center">
         {t('contributions.reviewHint')}
       </Text>
+      {refusedDraft?.proposal.kind === 'correction' && refusedDraft.previousValues && (
+        <DetailsConflictSheet
+          airfieldId={refusedDraft.proposal.airfieldId}
+          changes={refusedDraft.proposal.changes}
+          previousValues={refusedDraft.previousValues}
+          onReplace={(previousValues) => sendDraft({ ...refusedDraft, previousValues })}
+          onClose={submission.reset}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ContributionForm } from './ContributionForm';
 import { NearDuplicates } from './NearDuplicates';
-import { NoteField, noteSchema } from './NoteField';
+import { NoteField, noteSchema } from './noteFields';
 import { ListCard } from '../../components/Card';
 import { SwitchField } from '../../components/forms/choiceFields';
 import {

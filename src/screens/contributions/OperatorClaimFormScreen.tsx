@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ContributionForm } from './ContributionForm';
-import { NoteField } from './NoteField';
+import { EvidenceField, evidenceSchema } from './noteFields';
 import { ListCard, SummaryCard } from '../../components/Card';
 import { TextField } from '../../components/forms/TextField';
 import { Text } from '../../components/Text';
@@ -13,12 +13,9 @@ import { i18n } from '../../utils/i18n';
 import { AirfieldField } from '../airfields/AirfieldField';
 import type { ScreenProps } from '../navigation/types';
 
-const requiredTextSchema = z.string().trim().min(1, i18n.t('common.validation.required'));
-
-const formSchema = z.object({
-  airfieldId: requiredTextSchema,
-  role: requiredTextSchema,
-  note: requiredTextSchema,
+const formSchema = evidenceSchema.extend({
+  airfieldId: z.string().min(1, i18n.t('contributions.claim.airfieldRequired')),
+  role: z.string().trim().min(1, i18n.t('contributions.claim.roleRequired')),
 });
 
 export function OperatorClaimFormScreen({ route }: ScreenProps<'OperatorClaimForm'>): ReactNode {
@@ -54,10 +51,7 @@ export function OperatorClaimFormScreen({ route }: ScreenProps<'OperatorClaimFor
           maxLength={100}
         />
       </ListCard>
-      <NoteField
-        label={t('contributions.claim.evidence')}
-        placeholder={t('contributions.claim.evidencePlaceholder')}
-      />
+      <EvidenceField />
     </ContributionForm>
   );
 }

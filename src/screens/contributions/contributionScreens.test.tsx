@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addContributionRoutes } from '../../../test/contributions';
+import { serialisePersistedQueries } from '../../../test/persistedQueries';
 import { fillField, pressButton, renderApp } from '../../../test/renderApp';
 import { startServer } from '../../../test/server/startServer';
 
@@ -19,7 +20,7 @@ async function openFeesCorrection() {
   await pressButton(/^Fees and hours/);
 }
 
-test('a correction sends only the changed field', async () => {
+test('a correction sends the old and new values of only the changed field', async () => {
   const { bodies } = await openMyContributions();
   await openFeesCorrection();
 
@@ -27,6 +28,7 @@ test('a correction sends only the changed field', async () => {
   await pressButton('Send for review');
 
   await screen.findByText('Thank you. Sent for review.');
+  expect(bodies[0].previousValues).toEqual({ landingFeeGbp: null });
   expect(bodies[0].proposal.changes).toEqual({ landingFeeGbp: '12.50' });
 });
 
@@ -66,6 +68,23 @@ test('a new airfield needs a position, a name and a runway number', async () => 
     'Enter the airfield’s name',
     'Enter 01 to 36',
   ]);
+});
+
+test('the phone stores a moderator’s Review Queue', async () => {
+  const server = startServer();
+  server.addRoute('get', '/account', ({ accessToken }) => ({
+    ...server.accounts.getProfile(accessToken),
+    isModerator: true,
+  }));
+  server.addRoute('get', '/review-queue', () => ({
+    count: 1,
+    results: [{ note: 'From the tower' }],
+  }));
+  const { runtime } = await renderApp({ server, isSignedIn: true, tab: 'Account' });
+
+  await screen.findByText('1 waiting');
+
+  expect(serialisePersistedQueries(runtime)).toContain('From the tower');
 });
 
 test('a suggested type fills in its class', async () => {

@@ -7,4 +7,5 @@ export const KIND_ICONS: Record<ContributionKind, IconName> = {
   aircraftType: 'airplane-plus',
   event: 'flag-outline',
   operatorClaim: 'shield-account-outline',
+  publication: 'lock-open-variant-outline',
 };

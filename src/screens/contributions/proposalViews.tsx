@@ -11,7 +11,9 @@ import { createWaypointMarker } from '../../components/map/markers';
 import { useBoundsAround } from '../../components/map/useBoundsAround';
 import { Text } from '../../components/Text';
 import type { Schemas } from '../../utils/api/types';
-import { describeDetail, formatEntry, listDetailNames } from '../../utils/contributions/labels';
+import { describeDetail, listDetailNames } from '../../utils/contributions/labels';
+import type { NewAirfield } from '../../utils/contributions/types';
+import { joinDetails, UNKNOWN_VALUE } from '../../utils/format/text';
 import { formatClockTime } from '../../utils/time/clockTimes';
 import { formatUkDate } from '../../utils/time/dayLabels';
 
@@ -28,8 +30,8 @@ export function FactsCard({ facts }: { facts: Fact[] }): ReactNode {
   if (knownFacts.length === 0) return null;
   return (
     <ListCard>
-      {knownFacts.map(({ label, value }) => (
-        <Column key={label} style={styles.fact}>
+      {knownFacts.map(({ label, value }, index) => (
+        <Column key={index} style={styles.fact}>
           <Text variant="caption">{label}</Text>
           <Text selectable variant="bodyMedium">
             {value}
@@ -40,22 +42,27 @@ export function FactsCard({ facts }: { facts: Fact[] }): ReactNode {
   );
 }
 
-export function NewAirfieldView({ details }: Schemas['AirfieldProposal']): ReactNode {
+export function NewAirfieldView({ details }: { details: NewAirfield }): ReactNode {
   const { t } = useTranslation();
   const bounds = useBoundsAround(details, MAP_RADIUS_NM);
   const facts = listDetailNames(details)
-    .filter((name) => name !== 'name')
+    .filter((name) => name !== 'name' && name !== 'runways')
     .map((name) => ({
       label: t(`airfieldEditing.fields.${name}`),
-      value: describeDetail(name, details).map(formatEntry).join('\n'),
+      value: describeDetail(name, details)
+        .map(({ text }) => text)
+        .join(', '),
     }));
+  const runwayFacts = describeDetail('runways', details).map(({ text, attributes }) => ({
+    label: text,
+    value: joinDetails(...attributes) || UNKNOWN_VALUE,
+  }));
   const visibility = {
     label: t('contributions.airfield.visibility'),
     value: t(`contributions.airfield.${details.isPrivate ? 'contributorOnly' : 'everyone'}`),
   };
   return (
     <>
-      <FactsCard facts={[visibility, ...facts]} />
       <Card style={styles.map}>
         <MapView
           isSatellite
@@ -64,21 +71,22 @@ export function NewAirfieldView({ details }: Schemas['AirfieldProposal']): React
           markers={[createWaypointMarker('position', details, details.name)]}
         />
       </Card>
+      <FactsCard facts={[visibility, ...facts]} />
+      <FactsCard facts={runwayFacts} />
     </>
   );
 }
 
+function describeInstant(instant: string): string {
+  return `${formatUkDate(instant, 'full')}, ${formatClockTime(instant, 'uk')}`;
+}
+
 export function EventView({ startsAt, endsAt, description }: Schemas['EventProposal']): ReactNode {
   const { t } = useTranslation();
-  const describeInstant = (instant: string): string =>
-    t('airfields.notices.dateAndTime', {
-      date: `${formatUkDate(instant, 'full')},`,
-      time: formatClockTime(instant, 'uk'),
-    });
   return (
     <FactsCard
       facts={[
-        { label: t('events.starts'), value: describeInstant(startsAt) },
+        { label: t('events.startsInUkTime'), value: describeInstant(startsAt) },
         { label: t('events.ends'), value: describeInstant(endsAt) },
         { label: t('events.form.description'), value: description },
       ]}

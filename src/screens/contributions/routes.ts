@@ -3,6 +3,7 @@ import { ContributionScreen } from './ContributionScreen';
 import { MyContributionsScreen } from './MyContributionsScreen';
 import { NewAirfieldFormScreen } from './NewAirfieldFormScreen';
 import { OperatorClaimFormScreen } from './OperatorClaimFormScreen';
+import { PublicationFormScreen } from './PublicationFormScreen';
 import { ReviewQueueScreen } from './review/ReviewQueueScreen';
 import { ReviewScreen } from './review/ReviewScreen';
 import type { AircraftType } from '../../utils/contributions/types';
@@ -14,6 +15,7 @@ export type ContributionsParamList = {
   NewAirfieldForm: { name?: string } | undefined;
   AircraftTypeForm: AircraftType | undefined;
   OperatorClaimForm: { airfieldId: string } | undefined;
+  PublicationForm: { airfieldId: string };
   ReviewQueue: undefined;
   Review: { contributionId: string };
 };
@@ -24,6 +26,7 @@ export const contributionsRoutes: Routes<ContributionsParamList> = {
   NewAirfieldForm: { component: NewAirfieldFormScreen, presentation: 'modal' },
   AircraftTypeForm: { component: AircraftTypeFormScreen, presentation: 'modal' },
   OperatorClaimForm: { component: OperatorClaimFormScreen, presentation: 'modal' },
+  PublicationForm: { component: PublicationFormScreen, presentation: 'modal' },
   ReviewQueue: { component: ReviewQueueScreen, presentation: 'page' },
   Review: { component: ReviewScreen, presentation: 'fullScreen' },
 };

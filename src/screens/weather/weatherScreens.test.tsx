@@ -54,7 +54,10 @@ test('a stale wind favours no runway', async () => {
 });
 
 test('a stale wind stays visible with its age', async () => {
-  await openWeather({ forecast: STALE_FORECAST, station: buildObservation('2027-01-08T11:15:00Z') });
+  await openWeather({
+    forecast: STALE_FORECAST,
+    station: buildObservation('2027-01-08T11:15:00Z'),
+  });
 
   expect(screen.getByLabelText('Wind on the runway plan: 250° 9 kt')).toBeOnTheScreen();
   expect(screen.getAllByText('Stale · Observed · 45 min ago')).toHaveLength(2);

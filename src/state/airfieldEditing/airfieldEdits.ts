@@ -13,7 +13,10 @@ export function useEditAirfieldMutation(
   );
 }
 
-export function useSaveNoticeMutation(airfieldId: string): Mutation<Notice> {
+/** `previousValues` is the notice before editing, and is absent for a new one. */
+export type NoticeEdit = Notice & { previousValues?: Notice };
+
+export function useSaveNoticeMutation(airfieldId: string): Mutation<NoticeEdit> {
   return useApiMutation(GUIDE_KEY, (api, { id: noticeId, ...body }) =>
     api.PUT(NOTICE_PATH, { params: { path: { airfieldId, noticeId } }, body }),
   );

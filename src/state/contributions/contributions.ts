@@ -37,6 +37,14 @@ export function useMyContributionsQuery(): UseQueryResult<Contribution[]> {
   });
 }
 
+/** The user's unreviewed request to make the airfield public. */
+export function usePendingPublication(airfieldId: string): Contribution | undefined {
+  return useMyContributionsQuery().data?.find(
+    ({ proposal, status }) =>
+      status === 'pending' && proposal.kind === 'publication' && proposal.airfieldId === airfieldId,
+  );
+}
+
 /** A retry of the same draft reuses its ID, so that the server stores it once. */
 export function useSubmitContributionMutation(): Mutation<ContributionDraft> {
   const [idsByDraft] = useState(() => new Map<string, string>());

@@ -1,5 +1,5 @@
 import { createFormValues, SECTION_NAMES, SECTION_SCHEMAS } from './airfieldForm';
-import { pickChanges } from './details';
+import { hasConflict, pickChanges } from './details';
 import { createOptionalIntegerSchema, parseFrequency, parseWebUrl } from './fieldSchemas';
 import { createStripValues, parseDesignator, runwaysSchema } from './stripForm';
 import { buildAirfield, buildRunway, buildStrip } from '../../../test/airfields';
@@ -38,6 +38,17 @@ test('a move due north sends both coordinates', () => {
 
   expect(pickChanges(AIRFIELD, position)).toEqual({ latitude: 52.1, longitude: -1 });
 });
+
+test.each([
+  ['10.00', false],
+  ['15.00', false],
+  ['12.00', true],
+])(
+  'changing a fee from 10.00 to 15.00 conflicts with a current fee of %s: %p',
+  (landingFeeGbp, expected) => {
+    expect(hasConflict({ landingFeeGbp: '15.00' }, AIRFIELD, { landingFeeGbp })).toBe(expected);
+  },
+);
 
 test.each([
   ['8', '08'],

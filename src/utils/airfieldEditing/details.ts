@@ -66,6 +66,27 @@ export function hasSameValue(
     : firstValue === secondValue;
 }
 
+/** Whether a field of `changes` currently has neither its previous value nor its new one. */
+export function hasConflict(
+  changes: AirfieldDetails,
+  previousValues: AirfieldDetails,
+  currentValues: AirfieldDetails,
+): boolean {
+  return (Object.keys(changes) as DetailName[]).some(
+    (name) =>
+      !hasSameValue(name, currentValues, previousValues) &&
+      !hasSameValue(name, currentValues, changes),
+  );
+}
+
+/** The values of `airfield` that `changes` replaces. The server refuses the edit if its own differ. */
+export function pickPreviousValues(airfield: Airfield, changes: AirfieldDetails): AirfieldDetails {
+  const frequencies = airfield.frequencies.map(({ label, mhz }) => ({ label, mhz }));
+  return Object.fromEntries(
+    Object.entries({ ...airfield, frequencies }).filter(([name]) => name in changes),
+  );
+}
+
 /** The fields of `edited` that differ from `original`. */
 export function pickChanges(original: AirfieldDetails, edited: AirfieldDetails): AirfieldDetails {
   return Object.fromEntries(

@@ -9,7 +9,7 @@ import { getUkDate } from '../time/ukTime';
 
 const END_OF_DAY_MINUTE = 24 * 60;
 
-/** Dates and times are UK local. A date without a time covers its whole day. */
+/** Dates and times are in UK time. A date without a time covers its whole day. */
 export const noticeSchema = z
   .object({
     text: z.string().trim().min(1, t('airfieldEditing.notices.textRequired')),
@@ -18,7 +18,7 @@ export const noticeSchema = z
     untilDate: z.string(),
     untilTime: optionalClockTimeSchema,
   })
-  .transform((values, context): Schemas['NoticeInput'] => {
+  .transform((values, context): Schemas['NoticeValues'] => {
     const { text, fromDate, fromTime, untilDate, untilTime } = values;
     const fromMs = convertToTimestampMs(fromDate, fromTime ?? 0, 'uk');
     const validFrom = formatIsoInstant(fromMs);
@@ -36,6 +36,14 @@ export const noticeSchema = z
   });
 
 export type NoticeFormValues = z.input<typeof noticeSchema>;
+
+export function isSameNotice(first: Notice, second: Notice): boolean {
+  return (
+    first.text === second.text &&
+    first.validFrom === second.validFrom &&
+    first.validUntil === second.validUntil
+  );
+}
 
 function formatTimeInput(instant: string): string {
   const time = formatClockTime(instant, 'uk');

@@ -16,6 +16,10 @@ test.each([
   );
 });
 
+test('an airfield does not duplicate itself', () => {
+  expect(findNearDuplicates([POPHAM], POPHAM)).toEqual([]);
+});
+
 test('two airfields without a code are not duplicates', () => {
   const candidate = { ...computeDestination(POPHAM, 0, 60), name: 'Coxford Down', icao: null };
 

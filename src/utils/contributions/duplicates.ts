@@ -7,7 +7,8 @@ const SAME_SITE_RANGE_NM = 1.5;
 // Farm names repeat across the country, so an equal name counts only within this range.
 const SAME_NAME_RANGE_NM = 15;
 
-export type AirfieldCandidate = Coordinates & { name: string; icao?: string | null };
+/** `id` is present if the candidate is already in the guide, as a private airfield. */
+export type AirfieldCandidate = Coordinates & { id?: string; name: string; icao?: string | null };
 
 /** The airfields that `candidate` may duplicate, by position, name or ICAO code. */
 export function findNearDuplicates(
@@ -24,5 +25,5 @@ export function findNearDuplicates(
       ),
       ...airfields.filter((airfield) => airfield.icao === icao),
     ]),
-  ];
+  ].filter(({ id }) => id !== candidate.id);
 }

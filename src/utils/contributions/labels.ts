@@ -55,7 +55,6 @@ function describeValue(
     case 'elevationFt':
     case 'overheadHeightFt':
       return describeHeight(details[name]);
-
     case 'frequencies':
       return details.frequencies?.map(({ label, mhz }) => joinDetails(mhz, label));
     case 'overheadJoin':

@@ -1,6 +1,12 @@
 import { computeQfeHpa, getCurrentTaf, getCurrentWind, getMetarProvenance } from './currentWeather';
 import { POPHAM } from '../../../test/airfields';
-import { buildForecast, buildMetar, buildObservation, buildSnapshot, WEATHER_NOW_MS } from '../../../test/weather';
+import {
+  buildForecast,
+  buildMetar,
+  buildObservation,
+  buildSnapshot,
+  WEATHER_NOW_MS,
+} from '../../../test/weather';
 
 test.each([
   [1020, 300, 1010],

@@ -86,7 +86,10 @@ export function getCurrentWind(
   nowMs: number,
 ): Sourced<Wind> | null {
   return selectSource([
-    metar && { ...getMetarProvenance(metar, nowMs), value: getOwnConditions(metar, airfield)?.wind },
+    metar && {
+      ...getMetarProvenance(metar, nowMs),
+      value: getOwnConditions(metar, airfield)?.wind,
+    },
     station && { ...getStationProvenance(station, nowMs), value: station.reading.wind },
     forecast && { ...getForecastProvenance(forecast, nowMs), value: forecast.conditions.wind },
   ]);

@@ -43,6 +43,11 @@ INVALID_CHANGES = [
 ]
 
 
+def patch_airfield(airfield, changes):
+    client = create_client(airfield.operators.get())
+    return client.patch(f"/api/v1/operator/airfields/{airfield.id}", changes)
+
+
 def fetch_public_airfields():
     return create_client().get("/api/v1/airfields").json()["airfields"]
 

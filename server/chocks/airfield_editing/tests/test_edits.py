@@ -8,14 +8,9 @@ from chocks.airfield_editing.tests.edits import (
     build_runway,
     fetch_public_airfield,
     fetch_public_airfields,
+    patch_airfield,
 )
 from chocks.airfields.tests.factories import AirfieldFactory, RunwayFactory
-from tests.clients import create_client
-
-
-def patch_airfield(airfield, changes):
-    client = create_client(airfield.operators.get())
-    return client.patch(f"/api/v1/operator/airfields/{airfield.id}", changes)
 
 
 @pytest.mark.parametrize(
@@ -67,6 +62,21 @@ def test_an_airfield_made_private_leaves_the_public_guide(airfield):
     patch_airfield(airfield, {"isPrivate": True})
 
     assert fetch_public_airfields() == []
+
+
+def test_a_formerly_public_airfield_returns_without_review(airfield):
+    patch_airfield(airfield, {"isPrivate": True})
+
+    patch_airfield(airfield, {"isPrivate": False})
+
+    assert fetch_public_airfield()["id"] == str(airfield.id)
+
+
+def test_an_airfield_cannot_return_with_a_code_that_another_has_taken(airfield):
+    patch_airfield(airfield, {"icao": "EGHP", "isPrivate": True})
+    AirfieldFactory(icao="EGHP")
+
+    assert patch_airfield(airfield, {"isPrivate": False}).json()["code"] == "icao_in_use"
 
 
 def test_the_code_of_another_airfield_is_refused(airfield):

@@ -36,6 +36,20 @@ def test_a_repeated_id_replaces_the_notice(airfield, operator_client):
     assert [notice["validUntil"] for notice in fetch_public_airfield()["notices"]] == [None]
 
 
+@pytest.mark.parametrize(
+    ("stored_text", "expected_status"),
+    [("Ground soft", 204), ("Ground firm", 204), ("Waterlogged", 409)],
+    ids=["unchanged", "repeated", "changed by another operator"],
+)
+def test_an_edit_requires_the_notice_that_it_began_with(
+    airfield, operator_client, stored_text, expected_status
+):
+    operator_client.put(get_notice_url(airfield), NOTICE | {"text": stored_text})
+    edit = NOTICE | {"text": "Ground firm", "previousValues": NOTICE}
+
+    assert operator_client.put(get_notice_url(airfield), edit).status_code == expected_status
+
+
 def test_a_deletion_is_published(airfield, operator_client):
     operator_client.put(get_notice_url(airfield), NOTICE)
     assert len(fetch_public_airfield()["notices"]) == 1

@@ -10,8 +10,8 @@ def create_moderator_client():
     return create_client(UserFactory(is_moderator=True))
 
 
-def post_proposal(contributor, proposal, contribution_id=None):
-    body = {"id": contribution_id or uuid4(), "proposal": proposal, "note": ""}
+def post_proposal(contributor, proposal, **values):
+    body = {"id": uuid4(), "proposal": proposal, "note": ""} | values
     return create_client(contributor).post("/api/v1/contributions", body)
 
 

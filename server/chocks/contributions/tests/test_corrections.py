@@ -88,6 +88,28 @@ def test_the_queue_has_the_value_at_submission_and_now(pilot, airfield):
     )
 
 
+def test_a_correction_cannot_overwrite_a_later_edit(pilot, airfield):
+    contribution_id = submit_proposal(pilot, build_correction(airfield, landingFeeGbp="15"))
+    edit_airfield(airfield, {"landing_fee_gbp": 12}, source=Source.Name.OPERATOR)
+
+    assert post_approval(contribution_id).json()["code"] == "proposal_outdated"
+
+
+def test_a_later_edit_of_another_field_does_not_block_a_correction(pilot, airfield):
+    contribution_id = submit_proposal(pilot, build_correction(airfield, landingFeeGbp="15"))
+    edit_airfield(airfield, {"town": "Andover"}, source=Source.Name.OPERATOR)
+
+    assert post_approval(contribution_id).status_code == 204
+
+
+def test_a_correction_made_from_an_outdated_page_is_refused(pilot, airfield):
+    correction = build_correction(airfield, landingFeeGbp="15")
+
+    response = post_proposal(pilot, correction, previousValues={"landingFeeGbp": "8.00"})
+
+    assert response.json()["code"] == "edit_conflict"
+
+
 def test_a_private_airfield_takes_no_correction(pilot):
     correction = build_correction(AirfieldFactory(is_private=True), town="Andover")
 

@@ -45,13 +45,13 @@ def test_a_reviewed_contribution_leaves_the_queue(contribution_id):
 
 
 def test_a_repeated_id_keeps_the_first_proposal(pilot, contribution_id):
-    post_proposal(pilot, AIRCRAFT_TYPE | {"name": "Other"}, contribution_id)
+    post_proposal(pilot, AIRCRAFT_TYPE | {"name": "Other"}, id=contribution_id)
 
     assert [item["proposal"] for item in fetch_review_queue()] == [AIRCRAFT_TYPE]
 
 
 def test_the_id_of_another_pilots_contribution_is_not_found(contribution_id):
-    assert post_proposal(UserFactory(), AIRCRAFT_TYPE, contribution_id).status_code == 404
+    assert post_proposal(UserFactory(), AIRCRAFT_TYPE, id=contribution_id).status_code == 404
 
 
 @pytest.mark.parametrize("proposal", [None, "text", [], {}, {"kind": "other"}, {"kind": []}])

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,10 +13,11 @@ import { FORM_URL_PLACEHOLDERS } from '../../../utils/ppr/formUrl';
 
 export function PprFields(): ReactNode {
   const { t } = useTranslation();
-  const { control, getValues, setValue } = useFormContext<AirfieldFormValues>();
+  const { control, setValue } = useFormContext<AirfieldFormValues>();
+  const template = useWatch({ control, name: 'pprFormUrlTemplate' });
 
   function appendToTemplate(text: string): void {
-    setValue('pprFormUrlTemplate', getValues('pprFormUrlTemplate') + text, { shouldDirty: true });
+    setValue('pprFormUrlTemplate', template + text, { shouldDirty: true });
   }
 
   return (
@@ -38,13 +39,15 @@ export function PprFields(): ReactNode {
         <DetailField
           name="pprFormUrlTemplate"
           placeholder={t('airfieldEditing.placeholders.url')}
-          hint={t('airfieldEditing.hints.pprFormUrlTemplate')}
+          hint={t(`airfieldEditing.hints.${template ? 'placeholders' : 'pprFormUrlTemplate'}`)}
         />
-        <ChipGrid>
-          {FORM_URL_PLACEHOLDERS.map((name) => (
-            <Chip key={name} label={`{${name}}`} onPress={() => appendToTemplate(`{${name}}`)} />
-          ))}
-        </ChipGrid>
+        {template !== '' && (
+          <ChipGrid>
+            {FORM_URL_PLACEHOLDERS.map((name) => (
+              <Chip key={name} label={`{${name}}`} onPress={() => appendToTemplate(`{${name}}`)} />
+            ))}
+          </ChipGrid>
+        )}
       </Card>
     </>
   );

@@ -6,14 +6,15 @@ import { z } from 'zod';
 
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/Card';
-import { Chip, ChipRow } from '../../../components/Chip';
+import { Chip } from '../../../components/Chip';
+import { ChipGrid } from '../../../components/ChipGrid';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { TextField } from '../../../components/forms/TextField';
 import { Sheet } from '../../../components/Sheet';
 import { i18n } from '../../../utils/i18n';
 
-const COMMON_REASONS = (['unconfirmed', 'duplicate', 'incomplete'] as const).map((key) =>
-  i18n.t(`contributions.review.commonReasons.${key}`),
+const COMMON_REASONS = (['unconfirmed', 'duplicate', 'incomplete', 'outdated'] as const).map(
+  (key) => i18n.t(`contributions.review.commonReasons.${key}`),
 );
 
 const formSchema = z.object({
@@ -44,7 +45,7 @@ export function RejectionSheet({
   if (!isOpen) return null;
   return (
     <Sheet title={t('contributions.review.rejectTitle')} onClose={onClose}>
-      <ChipRow>
+      <ChipGrid>
         {COMMON_REASONS.map((reason) => (
           <Chip
             key={reason}
@@ -52,7 +53,7 @@ export function RejectionSheet({
             onPress={() => setValue('reason', reason, { shouldValidate: true })}
           />
         ))}
-      </ChipRow>
+      </ChipGrid>
       <ListCard>
         <TextField
           control={control}

@@ -9,19 +9,18 @@ import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { useReviewQueueQuery } from '../../../state/contributions/reviewQueue';
-import { pickChanges } from '../../../utils/airfieldEditing/details';
+import { isOutdated } from '../../../utils/contributions/proposals';
 import type { ReviewItem } from '../../../utils/contributions/types';
 import { ContributionRow } from '../ContributionRow';
 
 function ReviewRow({ item }: { item: ReviewItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasChanged = Object.keys(pickChanges(item.previousValues, item.currentValues)).length > 0;
   return (
     <ContributionRow
       contribution={item}
       trailing={
-        hasChanged && <Badge tone="warning" label={t('contributions.review.changedBadge')} />
+        isOutdated(item) && <Badge tone="warning" label={t('contributions.review.outdated')} />
       }
       onPress={() => navigation.navigate('Review', { contributionId: item.id })}
     />

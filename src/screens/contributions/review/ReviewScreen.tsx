@@ -16,13 +16,15 @@ import {
   useReviewMutation,
   useReviewQueueQuery,
 } from '../../../state/contributions/reviewQueue';
+import { isOutdated } from '../../../utils/contributions/proposals';
+import type { ReviewItem } from '../../../utils/contributions/types';
 import type { ScreenProps } from '../../navigation/types';
 import { ContributionDetails } from '../ContributionDetails';
 
-function DecisionButtons({ contributionId }: { contributionId: string }): ReactNode {
+function DecisionButtons({ item }: { item: ReviewItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const review = useReviewMutation(contributionId);
+  const review = useReviewMutation(item.id);
   const [isRejecting, setIsRejecting] = useState(false);
 
   function submitDecision(decision: Decision): void {
@@ -35,6 +37,11 @@ function DecisionButtons({ contributionId }: { contributionId: string }): ReactN
     });
   }
 
+  function startRejection(): void {
+    review.reset();
+    setIsRejecting(true);
+  }
+
   return (
     <>
       {!isRejecting && <ErrorBanner error={review.error} />}
@@ -44,11 +51,12 @@ function DecisionButtons({ contributionId }: { contributionId: string }): ReactN
           variant="secondary"
           label={t('contributions.review.reject')}
           isDisabled={review.isPending}
-          onPress={() => setIsRejecting(true)}
+          onPress={startRejection}
         />
         <Button
           flex={1}
           label={t('contributions.review.approve')}
+          isDisabled={isOutdated(item)}
           isBusy={review.isPending && !isRejecting}
           onPress={() => submitDecision({ status: 'approved' })}
         />
@@ -71,7 +79,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNode {
   return (
     <Screen
       title={t('contributions.review.itemTitle')}
-      footer={item && <DecisionButtons contributionId={item.id} />}
+      footer={item && <DecisionButtons item={item} />}
     >
       <QueryContent query={query}>
         {() =>

@@ -25,7 +25,9 @@ export function NowView({ airfield, snapshot, nowMs }: WeatherViewProps): ReactN
           conditions={conditions}
           elevationFt={airfield.elevationFt}
           footer={
-            (conditions.isStale || conditions.time !== wind?.time) && <SourceCaption provenance={conditions} nowMs={nowMs} />
+            (conditions.isStale || conditions.time !== wind?.time) && (
+              <SourceCaption provenance={conditions} nowMs={nowMs} />
+            )
           }
         />
       ) : (

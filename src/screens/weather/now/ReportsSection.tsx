@@ -11,7 +11,11 @@ import { useUnits } from '../../../state/preferences';
 import { joinDetails } from '../../../utils/format/text';
 import { describeOffset } from '../../../utils/geo/compass';
 import { describeAge } from '../../../utils/time/ages';
-import { getCurrentTaf, getMetarProvenance, isOwnReport } from '../../../utils/weather/currentWeather';
+import {
+  getCurrentTaf,
+  getMetarProvenance,
+  isOwnReport,
+} from '../../../utils/weather/currentWeather';
 import {
   describeMetar,
   describeTaf,

@@ -50,7 +50,7 @@ export function WeatherStationScreen({ route }: ScreenProps<'WeatherStation'>): 
     const isConfirmed = await requestConfirmation({
       title: t('weather.station.replaceTitle'),
       message: t('weather.station.replaceMessage'),
-      confirmLabel: t('weather.station.replace'),
+      confirmLabel: t('weather.station.replaceConfirm'),
     });
     if (isConfirmed) issueKey();
   }

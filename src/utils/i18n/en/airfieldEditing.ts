@@ -13,7 +13,7 @@ export const airfieldEditing = {
     fees: { title: 'Fees and hours', caption: 'Charges, opening times' },
     facilities: { title: 'Fuel and facilities', caption: 'What a visitor will find' },
     contact: { title: 'Contact and webcam', caption: 'Phone, email and web links' },
-    identity: { title: 'Name and position', caption: 'ICAO code, town and elevation' },
+    identity: { title: 'Name and position', caption: 'ICAO code, town, elevation' },
   },
   fields: {
     name: 'Name',
@@ -52,7 +52,8 @@ export const airfieldEditing = {
   },
   hints: {
     landingFeeGbp: 'For a light single. Enter 0 if it’s free.',
-    pprFormUrlTemplate: 'Add these to fill the form in for the pilot:',
+    pprFormUrlTemplate: 'If the airfield has a form of its own',
+    placeholders: 'Add these to fill the form in for the pilot:',
     webcamUrl: 'A link to the picture, or to its page',
   },
   position: {
@@ -91,8 +92,8 @@ export const airfieldEditing = {
     autoAcceptCaption: 'Unless every runway is closed',
     private: 'Private airfield',
     privateCaption: 'Only pilots you approve can see it',
-
-    stationCaption: 'Show live readings from your own',
+    publicationPending: 'In review to go public',
+    stationCaption: 'Show pilots your own wind',
     makePrivate: {
       title: 'Make {{name}} private?',
       message: 'It leaves the map and search for every pilot you haven’t approved.',
@@ -103,6 +104,12 @@ export const airfieldEditing = {
       message: 'Every pilot will see its position, runways and contact details.',
       confirm: 'Make public',
     },
+  },
+  conflict: {
+    title: 'Someone else edited this',
+    yours: 'Yours',
+    keepEditing: 'Keep editing',
+    replace: 'Replace with mine',
   },
   photo: {
     label: 'Photo of {{name}}',
@@ -160,6 +167,7 @@ export const airfieldEditing = {
 
 export const airfieldEditingErrors = {
   icao_in_use: 'Another airfield in the guide already has that ICAO code.',
+  edit_conflict: 'Someone else edited this. Try again to see their changes.',
   too_many_notices: 'Your page has 20 notices. Remove one first.',
   invalid_photo: 'That file couldn’t be read. Choose a JPEG or PNG photo.',
   photo_too_large: 'That photo is too large. Choose one under 8 MB and 65 megapixels.',

@@ -194,6 +194,7 @@ export const weather = {
     replace: 'Make a new key',
     replaceTitle: 'Make a new key?',
     replaceMessage: 'Readings stop until you enter the new key in your station.',
+    replaceConfirm: 'Replace the key',
     disconnect: 'Disconnect',
     disconnectTitle: 'Disconnect the station?',
     disconnectMessage: 'Its key stops working, and pilots no longer see its readings.',

@@ -2,19 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { type Tone, TONE_COLORS } from '../../components/theme/colors';
 import { radii } from '../../components/theme/metrics';
 import { useTheme } from '../../components/theme/theme';
-import { type AirfieldDetails, hasSameValue } from '../../utils/airfieldEditing/details';
+import type { AirfieldDetails } from '../../utils/airfieldEditing/details';
 import {
   type ChangedEntry,
   describeDetail,
-  formatEntry,
   listChangedEntries,
+  listDetailNames,
   type DisplayedDetailName,
 } from '../../utils/contributions/labels';
 import { UNKNOWN_VALUE } from '../../utils/format/text';
@@ -66,29 +65,27 @@ function ValueColumn({ label, tone, entries, emptyText }: ValueColumnProps): Rea
   );
 }
 
-interface ChangeCardProps {
-  name: DisplayedDetailName;
-  /** The values when the correction was sent. */
-  previousValues: AirfieldDetails;
-  /** The values now, which only a moderator receives. */
-  currentValues?: AirfieldDetails;
-  changes: AirfieldDetails;
+interface Comparison {
+  oldLabel: string;
+  oldValues: AirfieldDetails;
+  newLabel: string;
+  newValues: AirfieldDetails;
 }
 
 /** One field's old and new values side by side. Unchanged entries are only counted. */
-export function ChangeCard({
+function ChangeCard({
   name,
-  previousValues,
-  currentValues,
-  changes,
-}: ChangeCardProps): ReactNode {
+  oldLabel,
+  oldValues,
+  newLabel,
+  newValues,
+}: Comparison & { name: DisplayedDetailName }): ReactNode {
   const { t } = useTranslation();
-  const oldEntries = describeDetail(name, currentValues ?? previousValues);
-  const newEntries = describeDetail(name, changes);
+  const oldEntries = describeDetail(name, oldValues);
+  const newEntries = describeDetail(name, newValues);
   const removedEntries = listChangedEntries(oldEntries, newEntries);
   const keptCount = oldEntries.length - removedEntries.length;
-  const notSet = t('contributions.detail.notSet');
-  const emptyText = keptCount > 0 ? UNKNOWN_VALUE : notSet;
+  const emptyText = keptCount > 0 ? UNKNOWN_VALUE : t('contributions.detail.notSet');
   return (
     <Card gap={8}>
       <Row justify="space-between">
@@ -101,30 +98,27 @@ export function ChangeCard({
       </Row>
       <Row align="stretch">
         <ValueColumn
-          label={t(currentValues ? 'contributions.detail.now' : 'contributions.detail.before')}
+          label={oldLabel}
           tone="neutral"
           entries={removedEntries}
           emptyText={emptyText}
         />
         <ValueColumn
-          label={t('contributions.detail.suggested')}
+          label={newLabel}
           tone="success"
           entries={listChangedEntries(newEntries, oldEntries)}
           emptyText={emptyText}
         />
       </Row>
-      {currentValues && !hasSameValue(name, previousValues, currentValues) && (
-        <Banner
-          tone="warning"
-          icon="alert-outline"
-          title={t('contributions.review.changedTitle')}
-          message={t('contributions.review.changedMessage', {
-            value: describeDetail(name, previousValues).map(formatEntry).join(', ') || notSet,
-          })}
-        />
-      )}
     </Card>
   );
+}
+
+/** One card for each field of `newValues`. */
+export function ChangeCards(comparison: Comparison): ReactNode {
+  return listDetailNames(comparison.newValues).map((name) => (
+    <ChangeCard key={name} name={name} {...comparison} />
+  ));
 }
 
 const styles = StyleSheet.create({ column: { padding: 10, borderRadius: radii.tile } });
