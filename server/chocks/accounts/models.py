@@ -31,6 +31,8 @@ class DeletedAccount(models.Model):
     """
 
     id = models.UUIDField(primary_key=True)
+    # Whether `deletion_log` has copied the ID to file storage.
+    is_logged = models.BooleanField(db_default=False)
 
 
 class EmailCode(models.Model):

@@ -3,6 +3,7 @@ from datetime import timedelta
 from django.core.management import call_command
 from django.utils import timezone
 
+from chocks.accounts.deletion_log import log_new_deletions
 from chocks.accounts.models import EmailCode
 from config.celery import app
 
@@ -13,4 +14,10 @@ def delete_expired_credentials() -> None:
     call_command("flushexpiredtokens")
 
 
+@app.task
+def log_account_deletions() -> None:
+    log_new_deletions()
+
+
 app.add_periodic_task(timedelta(hours=1), delete_expired_credentials.s())
+app.add_periodic_task(timedelta(minutes=1), log_account_deletions.s())
