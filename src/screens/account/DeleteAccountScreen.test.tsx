@@ -31,3 +31,13 @@ test('a deletion that fails keeps the logbook', async () => {
 
   expect(runtime.logbook.getRecords('flight')).toHaveLength(1);
 });
+
+test('a deletion removes exported files from the cache', async () => {
+  const { services } = await openDeletion();
+
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(services.files.deleteCachedFiles).toHaveBeenCalled();
+});

@@ -11,12 +11,13 @@ async function clearAccountData({ logbook, queryClient, services }: Runtime): Pr
   resetPersistedStores('account');
   void queryClient.resetQueries();
   await services.notifications.dismissNotifications();
+  await services.files.deleteCachedFiles();
 }
 
 /** Also removes an unsaved recording, which signing out keeps. */
 export async function clearDeletedAccount(runtime: Runtime): Promise<void> {
-  await clearAccountData(runtime);
   await discardRecording(runtime);
+  await clearAccountData(runtime);
 }
 
 /** A guest's logbook joins the account. Another account's logbook is removed from the phone. */
