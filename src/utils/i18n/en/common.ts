@@ -22,7 +22,7 @@ export const common = {
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
   when: 'When',
-  ukTime: 'UK local time',
+  ukTime: 'UK time',
   optional: 'Optional',
   call: 'Call',
   callNamed: 'Call {{name}}',
