@@ -4,8 +4,12 @@ import { SERVER_URL } from './addresses';
 import type { Phone } from './phone';
 import { callApi } from './server';
 
-function interceptApi({ page }: Phone, handleRoute: (route: Route) => unknown) {
-  return page.route(`${SERVER_URL}/api/**`, handleRoute);
+const API_URL_PATTERN = `${SERVER_URL}/api/**`;
+
+/** Waits first, because the app does not repeat a request that is still in flight. */
+async function interceptApi(phone: Phone, handleRoute: (route: Route) => unknown) {
+  await phone.waitUntilRequestsEnd();
+  await phone.page.route(API_URL_PATTERN, handleRoute);
 }
 
 export function refuseConnections(phone: Phone) {
@@ -15,6 +19,18 @@ export function refuseConnections(phone: Phone) {
 /** Leaves every request unanswered, so that the app's timeout ends it. */
 export function withholdResponses(phone: Phone) {
   return interceptApi(phone, () => undefined);
+}
+
+/** Leaves the next requests unanswered while the app's clock skips its 10-second timeout. */
+export async function timeOutRequests(phone: Phone) {
+  const { clock } = phone.page;
+  let clockAdvance: Promise<void>;
+  await clock.install();
+  await interceptApi(phone, async (route) => {
+    clockAdvance ??= clock.runFor(10_000);
+    await clockAdvance;
+    await route.abort('timedout');
+  });
 }
 
 export function respondWithServerError(phone: Phone) {

@@ -8,10 +8,18 @@ type Name = string | RegExp;
 
 /** One browser context running the app. A string name matches exactly. */
 export class Phone {
+  private readonly pendingRequests = new Set();
+
   constructor(
     readonly page: Page,
     readonly session,
-  ) {}
+  ) {
+    page.on('request', (request) => {
+      if (request.url().startsWith(SERVER_URL)) this.pendingRequests.add(request);
+    });
+    page.on('requestfinished', (request) => this.pendingRequests.delete(request));
+    page.on('requestfailed', (request) => this.pendingRequests.delete(request));
+  }
 
   getControl(role: Parameters<Page['getByRole']>[0], name: Name) {
     return this.page.getByRole(role, { name, exact: true });
@@ -61,6 +69,21 @@ export class Phone {
     });
   }
 
+  waitUntilRequestsEnd() {
+    return expect.poll(() => this.pendingRequests.size, { intervals: [50] }).toBe(0);
+  }
+
+  /** The app stores its query cache at most once a second. */
+  async waitUntilCacheIsStored() {
+    const startMs = Date.now();
+    await this.returnToForeground();
+    await this.page.waitForFunction(
+      (minTimestamp) => JSON.parse(localStorage.queryCache ?? '{}').timestamp >= minTimestamp,
+      startMs,
+      { polling: 100 },
+    );
+  }
+
   async restartApp() {
     await this.page.reload();
   }
@@ -108,8 +131,8 @@ export const test = base.extend<{ openPhone(options?: PhoneOptions): Promise<Pho
           );
           if (message.type() === 'error' && !isNetworkFailure) appErrors.push(message.text());
         });
-        await page.goto('/');
         const phone = new Phone(page, session);
+        await page.goto('/');
         if (tab) await phone.selectTab(tab);
         return phone;
       },
