@@ -23,7 +23,6 @@ import {
 } from '../../utils/costs/costPeriods';
 import type { CostSummary } from '../../utils/costs/costSummary';
 import { formatPenceAsWholeGbp, PENCE_PER_POUND } from '../../utils/costs/pence';
-import { formatWholeGbp } from '../../utils/format/money';
 import { UNKNOWN_VALUE } from '../../utils/format/text';
 
 const TREND_ICONS = { more: 'arrow-top-right', less: 'arrow-bottom-right', same: 'equal' } as const;
@@ -33,25 +32,23 @@ interface CostSummaryCardProps {
   onPeriodChange(period: CostPeriod): void;
 }
 
-function getTrend(difference: number): keyof typeof TREND_ICONS {
-  if (difference === 0) return 'same';
-  return difference > 0 ? 'more' : 'less';
+function getTrend(differencePence: number): keyof typeof TREND_ICONS {
+  if (Math.abs(differencePence) < PENCE_PER_POUND / 2) return 'same';
+  return differencePence > 0 ? 'more' : 'less';
 }
 
 function Comparison({ summary }: { summary: CostSummary }): ReactNode {
   const { t } = useTranslation();
   const { period } = summary;
   if (summary.previousTotalPence === null || period.kind === 'allTime') return null;
-  const differenceGbp = Math.round(
-    (summary.totalPence - summary.previousTotalPence) / PENCE_PER_POUND,
-  );
-  const trend = getTrend(differenceGbp);
+  const differencePence = summary.totalPence - summary.previousTotalPence;
+  const trend = getTrend(differencePence);
   return (
     <Row gap={4}>
       <Icon name={TREND_ICONS[trend]} size={15} color="textSecondary" />
       <Text variant="caption">
         {t(`costs.comparison.${trend}`, {
-          amount: formatWholeGbp(Math.abs(differenceGbp)),
+          amount: formatPeriodAmount(Math.abs(differencePence), period),
           baseline: t(
             `costs.comparison.${period.offset === 0 ? 'current' : 'past'}.${period.kind}`,
           ),

@@ -2,12 +2,23 @@ import { listCostItems } from './costItems';
 import { computeCostSummary } from './costSummary';
 import { buildFlight } from '../../../test/builders';
 import { buildExpense } from '../../../test/pilotRecords';
+import { buildCharge } from '../../../test/syndicates';
 
 const TODAY = '2027-01-08';
 const PAID_FLIGHT = buildFlight({ aircraftCostGbp: '150.00' });
 
-function summariseCosts({ flights = [], expenses = [], kind = 'twelveMonths', offset = 0 }) {
-  return computeCostSummary(listCostItems(flights, expenses, TODAY), { kind, offset }, TODAY);
+function summariseCosts({
+  flights = [],
+  expenses = [],
+  charges = [],
+  kind = 'twelveMonths',
+  offset = 0,
+}) {
+  return computeCostSummary(
+    listCostItems(flights, expenses, TODAY, charges),
+    { kind, offset },
+    TODAY,
+  );
 }
 
 test.each([
@@ -62,6 +73,58 @@ test('a flight that cost £0 lowers the cost per hour', () => {
     summariseCosts({ flights: [PAID_FLIGHT, buildFlight({ aircraftCostGbp: '0.00' })] })
       .directHourlyPence,
   ).toBe(7500);
+});
+
+test.each([{ capacity: 'passenger' }, { aircraftClass: 'simulator' }])(
+  'the cost of an entry with %j raises no cost per hour',
+  (values) => {
+    const flights = [PAID_FLIGHT, buildFlight({ aircraftCostGbp: '80.00', ...values })];
+
+    expect(summariseCosts({ flights })).toMatchObject({
+      directHourlyPence: 15_000,
+      allInHourlyPence: 15_000,
+    });
+  },
+);
+
+test('a syndicate charge without a logbook entry raises no cost per hour', () => {
+  const charge = buildCharge({
+    date: '2026-08-11',
+    registration: 'G-TEST',
+    costGbp: '140.00',
+    fuelPaidGbp: '40.00',
+  });
+
+  expect(summariseCosts({ flights: [PAID_FLIGHT], charges: [charge] }).aircraft).toMatchObject([
+    { totalPence: 33_000, directHourlyPence: 15_000 },
+  ]);
+});
+
+test('a year of flights and repeating expenses gives exact figures', () => {
+  const flights = [
+    buildFlight({ blockMinutes: 77, aircraftCostGbp: '192.50', landingFeesGbp: '17.35' }),
+    buildFlight({ blockMinutes: 50, aircraftCostGbp: '125.00', passengerContributionGbp: '62.49' }),
+  ];
+  const expenses = [
+    // £95 on 31 October and 30 November, then £99.99 on 31 December.
+    buildExpense({
+      date: '2026-10-31',
+      recurrence: 'monthly',
+      amountChanges: [{ fromDate: '2026-12-01', amountGbp: '99.99' }],
+    }),
+    buildExpense({ date: '2024-02-29', recurrence: 'yearly', amountGbp: '610.00' }),
+    buildExpense({ date: '2026-05-01', category: 'fuel', amountGbp: '41.07' }),
+  ];
+
+  expect(summariseCosts({ flights, expenses, kind: 'year', offset: 1 })).toMatchObject({
+    directPence: 31_343,
+    fixedPence: 89_999,
+    totalPence: 121_342,
+    directHourlyPence: 14_808,
+    allInHourlyPence: 57_327,
+    monthlyPence: 10_112,
+    previousTotalPence: 61_000,
+  });
 });
 
 test('the cost per hour is unknown without flights', () => {

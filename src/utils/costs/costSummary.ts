@@ -25,7 +25,7 @@ interface CostTotals {
   directPence: number;
   fixedPence: number;
   flightMinutes: number;
-  /** Both hourly costs are spread over the flights that have a cost. Null if there are none. */
+  /** Both hourly costs cover the flights that have a cost and flight time. Null without any. */
   directHourlyPence: number | null;
   allInHourlyPence: number | null;
 }
@@ -48,14 +48,22 @@ export interface CostSummary extends CostTotals {
   flightsWithoutCost: Flight[];
 }
 
+/** A simulator session, a flight as a passenger, or a syndicate flight without a logbook entry. */
+function isUntimedFlight(item: CostItem): boolean {
+  return item.source.kind !== 'expense' && item.flightMinutes === 0;
+}
+
 function computeCostTotals(items: CostItem[]): CostTotals {
   let directPence = 0;
   let fixedPence = 0;
   let flightMinutes = 0;
   let costedMinutes = 0;
+  let untimedPence = 0;
   for (const item of items) {
-    if (item.isDirect) directPence += sumItemPence(item);
-    else fixedPence += sumItemPence(item);
+    const itemPence = sumItemPence(item);
+    if (item.isDirect) directPence += itemPence;
+    else fixedPence += itemPence;
+    if (isUntimedFlight(item)) untimedPence += itemPence;
     flightMinutes += item.flightMinutes;
     if (hasCost(item)) costedMinutes += item.flightMinutes;
   }
@@ -65,8 +73,8 @@ function computeCostTotals(items: CostItem[]): CostTotals {
     directPence,
     fixedPence,
     flightMinutes,
-    directHourlyPence: computeHourlyPence(directPence, costedMinutes),
-    allInHourlyPence: computeHourlyPence(totalPence, costedMinutes),
+    directHourlyPence: computeHourlyPence(directPence - untimedPence, costedMinutes),
+    allInHourlyPence: computeHourlyPence(totalPence - untimedPence, costedMinutes),
   };
 }
 
