@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCard } from '../../components/Card';
+import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/layout';
@@ -61,16 +61,21 @@ export function AircraftListScreen({ navigation }: ScreenProps<'AircraftList'>):
     );
   }
   return (
-    <Screen title={t('aircraft.title')} actions={<IconButton variant="primary" {...addAction} />}>
-      <ListCard>
-        {fleet.map((aircraft) => (
+    <Screen
+      title={t('aircraft.title')}
+      isScrolling={false}
+      actions={<IconButton variant="primary" {...addAction} />}
+    >
+      <CardList
+        items={fleet}
+        getKey={(aircraft) => aircraft.id}
+        renderRow={(aircraft) => (
           <AircraftRow
-            key={aircraft.id}
             aircraft={aircraft}
             onPress={() => navigation.navigate('AircraftForm', { aircraftId: aircraft.id })}
           />
-        ))}
-      </ListCard>
+        )}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,12 +17,17 @@ import { countsAsFlightTime } from '../../utils/logbook/flights';
 import type { Flight } from '../../utils/logbook/records';
 import { SyncStatusBadge } from '../sync/SyncStatusBadge';
 
-export function FlightRow({ flight }: { flight: Flight }): ReactNode {
+/** A syndicate share depends on other flights, so this part alone re-renders after every save. */
+function CostCaption({ flight }: { flight: Flight }): ReactNode {
+  const costGbp = computeFlightCost(useChargedFlight(flight));
+  return costGbp !== null && <Text variant="caption">{formatGbp(costGbp)}</Text>;
+}
+
+export const FlightRow = memo(function FlightRow({ flight }: { flight: Flight }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const findAirfield = useAirfieldFinder();
   const formatHours = useDurationFormatter();
-  const costGbp = computeFlightCost(useChargedFlight(flight));
   return (
     <DatedRow
       date={flight.date}
@@ -34,7 +39,7 @@ export function FlightRow({ flight }: { flight: Flight }): ReactNode {
           >
             {formatHours(flight.blockMinutes)}
           </Text>
-          {costGbp !== null && <Text variant="caption">{formatGbp(costGbp)}</Text>}
+          <CostCaption flight={flight} />
         </>
       }
       onPress={() => navigation.navigate('FlightDetail', { flightId: flight.id })}
@@ -55,4 +60,4 @@ export function FlightRow({ flight }: { flight: Flight }): ReactNode {
       <SyncStatusBadge recordId={flight.id} />
     </DatedRow>
   );
-}
+});

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { Logbook } from './logbook';
 import { useRecords } from './records';
 import type { RecordChange } from './storedRecords';
+import { groupBy } from '../../utils/collections';
 import type { Aircraft, Flight } from '../../utils/logbook/records';
 
 /** The pilot's aircraft, the most recently flown first. */
@@ -11,10 +12,8 @@ export function useAircraftByRecentUse(): Aircraft[] {
   const flights = useRecords('flight');
   return useMemo(() => {
     const registrations = [...new Set([...flights, ...fleet].map((record) => record.registration))];
-    return [...fleet].sort(
-      (first, second) =>
-        registrations.indexOf(first.registration) - registrations.indexOf(second.registration),
-    );
+    const fleetByRegistration = groupBy(fleet, (aircraft) => aircraft.registration);
+    return registrations.flatMap((registration) => fleetByRegistration.get(registration) ?? []);
   }, [fleet, flights]);
 }
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { filterCostItems, listCostItems, sumItemPence } from './costItems';
 import { PERIOD_KINDS } from './costPeriods';
 import { computeCostSummary } from './costSummary';
-import { sumFlightCosts } from './flightCost';
+import { listCostLines } from './flightCost';
 import {
   expensesArbitrary,
   flightsArbitrary,
@@ -77,7 +77,12 @@ test('the total in pence equals the decimal sum of the flights', () => {
         LAST_DATE,
       );
 
-      expect(totalPence).toBe(new Decimal(sumFlightCosts(flights) ?? 0).times(100).toNumber());
+      const amounts = flights.flatMap(listCostLines).map((line) => line.amountGbp);
+      expect(totalPence).toBe(
+        Decimal.sum(0, ...amounts)
+          .times(100)
+          .toNumber(),
+      );
     }),
     PROPERTY_OPTIONS,
   );

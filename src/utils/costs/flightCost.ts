@@ -1,5 +1,7 @@
 import Decimal from 'decimal.js';
 
+import { convertToGbp, convertToPence } from './pence';
+import { sumBy } from '../collections';
 import { formatDuration } from '../format/durations';
 import { formatCompactGbp } from '../format/money';
 import { t } from '../i18n';
@@ -65,7 +67,7 @@ export function listCostLines(flight: Flight): { name: CostLineName; amountGbp: 
 export function sumFlightCosts(flights: Flight[]): string | null {
   const lines = flights.flatMap(listCostLines);
   if (lines.length === 0) return null;
-  return lines.reduce((sum, line) => sum.plus(line.amountGbp), new Decimal(0)).toFixed(2);
+  return convertToGbp(sumBy(lines, (line) => convertToPence(line.amountGbp)));
 }
 
 export function computeFlightCost(flight: Flight): string | null {

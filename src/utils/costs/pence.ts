@@ -9,6 +9,11 @@ export function convertToPence(amountGbp: string): number {
   return Math.round(Number(amountGbp) * PENCE_PER_POUND);
 }
 
+/** The API's form of an amount: `1234.50`. */
+export function convertToGbp(amountPence: number): string {
+  return (amountPence / PENCE_PER_POUND).toFixed(2);
+}
+
 /** `£1,234.50` */
 export function formatPence(amountPence: number): string {
   return formatGbp(amountPence / PENCE_PER_POUND);

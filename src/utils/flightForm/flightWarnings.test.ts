@@ -21,6 +21,12 @@ test.each([
   expect(listFlightWarnings(flight, [savedFlight], 'Amy Pilot')).toEqual([expected]);
 });
 
+test('warns of an overlap with a flight that began the day before', () => {
+  const nightFlight = { ...savedFlight, date: '2026-08-09', offBlocksAt: '2026-08-09T23:30:00Z' };
+
+  expect(listFlightWarnings(buildTimedFlight('00:10', '01:00'), [nightFlight], '')).toHaveLength(1);
+});
+
 test.each([
   ['a flight that starts as another ends', buildTimedFlight('11:00', '12:00')],
   ['the saved flight itself', savedFlight],

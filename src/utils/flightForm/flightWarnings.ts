@@ -2,6 +2,8 @@ import { formatDuration } from '../format/durations';
 import { t } from '../i18n';
 import type { Flight } from '../logbook/records';
 import { countMinutesBetween, formatClockTime } from '../time/clockTimes';
+import { addDays } from '../time/plainDates';
+import { filterByRange } from '../totals/periods';
 
 // Usually the result of swapped times, which read as a flight past midnight.
 const LONG_FLIGHT_MINUTES = 8 * 60;
@@ -14,7 +16,9 @@ function hasBlockTimes(flight: Flight): flight is TimedFlight {
 
 function findOverlap(flight: Flight, flights: Flight[]): TimedFlight | undefined {
   if (!hasBlockTimes(flight)) return undefined;
-  return flights
+  // No flight lasts more than a day, and comparing dates is far quicker than parsing times.
+  const range = { startDate: addDays(flight.date, -1), endDate: addDays(flight.date, 1) };
+  return filterByRange(flights, range)
     .filter(hasBlockTimes)
     .find(
       (other) =>
