@@ -50,6 +50,15 @@ test('P/UT reveals the last instructor', async () => {
   expect(await screen.findByLabelText('Instructor')).toHaveDisplayValue('J Smith');
 });
 
+test('changing P/UT to P1/S keeps the name', async () => {
+  await openForm({ flight: [buildFlight({ capacity: 'put', captain: 'J Smith' })] });
+
+  await pressControl('tab', 'More');
+  await pressControl('radio', /^P1\/S/);
+
+  expect(await screen.findByLabelText('Examiner')).toHaveDisplayValue('J Smith');
+});
+
 test('the tacho starts at its last reading', async () => {
   await openForm({
     aircraft: [buildAircraft({ rateBasis: 'tacho' })],

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CaptainField, TrainingMarkRow } from './crewFields';
+import { CaptainField, isOwnCaptain, TrainingMarkRow } from './crewFields';
 import type { FlightSectionProps } from './useFlightForm';
 import { ListCard } from '../../components/Card';
 import { FieldRow } from '../../components/forms/FieldRow';
@@ -20,14 +20,16 @@ export function RoleSection({ form }: FlightSectionProps): ReactNode {
   const { t } = useTranslation();
   const flights = useRecords('flight');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { capacity } = form.values;
+  const { capacity, captain } = form.values;
   const segment = capacity === 'p1' || capacity === 'put' ? capacity : 'more';
 
   function selectCapacity(selected: Capacity): void {
     if (selected === capacity) return;
     const defaults = getCapacityDefaults(selected, flights);
+    const keepsCaptain = captain !== '' && !isOwnCaptain(capacity) && !isOwnCaptain(selected);
     form.updateValues({
-      ...defaults,
+      capacity: selected,
+      captain: keepsCaptain ? captain : defaults.captain,
       instructionRateGbp: formatAmountInput(defaults.instructionRateGbp),
     });
   }

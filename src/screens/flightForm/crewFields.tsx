@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { FlightSectionProps } from './useFlightForm';
 import { SelectRow } from '../../components/forms/SelectRow';
 import { TextField } from '../../components/forms/TextField';
-import { type Flight, MAX_TEXT_LENGTHS } from '../../utils/logbook/records';
+import { type Capacity, type Flight, MAX_TEXT_LENGTHS } from '../../utils/logbook/records';
 
 const CAPTAIN_LABEL_KEYS = {
   p1: 'captain',
@@ -17,16 +17,19 @@ const CAPTAIN_LABEL_KEYS = {
   passenger: 'captain',
 } as const;
 
+export function isOwnCaptain(capacity: Capacity): boolean {
+  return capacity === 'p1' || capacity === 'instructor';
+}
+
 export function CaptainField({ form }: FlightSectionProps): ReactNode {
   const { t } = useTranslation();
   const { capacity } = form.values;
-  const isInCommand = capacity === 'p1' || capacity === 'instructor';
   return (
     <TextField
       control={form.control}
       name="captain"
       label={t(`flightForm.${CAPTAIN_LABEL_KEYS[capacity]}`)}
-      placeholder={t(isInCommand ? 'flightForm.self' : 'account.profile.name')}
+      placeholder={t(isOwnCaptain(capacity) ? 'flightForm.self' : 'account.profile.name')}
       autoCapitalize="words"
       maxLength={MAX_TEXT_LENGTHS.captain}
     />

@@ -38,6 +38,14 @@ export function getCapacityDefaults(
   };
 }
 
+/** A passed test is followed by P1, and being a passenger carries over only within its day. */
+function predictCapacity(date: string, flights: Flight[]): Capacity {
+  const lastFlight = flights.find(
+    (flight) => flight.capacity !== 'passenger' || flight.date === date,
+  );
+  return !lastFlight || lastFlight.capacity === 'p1s' ? 'p1' : lastFlight.capacity;
+}
+
 /** Continues from the last flight: same aircraft and capacity, departing where it arrived. */
 export function createNextFlight(
   identity: FlightIdentity,
@@ -48,7 +56,7 @@ export function createNextFlight(
   return createFlight({
     ...identity,
     ...(aircraft && getAircraftDefaults(aircraft, flights)),
-    ...getCapacityDefaults(lastFlight?.capacity ?? 'p1', flights),
+    ...getCapacityDefaults(predictCapacity(identity.date, flights), flights),
     departure: lastFlight?.arrival ?? '',
     departureAirfieldId: lastFlight?.arrivalAirfieldId ?? null,
     dayTakeoffCount: 1,
