@@ -1,8 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { getDemoEmail } from '../../dev/demoAccounts';
 import { buildFlight } from '../../test/builders';
 import { captureScreen, scrollScreen } from '../support/captureScreen';
+import { respondWithServerError, withholdResponses } from '../support/faults';
 import { createPilot, editRemarks, fillBlockTimes } from '../support/flights';
 import { test } from '../support/phone';
+import { createSession } from '../support/server';
 
 test('empty logbook', async ({ openPhone }) => {
   const phone = await openPhone({ tab: 'Logbook' });
@@ -62,4 +66,63 @@ test('sync conflict', async ({ openPhone }) => {
   await captureScreen(phone, 'logbook/conflict-banner');
   await phone.pressButton('Review');
   await captureScreen(phone, 'logbook/conflict');
+  await phone.pressButton('Keep this');
+  await captureScreen(phone, 'logbook/conflict-resolved');
+});
+
+test('first download', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await withholdResponses(phone);
+  const session = { ...(await createSession()), installationId: randomUUID() };
+  await phone.page.evaluate(
+    (json) => localStorage.setItem('secure:session', json),
+    JSON.stringify(session),
+  );
+  await phone.restartApp();
+  await phone.selectTab('Logbook');
+  await captureScreen(phone, 'logbook/loading');
+  await respondWithServerError(phone);
+  await phone.restartApp();
+  await phone.selectTab('Logbook');
+  await captureScreen(phone, 'logbook/download-failed');
+});
+
+test('a flight with long details', async ({ openPhone }) => {
+  const flight = buildFlight({
+    arrival: 'Upper Longmeadow Farm Strip',
+    aircraftType: 'Cessna 152 Aerobat (long range)',
+    capacity: 'put',
+    captain: 'Alexandra Featherstonehaugh',
+    trainingMark: 'refresher',
+    nightMinutes: 20,
+    nightLandingCount: 2,
+    blockMinutes: 500,
+    trackId: randomUUID(),
+  });
+  const phone = await openPhone({ email: await createPilot({ flight: [flight] }), tab: 'Logbook' });
+  await phone.pressButton(/Longmeadow/);
+  await phone.getControl('button', 'Retry').waitFor();
+  await captureScreen(phone, 'logbook/detail-track-missing');
+  await scrollScreen(phone);
+  await captureScreen(phone, 'logbook/detail-long');
+  await phone.goOffline();
+  await phone.pressButton('Edit flight');
+  await phone.pressButton('Save flight');
+  await captureScreen(phone, 'logbook/form-warning');
+  await phone.pressButton('Save anyway');
+  await phone.pressButton('Back');
+  await captureScreen(phone, 'logbook/saved-offline');
+  await phone.pressButton(/Longmeadow/);
+  await phone.pressButton('Delete flight');
+  await captureScreen(phone, 'logbook/deleted');
+});
+
+test('full backup', async ({ openPhone }) => {
+  const flight = buildFlight();
+  const phone = await openPhone({ email: await createPilot({ flight: [flight] }), tab: 'Logbook' });
+  const json = { accepted: [], conflicts: [], rejected: [], overQuotaIds: [flight.id] };
+  await phone.page.route('**/logbook/changes', (route) => route.fulfill({ json }));
+  await editRemarks(phone, 'Smooth');
+  await phone.getText('Your backup is full').waitFor();
+  await captureScreen(phone, 'logbook/backup-full');
 });

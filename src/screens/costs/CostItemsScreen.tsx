@@ -33,7 +33,7 @@ function CostItemRow({ item }: { item: CostItem }): ReactNode {
         <ListRow
           icon="airplane"
           title={describeRoute(record, findAirfield)}
-          caption={joinDetails(formatDate(item.date), record.registration)}
+          caption={joinDetails(record.registration, formatDate(item.date))}
           onPress={() => navigation.navigate('FlightDetail', { flightId: record.id })}
           {...amountProps}
         />
@@ -43,7 +43,7 @@ function CostItemRow({ item }: { item: CostItem }): ReactNode {
         <ListRow
           icon="account-group-outline"
           title={record.syndicateName}
-          caption={joinDetails(formatDate(item.date), t('syndicates.link.noEntry'))}
+          caption={joinDetails(t('syndicates.link.noEntry'), formatDate(item.date))}
           onPress={() =>
             navigation.navigate('SyndicateFlight', {
               syndicateId: record.syndicateId,
@@ -58,7 +58,7 @@ function CostItemRow({ item }: { item: CostItem }): ReactNode {
         <ListRow
           icon={CATEGORY_ICONS[record.category]}
           title={getExpenseTitle(record)}
-          caption={joinDetails(formatDate(item.date), t(`costs.recurrences.${record.recurrence}`))}
+          caption={joinDetails(t(`costs.recurrences.${record.recurrence}`), formatDate(item.date))}
           onPress={() => navigation.navigate('ExpenseForm', { expenseId: record.id })}
           {...amountProps}
         />

@@ -26,6 +26,7 @@ import type { ScreenProps } from '../navigation/types';
 import { SyncBanner } from '../sync/SyncBanner';
 
 const MAP_HEIGHT = 300;
+const MAP_PADDING = { top: 32, right: 64, bottom: 32, left: 64 };
 const TOOLBAR_CLEARANCE = MIN_TOUCH_SIZE + radii.sheet;
 
 export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDetail'>): ReactNode {
@@ -71,7 +72,8 @@ export function FlightDetailScreen({ navigation, route }: ScreenProps<'FlightDet
             <FlightMap
               {...ends}
               track={track}
-              padding={{ top: insets.top + 32, right: 64, bottom: 56, left: 64 }}
+              coveredEdges={{ top: insets.top, bottom: radii.sheet }}
+              padding={MAP_PADDING}
             />
           )}
         </View>

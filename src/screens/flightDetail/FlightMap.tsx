@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MapView } from '../../components/map/MapView';
 import { createWaypointMarker } from '../../components/map/markers';
-import type { MapPadding } from '../../components/map/types';
+import type { MapViewProps } from '../../components/map/types';
 import { useTheme } from '../../components/theme/theme';
 import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
@@ -23,8 +23,8 @@ export function FlightMap({
   departure,
   arrival,
   track,
-  padding,
-}: FlightGeography & { padding: MapPadding }): ReactNode {
+  ...framing
+}: FlightGeography & Pick<MapViewProps, 'padding' | 'coveredEdges'>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const airfields = useMemo(
@@ -39,7 +39,7 @@ export function FlightMap({
     <MapView
       accessibilityLabel={t('logbook.detail.map')}
       bounds={bounds}
-      padding={padding}
+      {...framing}
       isInteractive={false}
       lines={[
         {

@@ -69,6 +69,7 @@ export function FlightSearchScreen({ route }: ScreenProps<'FlightSearch'>): Reac
       toolbar={
         <>
           <SearchField
+            autoFocus={!route.params}
             label={t('logbook.search.label')}
             value={filter.text}
             onChangeText={(text) => setFilter({ ...filter, text })}

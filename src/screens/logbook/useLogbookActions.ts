@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '../../components/Icon';
 import type { MenuItem } from '../../components/MenuButton';
+import { useRecords } from '../../state/logbook/records';
 
 interface LogbookActions {
   addFlight: { icon: IconName; label: string; onPress(): void };
@@ -15,6 +16,7 @@ interface LogbookActions {
 export function useLogbookActions(): LogbookActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasBroughtForward = useRecords('broughtForward').length > 0;
   return {
     addFlight: {
       icon: 'plus',
@@ -35,9 +37,17 @@ export function useLogbookActions(): LogbookActions {
     },
     bringForward: {
       icon: 'book-arrow-right-outline',
-      title: t('logbook.broughtForward'),
-      caption: t('logbook.broughtForwardCaption'),
-      onPress: () => navigation.navigate('BroughtForward'),
+      ...(hasBroughtForward
+        ? {
+            title: t('totals.broughtForward.title'),
+            caption: t('totals.broughtForward.caption'),
+            onPress: () => navigation.navigate('BroughtForward'),
+          }
+        : {
+            title: t('logbook.broughtForward'),
+            caption: t('logbook.broughtForwardCaption'),
+            onPress: () => navigation.navigate('BroughtForwardForm'),
+          }),
     },
   };
 }

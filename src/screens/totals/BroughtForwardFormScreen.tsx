@@ -12,6 +12,7 @@ import { DateField } from '../../components/forms/DateField';
 import { FieldError } from '../../components/forms/FieldError';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectRow } from '../../components/forms/SelectRow';
+import { Text } from '../../components/Text';
 import { useToday } from '../../state/clock';
 import { useRecordEditor } from '../../state/logbook/recordEditor';
 import { useRecords } from '../../state/logbook/records';
@@ -97,6 +98,9 @@ export function BroughtForwardFormScreen({ route }: ScreenProps<'BroughtForwardF
         />
       )}
       <BroughtForwardFields control={control} />
+      <Text variant="caption" align="center">
+        {t('totals.broughtForward.explanation')}
+      </Text>
       {existing && (
         <Button
           variant="destructive"

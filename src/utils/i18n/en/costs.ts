@@ -1,9 +1,8 @@
 export const costs = {
   emptyTitle: 'See what flying really costs',
-  emptyMessage:
-    'Flights are costed from each aircraft’s rate. Add dues, insurance and the rest for your true cost per hour.',
+  emptyMessage: 'Add your rates, dues and insurance to find your true cost per hour.',
   setRates: 'Set an hourly rate',
-  setRatesCaption: 'For each aircraft that you fly',
+  setRatesCaption: 'For each aircraft',
   spent: 'Spent on flying',
   period: 'Period',
   periods: { month: 'Month', year: 'Year', twelveMonths: '12 months', allTime: 'All time' },
@@ -92,7 +91,7 @@ export const costs = {
     save: 'Save expense',
     saved: 'Expense saved',
     delete: 'Delete expense',
-    deleteHint: 'Deleting removes its past payments too. To stop it, set an end date.',
+    deleteHint: 'This deletes its past payments too. To keep them, set an end date instead.',
     deleted: 'Deleted {{title}}',
   },
 };

@@ -66,9 +66,9 @@ export const flightForm = {
   errors: {
     futureDate: 'That date is in the future',
     aircraft: 'Choose or add an aircraft',
-    departure: 'Say where you left from',
-    arrival: 'Say where you landed',
-    time: 'Enter the time, like 0905',
+    departure: 'Where from?',
+    arrival: 'Where to?',
+    time: 'Enter the time',
     sameTime: 'Must be after off blocks',
     duration: 'Enter a time up to 24 hours, like 1:05 or 1.1',
     outsideBlocks: 'Must be between off and on blocks',

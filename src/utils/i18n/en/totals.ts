@@ -44,10 +44,9 @@ export const totals = {
   broughtForward: {
     title: 'Brought forward',
     emptyTitle: 'Carry on from paper',
-    emptyMessage:
-      'Copy the totals from the last page of your logbook. There’s no need to type in old flights.',
-    explanation:
-      'Recency counts only the flights that you log. Add your recent ones too: those up to the date of your totals won’t be added twice.',
+    emptyMessage: 'Copy the totals from the last page of your logbook.',
+    caption: 'From your paper logbook',
+    explanation: 'Log your recent flights too, for recency. They won’t be counted twice.',
     add: 'Enter totals',
     addAnother: 'Add totals for another class',
     allClasses: 'Whole logbook',
