@@ -60,7 +60,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           'Chocks can then carry on recording a flight or sharing your position, once you have turned that on, even if your phone closes the app.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, so the App Store rejects a build without this text.
+        motionUsagePermission: 'Chocks does not read your motion or fitness activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

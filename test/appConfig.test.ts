@@ -16,7 +16,7 @@ test('iOS has the background modes for location and for alert checks', () => {
   expect(infoPlist.UIBackgroundModes.sort()).toEqual(['fetch', 'location', 'processing']);
 });
 
-test('iOS explains location and photos, and asks for nothing else', () => {
+test('iOS has a purpose string for each protected API that the app links', () => {
   const descriptions = Object.entries(infoPlist).filter(([key]) =>
     key.endsWith('UsageDescription'),
   );
@@ -24,6 +24,7 @@ test('iOS explains location and photos, and asks for nothing else', () => {
   expect(Object.fromEntries(descriptions)).toEqual({
     NSLocationWhenInUseUsageDescription: expect.stringContaining('to record your flights'),
     NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('or sharing'),
+    NSMotionUsageDescription: expect.stringContaining('does not read your motion'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('the photo you choose'),
     // expo-dev-client removes its own entry from a release build.
     NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
