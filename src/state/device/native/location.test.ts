@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { AppState, Linking } from 'react-native';
 
 import { convertToFix, nativeLocation } from './location';
 import { defineLocationTask } from './locationTask';
@@ -13,6 +14,7 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: jest.fn(),
+  requestBackgroundPermissionsAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
 }));
 
@@ -35,6 +37,7 @@ function buildLocation(coords = {}) {
 test.each([
   ['switchedOff', { isEnabled: false }],
   ['denied', { foreground: { status: 'denied' } }],
+  ['undetermined', { foreground: { status: 'denied', canAskAgain: true } }],
   ['approximate', { foreground: { ios: { accuracy: 'reduced' } } }],
   ['approximate', { foreground: { android: { accuracy: 'coarse' } } }],
   ['foregroundOnly', {}],
@@ -49,6 +52,33 @@ test.each([
     expect(await nativeLocation.getStatus()).toBe(expected);
   },
 );
+
+describe('a request for background access', () => {
+  beforeEach(() => {
+    Linking.openSettings.mockClear();
+    Location.getBackgroundPermissionsAsync.mockResolvedValue({ canAskAgain: true });
+  });
+
+  test('opens Settings if the system shows no prompt', async () => {
+    Location.requestBackgroundPermissionsAsync.mockResolvedValue({ granted: false });
+
+    await nativeLocation.requestUpgrade('foregroundOnly');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  test('accepts a refusal at the prompt', async () => {
+    Location.requestBackgroundPermissionsAsync.mockImplementation(async () => {
+      const [, reportAppState] = AppState.addEventListener.mock.lastCall;
+      reportAppState('inactive');
+      return { granted: false };
+    });
+
+    await nativeLocation.requestUpgrade('foregroundOnly');
+
+    expect(Linking.openSettings).not.toHaveBeenCalled();
+  });
+});
 
 test('updates are configured to continue with the screen locked', async () => {
   await nativeLocation.startUpdates();

@@ -1,9 +1,9 @@
 import * as Location from 'expo-location';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import type { Fix } from '../../../utils/geo/fixes';
 import { t } from '../../../utils/i18n';
-import type { LocationService, LocationStatus } from '../location';
+import type { LocationAccess, LocationService, LocationStatus } from '../location';
 
 export const LOCATION_TASK_NAME = 'locationUpdates';
 
@@ -12,6 +12,9 @@ const UPDATE_OPTIONS: Location.LocationOptions = {
   timeInterval: 1000,
   distanceInterval: 0,
 };
+
+// Android would ask for network location on each request, and give no GPS fix after a refusal.
+const NO_SETTINGS_DIALOG = { mayShowUserSettingsDialog: false };
 
 /** iOS reports an unknown speed or heading as a negative number. */
 function discardNegative(value: number | null): number | null {
@@ -32,12 +35,33 @@ export function convertToFix({ coords, timestamp }: Location.LocationObject): Fi
   };
 }
 
+/** Android reports an expired "Only this time" as denied, although it will prompt again. */
+function convertToAccess({ status, canAskAgain }: Location.PermissionResponse): LocationAccess {
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+}
+
 async function getStatus(): Promise<LocationStatus> {
   if (!(await Location.hasServicesEnabledAsync())) return 'switchedOff';
-  const { status, ios, android } = await Location.getForegroundPermissionsAsync();
-  if (status !== 'granted') return status;
+  const permission = await Location.getForegroundPermissionsAsync();
+  const access = convertToAccess(permission);
+  if (access !== 'granted') return access;
+  const { ios, android } = permission;
   if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') return 'approximate';
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'full' : 'foregroundOnly';
+}
+
+/** iOS prompts once per installation and ignores later requests, which then open Settings. */
+async function requestBackgroundAccess(): Promise<void> {
+  let hasPrompted = false;
+  const subscription = AppState.addEventListener('change', () => {
+    hasPrompted = true;
+  });
+  try {
+    const { granted } = await Location.requestBackgroundPermissionsAsync();
+    if (!granted && !hasPrompted) await Linking.openSettings();
+  } finally {
+    subscription.remove();
+  }
 }
 
 async function requestUpgrade(status: LocationStatus): Promise<void> {
@@ -47,7 +71,7 @@ async function requestUpgrade(status: LocationStatus): Promise<void> {
     status === 'foregroundOnly' &&
     (await Location.getBackgroundPermissionsAsync()).canAskAgain
   ) {
-    await Location.requestBackgroundPermissionsAsync();
+    await requestBackgroundAccess();
   } else if (status === 'switchedOff' && Platform.OS === 'android') {
     await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
   } else {
@@ -56,15 +80,16 @@ async function requestUpgrade(status: LocationStatus): Promise<void> {
 }
 
 export const nativeLocation: LocationService = {
-  getAccess: async () => (await Location.getForegroundPermissionsAsync()).status,
+  getAccess: async () => convertToAccess(await Location.getForegroundPermissionsAsync()),
   getStatus,
   requestForegroundAccess: async () => (await Location.requestForegroundPermissionsAsync()).status,
   requestUpgrade,
-  // Dismissing Android's dialog resumes the app, which would ask for a fix and show it again.
   getCurrentFix: async () =>
-    convertToFix(await Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: false })),
+    convertToFix(await Location.getCurrentPositionAsync(NO_SETTINGS_DIALOG)),
   watchFixes: (listener) =>
-    Location.watchPositionAsync(UPDATE_OPTIONS, (location) => listener(convertToFix(location))),
+    Location.watchPositionAsync({ ...UPDATE_OPTIONS, ...NO_SETTINGS_DIALOG }, (location) =>
+      listener(convertToFix(location)),
+    ),
   startUpdates: () =>
     Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
       ...UPDATE_OPTIONS,
