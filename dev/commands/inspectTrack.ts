@@ -4,8 +4,8 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { reduceFixes } from '../../src/utils/flightDetection/detector';
-import type { AirfieldSite } from '../../src/utils/flightDetection/ground';
 import { formatLegTimes, listLandings, listLegs } from '../../src/utils/flightDetection/legs';
+import type { AirfieldSite } from '../../src/utils/flightDetection/sites';
 import { formatIsoInstant } from '../../src/utils/time/clockTimes';
 import { parseTrackCsv } from '../services/replay/trackCsv';
 

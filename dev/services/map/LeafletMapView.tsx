@@ -63,6 +63,7 @@ function MapContent({
   lines,
   circles,
   isSatellite = false,
+  isInteractive = true,
   ...props
 }: MapViewProps & { map: L.Map }): ReactNode {
   const { isDark } = useTheme();
@@ -111,12 +112,12 @@ function MapContent({
     const observer = new ResizeObserver(() => {
       if (map.getContainer().clientHeight === 0) return;
       map.invalidateSize();
-      if (!isFitted) fitBounds();
+      if (!isFitted || !isInteractive) fitBounds();
       isFitted = true;
     });
     observer.observe(map.getContainer());
     return () => observer.disconnect();
-  }, [map, bounds]);
+  }, [map, bounds, isInteractive]);
 
   return (
     <>

@@ -56,7 +56,7 @@ export interface MapViewProps {
   lines?: MapLine[];
   circles?: MapCircle[];
   isSatellite?: boolean;
-  /** Defaults to true. */
+  /** Defaults to true. If false, the camera also returns to `bounds` when the map is resized. */
   isInteractive?: boolean;
   onPress?(position: Coordinates): void;
   onLongPress?(position: Coordinates): void;

@@ -47,6 +47,19 @@ test('the camera does not move while the whole map is covered', () => {
   expect(fitToCoordinates).not.toHaveBeenCalled();
 });
 
+test.each([
+  [false, 2],
+  [true, 1],
+])('a resized map with isInteractive %s is fitted %i times', (isInteractive, expectedCount) => {
+  const { fitToCoordinates } = renderMap({ isInteractive });
+  emitMapEvent('mapReady');
+
+  emitMapEvent('layout', { nativeEvent: { layout: { width: 390, height: 300 } } });
+  emitMapEvent('layout', { nativeEvent: { layout: { width: 390, height: 200 } } });
+
+  expect(fitToCoordinates).toHaveBeenCalledTimes(expectedCount);
+});
+
 test('covered edges pad the map once it is ready', () => {
   renderMap({ coveredEdges: { bottom: 170 } });
 

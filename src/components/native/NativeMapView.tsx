@@ -80,9 +80,10 @@ function ThemedMap({
     ];
     mapRef.current?.fitToCoordinates(corners, { edgePadding: padding, animated: isInteractive });
   });
+  const fittedHeight = isInteractive ? null : height;
   useEffect(() => {
     if (canFit) fitBounds(bounds);
-  }, [bounds, canFit]);
+  }, [bounds, canFit, fittedHeight]);
 
   return (
     <PlatformMap

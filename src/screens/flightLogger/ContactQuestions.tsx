@@ -10,7 +10,7 @@ import { CARD_GAP } from '../../components/theme/metrics';
 import { useAirfields } from '../../state/airfields/guide';
 import { getShortName } from '../../utils/airfields/names';
 import type { Contact } from '../../utils/flightDetection/contacts';
-import { findSiteAt } from '../../utils/flightDetection/ground';
+import { findSiteAt } from '../../utils/flightDetection/sites';
 import { formatClockTime } from '../../utils/time/clockTimes';
 
 interface ContactQuestionsProps {

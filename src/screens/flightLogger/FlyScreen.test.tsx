@@ -137,6 +137,26 @@ test('a recording without a take-off says so', async () => {
   expect(await screen.findByText('No take-off recorded')).toBeOnTheScreen();
 });
 
+test('an undetected flight is saved with its movement times and track', async () => {
+  const { logbook } = await recordFlight([{ durationS: 60 }, ...planTaxi(300), { durationS: 600 }]);
+  await pressButton('End flight');
+
+  await pressButton('Log it anyway');
+  await saveFlight();
+
+  expect(logbook.getRecords('flight')).toMatchObject([
+    {
+      departure: 'EGHP',
+      arrival: 'EGHP',
+      offBlocksAt: '2026-08-10T10:01:00Z',
+      takeoffAt: null,
+      landingAt: null,
+      onBlocksAt: '2026-08-10T10:05:00Z',
+      trackId: expect.any(String),
+    },
+  ]);
+});
+
 test('closing the review keeps the recording', async () => {
   await recordFlight(OUTBOUND_FLIGHT);
   await pressButton('End flight');
@@ -170,6 +190,14 @@ test('a loss of GPS is shown', async () => {
   await act(() => jest.advanceTimersByTimeAsync(17_000));
 
   expect(screen.getByText('No GPS signal')).toBeOnTheScreen();
+});
+
+test('a loss of GPS restarts the location updates', async () => {
+  const { services } = await recordFlight(planDeparture());
+
+  await act(() => jest.advanceTimersByTimeAsync(17_000));
+
+  await waitFor(() => expect(services.location.startUpdates).toHaveBeenCalledTimes(2));
 });
 
 test('the screen stays awake only on request', async () => {

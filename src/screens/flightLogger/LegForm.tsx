@@ -25,11 +25,11 @@ interface LegFormProps {
 export function LegForm({ review, legIndex, onCompleted }: LegFormProps): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { recording, legs, samples, altitudeOffsetM } = review;
-  const [leg, setLeg] = useState(legs[legIndex]);
+  const { recording, legs, assumedLeg, samples, altitudeOffsetM } = review;
+  const [leg, setLeg] = useState(legs[legIndex] ?? assumedLeg);
   const initialFlight = useRecordedFlight(recording, leg);
   const track = useMemo(
-    () => leg && buildLegTrack(leg, samples, altitudeOffsetM),
+    () => (leg ? buildLegTrack(leg, samples, altitudeOffsetM) : undefined),
     [leg, samples, altitudeOffsetM],
   );
   const position = { legIndex, legCount: legs.length };

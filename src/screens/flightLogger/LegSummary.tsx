@@ -41,6 +41,7 @@ export function LegSummary({ flight, leg, samples, track }: LegSummaryProps): Re
   };
 
   function describeMissingData(): string | null {
+    if (leg.isAssumed) return t('flightLogger.review.assumed');
     if (!leg.landing) return t('flightLogger.review.missingLanding');
     if (!leg.takeoff) return t('flightLogger.review.missingTakeoff');
     return gapMinutes >= MIN_REPORTED_GAP_MINUTES

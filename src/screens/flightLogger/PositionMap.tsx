@@ -1,46 +1,26 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import { useWindowDimensions } from 'react-native';
 
-import { AircraftShape } from '../../components/illustrations/AircraftShape';
+import { listPositionMarkers } from './positionMarkers';
 import { MapView } from '../../components/map/MapView';
-import { createWaypointMarker } from '../../components/map/markers';
-import type { MapLine, MapMarker, MapPadding } from '../../components/map/types';
+import type { MapLine, MapViewProps } from '../../components/map/types';
 import { useTheme } from '../../components/theme/theme';
-import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
-import { computeBounds } from '../../utils/geo/bounds';
+import { type Bounds, computeBounds } from '../../utils/geo/bounds';
 import { computeDistanceNm, type Coordinates } from '../../utils/geo/coordinates';
 import type { Fix } from '../../utils/geo/fixes';
+import { computeZoom } from '../../utils/geo/mapLabels';
 
 const MAX_NEAREST_DISTANCE_NM = 15;
-const HEADING_STEP_DEG = 5;
 
-function createOwnAircraftMarker(fix: Fix, accessibilityLabel: string): MapMarker {
-  const headingDeg = Math.round((fix.trackDeg ?? 0) / HEADING_STEP_DEG) * HEADING_STEP_DEG;
-  return {
-    id: 'ownAircraft',
-    position: fix,
-    accessibilityLabel,
-    zIndex: 1000,
-    contentKey: String(headingDeg),
-    content: (
-      <Svg width={40} height={40}>
-        <AircraftShape x={20} y={20} headingDeg={headingDeg} />
-      </Svg>
-    ),
-  };
-}
-
-interface PositionMapProps {
+interface PositionMapProps extends Pick<MapViewProps, 'coveredEdges' | 'padding'> {
   fix: Fix | null;
   /** The camera moves when this list's identity changes. */
   trail: Coordinates[];
   departure?: Airfield;
   nearest?: Airfield;
   marginNm: number;
-  padding?: MapPadding;
 }
 
 /** The aircraft, its track so far, and a dashed line to the nearest airfield. */
@@ -50,7 +30,7 @@ export function PositionMap({
   departure,
   nearest,
   marginNm,
-  padding,
+  ...mapProps
 }: PositionMapProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -58,17 +38,15 @@ export function PositionMap({
     fix && nearest && computeDistanceNm(fix, nearest) <= MAX_NEAREST_DISTANCE_NM
       ? nearest
       : undefined;
-  const [height, setHeight] = useState(0);
   const bounds = useMemo(
     () => computeBounds(trail.concat(nearby ?? []), marginNm),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- A new height must refit the camera.
-    [trail, nearby, marginNm, height],
+    [trail, nearby, marginNm],
   );
+  const [visibleBounds, setVisibleBounds] = useState<Bounds>();
+  const zoom = computeZoom(visibleBounds ?? bounds, useWindowDimensions().width);
+  const airfields = [...new Set([departure, nearby])].filter((airfield) => airfield !== undefined);
 
   const lines: MapLine[] = [];
-  const markers = [...new Set([departure, nearby])]
-    .filter((airfield) => airfield !== undefined)
-    .map((airfield) => createWaypointMarker(airfield.id, airfield, getShortName(airfield)));
   if (fix && nearby)
     lines.push({
       id: 'nearest',
@@ -77,23 +55,16 @@ export function PositionMap({
       width: 1.5,
       isDashed: true,
     });
-  if (fix) {
-    lines.push({ id: 'trail', points: [...trail, fix], color: colors.track, width: 3.5 });
-    markers.push(createOwnAircraftMarker(fix, t('flightLogger.yourAircraft')));
-  }
+  if (fix) lines.push({ id: 'trail', points: [...trail, fix], color: colors.track, width: 3.5 });
   return (
-    <View
-      style={StyleSheet.absoluteFill}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-    >
-      <MapView
-        accessibilityLabel={t('flightLogger.map')}
-        bounds={bounds}
-        padding={padding}
-        isInteractive={false}
-        lines={lines}
-        markers={markers}
-      />
-    </View>
+    <MapView
+      {...mapProps}
+      accessibilityLabel={t('flightLogger.map')}
+      bounds={bounds}
+      isInteractive={false}
+      lines={lines}
+      markers={fix ? listPositionMarkers(fix, airfields, zoom) : []}
+      onBoundsChange={setVisibleBounds}
+    />
   );
 }

@@ -22,7 +22,7 @@ import { useNowMs } from '../../state/clock';
 import { hasPreciseLocation } from '../../state/device/location';
 import { useLiveFix, useLocationStatus } from '../../state/location/locationStatus';
 import { useAircraftByRecentUse } from '../../state/logbook/aircraft';
-import { findNearest } from '../../utils/flightDetection/ground';
+import { findNearest } from '../../utils/flightDetection/sites';
 import { AircraftChips } from '../aircraft/AircraftChips';
 
 const LOCAL_AREA_RADIUS_NM = 38;

@@ -8,7 +8,7 @@ import { CockpitButton } from './CockpitButton';
 import { CLOCK_INTERVAL_MS } from './FlightClock';
 import { GPS_TIMEOUT_MS, GpsBadge } from './GpsBadge';
 import { FlightSummary, Instruments } from './instruments';
-import { LocationBanner } from './locationNotices';
+import { GpsLostBanner } from './locationNotices';
 import { NearestAirfieldCard } from './NearestAirfieldCard';
 import { PositionMap } from './PositionMap';
 import { RunningToolbar } from './RunningToolbar';
@@ -16,38 +16,22 @@ import { useRecordingControls } from './useRecordingControls';
 import { Banner } from '../../components/Banner';
 import { requestConfirmation } from '../../components/confirmation';
 import { Column } from '../../components/layout';
-import { CARD_GAP, radii, SCREEN_MARGIN } from '../../components/theme/metrics';
+import { CARD_GAP, MIN_TOUCH_SIZE, radii, SCREEN_MARGIN } from '../../components/theme/metrics';
 import { useTheme } from '../../components/theme/theme';
 import { useScreenInsets } from '../../components/useScreenInsets';
 import { useAirfields } from '../../state/airfields/guide';
 import { useNowMs } from '../../state/clock';
-import { hasPreciseLocation } from '../../state/device/location';
 import { useLoggerPreferences, useRecorder } from '../../state/flightLogger/recording';
 import type { Recording } from '../../state/flightLogger/recordingTables';
-import { useLocationStatus } from '../../state/location/locationStatus';
-import { findNearest, findSiteAt } from '../../utils/flightDetection/ground';
 import { computeFlightStatus } from '../../utils/flightDetection/progress';
+import { findNearest, findSiteAt } from '../../utils/flightDetection/sites';
 
 const MIN_MAP_HEIGHT = 160;
+const MAP_PADDING = { top: 12, right: 48, bottom: 36, left: 48 };
 
 function KeepAwake(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
-}
-
-function GpsLostBanner(): ReactNode {
-  const { t } = useTranslation();
-  const { status, requestUpgrade } = useLocationStatus(useIsFocused());
-  if (status && !hasPreciseLocation(status))
-    return <LocationBanner status={status} onRequestUpgrade={requestUpgrade} />;
-  return (
-    <Banner
-      tone="warning"
-      icon="crosshairs-off"
-      title={t('flightLogger.gps.lostTitle')}
-      message={t('flightLogger.gps.lostMessage')}
-    />
-  );
 }
 
 /** The time since the last fix arrived, or since this view mounted if that is later. */
@@ -102,7 +86,8 @@ export function RunningView({ recording }: { recording: Recording }): ReactNode 
             departure={departure}
             nearest={nearest}
             marginNm={1}
-            padding={{ top: insets.top + 56, right: 48, bottom: 52, left: 48 }}
+            coveredEdges={{ top: insets.top + MIN_TOUCH_SIZE, bottom: radii.sheet }}
+            padding={MAP_PADDING}
           />
           <RunningToolbar
             registration={recording.registration}

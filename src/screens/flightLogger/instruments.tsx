@@ -52,7 +52,7 @@ export function FlightSummary({
       <Text variant="caption" align="right">
         {describeLastEvent()}
       </Text>
-      {leg && (
+      {landingCount > 0 && (
         <Text variant="caption">{t('flightLogger.landingCount', { count: landingCount })}</Text>
       )}
     </FlightClock>

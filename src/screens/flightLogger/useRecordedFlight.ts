@@ -16,7 +16,7 @@ import { getUtcDate } from '../../utils/time/plainDates';
 /** The entry that the review opens with: from `leg`, or else from the recording's start and end. */
 export function useRecordedFlight(
   { registration, startedAtMs, endedAtMs }: Recording,
-  leg: Leg | undefined,
+  leg: Leg | null,
 ): Flight {
   const airfields = useAirfields();
   const findAirfield = useAirfieldFinder();

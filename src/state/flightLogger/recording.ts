@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import type { RecorderState } from './flightRecorder';
 import type { Recording } from './recordingTables';
-import { buildGroundModel } from '../../utils/flightDetection/ground';
-import { type Leg, listLegs } from '../../utils/flightDetection/legs';
+import { buildGroundModel, computeAltitudeOffsetM } from '../../utils/flightDetection/ground';
+import { createAssumedLeg, type Leg, listLegs } from '../../utils/flightDetection/legs';
 import { convertToSamples, type Sample } from '../../utils/flightDetection/samples';
 import { useAirfields } from '../airfields/guide';
 import { createPersistedStore } from '../persistedStore';
@@ -25,6 +25,8 @@ export function useRecorder<Selected>(selector: (state: RecorderState) => Select
 export interface Review {
   recording: Recording;
   legs: Leg[];
+  /** What the pilot can still log if `legs` is empty. */
+  assumedLeg: Leg | null;
   samples: Sample[];
   altitudeOffsetM: number | null;
 }
@@ -38,11 +40,16 @@ export function useReviewQuery(): UseQueryResult<Review> {
     queryFn: async () => {
       const { recording, progress } = flightRecorder.store.getState();
       if (!recording) throw new Error('There is no recording to review.');
+      const legs = listLegs(progress.detection, airfields);
+      const assumedLeg = legs.length === 0 ? createAssumedLeg(progress.detection) : null;
       return {
         recording,
-        legs: listLegs(progress.detection, airfields),
+        legs,
+        assumedLeg,
         samples: convertToSamples(await flightRecorder.listFixes()),
-        altitudeOffsetM: buildGroundModel(progress.detection, airfields).altitudeOffsetM,
+        altitudeOffsetM: assumedLeg?.takeoff
+          ? computeAltitudeOffsetM(airfields, [assumedLeg.takeoff])
+          : buildGroundModel(progress.detection, airfields).altitudeOffsetM,
       };
     },
     staleTime: 'static',

@@ -1,10 +1,4 @@
-import {
-  AIRFIELD_RADIUS_NM,
-  MAX_ROAD_CLIMB_M,
-  MAX_ROAD_SPEED_MPS,
-  MAX_TAXI_SPEED_MPS,
-  MIN_FLYING_SPEED_MPS,
-} from './limits';
+import { MAX_TAXI_SPEED_MPS, MIN_FLYING_SPEED_MPS } from './limits';
 import { countSecondsBetween, type Sample } from './samples';
 import type { Takeoff } from './takeoffs';
 import { type LowPoint, measureLowPoint, measureRollout, type Rollout } from './touchdowns';
@@ -17,7 +11,6 @@ const FULL_STOP_SPEED_MPS = 4;
 const FULL_STOP_DELAY_S = 25;
 // Slowing down with no descent before it is more often a GPS fault than a landing.
 const FULL_STOP_DELAY_WITHOUT_APPROACH_S = 180;
-const MIN_CIRCUIT_HEIGHT_M = 100;
 
 /** From a take-off to the next full stop. */
 export interface AirbornePeriod {
@@ -32,6 +25,8 @@ export interface AirbornePeriod {
   troughAltitudeM: number;
   maxAltitudeM: number;
   maxSpeedMps: number;
+  /** From the take-off. */
+  maxDistanceNm: number;
 }
 
 export function startAirbornePeriod(takeoff: Takeoff, sample: Sample): AirbornePeriod {
@@ -44,6 +39,7 @@ export function startAirbornePeriod(takeoff: Takeoff, sample: Sample): AirborneP
     troughAltitudeM: sample.altitudeM,
     maxAltitudeM: sample.altitudeM,
     maxSpeedMps: sample.speedMps,
+    maxDistanceNm: 0,
   };
 }
 
@@ -82,6 +78,7 @@ export function advanceAirbornePeriod(
     rollout: trackRollout(period.rollout, history, sample),
     maxAltitudeM: Math.max(period.maxAltitudeM, sample.altitudeM),
     maxSpeedMps: Math.max(period.maxSpeedMps, sample.speedMps),
+    maxDistanceNm: Math.max(period.maxDistanceNm, computeDistanceNm(period.takeoff.sample, sample)),
   };
 }
 
@@ -89,33 +86,4 @@ export function hasStopped({ rollout }: AirbornePeriod, sample: Sample): boolean
   if (!rollout || sample.speedMps > FULL_STOP_SPEED_MPS) return false;
   const delayS = rollout.hasApproach ? FULL_STOP_DELAY_S : FULL_STOP_DELAY_WITHOUT_APPROACH_S;
   return countSecondsBetween(rollout.slowSample, sample) >= delayS;
-}
-
-/**
- * A car that accelerates up a hill resembles a take-off. So a period at speeds and heights that a
- * car can reach must also end like a flight, and must not follow the terrain up and down.
- */
-export function isFlight({
-  takeoff,
-  rollout,
-  lowPoints,
-  maxAltitudeM,
-  maxSpeedMps,
-}: AirbornePeriod): boolean {
-  const maxHeightM = maxAltitudeM - takeoff.sample.altitudeM;
-  if (maxSpeedMps > MAX_ROAD_SPEED_MPS || maxHeightM > MAX_ROAD_CLIMB_M) return true;
-
-  const isAtDeparture = ({ sample }: LowPoint | Rollout): boolean =>
-    computeDistanceNm(takeoff.sample, sample) <= AIRFIELD_RADIUS_NM;
-  const followsTerrain = !lowPoints.every(
-    (lowPoint) =>
-      isAtDeparture(lowPoint) ||
-      lowPoint.sample.altitudeM > takeoff.sample.altitudeM + MIN_CIRCUIT_HEIGHT_M,
-  );
-  if (!rollout) return !followsTerrain;
-  return (
-    rollout.hasApproach &&
-    maxHeightM >= MIN_CIRCUIT_HEIGHT_M &&
-    (isAtDeparture(rollout) || !followsTerrain)
-  );
 }

@@ -4,7 +4,6 @@ import {
   advanceAirbornePeriod,
   type AirbornePeriod,
   hasStopped,
-  isFlight,
   startAirbornePeriod,
 } from './airbornePeriods';
 import { MIN_FLYING_SPEED_MPS } from './limits';
@@ -78,8 +77,4 @@ export function reduceFix(previous: Detection, fix: Fix): Detection {
 
 export function reduceFixes(fixes: Fix[]): Detection {
   return fixes.reduce(reduceFix, INITIAL_DETECTION);
-}
-
-export function listFlownPeriods({ completedPeriods, currentPeriod }: Detection): AirbornePeriod[] {
-  return completedPeriods.concat(currentPeriod ?? []).filter(isFlight);
 }

@@ -1,13 +1,10 @@
 /** What is known about the ground's height, in the receiver's own datum. */
 
-import { type Detection, listFlownPeriods } from './detector';
-import { AIRFIELD_RADIUS_NM } from './limits';
+import type { Detection } from './detector';
+import { listFlownPeriods } from './flownPeriods';
 import type { Sample } from './samples';
-import type { Airfield } from '../airfields/types';
+import { type AirfieldSite, findSiteAt } from './sites';
 import { METRES_PER_FOOT } from '../format/units';
-import { computeDistanceNm, type Coordinates } from '../geo/coordinates';
-
-export type AirfieldSite = Pick<Airfield, 'latitude' | 'longitude' | 'elevationFt'>;
 
 export interface GroundModel {
   airfields: AirfieldSite[];
@@ -15,29 +12,6 @@ export interface GroundModel {
   runwaySamples: Sample[];
   /** The receiver's altitude minus the altitude above sea level. Null until it is calibrated. */
   altitudeOffsetM: number | null;
-}
-
-export function findNearest<Site extends Coordinates>(
-  sites: Site[],
-  position: Coordinates,
-  maxDistanceNm = Infinity,
-): Site | undefined {
-  let nearest: Site | undefined;
-  let nearestDistanceNm = maxDistanceNm;
-  for (const site of sites) {
-    const distanceNm = computeDistanceNm(position, site);
-    if (distanceNm > nearestDistanceNm) continue;
-    nearest = site;
-    nearestDistanceNm = distanceNm;
-  }
-  return nearest;
-}
-
-export function findSiteAt<Site extends Coordinates>(
-  sites: Site[],
-  position: Coordinates | null,
-): Site | undefined {
-  return position ? findNearest(sites, position, AIRFIELD_RADIUS_NM) : undefined;
 }
 
 // The running screen asks about every earlier low point after each fix.
@@ -65,7 +39,7 @@ export function computeAltitudeOffsetM(
 }
 
 export function buildGroundModel(detection: Detection, airfields: AirfieldSite[]): GroundModel {
-  const runwaySamples = listFlownPeriods(detection)
+  const runwaySamples = listFlownPeriods(detection, airfields)
     .flatMap(({ takeoff, rollout }) => [takeoff, rollout])
     .flatMap((event) => (event?.isObserved ? [event.sample] : []));
   return {

@@ -1,8 +1,8 @@
 /** Fills in a logbook entry from a recording. */
 
-import { findSiteAt } from './ground';
 import { formatLegTimes, type Leg, listIntermediateLandings, listLandings } from './legs';
 import type { Sample } from './samples';
+import { findSiteAt } from './sites';
 import type { Airfield } from '../airfields/types';
 import type { FlightFormValues } from '../flightForm/formValues';
 import { padNumber } from '../format/numbers';
@@ -98,7 +98,7 @@ export function changeLandingCount(
   };
 }
 
-/** For a flight with no detected leg, whose block times are the pilot's own two taps. */
+/** For a flight with no recorded movement, whose block times are the pilot's own two taps. */
 export function applyStampedTimes(draft: Flight, startMs: number, endMs: number): Flight {
   return {
     ...draft,

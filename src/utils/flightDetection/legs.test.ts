@@ -55,6 +55,15 @@ function planHillyDrive(baseFt, hillHeightFt) {
   ];
 }
 
+/** Never faster than a car. */
+function planSlowDeparture(heightFt) {
+  return [
+    ...planTaxi(60),
+    { durationS: 12, speedKt: 50 },
+    { durationS: heightFt / 10, speedKt: 55, altitudeFt: POPHAM_STRIP.altitudeFt + heightFt },
+  ];
+}
+
 describe('times', () => {
   test('a flight has its four times', () => {
     expect(detectTimes(buildTrack(OUTBOUND_FLIGHT))).toEqual([
@@ -124,6 +133,45 @@ describe('legs', () => {
     expect(
       detectLegs(buildTrack([{ durationS: 30 }, ...planHillyDrive(550, hillHeightFt)])),
     ).toEqual([]);
+  });
+
+  test('70 mph over one hill between level roads is no flight', () => {
+    const track = buildTrack([
+      { durationS: 30 },
+      { durationS: 15, speedKt: 61 },
+      { durationS: 30 },
+      { durationS: 80, altitudeFt: 1150 },
+      { durationS: 80, altitudeFt: 550 },
+      { durationS: 30 },
+      { durationS: 15, speedKt: 0 },
+      { durationS: 300 },
+    ]);
+    expect(detectLegs(track)).toEqual([]);
+  });
+
+  test('a slow flight between two strips that are not in the guide is a leg', () => {
+    const track = buildTrack([...planSlowDeparture(800), ...planArrival(FARM_STRIP)]);
+    expect(countLandingsByLeg(track, [])).toEqual([1]);
+  });
+
+  test('a slow flight with a touch-and-go at its destination is a leg', () => {
+    const track = buildTrack([
+      ...planSlowDeparture(800),
+      ...planTouchAndGo(SANDOWN_STRIP),
+      ...planArrival(SANDOWN_STRIP),
+    ]);
+    expect(countLandingsByLeg(track)).toEqual([2]);
+  });
+
+  test('a slow circuit at 250 ft is a leg', () => {
+    const track = buildTrack([
+      ...planSlowDeparture(250),
+      { durationS: 40, turnDeg: -180 },
+      { destination: POPHAM_STRIP, altitudeFt: POPHAM_STRIP.altitudeFt },
+      { durationS: 15, speedKt: 8 },
+      ...planTaxi(60),
+    ]);
+    expect(countLandingsByLeg(track, [])).toEqual([1]);
   });
 
   test('a microlight at 55 kt into a 30 kt wind stays airborne', () => {

@@ -1,8 +1,10 @@
 import { type Contact, listContacts } from './contacts';
-import { type Detection, listFlownPeriods } from './detector';
-import { type AirfieldSite, buildGroundModel } from './ground';
+import type { Detection } from './detector';
+import { listFlownPeriods } from './flownPeriods';
+import { buildGroundModel } from './ground';
 import { findOffBlocksMs, findOnBlocksMs, listMovements } from './movements';
 import type { Sample } from './samples';
+import type { AirfieldSite } from './sites';
 
 /** One logbook entry: from a parking place to the next, with any circuits on the way. */
 export interface Leg {
@@ -15,10 +17,12 @@ export interface Leg {
   contacts: Contact[];
   /** The last landing. Null if it has not been recorded. */
   landing: Sample | null;
+  /** No flight was detected, so `takeoff` and `landing` are only where it began and ended. */
+  isAssumed?: boolean;
 }
 
 export function listLegs(detection: Detection, airfields: AirfieldSite[]): Leg[] {
-  const periods = listFlownPeriods(detection);
+  const periods = listFlownPeriods(detection, airfields);
   const movements = listMovements(detection.movements);
   const ground = buildGroundModel(detection, airfields);
   const legs: Leg[] = [];
@@ -55,6 +59,22 @@ export function listLegs(detection: Detection, airfields: AirfieldSite[]): Leg[]
   return legs;
 }
 
+/** For a flight that was not detected: from the first movement to the last. Null without one. */
+export function createAssumedLeg(detection: Detection): Leg | null {
+  const movements = listMovements(detection.movements);
+  const start = movements[0]?.start;
+  const end = movements.at(-1)?.end;
+  if (!start || !end) return null;
+  return {
+    startMs: start.timestampMs,
+    endMs: end.timestampMs,
+    takeoff: start,
+    contacts: [],
+    landing: end,
+    isAssumed: true,
+  };
+}
+
 export function listIntermediateLandings({ contacts }: Leg): Sample[] {
   return contacts.filter((contact) => contact.isLanding).map((contact) => contact.sample);
 }
@@ -67,13 +87,13 @@ type LegTimes = Record<'offBlocksAt' | 'takeoffAt' | 'landingAt' | 'onBlocksAt',
 
 /** The times at an end of the leg that was not recorded are null. */
 export function formatLegTimes(
-  { startMs, takeoff, landing, endMs }: Leg,
+  { startMs, takeoff, landing, endMs, isAssumed }: Leg,
   formatInstant: (timestampMs: number) => string,
 ): LegTimes {
   return {
     offBlocksAt: takeoff && formatInstant(startMs),
-    takeoffAt: takeoff && formatInstant(takeoff.timestampMs),
-    landingAt: landing && formatInstant(landing.timestampMs),
+    takeoffAt: takeoff && !isAssumed ? formatInstant(takeoff.timestampMs) : null,
+    landingAt: landing && !isAssumed ? formatInstant(landing.timestampMs) : null,
     onBlocksAt: landing && formatInstant(endMs),
   };
 }

@@ -1,11 +1,12 @@
 /** What the running screen shows. */
 
 import { type Detection, INITIAL_DETECTION, reduceFix } from './detector';
-import { type AirfieldSite, buildGroundModel, computeAltitudeOffsetM } from './ground';
+import { buildGroundModel, computeAltitudeOffsetM } from './ground';
 import { type Leg, listLandings, listLegs } from './legs';
 import { MAX_TAXI_SPEED_MPS } from './limits';
 import { findOffBlocksMs, isMoving, listMovements } from './movements';
 import { isUsableFix, type Sample } from './samples';
+import type { AirfieldSite } from './sites';
 import { METRES_PER_FOOT } from '../format/units';
 import type { Fix } from '../geo/fixes';
 

@@ -1,5 +1,5 @@
 import { MAX_ROAD_CLIMB_M, MAX_ROAD_SPEED_MPS } from './limits';
-import { computeMedian, countSecondsBetween, type Sample } from './samples';
+import { computeDistanceM, computeMedian, countSecondsBetween, type Sample } from './samples';
 
 const CONFIRMATION_HEIGHT_M = 60;
 // 200 ft in this time is a poorer climb than any light aircraft's.
@@ -16,10 +16,12 @@ export interface Takeoff {
   sample: Sample;
   /** False if the aircraft was first seen in the air. `sample` is then that sighting. */
   isObserved: boolean;
+  /** From the acceleration to the lift-off. Null unless `isObserved`. */
+  runLengthM: number | null;
 }
 
 /** Looks for an acceleration on the ground that leads straight into a sustained climb. */
-function findLiftOff(history: Sample[], current: Sample): Sample | null {
+function findObservedTakeoff(history: Sample[], current: Sample): Takeoff | null {
   const slowSamples = history.filter(
     (sample) => sample.speedMps < current.speedMps * ROLL_SPEED_RATIO,
   );
@@ -36,9 +38,12 @@ function findLiftOff(history: Sample[], current: Sample): Sample | null {
   );
   const [liftOff, climbStart] = history.slice(index);
   if (!liftOff || !climbStart) return null;
-  return countSecondsBetween(climbStart, current) <= MAX_CLIMB_DURATION_S
-    ? { ...liftOff, altitudeM }
-    : null;
+  if (countSecondsBetween(climbStart, current) > MAX_CLIMB_DURATION_S) return null;
+  return {
+    sample: { ...liftOff, altitudeM },
+    isObserved: true,
+    runLengthM: computeDistanceM(rollStart, liftOff),
+  };
 }
 
 /** `groundAltitudeM` is the altitude at which the phone was last too slow to be flying. */
@@ -47,10 +52,14 @@ export function findTakeoff(
   current: Sample,
   groundAltitudeM: number,
 ): Takeoff | null {
-  const liftOff = findLiftOff(history, current);
-  if (liftOff) return { sample: liftOff, isObserved: true };
+  const takeoff = findObservedTakeoff(history, current);
+  if (takeoff) return takeoff;
 
   const minHeightM = current.speedMps > MAX_ROAD_SPEED_MPS ? MIN_CRUISE_HEIGHT_M : MAX_ROAD_CLIMB_M;
   if (current.altitudeM - groundAltitudeM <= minHeightM) return null;
-  return { sample: { ...current, altitudeM: groundAltitudeM }, isObserved: false };
+  return {
+    sample: { ...current, altitudeM: groundAltitudeM },
+    isObserved: false,
+    runLengthM: null,
+  };
 }

@@ -29,7 +29,7 @@ export const flightLogger = {
     approximate: {
       title: 'Precise location is off',
       message:
-        'An approximate position can’t show a take-off or a landing. Turn on precise location for Chocks.',
+        'Turn it on in Settings. An approximate position can’t show a take-off or a landing.',
       action: 'Open Settings',
     },
     foregroundOnly: {
@@ -124,6 +124,7 @@ export const flightLogger = {
       message: 'Chocks didn’t see you leave the ground. If you did fly, you can still log it.',
       action: 'Log it anyway',
     },
+    assumed: 'These times are your first and last movement. Check them and the landings.',
     missingTakeoff: 'The take-off wasn’t recorded. Add where and when you left.',
     missingLanding: 'The landing wasn’t recorded. Add where and when you arrived.',
     gap: 'GPS was lost for {{count}} minutes. Check the times and landings.',
