@@ -14,7 +14,7 @@ import { useTheme } from '../theme/theme';
 
 function CountPin({ count }: { count: number }): ReactNode {
   return (
-    <View collapsable={false} style={styles.countTarget}>
+    <View style={styles.countTarget}>
       <View style={styles.countDisc}>
         <Text variant="numericValue" allowFontScaling={false} style={styles.countText}>
           {count}

@@ -43,7 +43,7 @@ export function LabelledMarker({
   children: ReactNode;
 }): ReactNode {
   return (
-    <View collapsable={false} style={styles.marker}>
+    <View style={styles.marker}>
       {children}
       <MapLabel text={label} />
     </View>

@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { NativeMapView } from './NativeMapView';
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView' }));
 
 const BOUNDS = { north: 52, south: 50, east: 1, west: -3 };

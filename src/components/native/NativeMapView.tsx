@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import PlatformMap, { Circle, Marker, Polyline, type Region } from 'react-native-maps';
 
+import { useMapKeys } from './useMapKeys';
 import { METRES_PER_NM } from '../../utils/format/units';
 import type { Bounds } from '../../utils/geo/bounds';
 import type { Coordinates } from '../../utils/geo/coordinates';
@@ -53,17 +54,19 @@ function NativeMarker({ marker }: { marker: MapMarker }): ReactNode {
       stopPropagation
       onPress={() => marker.onPress?.()}
     >
-      {marker.content}
+      {/* Android sizes the marker's bitmap by its first native child. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
 }
 
-function ThemedMap({
+function FittedMap({
   bounds,
   padding = NO_PADDING,
   isInteractive = true,
+  childrenKey,
   ...props
-}: MapViewProps): ReactNode {
+}: MapViewProps & { childrenKey?: string }): ReactNode {
   const { isDark } = useTheme();
   const mapRef = useRef<PlatformMap>(null);
   const [isReady, setIsReady] = useState(false);
@@ -112,33 +115,35 @@ function ThemedMap({
       onLongPress={({ nativeEvent }) => props.onLongPress?.(nativeEvent.coordinate)}
       onRegionChangeComplete={(region) => props.onBoundsChange?.(convertToBounds(region))}
     >
-      {props.circles?.map((circle) => (
-        <Circle
-          key={circle.id}
-          center={pickCoordinates(circle.centre)}
-          radius={circle.radiusNm * METRES_PER_NM}
-          strokeColor={circle.color}
-          fillColor={`${circle.color}14`}
-          lineDashPattern={DASH_PATTERN}
-        />
-      ))}
-      {props.lines?.map((line) => (
-        <Polyline
-          key={line.id}
-          coordinates={line.points.map(pickCoordinates)}
-          strokeColor={line.color}
-          strokeWidth={line.width}
-          lineDashPattern={line.isDashed ? DASH_PATTERN : undefined}
-        />
-      ))}
-      {props.markers?.map((marker) => (
-        <NativeMarker key={marker.id} marker={marker} />
-      ))}
+      <Fragment key={childrenKey}>
+        {props.circles?.map((circle) => (
+          <Circle
+            key={circle.id}
+            center={pickCoordinates(circle.centre)}
+            radius={circle.radiusNm * METRES_PER_NM}
+            strokeColor={circle.color}
+            fillColor={`${circle.color}14`}
+            lineDashPattern={DASH_PATTERN}
+          />
+        ))}
+        {props.lines?.map((line) => (
+          <Polyline
+            key={line.id}
+            coordinates={line.points.map(pickCoordinates)}
+            strokeColor={line.color}
+            strokeWidth={line.width}
+            lineDashPattern={line.isDashed ? DASH_PATTERN : undefined}
+          />
+        ))}
+        {props.markers?.map((marker) => (
+          <NativeMarker key={marker.id} marker={marker} />
+        ))}
+      </Fragment>
     </PlatformMap>
   );
 }
 
-/** Android reads `userInterfaceStyle` only when it creates a map, so each theme has its own. */
 export function NativeMapView(props: MapViewProps): ReactNode {
-  return <ThemedMap key={useTheme().isDark ? 'dark' : 'light'} {...props} />;
+  const { mapKey, childrenKey } = useMapKeys(props);
+  return <FittedMap key={mapKey} {...props} childrenKey={childrenKey} />;
 }

@@ -7,7 +7,6 @@ export const TILE_SIZE = 256;
 export const LABEL_HEIGHT = 16;
 // A labelled pin's footprint, with room for a thumb.
 const MIN_PIN_SIZE = 48;
-const MIN_LABEL_SPACING = 26;
 const MAX_LABEL_LENGTH = 22;
 
 interface LabelledPosition {
@@ -41,19 +40,6 @@ function projectPosition({ latitude, longitude }: Coordinates, zoom: number): [n
 
 function estimatePinWidth({ label }: LabelledPosition): number {
   return Math.max(MIN_PIN_SIZE, estimateLabelWidth(label));
-}
-
-/** Keeps each of `pins` whose label is clear of those kept before it. */
-export function omitOverlappingLabels<Pin extends LabelledPosition>(
-  pins: Pin[],
-  zoom: number,
-): Pin[] {
-  const keptPins: Pin[] = [];
-  for (const pin of pins) {
-    if (!keptPins.some((kept) => arePinsOverlapping(kept, pin, zoom, MIN_LABEL_SPACING)))
-      keptPins.push(pin);
-  }
-  return keptPins;
 }
 
 export function arePinsOverlapping(
