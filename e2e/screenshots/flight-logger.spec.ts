@@ -28,6 +28,9 @@ test('recorded flight', async ({ openPhone }) => {
   await captureScreen(phone, 'fly/running');
   await phone.getText('No GPS signal').waitFor();
   await captureScreen(phone, 'fly/gps-lost');
+  await phone.pressButton('End flight');
+  await captureScreen(phone, 'fly/end-airborne');
+  await phone.pressSheetButton('Keep recording');
   await phone.restartApp();
   await phone.getText('Your flight was interrupted').waitFor();
   await captureScreen(phone, 'fly/interrupted');
@@ -68,12 +71,16 @@ test('reviews that need the pilot', async ({ openPhone }) => {
   await captureScreen(phone, 'fly/taxiing');
   await phone.pressButton('End flight');
   await captureScreen(phone, 'fly/review-no-takeoff');
+  await phone.pressButton('Log it anyway');
+  await captureScreen(phone, 'fly/review-undetected');
   await discardRecording();
 
   await recordUntil('3,300 ft', 19);
   await phone.restartApp();
   await phone.pressSheetButton('Finish flight');
   await captureScreen(phone, 'fly/review-no-landing');
+  await phone.pressButton('Save to logbook');
+  await captureScreen(phone, 'fly/review-invalid');
   await discardRecording();
 
   await selectTrack(phone, [

@@ -42,6 +42,13 @@ test.each([
   );
 });
 
+test('a cached first fix from elsewhere is no part of the flight', () => {
+  const fixes = buildTrack(OUTBOUND_FLIGHT).slice(0, 300);
+  const cachedFix = { ...fixes[0], latitude: 51, timestampMs: fixes[0].timestampMs - 1_800_000 };
+
+  expect(reduceProgress([cachedFix, ...fixes])).toEqual(reduceProgress(fixes));
+});
+
 test('the trail of a long recording is bounded', () => {
   expect(reduceProgress(buildTrack(DAY_OUT)).trail.samples.length).toBeLessThanOrEqual(600);
 });

@@ -5,13 +5,14 @@ import { buildGroundModel, computeAltitudeOffsetM } from './ground';
 import { type Leg, listLandings, listLegs } from './legs';
 import { MAX_TAXI_SPEED_MPS } from './limits';
 import { findOffBlocksMs, isMoving, listMovements } from './movements';
-import { isUsableFix, type Sample } from './samples';
+import { countSecondsBetween, isUsableFix, type Sample } from './samples';
 import type { AirfieldSite } from './sites';
 import { METRES_PER_FOOT } from '../format/units';
 import type { Fix } from '../geo/fixes';
 
 const MAX_TRAIL_LENGTH = 600;
 const INITIAL_TRAIL_INTERVAL_MS = 4000;
+const MAX_FIRST_FIX_AGE_S = 120;
 
 /** The track so far. Its interval doubles whenever it outgrows MAX_TRAIL_LENGTH. */
 interface Trail {
@@ -42,7 +43,17 @@ function extendTrail(trail: Trail, sample: Sample | null): Trail {
   };
 }
 
-export function advanceProgress(progress: Progress, fix: Fix): Progress {
+/** The first fix after a start can be a cached one, from wherever the phone was last used. */
+function hasOnlyCachedFix({ trail, lastFix }: Progress, nextFix: Fix): boolean {
+  return (
+    trail.samples.length <= 1 &&
+    lastFix !== null &&
+    countSecondsBetween(lastFix, nextFix) > MAX_FIRST_FIX_AGE_S
+  );
+}
+
+export function advanceProgress(previous: Progress, fix: Fix): Progress {
+  const progress = hasOnlyCachedFix(previous, fix) ? INITIAL_PROGRESS : previous;
   const detection = reduceFix(progress.detection, fix);
   const isLatest =
     isUsableFix(fix) && fix.timestampMs > (progress.lastFix?.timestampMs ?? -Infinity);
