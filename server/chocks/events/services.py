@@ -8,7 +8,8 @@ from django.utils.formats import date_format
 from chocks.accounts.models import User
 from chocks.core.uk_time import UK_TIME_ZONE
 from chocks.events.models import Event
-from chocks.notifications.alerts import AlertContent, broadcast_alert
+from chocks.notifications.alerts import AlertContent, delete_alerts
+from chocks.notifications.broadcasts import queue_broadcast
 from chocks.notifications.models import Alert
 
 
@@ -17,7 +18,7 @@ def publish_event(*, event_id: UUID, posted_by: User, values: dict[str, Any]) ->
     """Create the event and alert pilots. `values` is the data of EventInputSerializer."""
     event = Event.objects.create(id=event_id, posted_by=posted_by, **values)
     start_date = date_format(event.starts_at.astimezone(UK_TIME_ZONE), "D j M")
-    broadcast_alert(
+    queue_broadcast(
         AlertContent(
             type=Alert.Type.EVENTS,
             idempotency_key=f"event/{event.id}",
@@ -31,7 +32,5 @@ def publish_event(*, event_id: UUID, posted_by: User, values: dict[str, Any]) ->
 
 @transaction.atomic
 def remove_events(events: QuerySet[Event]) -> None:
-    Alert.objects.filter(
-        target_kind=Alert.TargetKind.EVENT, target_id__in=events.values("id")
-    ).delete()
+    delete_alerts(Alert.Type.EVENTS, events)
     events.delete()

@@ -4,6 +4,7 @@ import pytest
 from chocks.accounts.services import delete_account
 from chocks.airfields.tests.factories import AirfieldFactory
 from chocks.contributions.tests.requests import post_approval, post_proposal, submit_proposal
+from chocks.notifications.tasks import send_due_broadcasts
 from tests.clients import create_client
 from tests.factories import UserFactory
 
@@ -38,6 +39,7 @@ def event_id(pilot, proposal):
 def publish_proposal(contributor, proposal):
     contribution_id = submit_proposal(contributor, proposal)
     post_approval(contribution_id)
+    send_due_broadcasts()
     return contribution_id
 
 
@@ -77,6 +79,7 @@ def test_an_event_is_deleted_with_the_account_that_posted_it(pilot, event_id):
 
 def test_approving_twice_alerts_once(pilot, event_id):
     post_approval(event_id)
+    send_due_broadcasts()
 
     assert list(pilot.alerts.values_list("title", "body")) == [
         ("New fly-in: Summer fly-in", "Popham Airfield, Sat 12 Jun")
