@@ -61,6 +61,9 @@ test('weather states', async ({ openPhone }) => {
   });
   await phone.getText('This wind is too old to go by').waitFor();
   await captureScreen(phone, 'weather/stale');
+  await phone.selectTab('7 days');
+  await captureScreen(phone, 'weather/stale-week');
+  await phone.selectTab('Now');
 
   await interceptWeather(phone, (snapshot) =>
     Object.assign(snapshot, { forecast: null, station: null }),

@@ -15,6 +15,13 @@ import {
 } from '../../../test/weather';
 
 const STALE_FORECAST = buildForecast({ fetchedAt: '2027-01-08T07:00:00Z' });
+const WINDY_DAY = {
+  date: '2027-01-09',
+  weatherCode: 61,
+  minTemperatureC: 1,
+  maxTemperatureC: 6,
+  daylightWinds: [buildWind(110, 14)],
+};
 
 async function selectPin(snapshotValues = {}, airfieldValues = {}) {
   const server = startServer({
@@ -138,21 +145,22 @@ test('the wind of an hour that has passed is not listed', async () => {
 });
 
 test('a day of the week gives its best runway', async () => {
-  const days = [
-    {
-      date: '2027-01-09',
-      weatherCode: 61,
-      minTemperatureC: 1,
-      maxTemperatureC: 6,
-      daylightWinds: [buildWind(110, 14)],
-    },
-  ];
-  await openWeather({ forecast: buildForecast({ days }) });
+  await openWeather({ forecast: buildForecast({ days: [WINDY_DAY] }) });
 
   await pressControl('tab', '7 days');
 
   expect(screen.getByText('7 kt')).toBeOnTheScreen();
   expect(screen.getByText('on 08')).toBeOnTheScreen();
+});
+
+test.each(['Today', '7 days'])('%s names no runway for a stale forecast', async (view) => {
+  const hours = [buildHour('2027-01-08T14:00:00Z', { wind: buildWind(110, 14) })];
+  await openWeather({ forecast: { ...STALE_FORECAST, hours, days: [WINDY_DAY] } });
+
+  await pressControl('tab', view);
+
+  await screen.findByText('110/14 kt');
+  expect(screen.queryByText('on 08')).toBeNull();
 });
 
 test('a webcam image is shown', async () => {

@@ -12,9 +12,13 @@ const MAX_VISIBILITY_IN_METRES = 5000;
 
 type LabelledMeasurement = Measurement & { label: string };
 
-/** `Forecast · 12 min ago` */
-export function describeSource({ source, time }: Provenance, nowMs: number): string {
-  return joinDetails(t(`weather.sources.${source}`), describeAge(time, nowMs));
+/** `Forecast · 12 min ago`, or `Stale · Forecast · 5 h ago`. */
+export function describeSource({ source, time, isStale }: Provenance, nowMs: number): string {
+  return joinDetails(
+    isStale && t('weather.reports.stale'),
+    t(`weather.sources.${source}`),
+    describeAge(time, nowMs),
+  );
 }
 
 /** `290° 15 kt, gusting 22` */

@@ -51,6 +51,8 @@ interface OutlookRowProps {
   /** The row shows the strongest of these, and their worst crosswind. */
   winds: Wind[];
   runways: Runway[];
+  /** A stale forecast names no runway. */
+  isStale: boolean;
 }
 
 /** One hour or one day of the forecast. */
@@ -60,6 +62,7 @@ export function OutlookRow({
   temperature,
   winds,
   runways,
+  isStale,
 }: OutlookRowProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
@@ -86,7 +89,7 @@ export function OutlookRow({
           </Text>
         </Row>
       </Column>
-      {runwayWind && <CrosswindGauge runwayWind={runwayWind} />}
+      {runwayWind && !isStale && <CrosswindGauge runwayWind={runwayWind} />}
     </Row>
   );
 }

@@ -25,6 +25,7 @@ export function TodayView({ airfield, snapshot, nowMs }: WeatherViewProps): Reac
   if (!forecast || !day) return <NoForecast airfieldId={airfield.id} />;
 
   const [selectedDate, hours] = day;
+  const provenance = getForecastProvenance(forecast, nowMs);
   return (
     <>
       <ChipRow>
@@ -37,16 +38,16 @@ export function TodayView({ airfield, snapshot, nowMs }: WeatherViewProps): Reac
           />
         ))}
       </ChipRow>
-      <Section
-        title={t('weather.today.cloud')}
-        detail={describeSource(getForecastProvenance(forecast, nowMs), nowMs)}
-      >
+      <Section title={t('weather.today.cloud')} detail={describeSource(provenance, nowMs)}>
         <CloudCard hours={hours} nowMs={nowMs} />
       </Section>
       <Section title={t('weather.today.thermals')}>
         <ThermalCard hours={hours} />
       </Section>
-      <Section title={t('weather.wind.title')} detail={t('weather.outlook.crosswind')}>
+      <Section
+        title={t('weather.wind.title')}
+        detail={provenance.isStale ? undefined : t('weather.outlook.crosswind')}
+      >
         <ListCard>
           {listRemainingHours(hours, nowMs).map((hour) => (
             <OutlookRow
@@ -56,6 +57,7 @@ export function TodayView({ airfield, snapshot, nowMs }: WeatherViewProps): Reac
               temperature={formatDegrees(hour.temperatureC)}
               winds={hour.wind ? [hour.wind] : []}
               runways={airfield.runways}
+              isStale={provenance.isStale}
             />
           ))}
         </ListCard>

@@ -18,11 +18,13 @@ export function WeekView({ airfield, snapshot, nowMs }: WeatherViewProps): React
   const { forecast } = snapshot;
   const days = forecast?.days.filter(({ date }) => date >= today) ?? [];
   if (!forecast || days.length === 0) return <NoForecast airfieldId={airfield.id} />;
+
+  const provenance = getForecastProvenance(forecast, nowMs);
   return (
     <>
       <Section
-        title={describeSource(getForecastProvenance(forecast, nowMs), nowMs)}
-        detail={t('weather.outlook.crosswind')}
+        title={describeSource(provenance, nowMs)}
+        detail={provenance.isStale ? undefined : t('weather.outlook.crosswind')}
       >
         <ListCard>
           {days.map((day) => (
@@ -33,11 +35,15 @@ export function WeekView({ airfield, snapshot, nowMs }: WeatherViewProps): React
               temperature={[day.maxTemperatureC, day.minTemperatureC].map(formatDegrees).join('/')}
               winds={day.daylightWinds}
               runways={airfield.runways}
+              isStale={provenance.isStale}
             />
           ))}
         </ListCard>
       </Section>
-      <Banner icon="information-outline" message={t('weather.outlook.weekCaption')} />
+      <Banner
+        icon="information-outline"
+        message={t(`weather.outlook.${provenance.isStale ? 'staleCaption' : 'weekCaption'}`)}
+      />
     </>
   );
 }

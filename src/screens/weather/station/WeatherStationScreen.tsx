@@ -77,7 +77,6 @@ export function WeatherStationScreen({ route }: ScreenProps<'WeatherStation'>): 
               ) : (
                 <Banner icon="timer-sand" title={t('weather.station.waiting')} />
               )}
-              <StationSettings stationId={stationId} stationKey={stationKey} />
               {stationKey ? (
                 <Banner
                   tone="warning"
@@ -85,6 +84,7 @@ export function WeatherStationScreen({ route }: ScreenProps<'WeatherStation'>): 
                   message={t('weather.station.keyNotice')}
                 />
               ) : null}
+              <StationSettings stationId={stationId} stationKey={stationKey} />
               <Button
                 variant="surface"
                 label={t('weather.station.replace')}

@@ -169,6 +169,7 @@ export const weather = {
   outlook: {
     crosswind: 'Crosswind',
     onRunway: 'on {{designator}}',
+    staleCaption: 'The strongest wind in daylight. This forecast is too old to give a runway.',
     weekCaption:
       'The strongest wind and the worst crosswind in daylight, using the best runway for each hour.',
   },
