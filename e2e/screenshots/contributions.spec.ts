@@ -18,10 +18,10 @@ test('contributing', async ({ openPhone }) => {
   await phone.pressButton(/^Bembridge/);
   await captureScreen(phone, 'contributions/rejected');
   await phone.pressButton('Back');
-  await phone.pressButton('I run an airfield');
+  await phone.pressButton(/^I run an airfield/);
   await captureScreen(phone, 'contributions/claim');
   await phone.pressButton('Close');
-  await phone.pressButton('Add an aircraft type');
+  await phone.pressButton(/^Add an aircraft type/);
   await captureScreen(phone, 'contributions/aircraft-type');
   await phone.pressButton('Close');
   await phone.pressButton(/^Add a missing airfield/);

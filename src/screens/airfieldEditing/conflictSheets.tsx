@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
-import { useAirfield } from '../../state/airfields/guide';
+import { useAirfield, useGuideSyncQuery } from '../../state/airfields/guide';
 import {
   type AirfieldDetails,
   hasConflict,
@@ -16,8 +16,14 @@ import {
   pickPreviousValues,
 } from '../../utils/airfieldEditing/details';
 import { isSameNotice } from '../../utils/airfieldEditing/noticeForm';
-import type { Notice } from '../../utils/airfields/types';
+import type { Airfield, Notice } from '../../utils/airfields/types';
 import { ChangeCards } from '../contributions/ChangeCards';
+
+/** Syncs the guide on mounting, since a conflict means that the stored airfield is outdated. */
+function useRefreshedAirfield(airfieldId: string): Airfield | undefined {
+  useGuideSyncQuery();
+  return useAirfield(airfieldId);
+}
 
 interface ConflictSheetProps {
   onReplace(): void;
@@ -52,7 +58,7 @@ export function DetailsConflictSheet({
   onClose,
 }: EditConflictProps<AirfieldDetails> & { changes: AirfieldDetails }): ReactNode {
   const { t } = useTranslation();
-  const airfield = useAirfield(airfieldId);
+  const airfield = useRefreshedAirfield(airfieldId);
   if (!airfield || !hasConflict(changes, previousValues, airfield)) return null;
   return (
     <ConflictSheet
@@ -76,7 +82,9 @@ export function NoticeConflictSheet({
   onClose,
 }: EditConflictProps<Notice>): ReactNode {
   const { t } = useTranslation();
-  const notice = useAirfield(airfieldId)?.notices.find(({ id }) => id === previousValues.id);
+  const notice = useRefreshedAirfield(airfieldId)?.notices.find(
+    ({ id }) => id === previousValues.id,
+  );
   if (!notice || isSameNotice(notice, previousValues)) return null;
   return (
     <ConflictSheet onReplace={() => onReplace(notice)} onClose={onClose}>

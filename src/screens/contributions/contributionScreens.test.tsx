@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { POPHAM } from '../../../test/airfields';
 import { addContributionRoutes } from '../../../test/contributions';
 import { serialisePersistedQueries } from '../../../test/persistedQueries';
 import { fillField, pressButton, renderApp } from '../../../test/renderApp';
+import { addAirfieldRoutes } from '../../../test/server/airfieldRoutes';
+import { HttpError } from '../../../test/server/inMemoryServer';
 import { startServer } from '../../../test/server/startServer';
 
 async function openMyContributions() {
@@ -32,6 +35,20 @@ test('a correction sends the old and new values of only the changed field', asyn
   expect(bodies[0].proposal.changes).toEqual({ landingFeeGbp: '12.50' });
 });
 
+test('a correction of an outdated page shows the current value', async () => {
+  const { server } = await openMyContributions();
+  await openFeesCorrection();
+  await fillField('Landing fee', '12.5');
+  addAirfieldRoutes(server, [{ ...POPHAM, landingFeeGbp: '14.00' }]);
+  server.addRoute('post', '/contributions', () =>
+    Promise.reject(new HttpError(409, 'edit_conflict')),
+  );
+
+  await pressButton('Send for review');
+
+  expect(await screen.findByLabelText('Now')).toHaveTextContent(/£14.00/);
+});
+
 test('a correction without a change is not sent', async () => {
   const { bodies } = await openMyContributions();
   await openFeesCorrection();
@@ -44,7 +61,7 @@ test('a correction without a change is not sent', async () => {
 
 test('a retry after a lost response repeats the ID', async () => {
   const { server, bodies } = await openMyContributions();
-  await pressButton('Add an aircraft type');
+  await pressButton(/^Add an aircraft type/);
   await fillField('Type', 'Sonex');
   server.interceptRequest = (sendRequest) => sendRequest().then(() => Promise.reject(new Error()));
   await pressButton('Send for review');

@@ -55,7 +55,7 @@ export const contributions = {
     private: 'Keep it private',
     privateCaption: 'Only you, and pilots you approve',
     duplicateTitle: 'Is it already in the guide?',
-    duplicateMessage: 'The position, name or code matches:',
+    duplicateMessage: 'Same position, name or code:',
     visibility: 'Who can see it',
     everyone: 'Every pilot',
     contributorOnly: 'Private to the contributor',
