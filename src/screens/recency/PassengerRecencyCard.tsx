@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useLicence, useRecency } from '../../state/recency/recency';
-import { getPassengerStatus } from '../../utils/recency/recency';
+import { findMainClass, getPassengerStatus } from '../../utils/recency/recency';
 import { summarisePassengerStatus } from '../../utils/recency/recencyLabels';
 
-/** Passenger recency in the rated class that was flown last. A student has none. */
+/** Passenger recency in the pilot's main class. A student has none. */
 export function PassengerRecencyCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const licence = useLicence();
-  const classes = useRecency();
-  const recency = classes.find(({ isUnrated }) => !isUnrated) ?? classes[0];
+  const recency = findMainClass(useRecency());
   const openRecency = (): void => navigation.navigate('Logbook', { view: 'recency' });
 
   if (!licence) {

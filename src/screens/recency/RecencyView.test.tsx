@@ -50,6 +50,15 @@ test('brought-forward totals count towards no requirement', async () => {
   expect(screen.getByRole('button', { name: 'Flight time 0:00 of 12:00' })).toBeOnTheScreen();
 });
 
+test('"Set class" lists the flights that have no saved aircraft', async () => {
+  const flight = [buildFlight({ registration: '', aircraftClass: null })];
+  await openRecency({ flight, qualification: [buildLicence()] });
+
+  await pressButton('Set class');
+
+  expect(await screen.findByText('Flights without a class')).toBeOnTheScreen();
+});
+
 test('saving a medical schedules its reminders', async () => {
   const { services } = await openRecency({ qualification: [buildLicence()] });
 

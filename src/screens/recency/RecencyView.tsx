@@ -14,6 +14,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/Screen';
 import { useLicence, useRecency } from '../../state/recency/recency';
 import type { AircraftClass, Qualification } from '../../utils/logbook/records';
+import { findMainClass } from '../../utils/recency/recency';
 
 function NoClassState(): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ function LicensedRecency({ licence }: { licence: Qualification }): ReactNode {
   const classes = useRecency();
   const [selectedClass, setSelectedClass] = useState<AircraftClass | null>(null);
   const recency =
-    classes.find(({ aircraftClass }) => aircraftClass === selectedClass) ?? classes[0];
+    classes.find(({ aircraftClass }) => aircraftClass === selectedClass) ?? findMainClass(classes);
   return (
     <ScrollContent>
       <ExpiredMedicalBanner />

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/Card';
-import { Chip, ChipRow } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
+import { ChipGrid } from '../../components/ChipGrid';
 import { DateField } from '../../components/forms/DateField';
 import { SelectRow } from '../../components/forms/SelectRow';
 import { SwitchRow } from '../../components/forms/SwitchRow';
@@ -69,7 +70,7 @@ export function DocumentFields({
   return (
     <>
       {isNamed && (
-        <ChipRow>
+        <ChipGrid>
           {t(`recency.form.suggestions.${kind}`, { returnObjects: true }).map((name) => (
             <Chip
               key={name}
@@ -78,7 +79,7 @@ export function DocumentFields({
               onPress={() => nameField.onChange(name)}
             />
           ))}
-        </ChipRow>
+        </ChipGrid>
       )}
       <ListCard>
         {isNamed ? (

@@ -7,6 +7,7 @@ import { useToday } from '../../state/clock';
 import { useRecords } from '../../state/logbook/records';
 import { findMedical, isExpired } from '../../utils/recency/qualifications';
 import { listUnclassifiedFlights } from '../../utils/recency/recency';
+import { useFlightListLink } from '../logbook/useFlightListLink';
 
 export function ExpiredMedicalBanner(): ReactNode {
   const { t } = useTranslation();
@@ -30,8 +31,21 @@ export function ExpiredMedicalBanner(): ReactNode {
 export function UnclassifiedFlightsBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openFlightList = useFlightListLink();
+  const fleet = useRecords('aircraft');
   const flights = listUnclassifiedFlights(useRecords('flight'), useToday());
   if (flights.length === 0) return null;
+
+  // A flight without a saved aircraft gets its class in its own form.
+  function openClassEditor(): void {
+    const registrations = new Set(flights.map((flight) => flight.registration));
+    if (fleet.some((aircraft) => registrations.has(aircraft.registration))) {
+      navigation.navigate('AircraftList');
+    } else {
+      openFlightList(t('recency.unclassified.listTitle'), flights);
+    }
+  }
+
   return (
     <Banner
       tone="warning"
@@ -40,7 +54,7 @@ export function UnclassifiedFlightsBanner(): ReactNode {
       message={t('recency.unclassified.message')}
       action={{
         label: t('recency.unclassified.action'),
-        onPress: () => navigation.navigate('AircraftList'),
+        onPress: openClassEditor,
       }}
     />
   );

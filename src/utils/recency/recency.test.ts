@@ -1,4 +1,4 @@
-import { computeRecency } from './recency';
+import { computeRecency, findMainClass } from './recency';
 import { buildFlight } from '../../../test/builders';
 import { buildLicence, buildRating } from '../../../test/pilotRecords';
 
@@ -20,6 +20,14 @@ test.each([
   expect(
     computeRecency([buildFlight({ aircraftClass })], [buildLicence({ licenceType })], TODAY),
   ).toMatchObject([{ rule }]);
+});
+
+test('a lesson in another class does not make it the main one', () => {
+  const flights = [buildFlight({ aircraftClass: 'mep', capacity: 'put' }), buildFlight()];
+
+  const classes = computeRecency(flights, [buildLicence()], TODAY);
+
+  expect(findMainClass(classes).aircraftClass).toBe('sep');
 });
 
 test('the classes are those flown in the last 24 months and those with a rating', () => {

@@ -189,6 +189,11 @@ export function computeRecency(
   });
 }
 
+/** The class that was flown last, of those that the pilot is rated in if there are any. */
+export function findMainClass(classes: ClassRecency[]): ClassRecency | undefined {
+  return classes.find((recency) => !recency.isUnrated) ?? classes[0];
+}
+
 export function getPassengerStatus(recency: ClassRecency, timeOfDay: TimeOfDay): PassengerStatus {
   const { lapsedPrerequisite, nextLapse, missingPassengerMinutes } = recency;
   if (recency.isUnrated) return { kind: 'needsRating' };

@@ -1,6 +1,6 @@
 export const recency = {
   licenceQuestion: 'Which licence do you fly on?',
-  licenceMessage: 'You’ll see only the rules that apply to you.',
+  licenceMessage: 'You’ll see only its rules.',
   licences: { ppl: 'PPL', lapl: 'LAPL', nppl: 'NPPL', student: 'Student' },
   licenceCaptions: {
     ppl: 'Private Pilot Licence',
@@ -17,8 +17,7 @@ export const recency = {
   setUp: 'Are you current?',
   setUpCaption: 'Choose your licence',
   noClassTitle: 'Nothing to count yet',
-  noClassMessage:
-    'Add your class rating or log a flight, and you’ll see what you need and by when.',
+  noClassMessage: 'Add your rating or log a flight to see what you need, and by when.',
   addRating: 'Add your rating',
   student: {
     title: 'Your training so far',
@@ -30,10 +29,11 @@ export const recency = {
     title_other: '{{count}} flights aren’t counted',
     message: 'The aircraft has no class.',
     action: 'Set class',
+    listTitle: 'Flights without a class',
   },
   ratingName: '{{aircraftClass}} rating',
   laplTitle: '{{aircraftClass}} recency',
-  laplCaption: 'LAPL, over the last 24 months',
+  laplCaption: 'LAPL, last 24 months',
   current: 'Current',
   notCurrent: 'Not current',
   expiry: {
@@ -154,7 +154,7 @@ export const recency = {
     name: 'Name',
     nameRequired: 'Enter a name, or pick one above',
     suggestions: {
-      medical: ['Class 2 medical', 'LAPL medical', 'Medical declaration', 'Class 1 medical'],
+      medical: ['Class 2 medical', 'Class 1 medical', 'LAPL medical', 'Medical declaration'],
       otherRating: [
         'Night rating',
         'IR(R)',
