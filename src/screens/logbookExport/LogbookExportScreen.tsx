@@ -27,7 +27,6 @@ import { describeDateRange, getCoveredRange } from '../../utils/logbookExport/pe
 import { listPrintedFlights } from '../../utils/logbookExport/printPages';
 import type { DateRange } from '../../utils/time/dateRanges';
 import { filterByRange, getYear } from '../../utils/totals/periods';
-import { useLogbookActions } from '../logbook/useLogbookActions';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -104,7 +103,6 @@ function ExportForm({ items, fullRange }: { items: CostItem[]; fullRange: DateRa
 
 export function LogbookExportScreen(): ReactNode {
   const { t } = useTranslation();
-  const { addFlight } = useLogbookActions();
   const items = useCostItems();
   const fullRange = getCoveredRange(items);
   if (fullRange) return <ExportForm items={items} fullRange={fullRange} />;
@@ -114,7 +112,6 @@ export function LogbookExportScreen(): ReactNode {
         icon="export-variant"
         title={t('logbookExport.emptyTitle')}
         message={t('logbookExport.emptyMessage')}
-        action={addFlight}
       />
     </Screen>
   );

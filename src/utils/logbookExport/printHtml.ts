@@ -10,6 +10,7 @@ import {
 } from './printPages';
 import { PRINT_STYLES } from './printStyles';
 import { formatDuration } from '../format/durations';
+import { joinDetails } from '../format/text';
 import { t } from '../i18n';
 import type { BroughtForward, Flight } from '../logbook/records';
 import type { DateRange } from '../time/dateRanges';
@@ -29,6 +30,7 @@ const LABEL_COLUMN_COUNT = COLUMNS.findIndex((column) => 'total' in column);
 const BLANK_ROW = `<tr>${'<td></td>'.repeat(COLUMNS.length + 1)}</tr>`;
 const BLANK_LINE = '<i class="signature"></i>';
 const MAX_FULL_SIZE_TEXT_LENGTH = 16;
+const MAX_FULL_SIZE_WORD_LENGTH = 11;
 const MAX_FULL_SIZE_TOTAL_LENGTH = '999:59'.length;
 
 /** Hours are always H:MM, because rounded decimals would not add up down a column. */
@@ -52,8 +54,10 @@ function renderTableHead(): string {
 }
 
 function renderTextCell(text: string): string {
-  const className = text.length > MAX_FULL_SIZE_TEXT_LENGTH ? 'narrow' : '';
-  return `<td><div class="${className}">${escapeMarkup(text)}</div></td>`;
+  const isLong =
+    text.length > MAX_FULL_SIZE_TEXT_LENGTH ||
+    text.split(' ').some((word) => word.length > MAX_FULL_SIZE_WORD_LENGTH);
+  return `<td><div class="${isLong ? 'narrow' : ''}">${escapeMarkup(text)}</div></td>`;
 }
 
 function renderEntry(
@@ -95,6 +99,18 @@ function renderTotalsRows(page: PrintPage): string {
   return rows.join('\n');
 }
 
+/** Explains each column of `page` that would appear not to add up. */
+function describeNotes(page: PrintPage, broughtForward: BroughtForward[]): string {
+  const { singleEngineMinutes, multiEngineMinutes, p2Minutes, totalMinutes } = page.runningTotals;
+  return joinDetails(
+    t('logbookExport.print.utcNote'),
+    page.entries.some(({ flight }) => isBroughtForward(flight, broughtForward)) &&
+      t('logbookExport.print.bracketsNote'),
+    singleEngineMinutes + multiEngineMinutes + p2Minutes < totalMinutes &&
+      t('logbookExport.print.classNote'),
+  );
+}
+
 /** The logbook as A4 landscape pages, each with its totals and a signature line. */
 export function renderLogbookHtml({
   pilotName,
@@ -104,9 +120,8 @@ export function renderLogbookHtml({
 }: PrintedLogbook): string {
   const tableHead = renderTableHead();
   const title = t('logbookExport.print.title');
-  const sections = paginateLogbook(flights, broughtForward, range).map((page, index, pages) => {
-    const hasBrackets = page.entries.some(({ flight }) => isBroughtForward(flight, broughtForward));
-    return `<section>
+  const sections = paginateLogbook(flights, broughtForward, range).map(
+    (page, index, pages) => `<section>
 <header>
   <h1>${title}<span>${escapeMarkup(pilotName) || BLANK_LINE}</span></h1>
   <span>${describeDateRange(range)}</span>
@@ -120,12 +135,12 @@ ${BLANK_ROW.repeat(page.blankRowCount)}
 </tbody>
 <tfoot>${renderTotalsRows(page)}</tfoot>
 </table>
+<p>${describeNotes(page, broughtForward)}</p>
 <footer>
-  <span>${t('logbookExport.print.utcNote')} ${hasBrackets ? t('logbookExport.print.bracketsNote') : ''}</span>
   <span>${t('logbookExport.print.declaration')} <b>${t('logbookExport.print.signature')}</b>${BLANK_LINE}</span>
 </footer>
-</section>`;
-  });
+</section>`,
+  );
   return `<!DOCTYPE html>
 <html lang="en-GB">
 <head><meta charset="utf-8"><title>${title}</title><style>${PRINT_STYLES}</style></head>

@@ -24,6 +24,7 @@ tfoot tr { height: 5.5mm; background: #F3F5F8; }
 tfoot th { padding-right: 2mm; font-weight: inherit; text-align: right; }
 tfoot tr:last-child { background: #FFF1D2; font-weight: bold; }
 .narrow { font-size: 5.5pt; line-height: 2.2mm; -webkit-line-clamp: 3; }
-footer { margin-top: 12mm; }
+p { margin: 1.5mm 0 0; color: #566477; }
+footer { justify-content: flex-end; margin-top: 8mm; }
 .signature { display: inline-block; width: 70mm; margin-left: 2mm; border-bottom: 0.6pt solid; }
 `;
