@@ -16,7 +16,11 @@ import { formatNumber } from '../../utils/format/numbers';
 import { joinDetails } from '../../utils/format/text';
 import { describeRoute } from '../../utils/logbook/flightLabels';
 import type { Flight } from '../../utils/logbook/records';
-import { type ImportPlan, listNewFlightIssues } from '../../utils/logbookImport/importPlan';
+import {
+  type FlightIssue,
+  type ImportPlan,
+  listNewFlightIssues,
+} from '../../utils/logbookImport/importPlan';
 import type { ParsedLogbook } from '../../utils/logbookImport/parseFlights';
 import { describeRowIssue, type RowIssue } from '../../utils/logbookImport/rowIssues';
 import { formatDate } from '../../utils/time/plainDates';
@@ -55,19 +59,27 @@ function PagedSection<Item>({ title, items, ItemRow }: PagedSectionProps<Item>):
 }
 
 /** An `item` with only a line number is a totals or heading row. */
-function IssueRow({ item }: { item: RowIssue | { lineNumber: number } }): ReactNode {
+function IssueRow({ item }: { item: RowIssue | FlightIssue | { lineNumber: number } }): ReactNode {
   const { t } = useTranslation();
   const issue = 'reason' in item ? item : null;
+  const flight = 'flight' in item ? item.flight : null;
   const issueTone: Tone = issue?.isSkipped ? 'danger' : 'warning';
   return (
     <Row gap={12} accessible style={styles.row}>
+      <Column flex={1}>
+        {flight && (
+          <Text variant="bodyMedium">
+            {joinDetails(formatDate(flight.date), flight.registration)}
+          </Text>
+        )}
+        <Text variant="caption" color={flight ? 'textSecondary' : 'text'}>
+          {issue ? describeRowIssue(issue) : t('logbookImport.rows.summaryRow')}
+        </Text>
+      </Column>
       <Badge
         label={t('logbookImport.rows.line', { lineNumber: item.lineNumber })}
         tone={issue ? issueTone : 'neutral'}
       />
-      <Text variant="caption" color="text">
-        {issue ? describeRowIssue(issue) : t('logbookImport.rows.summaryRow')}
-      </Text>
     </Row>
   );
 }

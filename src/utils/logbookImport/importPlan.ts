@@ -9,6 +9,8 @@ import type { Aircraft, AircraftClass, Flight } from '../logbook/records';
 /** The classes that the pilot chose for new aircraft, by registration. */
 export type ClassChoices = Record<string, AircraftClass>;
 
+export type FlightIssue = RowIssue & { flight: Flight };
+
 /** What an import adds. The records' IDs are empty until they are saved. */
 export interface ImportPlan {
   /** In the order flown, as far as the file shows it. */
@@ -81,14 +83,12 @@ export function applyClassChoices(plan: ImportPlan, classChoices: ClassChoices):
 }
 
 /** What to check on the flights that `plan` adds. A duplicate's issues do not matter. */
-export function listNewFlightIssues(logbook: ParsedLogbook, plan: ImportPlan): RowIssue[] {
+export function listNewFlightIssues(logbook: ParsedLogbook, plan: ImportPlan): FlightIssue[] {
   const duplicates = new Set(plan.duplicateFlights);
-  const newLineNumbers = new Set(
-    logbook.flights.flatMap((flight, index) =>
-      duplicates.has(flight) ? [] : [logbook.flightLineNumbers[index]],
-    ),
-  );
-  return logbook.issues.filter(({ lineNumber }) => newLineNumbers.has(lineNumber));
+  return logbook.issues.flatMap((issue) => {
+    const flight = logbook.flaggedFlightsByLine.get(issue.lineNumber);
+    return flight && !duplicates.has(flight) ? [{ ...issue, flight }] : [];
+  });
 }
 
 /** The figures of a preview. Like the logbook's totals, they leave out simulator and passenger time. */

@@ -14,8 +14,7 @@ import type { Flight } from '../logbook/records';
 /** Each row of the table is in `flights`, skipped in `issues`, or in `summaryLineNumbers`. */
 export interface ParsedLogbook {
   flights: Flight[];
-  /** The line of each of `flights`. */
-  flightLineNumbers: number[];
+  flaggedFlightsByLine: Map<number, Flight>;
   issues: RowIssue[];
   /** The lines that hold totals, a note without figures, or the header again. */
   summaryLineNumbers: number[];
@@ -112,7 +111,7 @@ export function parseFlights(
 
   const logbook: ParsedLogbook = {
     flights: [],
-    flightLineNumbers: [],
+    flaggedFlightsByLine: new Map(),
     issues: [],
     summaryLineNumbers: [],
   };
@@ -125,7 +124,7 @@ export function parseFlights(
       logbook.issues.push(reader.createSkipIssue(result, reader.getDateText()));
     } else {
       logbook.flights.push(result);
-      logbook.flightLineNumbers.push(row.lineNumber);
+      if (reader.issues.length > 0) logbook.flaggedFlightsByLine.set(row.lineNumber, result);
       logbook.issues.push(...reader.issues);
     }
   }

@@ -56,7 +56,7 @@ export const logbookImport = {
   questions: {
     dateOrder: { title: 'Dates', question: 'Which day is {{example}}?' },
     durationUnit: { title: 'Flight times', question: 'How long is a flight of {{example}}?' },
-    clockZone: { title: 'Clock times', question: 'Is {{example}} UK time or UTC?' },
+    clockZone: { title: 'Clock times', question: 'Is {{example}} UTC or UK time?' },
   },
   answers: {
     dayFirst: 'Day first',
