@@ -25,5 +25,14 @@ class TooManySyndicatesError(ApiError):
     default_detail = "The user has reached the membership limit."
 
 
+class OutdatedOpeningHoursError(ApiError):
+    status_code = 409
+    default_code = "outdated_opening_hours"
+    default_detail = (
+        "An openingMeterReading after logged flights requires new openingEngineHours "
+        "and openingAirframeHours."
+    )
+
+
 class IdInUseError(ApiError):
     default_detail = "id belongs to another record."

@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -8,12 +7,10 @@ from django.utils import timezone
 from chocks.accounts.models import User
 from chocks.core.codes import generate_code
 from chocks.core.invite_codes import InvalidInviteCodeError
-from chocks.core.uk_time import get_uk_today
 from chocks.syndicates.access import lock_syndicate, require_admin
 from chocks.syndicates.errors import LastAdminError, SyndicateFullError, TooManySyndicatesError
 from chocks.syndicates.models import Booking, Membership, Syndicate
 from chocks.syndicates.notices import announce_removal
-from chocks.syndicates.rates import change_hourly_rate
 
 INVITE_CODE_LENGTH = 8
 MAX_MEMBER_COUNT = 100
@@ -29,39 +26,14 @@ def add_member(syndicate: Syndicate, user: User, role: str) -> None:
 
 
 @transaction.atomic
-def create_syndicate(*, user: User, id: UUID, **settings: Any) -> None:
-    """Create a syndicate with `user` as its admin. A retry with the same `id` updates it."""
-    syndicate, is_created = Syndicate.objects.get_or_create(
-        id=id,
-        defaults={
-            **settings,
-            "invite_code": generate_code(INVITE_CODE_LENGTH),
-            "opening_date": get_uk_today(),
-            "rate_start_date": get_uk_today(),
-        },
-    )
-    if is_created:
-        add_member(syndicate, user, Membership.Role.ADMIN)
-    else:
-        update_syndicate(user=user, syndicate_id=id, **settings)
-
-
-@transaction.atomic
-def update_syndicate(*, user: User, syndicate_id: UUID, **values: Any) -> None:
-    membership = lock_syndicate(user, syndicate_id)
-    require_admin(membership)
-    syndicate = membership.syndicate
-    if values.get("hourly_rate_gbp", syndicate.hourly_rate_gbp) != syndicate.hourly_rate_gbp:
-        change_hourly_rate(syndicate, values["hourly_rate_gbp"])
-    opening_reading = syndicate.opening_meter_reading
-    if values.get("opening_meter_reading", opening_reading) != opening_reading:
-        values["opening_date"] = get_uk_today()
-    Syndicate.objects.filter(id=syndicate_id).update(**values)
+def set_invite_code(*, user: User, syndicate_id: UUID, invite_code: str | None) -> None:
+    require_admin(lock_syndicate(user, syndicate_id))
+    Syndicate.objects.filter(id=syndicate_id).update(invite_code=invite_code)
 
 
 def replace_invite_code(*, user: User, syndicate_id: UUID) -> None:
     invite_code = generate_code(INVITE_CODE_LENGTH)
-    update_syndicate(user=user, syndicate_id=syndicate_id, invite_code=invite_code)
+    set_invite_code(user=user, syndicate_id=syndicate_id, invite_code=invite_code)
 
 
 @transaction.atomic

@@ -94,5 +94,5 @@ def announce_removal(syndicate: Syndicate, user_id: UUID) -> None:
         syndicate,
         user_id,
         title=f"Removed from {syndicate.name}",
-        body=f"An admin removed you. Any coming {syndicate.registration} bookings are cancelled.",
+        body="An admin removed you, which cancels your coming bookings.",
     )

@@ -98,9 +98,19 @@ def test_new_opening_figures_restart_the_hours(admin):
     Syndicate.objects.update(opening_date="2026-01-01")
     admin.log_flight()
 
-    admin.update_settings(openingMeterReading="101.2", openingEngineHours="0")
+    admin.update_settings(
+        openingMeterReading="101.2", openingEngineHours="0", openingAirframeHours="5001.2"
+    )
 
-    assert get_hours(admin) == ["101.20", "0.00", "5000.00", "20.00"]
+    assert get_hours(admin) == ["101.20", "0.00", "5001.20", "18.80"]
+
+
+def test_later_opening_reading_requires_new_opening_hours(admin):
+    admin.log_flight()
+
+    error = admin.update_settings(openingMeterReading="101.2", openingEngineHours="0").json()
+
+    assert (error["code"], get_hours(admin)[-1]) == ("outdated_opening_hours", "18.80")
 
 
 def test_hours_without_an_opening_figure_are_unknown(admin):

@@ -15,6 +15,7 @@ from chocks.syndicates.serializers.syndicates import (
     SyndicateSerializer,
     SyndicateSettingsSerializer,
 )
+from chocks.syndicates.syndicates import create_syndicate, update_syndicate
 from chocks.syndicates.views.base import MemberView, UserView
 
 
@@ -33,7 +34,7 @@ class SyndicateListView(UserView):
     @extend_schema(request=NewSyndicateSerializer, responses={201: SyndicateSerializer})
     def post(self, request: Request) -> Response:
         body = validate_data(NewSyndicateSerializer, request.data)
-        memberships.create_syndicate(user=self.user, **body)
+        create_syndicate(user=self.user, **body)
         return respond_with_overview(self.user, body["id"], status=201)
 
 
@@ -51,7 +52,7 @@ class SyndicateView(MemberView):
     @extend_schema(request=SyndicateSettingsSerializer, responses=SyndicateSerializer)
     def put(self, request: Request, syndicate_id: UUID) -> Response:
         body = validate_data(SyndicateSettingsSerializer, request.data)
-        memberships.update_syndicate(user=self.user, syndicate_id=syndicate_id, **body)
+        update_syndicate(user=self.user, syndicate_id=syndicate_id, **body)
         return respond_with_overview(self.user, syndicate_id)
 
 
@@ -63,7 +64,7 @@ class InviteCodeView(MemberView):
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request, syndicate_id: UUID) -> Response:
-        memberships.update_syndicate(user=self.user, syndicate_id=syndicate_id, invite_code=None)
+        memberships.set_invite_code(user=self.user, syndicate_id=syndicate_id, invite_code=None)
         return Response(status=204)
 
 
