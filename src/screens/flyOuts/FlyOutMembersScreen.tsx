@@ -8,9 +8,10 @@ import { ListCard } from '../../components/Card';
 import { runDestructiveAction } from '../../components/destructiveActions';
 import { LinkButton } from '../../components/LinkButton';
 import { ListRow } from '../../components/ListRow';
+import { StaleDataBanner } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { useRemoveMemberMutation } from '../../state/flyOuts/flyOuts';
+import { useFlyOutsQuery, useRemoveMemberMutation } from '../../state/flyOuts/flyOuts';
 import { describeMember, type FlyOutMember, getMemberLabel } from '../../utils/flyOuts/flyOuts';
 import type { ScreenProps } from '../navigation/types';
 
@@ -41,6 +42,7 @@ function RemoveButton({ flyOutId, member }: { flyOutId: string; member: FlyOutMe
 
 function Members(props: FlyOutProps): ReactNode {
   const { t } = useTranslation();
+  const query = useFlyOutsQuery();
   const { flyOut, ownMember } = props;
 
   function renderRole(member: FlyOutMember): ReactNode {
@@ -55,6 +57,7 @@ function Members(props: FlyOutProps): ReactNode {
 
   return (
     <Screen title={t('flyOuts.members.title')}>
+      <StaleDataBanner query={query} />
       <FlyOutInviteCard {...props} />
       <Section title={t('flyOuts.pilotCount', { count: flyOut.members.length })}>
         <ListCard>

@@ -14,6 +14,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useNowMs } from '../../state/clock';
 import { useFlyOutPositionsQuery, useFlyOutsQuery } from '../../state/flyOuts/flyOuts';
+import { arePositionsUnavailable } from '../../state/positions/livePositions';
 import { REPORT_INTERVAL_MS } from '../../state/positions/positionSharer';
 import { useSharingTarget } from '../../state/positions/sharing';
 import { listMemberAircraft } from '../../utils/flyOuts/flyOuts';
@@ -29,14 +30,14 @@ import { SharingRow } from '../positions/SharingRow';
 /** Positions are not stored, so after a restart the time shown is that of the stored group. */
 function StaleFlyOutBanner({ positionsQuery }: { positionsQuery: UseQueryResult }): ReactNode {
   const flyOutsQuery = useFlyOutsQuery();
-  const dataUpdatedAt = positionsQuery.dataUpdatedAt || flyOutsQuery.dataUpdatedAt;
+  const query = positionsQuery.data ? positionsQuery : flyOutsQuery;
 
   function refetchBoth(): ReturnType<UseQueryResult['refetch']> {
     void flyOutsQuery.refetch();
     return positionsQuery.refetch();
   }
 
-  return <StaleDataBanner query={{ ...positionsQuery, dataUpdatedAt, refetch: refetchBoth }} />;
+  return <StaleDataBanner query={{ ...query, refetch: refetchBoth }} />;
 }
 
 function LiveFlyOut(props: FlyOutProps): ReactNode {
@@ -57,7 +58,8 @@ function LiveFlyOut(props: FlyOutProps): ReactNode {
     nowMs,
   });
   const hasPositions = isToday && query.data !== undefined;
-  const footnote = t(query.isLoadingError ? 'positions.unavailable' : 'positions.footnote');
+  const isLive = isToday && !arePositionsUnavailable(query);
+  const footnote = t(isLive ? 'positions.footnote' : 'positions.unavailable');
   const nextEtaMs = findNextEtaMs(fleet);
   const figure =
     nextEtaMs === null
@@ -70,7 +72,7 @@ function LiveFlyOut(props: FlyOutProps): ReactNode {
 
   return (
     <LiveMapScreen
-      isLive={isToday}
+      isLive={isLive}
       destination={destination}
       fleet={fleet}
       selectedId={selectedId}

@@ -14,6 +14,7 @@ import { useIsSignedIn } from '../../state/account/profile';
 import { useAirfield } from '../../state/airfields/guide';
 import { useNowMs } from '../../state/clock';
 import { useInboundPositionsQuery, useInboundScheduleQuery } from '../../state/inbound/inbound';
+import { arePositionsUnavailable } from '../../state/positions/livePositions';
 import { REPORT_INTERVAL_MS } from '../../state/positions/positionSharer';
 import { useSharingTarget } from '../../state/positions/sharing';
 import { getShortName } from '../../utils/airfields/names';
@@ -58,15 +59,16 @@ interface LiveScheduleProps {
 function LiveSchedule({ airfield, schedule, banner }: LiveScheduleProps): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNowMs(REPORT_INTERVAL_MS);
-  const { data: positions = [], isLoadingError } = useInboundPositionsQuery(airfield.id);
+  const query = useInboundPositionsQuery(airfield.id);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const fleet = buildTimeline(schedule.arrivals, { positions, airfield, nowMs });
-  const isLive = schedule.role !== 'observer';
+  const fleet = buildTimeline(schedule.arrivals, { positions: query.data ?? [], airfield, nowMs });
+  const canSeePositions = schedule.role !== 'observer';
+  const isUnavailable = arePositionsUnavailable(query);
   const expectedCount = schedule.arrivals.filter(({ landedAt }) => !landedAt).length;
 
   return (
     <LiveMapScreen
-      isLive={isLive}
+      isLive={canSeePositions && !isUnavailable}
       destination={airfield}
       fleet={fleet}
       selectedId={selectedId}
@@ -84,7 +86,7 @@ function LiveSchedule({ airfield, schedule, banner }: LiveScheduleProps): ReactN
           onSelect={setSelectedId}
         />
         <Text variant="caption" align="center">
-          {isLive && isLoadingError
+          {canSeePositions && isUnavailable
             ? t('positions.unavailable')
             : t(`inbound.footnotes.${schedule.role}`)}
         </Text>

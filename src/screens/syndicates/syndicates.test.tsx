@@ -17,6 +17,11 @@ async function renderAsMember({ tab = 'Logbook', flight = [buildFlight()], charg
   return { data, logbook: runtime.logbook };
 }
 
+async function openScreen(screenName, params, server = startServer()) {
+  const { services } = await renderApp({ server, isSignedIn: true });
+  act(() => services.notifications.pressNotification({ target: { screen: screenName, params } }));
+}
+
 async function fillNewFlight() {
   await pressButton('Add a flight');
   await pressButton('To');
@@ -102,11 +107,36 @@ test('the legs of a day out are logged as one syndicate flight', async () => {
   expect(logbook.getRecords('flight')).toMatchObject([expectedLeg, expectedLeg]);
 });
 
+test('a listed flight opens without signal', async () => {
+  const server = startServer();
+  server.syndicateData.syndicates = [buildSyndicate()];
+  const flight = { ...buildCharge(), pilot: { id: 'ben', name: 'Ben' }, billing: null };
+  server.addRoute('get', '/syndicates/{syndicateId}/flights', () => ({ results: [flight] }));
+  await openScreen('Syndicate', { syndicateId: 'syndicate' }, server);
+  await pressControl('tab', 'Flights');
+  await screen.findByText('Ben');
+  server.setOffline(true);
+
+  await pressButton(/Ben/);
+  await screen.findByText(/^Offline/);
+
+  expect(screen.getByText('Fuel added')).toBeOnTheScreen();
+});
+
+test('a correction to a date before a rate change shows the former rate', async () => {
+  const formerRates = [{ hourlyRateGbp: '100.00', lastDate: '2027-01-05' }];
+  const syndicate = buildSyndicate({ formerRates });
+  await openScreen('SyndicateCorrection', { syndicate, charge: buildCharge() });
+
+  await pressButton('Date 8 Jan 2027');
+  await fillField('Date picker', '2027-01-05');
+
+  expect(await screen.findByText('£80.00')).toBeOnTheScreen();
+});
+
 test('a booking keeps its length when its start date moves', async () => {
-  const { services } = await renderApp({ isSignedIn: true });
   const period = { startsAt: '2027-01-09T10:00:00Z', endsAt: '2027-01-10T16:00:00Z' };
-  const target = { screen: 'BookingForm', params: { syndicate: buildSyndicate(), period } };
-  act(() => services.notifications.pressNotification({ target }));
+  await openScreen('BookingForm', { syndicate: buildSyndicate(), period });
 
   await pressButton('From 9 Jan 2027');
   await fillField('Date picker', '2027-01-16');

@@ -39,3 +39,8 @@ export function useLivePositionsQuery(
   });
   return query;
 }
+
+/** True if every request has failed. Unlike `isLoadingError`, it stays true during a retry. */
+export function arePositionsUnavailable(query: UseQueryResult<Position[]>): boolean {
+  return query.isFetched && query.data === undefined;
+}

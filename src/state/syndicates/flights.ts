@@ -1,4 +1,6 @@
 import {
+  type InfiniteData,
+  type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -25,11 +27,15 @@ export interface FlightPath {
   flightId: string;
 }
 
+function getFlightLogKey(syndicateId: string): QueryKey {
+  return [...SYNDICATES_KEY, syndicateId, 'flights'];
+}
+
 /** The aircraft's log, newest first. */
 export function useFlightLogQuery(syndicateId: string): UseInfiniteQueryResult<SyndicateFlight[]> {
   const { api } = useRuntime();
   return useInfiniteQuery({
-    queryKey: [...SYNDICATES_KEY, syndicateId, 'flights'],
+    queryKey: getFlightLogKey(syndicateId),
     meta: { isPersisted: true },
     initialPageParam: 0,
     queryFn: ({ pageParam }) =>
@@ -48,11 +54,18 @@ export function useFlightLogQuery(syndicateId: string): UseInfiniteQueryResult<S
   });
 }
 
+/** Starts from the stored log, so that a listed flight opens without signal. */
 export function useSyndicateFlightQuery(path: FlightPath): UseQueryResult<SyndicateFlight> {
-  const { api } = useRuntime();
+  const { api, queryClient } = useRuntime();
+  const log = queryClient.getQueryState<InfiniteData<Schemas['PaginatedSyndicateFlightList']>>(
+    getFlightLogKey(path.syndicateId),
+  );
   return useQuery({
     queryKey: [...SYNDICATES_KEY, path.syndicateId, 'flight', path.flightId],
     queryFn: () => readData(api.GET(FLIGHT_ROUTE, { params: { path } })),
+    initialData: () =>
+      log?.data?.pages.flatMap((page) => page.results).find(({ id }) => id === path.flightId),
+    initialDataUpdatedAt: log?.dataUpdatedAt,
   });
 }
 
