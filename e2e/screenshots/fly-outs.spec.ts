@@ -1,10 +1,10 @@
 import { getDemoEmail } from '../../dev/demoAccounts';
-import { createOperatedAirfield, openAirfield } from '../support/airfields';
+import { createAirfield, createOperatedAirfield, openAirfield } from '../support/airfields';
 import { captureScreen, scrollScreen } from '../support/captureScreen';
-import { startSharing } from '../support/flyOuts';
+import { createFlyOut, joinFlyOut, startSharing } from '../support/flyOuts';
 import { test } from '../support/phone';
 import { setLocationStatus } from '../support/replay';
-import { createUniqueEmail } from '../support/server';
+import { callApi, createSession, createUniqueEmail } from '../support/server';
 
 async function openInbound(phone, name) {
   await phone.selectTab('Airfields');
@@ -42,6 +42,36 @@ test('live Fly-Out', async ({ openPhone }) => {
   await setLocationStatus(phone, 'denied');
   await scrollScreen(phone, -5000);
   await captureScreen(phone, 'fly-outs/denied');
+  await setLocationStatus(phone, 'full');
+  // An open socket would still deliver positions.
+  await phone.page.routeWebSocket(/\/socket$/, (socket) => socket.close());
+  await phone.restartApp();
+  await phone.selectTab('Plans');
+  await phone.pressButton(/^Fly-Out to Sandown/);
+  await captureScreen(phone, 'fly-outs/offline-restart');
+  await phone.pressButton(/^Inbound today/);
+  await captureScreen(phone, 'fly-outs/inbound-offline');
+});
+
+test('signed out', async ({ openPhone }) => {
+  const phone = await openPhone({ tab: 'Plans' });
+  await phone.pressButton(/^Fly-Outs/);
+  await captureScreen(phone, 'fly-outs/signed-out');
+});
+
+test('cancelled Fly-Out', async ({ openPhone }) => {
+  const organiser = await createSession();
+  const flyOut = await createFlyOut(organiser, await createAirfield());
+  const phone = await openPhone({ email: createUniqueEmail(), tab: 'Plans' });
+  await joinFlyOut(phone.session, flyOut);
+  await phone.pressButton(/^Fly-Out to/);
+  await phone.pressButton('Fly-Out options');
+  await phone.pressSheetButton('Change my aircraft');
+  await captureScreen(phone, 'fly-outs/aircraft-form');
+  await phone.pressButton('Close');
+  await callApi('DELETE', `/fly-outs/${flyOut.id}`, { session: organiser });
+  await phone.getText('This Fly-Out is closed').waitFor();
+  await captureScreen(phone, 'fly-outs/closed');
 });
 
 test('new Fly-Out', async ({ openPhone }) => {
@@ -52,6 +82,8 @@ test('new Fly-Out', async ({ openPhone }) => {
   await captureScreen(phone, 'fly-outs/join');
   await phone.pressButton('Close');
   await phone.pressButton('Start a Fly-Out');
+  await phone.pressButton('Create Fly-Out');
+  await captureScreen(phone, 'fly-outs/form-invalid');
   await phone.getControl('checkbox', 'Tomorrow').click();
   await phone.pressButton('Destination');
   await phone.fillField('Airfield name or ICAO code', 'Wellesbourne');

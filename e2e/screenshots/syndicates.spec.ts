@@ -4,7 +4,7 @@ import { captureScreen, scrollScreen } from '../support/captureScreen';
 import { createPilot } from '../support/flights';
 import { getRelativeDate } from '../support/logbookViews';
 import { test } from '../support/phone';
-import { createUniqueEmail } from '../support/server';
+import { callApi, createUniqueEmail } from '../support/server';
 import { addMember, bookNextWeek, createSyndicate, openSyndicate } from '../support/syndicates';
 
 const DEMO_NAME = 'Demo Flying Group';
@@ -81,6 +81,9 @@ test('crowded day', async ({ openPhone }) => {
   const phone = await openSyndicate(openPhone, admin.profile.email, name);
   await phone.pressButton('Next week');
   await captureScreen(phone, 'syndicates/crowded');
+  await phone.pressButton(/^You 09:30/);
+  await captureScreen(phone, 'syndicates/booking-form');
+  await phone.pressButton('Close');
   await phone.pressButton('Book from 11:00');
   await phone.getControl('checkbox', '2 h').click();
   await phone.pressButton('Confirm booking');
@@ -98,6 +101,19 @@ test('crowded day', async ({ openPhone }) => {
   await phone.pressButton('Leave syndicate');
   await phone.pressSheetButton('Leave syndicate');
   await phone.getControl('button', 'Syndicates').waitFor();
+});
+
+test('removed member', async ({ openPhone }) => {
+  const { admin, syndicate } = await createSyndicate();
+  const phone = await openSyndicate(openPhone, await addMember(syndicate));
+  await phone.goOffline();
+  await phone.selectTab('Costs');
+  await captureScreen(phone, 'syndicates/costs-error');
+  await phone.goOnline();
+  const memberPath = `/syndicates/${syndicate.id}/members/${phone.session.profile.id}`;
+  await callApi('DELETE', memberPath, { session: admin });
+  await phone.getText('You’re not in this syndicate').waitFor();
+  await captureScreen(phone, 'syndicates/removed');
 });
 
 test('logging and correcting', async ({ openPhone }) => {

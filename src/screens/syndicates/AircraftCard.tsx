@@ -8,6 +8,7 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { radii } from '../../components/theme/metrics';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { formatGbp } from '../../utils/format/money';
 import { joinDetails, UNKNOWN_VALUE } from '../../utils/format/text';
 import { describeRate } from '../../utils/syndicates/labels';
@@ -39,6 +40,8 @@ interface AircraftCardProps {
 
 export function AircraftCard({ syndicate, hasChevron }: AircraftCardProps): ReactNode {
   const { t } = useTranslation();
+  const monthName = formatDate(syndicate.month, 'month');
+  const month = useIsNarrowScreen() ? monthName.slice(0, 3) : monthName;
   return (
     <SummaryCard gap={8}>
       <Row>
@@ -59,7 +62,7 @@ export function AircraftCard({ syndicate, hasChevron }: AircraftCardProps): Reac
         />
         <NextCheckStat syndicate={syndicate} />
         <Stat
-          label={t('syndicates.yourMonth', { month: formatDate(syndicate.month, 'month') })}
+          label={t('syndicates.yourMonth', { month })}
           value={formatGbp(syndicate.monthDueGbp)}
         />
       </StatRow>

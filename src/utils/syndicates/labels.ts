@@ -29,13 +29,17 @@ function formatUkDay(instant: string): string {
   return formatUkDate(instant, 'weekdayDayMonth');
 }
 
+/** Its spaces are non-breaking, so that a period wraps only between its two ends. */
+function formatUkDayTime(instant: string): string {
+  return `${formatUkDay(instant)} ${formatClockTime(instant, 'uk')}`.replace(/ /g, '\u00A0');
+}
+
 /** `10:00–12:00`, or `Sat 9 Jan 10:00 – Sun 10 Jan 16:00` for a period of several days. */
 export function formatPeriodTimes(period: BookingPeriod): string {
-  const start = formatClockTime(period.startsAt, 'uk');
-  const end = formatClockTime(period.endsAt, 'uk');
+  const { startsAt, endsAt } = period;
   return listBookedDates(period).length === 1
-    ? `${start}–${end}`
-    : `${formatUkDay(period.startsAt)} ${start} – ${formatUkDay(period.endsAt)} ${end}`;
+    ? `${formatClockTime(startsAt, 'uk')}–${formatClockTime(endsAt, 'uk')}`
+    : `${formatUkDayTime(startsAt)} – ${formatUkDayTime(endsAt)}`;
 }
 
 /** Like `formatPeriodTimes`, but always with the date. */

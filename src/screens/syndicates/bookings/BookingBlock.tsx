@@ -42,8 +42,8 @@ export function BookingBlock({ booking, height, onPress }: BookingBlockProps): R
       style={[
         styles.block,
         height < TWO_LINE_HEIGHT * fontScale && styles.singleLine,
-        // One point shorter than its slot, which separates back-to-back bookings.
-        { height: Math.max(height, MIN_HEIGHT) - 1, backgroundColor: colors[background] },
+        // Shorter than its slot, which separates back-to-back bookings.
+        { height: Math.max(height, MIN_HEIGHT) - 2, backgroundColor: colors[background] },
       ]}
     >
       <Row gap={6} style={styles.title}>

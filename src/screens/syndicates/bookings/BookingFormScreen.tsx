@@ -54,7 +54,7 @@ export function BookingFormScreen({ route }: ScreenProps<'BookingForm'>): ReactN
     startsAt === saving.variables?.startsAt && endsAt === saving.variables?.endsAt;
 
   function closeForm(saved: Booking): void {
-    showToast(t('syndicates.bookings.saved', { registration, period: formatPeriod(saved) }));
+    showToast(t('syndicates.bookings.saved', { period: formatPeriod(saved) }));
     leaveForm();
   }
 
