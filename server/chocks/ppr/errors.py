@@ -18,6 +18,11 @@ class PprClosedError(ApiError):
     default_code = "ppr_closed"
 
 
+class AlreadyDepartedError(ApiError):
+    status_code = 409
+    default_code = "already_departed"
+
+
 class EtaInPastError(ApiError):
     default_code = "eta_in_past"
     default_detail = "eta is in the past."

@@ -6,7 +6,7 @@ from django.db.models import F, Q
 
 from chocks.accounts.models import User
 from chocks.airfields.models import Airfield
-from chocks.core.uk_time import get_uk_day_bounds
+from chocks.core.uk_time import get_uk_day_bounds, get_uk_day_start
 
 MAX_PERSONS_ON_BOARD = 9
 
@@ -48,8 +48,12 @@ class PprQuerySet(models.QuerySet["Ppr"]):
     def filter_active(self) -> "PprQuerySet":
         return self.filter(status__in=[Ppr.Status.PENDING, Ppr.Status.CONFIRMED])
 
+    def filter_expected(self) -> "PprQuerySet":
+        """The arrivals that the airfield is still waiting for."""
+        return self.filter_active().filter(landed_at=None, eta__gte=get_uk_day_start())
+
     def filter_inbound_on(self, day: date) -> "PprQuerySet":
-        """The confirmed PPRs whose ETA is on `day` in UK local time."""
+        """The confirmed PPRs whose ETA is on `day` in UK time."""
         start, end = get_uk_day_bounds(day)
         return self.filter(status=Ppr.Status.CONFIRMED, eta__gte=start, eta__lt=end)
 
@@ -86,10 +90,22 @@ class Ppr(Movement):
         ]
 
 
+class BookOutQuerySet(models.QuerySet["BookOut"]):
+    def filter_active(self) -> "BookOutQuerySet":
+        return self.filter(is_cancelled=False)
+
+    def filter_expected(self) -> "BookOutQuerySet":
+        """The departures that the airfield is still waiting for."""
+        return self.filter_active().filter(departed_at=None, etd__gte=get_uk_day_start())
+
+
 class BookOut(Movement):
     etd = models.DateTimeField()
     destination = models.CharField(max_length=100, blank=True)
     endurance_minutes = models.PositiveSmallIntegerField(null=True)
+    is_cancelled = models.BooleanField(default=False, db_default=False)
+
+    objects = BookOutQuerySet.as_manager()
 
     class Meta(Movement.Meta):
         default_related_name = "book_outs"

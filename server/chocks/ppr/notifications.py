@@ -67,6 +67,9 @@ def alert_pilot(ppr: Ppr) -> None:
 
 
 def notify_operators(ppr: Ppr) -> None:
+    # An operator made a phoned entry, and only an operator can change it.
+    if ppr.source == Movement.Source.PHONE:
+        return
     operators = list(ppr.airfield.operators.all())
     title = f"{OPERATOR_HEADINGS[ppr.status]}: {ppr.registration}"
     queue_email(
@@ -88,8 +91,7 @@ def announce_decision(ppr: Ppr) -> None:
 
 
 def announce_request(ppr: Ppr) -> None:
-    if ppr.source != Movement.Source.PHONE:
-        notify_operators(ppr)
+    notify_operators(ppr)
     if ppr.status == Ppr.Status.CONFIRMED:
         announce_decision(ppr)
     else:

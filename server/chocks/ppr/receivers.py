@@ -18,10 +18,11 @@ BLANK_TEXT = dict.fromkeys(
 
 
 @receiver(post_save, sender=User)
-def link_website_pprs(instance: User, created: bool, **kwargs: Any) -> None:
-    """Give a new account the PPRs that its address requested through an embedded form."""
+def link_website_movements(instance: User, created: bool, **kwargs: Any) -> None:
+    """Give a new account the records that its address sent through an embedded form."""
     if created:
         Ppr.objects.filter(email=instance.email).update(pilot=instance)
+        BookOut.objects.filter(email=instance.email).update(pilot=instance)
 
 
 @receiver(pre_delete, sender=Airfield)
@@ -31,12 +32,18 @@ def delete_airfield_alerts(instance: Airfield, **kwargs: Any) -> None:
 
 @receiver(account_deleting)
 def anonymise_movements(user: User, **kwargs: Any) -> None:
-    """Cancel the user's upcoming PPRs, and leave operators only times and counts."""
+    """Cancel the user's upcoming flights, and leave operators only times and counts."""
     pprs = Ppr.objects.filter(email=user.email)
-    upcoming_pprs = pprs.filter_active().filter(eta__gt=timezone.now(), landed_at=None)
+    upcoming_pprs = pprs.filter_expected().filter(eta__gt=timezone.now())
     for ppr in upcoming_pprs.order_by().distinct("airfield"):
         send_change_event(ppr)
     upcoming_pprs.update(status=Ppr.Status.CANCELLED)
     delete_alerts(Alert.Type.PPR, pprs)
     pprs.update(**BLANK_TEXT, origin="", operator_message="")
-    BookOut.objects.filter(email=user.email).update(**BLANK_TEXT, destination="")
+
+    book_outs = BookOut.objects.filter(email=user.email)
+    upcoming_book_outs = book_outs.filter_expected().filter(etd__gt=timezone.now())
+    for book_out in upcoming_book_outs.distinct("airfield"):
+        send_change_event(book_out)
+    upcoming_book_outs.update(is_cancelled=True)
+    book_outs.update(**BLANK_TEXT, destination="")

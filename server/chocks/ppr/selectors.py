@@ -10,6 +10,11 @@ def list_own_pprs(pilot: User) -> QuerySet[Ppr]:
     return Ppr.objects.filter(pilot=pilot, airfield__in=Airfield.objects.filter_visible_to(pilot))
 
 
+def list_own_book_outs(pilot: User) -> QuerySet[BookOut]:
+    visible_airfields = Airfield.objects.filter_visible_to(pilot)
+    return BookOut.objects.filter(pilot=pilot, airfield__in=visible_airfields)
+
+
 def list_operated_pprs(operator: User) -> QuerySet[Ppr]:
     return Ppr.objects.filter(airfield__in=Airfield.objects.filter_operated_by(operator))
 

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from chocks.airfields.models import Airfield
-from chocks.ppr.models import Ppr
+from chocks.ppr.models import BookOut, Ppr
 from chocks.ppr.traffic import TrafficKind
 
 MOVEMENT_FIELDS = [
@@ -38,6 +38,22 @@ class PprSerializer(serializers.ModelSerializer):
             "is_withdrawn",
             "operator_message",
             "landed_at",
+            "departed_at",
+        ]
+        fields = [*read_only_fields, "airfield"]
+
+
+class BookOutSerializer(serializers.ModelSerializer):
+    airfield = PprAirfieldSerializer()
+
+    class Meta:
+        model = BookOut
+        read_only_fields = [
+            *MOVEMENT_FIELDS,
+            "etd",
+            "destination",
+            "endurance_minutes",
+            "is_cancelled",
             "departed_at",
         ]
         fields = [*read_only_fields, "airfield"]

@@ -48,7 +48,7 @@ def list_outbound(airfield: Airfield, day: date) -> list[TrafficEntry]:
     entries = [TrafficEntry(TrafficKind.DEPARTURE, ppr, ppr.etd, ppr.departed_at) for ppr in visits]
     entries += [
         TrafficEntry(TrafficKind.BOOK_OUT, book_out, book_out.etd, book_out.departed_at)
-        for book_out in airfield.book_outs.filter(departs_on_day)
+        for book_out in airfield.book_outs.filter(departs_on_day, is_cancelled=False)
     ]
     return sorted(entries, key=lambda entry: (entry.estimated_at or end, entry.movement.created_at))
 
@@ -64,7 +64,7 @@ def set_completion(*, operator: User, movement_id: UUID, kind: str, is_completed
     """Record or clear the landing or departure. A repeated request keeps the first time."""
     movement: Ppr | BookOut
     if kind == TrafficKind.BOOK_OUT:
-        book_outs = list_operated_book_outs(operator)
+        book_outs = list_operated_book_outs(operator).filter(is_cancelled=False)
         movement = get_object_or_404(book_outs.select_for_update(), id=movement_id)
     else:
         pprs = list_operated_pprs(operator).filter(status=Ppr.Status.CONFIRMED)

@@ -1,4 +1,4 @@
-"""PPR status changes. Each locks the row, and repeating one changes and sends nothing."""
+"""Status changes. Each locks the row, and repeating one changes and sends nothing."""
 
 from uuid import UUID
 
@@ -9,9 +9,14 @@ from django.utils import timezone
 from chocks.accounts.models import User
 from chocks.core.uk_time import get_uk_day_start
 from chocks.ppr import notifications
-from chocks.ppr.errors import PprClosedError
-from chocks.ppr.models import Ppr
-from chocks.ppr.selectors import list_operated_pprs, list_own_pprs
+from chocks.ppr.errors import AlreadyDepartedError, PprClosedError
+from chocks.ppr.models import BookOut, Ppr
+from chocks.ppr.selectors import (
+    list_operated_book_outs,
+    list_operated_pprs,
+    list_own_book_outs,
+    list_own_pprs,
+)
 
 
 def require_open_ppr(ppr: Ppr) -> None:
@@ -40,6 +45,12 @@ def decide_ppr(*, operator: User, ppr_id: UUID, status: str, message: str) -> Pp
     return ppr
 
 
+def cancel_locked_ppr(ppr: Ppr) -> None:
+    ppr.status = Ppr.Status.CANCELLED
+    ppr.save(update_fields=["status"])
+    notifications.announce_cancellation(ppr)
+
+
 @transaction.atomic
 def cancel_ppr(*, pilot: User, ppr_id: UUID) -> Ppr:
     ppr = get_object_or_404(list_own_pprs(pilot).select_for_update(), id=ppr_id)
@@ -48,7 +59,23 @@ def cancel_ppr(*, pilot: User, ppr_id: UUID) -> Ppr:
     require_open_ppr(ppr)
     if ppr.eta <= timezone.now():
         raise PprClosedError(f"eta {ppr.eta.isoformat()} has passed.")
-    ppr.status = Ppr.Status.CANCELLED
-    ppr.save(update_fields=["status"])
-    notifications.announce_cancellation(ppr)
+    cancel_locked_ppr(ppr)
     return ppr
+
+
+def cancel_locked_book_out(book_out: BookOut) -> None:
+    book_out.is_cancelled = True
+    book_out.save(update_fields=["is_cancelled"])
+    notifications.send_change_event(book_out)
+
+
+@transaction.atomic
+def cancel_book_out(*, user: User, book_out_id: UUID) -> BookOut:
+    """`user` is the pilot, or an operator of the airfield."""
+    book_outs = list_own_book_outs(user) | list_operated_book_outs(user)
+    book_out = get_object_or_404(book_outs.select_for_update(), id=book_out_id)
+    if book_out.departed_at is not None:
+        raise AlreadyDepartedError(f"The aircraft departed at {book_out.departed_at.isoformat()}.")
+    if not book_out.is_cancelled:
+        cancel_locked_book_out(book_out)
+    return book_out

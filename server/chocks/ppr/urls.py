@@ -8,12 +8,13 @@ from chocks.ppr.operator_views import (
     TrafficCompletionView,
     TrafficView,
 )
-from chocks.ppr.views import BookOutsView, CancelPprView, PprsView
+from chocks.ppr.views import BookOutsView, CancelBookOutView, CancelPprView, PprsView
 
 urlpatterns = [
     path("ppr", PprsView.as_view()),
     path("ppr/<uuid:ppr_id>/cancel", CancelPprView.as_view()),
     path("book-outs", BookOutsView.as_view()),
+    path("book-outs/<uuid:book_out_id>/cancel", CancelBookOutView.as_view()),
     path("operator/airfields/<uuid:airfield_id>/ppr", InboxView.as_view()),
     path("operator/airfields/<uuid:airfield_id>/book-outs", PhonedBookOutsView.as_view()),
     path("operator/airfields/<uuid:airfield_id>/traffic", TrafficView.as_view()),

@@ -25,7 +25,9 @@ TABLE = """
 204 204 204 204 204 204 204  POST /auth/request-code
 204 204 204 204 204 204 204  POST /auth/sign-out
 400 400 400 400 400 400 400  POST /auth/verify
+401 200 200 200 200 200 200  GET /book-outs
 401 404 204 204 204 204 404  POST /book-outs
+401 404 200 404 404 200 404  POST /book-outs/{bookOutId}/cancel
 401 404 200 200 200 404 404  GET /bookings
 401 404 201 201 201 404 404  POST /bookings
 401 404 200 403 200 404 404  PUT /bookings/{bookingId}

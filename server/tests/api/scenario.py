@@ -85,7 +85,8 @@ def create_logbooks(users):
 def create_movements(users):
     pilot = users["pilot"]
     pilot.installations.create(installation_id=IDS["installationId"], push_token=IDS["pushToken"])
-    call_operation(pilot, "POST /book-outs", id=IDS["movementId"])
+    call_operation(pilot, "POST /book-outs", id=IDS["movementId"], etd="2027-01-08T15:00:00Z")
+    call_operation(pilot, "POST /book-outs", id=IDS["bookOutId"], etd="2027-01-08T16:00:00Z")
     call_operation(pilot, "POST /ppr", id=IDS["pprId"], eta="2027-01-08T14:00:00Z")
     call_operation(users["operator"], "PUT /operator/ppr/{pprId}/decision", status="confirmed")
     call_operation(pilot, "POST /positions", kind="ppr", contextId=IDS["pprId"])

@@ -66,7 +66,7 @@ def add_members(count):
 
 def add_activity(pilot, count):
     copy_record(Ppr.objects.get(id=IDS["pprId"]), email=list_numerals(count))
-    copy_record(BookOut.objects.get(), email=list_numerals(count))
+    copy_record(BookOut.objects.get(id=IDS["bookOutId"]), email=list_numerals(count))
     copy_record(pilot.alerts.first(), idempotency_key=list_numerals(count))
     copy_record(Event.objects.get(), id=generate_ids(count))
     copy_record(Contribution.objects.get(status="pending"), id=generate_ids(count))

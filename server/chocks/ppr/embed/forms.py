@@ -10,6 +10,7 @@ from rest_framework.serializers import Serializer
 from chocks.core.errors import ApiError
 from chocks.core.uk_time import UK_TIME_ZONE, get_uk_today
 from chocks.ppr.embed.fields import (
+    REQUIRED_MESSAGE,
     build_choice_field,
     build_date_field,
     build_text_field,
@@ -58,7 +59,7 @@ class MovementForm(forms.Form):
         label="Email address",
         max_length=254,
         widget=forms.EmailInput({"autocomplete": "email"}),
-        error_messages={"required": "Fill this in"},
+        error_messages=REQUIRED_MESSAGE,
     )
     notes = forms.CharField(
         label="Notes (optional)", required=False, widget=forms.Textarea({"rows": 3})
@@ -71,6 +72,12 @@ class MovementForm(forms.Form):
             ("You", [["pilot_name"], ["phone"], ["email"], ["notes"]]),
         ]
         return [(title, [[self[name] for name in row] for row in rows]) for title, rows in sections]
+
+    def full_clean(self) -> None:
+        super().full_clean()
+        # The browser scrolls to the first field that has this attribute.
+        for name in self.errors:
+            self.fields[name].widget.attrs["autofocus"] = True
 
     def clean_email(self) -> str:
         return self.cleaned_data["email"].lower()
@@ -97,7 +104,7 @@ class MovementForm(forms.Form):
 class PprForm(MovementForm):
     serializer_class = PprDetailsSerializer
     flight_section = (
-        "Your visit, in UK local time",
+        "Your visit, in UK time",
         [["arrival_date", "arrival_time"], ["departure_date", "departure_time"], ["origin"]],
     )
 
@@ -122,7 +129,7 @@ class PprForm(MovementForm):
 class BookOutForm(MovementForm):
     serializer_class = BookOutDetailsSerializer
     flight_section = (
-        "Your flight, in UK local time",
+        "Your flight, in UK time",
         [["departure_date", "departure_time"], ["destination", "endurance_minutes"]],
     )
 

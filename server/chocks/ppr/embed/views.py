@@ -35,7 +35,9 @@ ERROR_WORDING = {
     "invalid_code": "That code is wrong or has expired. Check it, or ask for a new one.",
     "email_unavailable": "We couldn’t send the email just now. Please try again shortly.",
     "throttled": "Too many tries. Wait a while, or phone the airfield.",
-    "already_sent": "The airfield already has a request for this flight.",
+    "already_sent": "The airfield already has this flight, with the details you first sent.",
+    "eta_in_past": "That arrival time has just passed. Edit your details.",
+    "etd_out_of_range": "That departure time has just passed. Edit your details.",
     "no_operator": "The airfield no longer reads this form. Please phone them.",
 }
 
@@ -53,6 +55,15 @@ PPR = FormKind("ppr/embed/ppr.html", PprForm, Ppr, create_ppr, list_ppr_rows)
 BOOK_OUT = FormKind(
     "ppr/embed/book_out.html", BookOutForm, BookOut, create_book_out, list_book_out_rows
 )
+
+
+def get_movement_id(airfield: Airfield, nonce: str) -> UUID:
+    """The ID is a hash of `nonce`, so knowing an ID is not enough to read its record here."""
+    return uuid5(airfield.id, nonce)
+
+
+def build_result_context(movement: Movement, kind: FormKind) -> dict[str, Any]:
+    return {"movement": movement, "rows": kind.list_rows(movement)}
 
 
 def send_code(request: HttpRequest, form: MovementForm) -> dict[str, Any]:
@@ -75,24 +86,20 @@ def send_code(request: HttpRequest, form: MovementForm) -> dict[str, Any]:
 def submit_with_code(
     request: HttpRequest, form: MovementForm, airfield: Airfield, kind: FormKind
 ) -> dict[str, Any]:
-    """Return the context of the next page. Reloading the result shows its current status."""
+    """Return the context of the next page."""
+    if not form.is_valid():
+        return {}
     nonce = request.POST.get("nonce") or str(uuid4())
-    # The ID is a hash of the nonce, so knowing an ID is not enough to read its record here.
-    movement_id = uuid5(airfield.id, nonce)
-    movement: Movement | None = kind.model.objects.filter(id=movement_id).first()
-    if movement is None:
-        if not form.is_valid():
-            return {}
-        email = form.cleaned_data["email"]
-        code = "".join(request.POST.get("code", "").split())
-        sender = Sender(Movement.Source.WEBSITE, email, User.objects.filter(email=email).first())
-        try:
-            consume_email_code(email=email, purpose=CODE_PURPOSE, code=code)
-            details = {**form.details, "id": movement_id}
-            movement = kind.create_movement(airfield=airfield, sender=sender, details=details)
-        except APIException as error:
-            return {"nonce": nonce, "error": ERROR_WORDING[error.default_code]}
-    return {"movement": movement, "rows": kind.list_rows(movement)}
+    email = form.cleaned_data["email"]
+    code = "".join(request.POST.get("code", "").split())
+    sender = Sender(Movement.Source.WEBSITE, email, User.objects.filter(email=email).first())
+    details = {**form.details, "id": get_movement_id(airfield, nonce)}
+    try:
+        consume_email_code(email=email, purpose=CODE_PURPOSE, code=code)
+        movement = kind.create_movement(airfield=airfield, sender=sender, details=details)
+    except APIException as error:
+        return {"nonce": nonce, "error": ERROR_WORDING[error.default_code]}
+    return build_result_context(movement, kind)
 
 
 @csrf_exempt
@@ -106,9 +113,12 @@ def show_form(request: HttpRequest, airfield_id: UUID, kind: FormKind) -> HttpRe
 
     form = kind.form_class(request.POST or None)
     context = {"airfield": airfield, "form": form}
-    match request.POST.get("step"):
-        case "send_code":
-            context |= send_code(request, form)
-        case "submit":
-            context |= submit_with_code(request, form, airfield, kind)
+    step, nonce = request.POST.get("step"), request.POST.get("nonce", "")
+    # After a reload or a lost response, every step shows what the airfield already has.
+    if stored_movement := kind.model.objects.filter(id=get_movement_id(airfield, nonce)).first():
+        context |= build_result_context(stored_movement, kind)
+    elif step == "send_code":
+        context |= send_code(request, form)
+    elif step == "submit":
+        context |= submit_with_code(request, form, airfield, kind)
     return render(request, kind.template_name, context)

@@ -33,6 +33,12 @@ def test_upcoming_ppr_is_cancelled(pilot, ppr):
     assert Ppr.objects.get().status == "cancelled"
 
 
+def test_upcoming_book_out_is_cancelled(pilot, pilot_client, airfield):
+    pilot_client.post("/api/v1/book-outs", build_book_out_body(airfield))
+    delete_account(pilot)
+    assert BookOut.objects.get().is_cancelled
+
+
 def test_operators_alerts_and_unsent_emails_are_deleted(pilot, pilot_client, airfield):
     pilot_client.post("/api/v1/ppr", build_ppr_body(airfield))
     delete_account(pilot)

@@ -71,6 +71,11 @@ def test_reloading_the_result_makes_no_second_request(complete_form, post_step):
     assert Ppr.objects.count() == 1
 
 
+def test_editing_after_a_lost_response_shows_the_stored_request(complete_form, post_step):
+    complete_form()
+    assert "Request sent" in post_step("edit", nonce="nonce").text
+
+
 def test_id_of_a_request_does_not_reveal_it(complete_form, post_step):
     complete_form(notes="Private note")
     assert "Private note" not in post_step("submit", nonce=Ppr.objects.get().id).text
@@ -112,7 +117,12 @@ def test_invalid_details_send_no_code(post_step, mailoutbox, values, expected_me
     assert mailoutbox == []
 
 
-def test_times_are_uk_local(complete_form):
+def test_invalid_field_has_the_focus(post_step):
+    page = post_step("send_code", phone="call me").text
+    assert re.findall(r'name="(\w+)"[^>]* autofocus', page) == ["phone"]
+
+
+def test_times_are_in_uk_time(complete_form):
     complete_form(arrival_date="2027-03-27", departure_date="2027-03-28", departure_time="10:35")
     ppr = Ppr.objects.get()
     assert (f"{ppr.eta:%d %H:%M %Z}", f"{ppr.etd:%d %H:%M %Z}") == ("27 10:35 UTC", "28 09:35 UTC")

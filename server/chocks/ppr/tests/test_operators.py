@@ -81,6 +81,13 @@ def test_phoned_arrival_earlier_today_is_confirmed_without_email(operator_client
     assert (get_outcome(response), OutboxEmail.objects.count()) == ("confirmed", 0)
 
 
+def test_replacing_a_phoned_arrival_sends_no_email(operator_client, airfield):
+    first_id = operator_client.post(get_url(airfield, "ppr"), build_ppr_body(airfield)).json()["id"]
+    body = build_ppr_body(airfield, replacesId=first_id)
+    response = operator_client.post(get_url(airfield, "ppr"), body)
+    assert (get_outcome(response), OutboxEmail.objects.count()) == ("confirmed", 0)
+
+
 def test_inbox_starts_today(operator_client, airfield):
     PprFactory(airfield=airfield, registration="G-PREV", eta="2027-01-07T23:59Z")
     PprFactory(airfield=airfield, registration="G-TODY", eta="2027-01-08T00:00Z")

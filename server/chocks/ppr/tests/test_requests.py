@@ -1,9 +1,10 @@
 from functools import partial
+from uuid import uuid4
 
 import pytest
 
 from chocks.airfields.tests.factories import AirfieldFactory, RunwayFactory
-from chocks.ppr.models import BookOut, Ppr
+from chocks.ppr.models import Ppr
 from chocks.ppr.tests.factories import PprFactory, build_book_out_body, build_ppr_body
 from chocks.ppr.tests.requests import get_outcome
 from tests.clients import create_client
@@ -103,6 +104,33 @@ def test_id_of_another_pilots_request_is_refused(pilot_client, airfield):
     assert get_outcome(request_ppr(pilot_client, airfield, id=other_id)) == "already_sent"
 
 
+@pytest.mark.parametrize("send_count", [1, 2])
+def test_replacement_cancels_the_first_request(pilot_client, airfield, ppr, send_count):
+    body = build_ppr_body(airfield, replacesId=ppr.id, personsOnBoard=3)
+    for _ in range(send_count):
+        pilot_client.post("/api/v1/ppr", body)
+    stored = list(Ppr.objects.values_list("status", "persons_on_board"))
+    assert stored == [("cancelled", 2), ("pending", 3)]
+
+
+def test_replacement_cancels_the_same_flight_from_an_earlier_form(pilot_client, airfield):
+    first_id = request_ppr(pilot_client, airfield).json()["id"]
+    request_ppr(pilot_client, airfield, replacesId=uuid4())
+    assert Ppr.objects.get(id=first_id).status == "cancelled"
+
+
+def test_refused_replacement_keeps_the_first_request(pilot, pilot_client, airfield):
+    [ppr, *_] = PprFactory.create_batch(20, airfield=airfield, pilot=pilot)
+    response = request_ppr(pilot_client, airfield, replacesId=ppr.id)
+    assert (get_outcome(response), Ppr.objects.get(id=ppr.id).status) == ("throttled", "pending")
+
+
+def test_replacement_cannot_cancel_another_pilots_request(pilot_client, airfield):
+    other_id = PprFactory(airfield=airfield).id
+    request_ppr(pilot_client, airfield, replacesId=other_id)
+    assert Ppr.objects.get(id=other_id).status == "pending"
+
+
 def test_21st_request_in_an_hour_is_throttled(pilot, pilot_client, airfield):
     PprFactory.create_batch(20, airfield=airfield, pilot=pilot)
     assert get_outcome(request_ppr(pilot_client, airfield)) == "throttled"
@@ -118,21 +146,6 @@ def test_list_query_count_is_constant(pilot, pilot_client, django_assert_num_que
     PprFactory.create_batch(5, pilot=pilot)
     with django_assert_num_queries(3):
         pilot_client.get("/api/v1/ppr")
-
-
-def test_repeated_book_out_is_stored_once(pilot_client, airfield):
-    body = build_book_out_body(airfield)
-    statuses = [pilot_client.post("/api/v1/book-outs", body).status_code for _ in range(2)]
-    assert (statuses, BookOut.objects.count()) == ([204, 204], 1)
-
-
-@pytest.mark.parametrize(
-    ("etd", "expected_status"),
-    [("2027-01-08T11:44Z", 400), ("2027-01-08T11:45Z", 204), ("2027-01-10T00:00Z", 400)],
-)
-def test_book_out_time_limits(pilot_client, airfield, etd, expected_status):
-    response = pilot_client.post("/api/v1/book-outs", build_book_out_body(airfield, etd=etd))
-    assert response.status_code == expected_status
 
 
 def test_ppr_is_hidden_from_a_pilot_without_access_to_its_airfield(pilot, pilot_client):

@@ -125,6 +125,14 @@ textarea {
   font-size: 16px;
 }
 
+/* The browser's own arrow touches the border, and the page's policy allows no image. */
+select {
+  appearance: none;
+  background:
+    linear-gradient(45deg, #fff 50%, currentColor 50%) right 19px center / 5px 5px no-repeat,
+    linear-gradient(-45deg, #fff 50%, currentColor 50%) right 14px center / 5px 5px no-repeat;
+}
+
 textarea {
   resize: vertical;
 }
@@ -144,6 +152,10 @@ textarea {
   font-size: 13px;
   line-height: 18px;
   list-style: none;
+}
+
+.errorlist + small {
+  display: none;
 }
 
 .code {
@@ -206,6 +218,10 @@ textarea {
 dl div {
   display: grid;
   grid-template-columns: 92px 1fr;
+}
+
+dd {
+  text-wrap: balance;
 }
 
 dt {

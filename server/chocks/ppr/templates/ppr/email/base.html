@@ -7,7 +7,7 @@
     {% for label, value in rows %}
       <tr style="border-top:1px solid #DDE2EA;vertical-align:top">
         <th scope="row" style="width:84px;padding:10px 0;color:#566477;font-weight:400;text-align:left">{{ label }}</th>
-        <td style="padding:10px 0;font-weight:600;word-break:break-word">{{ value|linebreaksbr }}</td>
+        <td style="padding:10px 0;font-weight:600;word-break:break-word;text-wrap:balance">{{ value|linebreaksbr }}</td>
       </tr>
     {% endfor %}
   </table>

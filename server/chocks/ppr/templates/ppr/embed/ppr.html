@@ -17,7 +17,7 @@
   {% elif movement.status == "pending" %}
     <p class="banner warning" role="status"><strong>Request sent, not yet confirmed</strong> We’ll email {{ movement.email }} when the airfield replies.</p>
   {% else %}
-    <p class="banner danger" role="status"><strong>PPR {{ movement.status }}</strong> You don’t have permission to land for this flight.</p>
+    <p class="banner danger" role="status"><strong>PPR {% if movement.is_withdrawn %}withdrawn{% else %}{{ movement.status }}{% endif %}</strong> You don’t have permission to land for this flight.</p>
   {% endif %}
   {% if movement.operator_message %}<p class="card">“{{ movement.operator_message|linebreaksbr }}”</p>{% endif %}
 {% endblock %}
