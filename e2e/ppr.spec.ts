@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import { createOperatedAirfield, openAirfield } from './support/airfields';
 import { expect, type Phone, test } from './support/phone';
-import { createPpr, fillEmbeddedPprForm, openConsolePage } from './support/ppr';
+import { createPpr, fillEmbeddedPprForm, fillPilotDetails, openConsolePage } from './support/ppr';
 import { createUniqueEmail, fetchMessages, readEmailedCode } from './support/server';
 import type { LocalNotification } from '../src/state/device/notifications';
 import { formatClockTime } from '../src/utils/time/clockTimes';
@@ -16,12 +16,6 @@ async function openBothPhones(openPhone, pageTitle: string) {
   await openConsolePage(operator, airfield.name, pageTitle);
   const pilot: Phone = await openPhone({ email: createUniqueEmail() });
   return { airfield, operator, pilot };
-}
-
-async function fillPilotDetails(pilot: Phone) {
-  await pilot.fillField('Registration', 'gabcd');
-  await pilot.fillField('Pilot’s name', 'Amy Johnson');
-  await pilot.fillField('Mobile number', '07700 900123');
 }
 
 /** Omits fly-in alerts, which other tests broadcast to every user. */

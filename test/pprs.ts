@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { SANDOWN } from './airfields';
 import type { Alert } from '../src/state/alerts/alerts';
 import type { MovementFormValues } from '../src/utils/ppr/formSchemas';
-import type { Ppr } from '../src/utils/ppr/types';
+import type { BookOut, Ppr } from '../src/utils/ppr/types';
 
 const FLIGHT = {
   pilotName: 'Amy Johnson',
@@ -32,6 +32,11 @@ export function buildPpr(values: Partial<Ppr> = {}): Ppr {
     createdAt: '2027-01-08T11:00:00Z',
     ...values,
   };
+}
+
+export function buildBookOut(values: Partial<BookOut> = {}): BookOut {
+  const flight = { etd: '2027-01-08T12:20:00Z', destination: 'Local', enduranceMinutes: 210 };
+  return { ...buildPpr(), ...flight, isCancelled: false, ...values };
 }
 
 export function buildFormValues(values: Partial<MovementFormValues> = {}): MovementFormValues {

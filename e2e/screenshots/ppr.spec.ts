@@ -2,8 +2,8 @@ import { getDemoEmail } from '../../dev/demoAccounts';
 import { SERVER_URL } from '../support/addresses';
 import { createOperatedAirfield, openAirfield } from '../support/airfields';
 import { captureScreen, scrollScreen } from '../support/captureScreen';
-import { Phone, test } from '../support/phone';
-import { createPpr, fillEmbeddedPprForm, openConsolePage } from '../support/ppr';
+import { expect, Phone, test } from '../support/phone';
+import { createPpr, fillEmbeddedPprForm, fillPilotDetails, openConsolePage } from '../support/ppr';
 import { callApi, createUniqueEmail, fetchMessages, readEmailedCode } from '../support/server';
 
 /** Presses `button`, captures the screen that opens, and leaves it with `exitButton`. */
@@ -22,6 +22,10 @@ test('plans and alerts', async ({ openPhone }) => {
   const phone = await openPhone({ email: getDemoEmail('pilot'), tab: 'Plans' });
   await phone.getText('PPR confirmed').waitFor();
   await captureScreen(phone, 'ppr/plans');
+  await phone.goOffline();
+  await phone.returnToForeground();
+  await captureScreen(phone, 'ppr/plans-offline');
+  await phone.goOnline();
   await captureVisit(phone, /PPR confirmed/, 'confirmed');
   await captureVisit(phone, /^PPR for Kemble/, 'pending');
   await phone.pressButton('My PPRs');
@@ -32,19 +36,12 @@ test('plans and alerts', async ({ openPhone }) => {
   await phone.page.evaluate('previewServices.notifications.isPermitted = false');
   await phone.pressButton(/^Alerts/);
   await captureScreen(phone, 'ppr/alerts');
-  await phone.pressButton('Alert settings');
-  await phone.getText(/^While Chocks is closed/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'ppr/alert-settings');
-  await phone.selectTab('Plans');
-  await phone.goOffline();
-  await phone.returnToForeground();
-  await captureScreen(phone, 'ppr/plans-offline');
+  await captureVisit(phone, 'Alert settings', 'alert-settings');
 });
 
 test('pilot forms', async ({ openPhone }) => {
   const phone = await openPhone({ email: getDemoEmail('pilot') });
   await openAirfield(phone, 'Kemble');
-  await captureScreen(phone, 'ppr/airfield');
   await phone.pressButton('Request PPR');
   await captureScreen(phone, 'ppr/request');
   await phone.pressButton('Send request');
@@ -57,12 +54,46 @@ test('pilot forms', async ({ openPhone }) => {
   await captureScreen(phone, 'ppr/book-out');
   await phone.goOffline();
   await phone.pressButton('Send book-out');
-  await captureScreen(phone, 'ppr/not-sent');
+  await captureScreen(phone, 'ppr/unconfirmed');
+});
+
+test('a book-out that is edited after a lost response, then cancelled', async ({ openPhone }) => {
+  const { airfield } = await createOperatedAirfield();
+  const phone = await openPhone({ email: createUniqueEmail() });
+  await openAirfield(phone, airfield.name);
+  await phone.pressButton('Book out');
+  await phone.fillField('Endurance', '3:30');
+  await fillPilotDetails(phone);
+  await phone.page.route(`${SERVER_URL}/api/v1/book-outs`, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await phone.pressButton('Send book-out');
+  await phone.pressSheetButton('Close');
+  await phone.page.unrouteAll({ behavior: 'wait' });
+  await phone.fillField('Endurance', '4:00');
+  await phone.pressButton('Send book-out');
+  await phone.getText('Already sent').waitFor();
+  await captureScreen(phone, 'ppr/already-sent');
+  await phone.pressSheetButton('Replace it');
+  await phone.getText(/^Booked out/).waitFor();
+  await phone.selectTab('Plans');
+  await captureScreen(phone, 'ppr/booked-out');
+  await phone.getText(/^Booked out/).waitFor({ state: 'hidden' });
+  await phone.pressButton(/^Book-out at/);
+  await captureScreen(phone, 'ppr/book-out-sent');
+  await phone.pressButton('Cancel book-out');
+  await captureScreen(phone, 'ppr/book-out-cancel');
+  await phone.pressSheetButton('Cancel book-out');
+  await phone.getText('Cancelled').waitFor();
+  await captureScreen(phone, 'ppr/book-out-cancelled');
 });
 
 test('guest', async ({ openPhone }) => {
   const phone = await openPhone({ tab: 'Plans' });
   await captureScreen(phone, 'ppr/plans-guest');
+  await captureVisit(phone, 'My PPRs', 'list-guest');
+  await captureVisit(phone, 'Alerts', 'alerts-guest');
   for (const [airfieldName, name] of [
     ['Popham', 'request-guest'],
     ['Goodwood', 'no-operator'],
@@ -84,12 +115,17 @@ test('operator', async ({ openPhone }) => {
   await phone.selectTab('Outbound');
   await phone.getControl('checkbox', 'G-DMBA Departed').check();
   await captureScreen(phone, 'ppr/outbound');
+  await captureVisit(phone, 'Add a departure', 'phoned-departure', 'Close');
   await phone.pressButton('Back');
   await phone.pressButton(/^PPR inbox/);
   await captureScreen(phone, 'ppr/inbox');
   await phone.pressButton(/^G-DMAD/);
   await captureScreen(phone, 'ppr/operator-request');
   await captureVisit(phone, 'Decline', 'decision', 'Close');
+  await phone.pressButton('Back');
+  await phone.goOffline();
+  await phone.returnToForeground();
+  await captureScreen(phone, 'ppr/inbox-offline');
 });
 
 test('empty states', async ({ openPhone }) => {
@@ -132,6 +168,8 @@ test('email', async ({ page }) => {
   const { id } = await createPpr(airfield, session);
   const body = { status: 'confirmed', message: 'Park on the front row, past the pumps.' };
   await callApi('PUT', `/operator/ppr/${id}/decision`, { body, session });
-  await page.setContent((await fetchMessages(operatorEmail))[0].html);
+  const fetchLastEmail = async () => (await fetchMessages(operatorEmail))[0].html;
+  await expect.poll(fetchLastEmail).toContain('PPR confirmed');
+  await page.setContent(await fetchLastEmail());
   await captureScreen(new Phone(page, undefined), 'ppr/email');
 });

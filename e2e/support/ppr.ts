@@ -25,6 +25,12 @@ export function createPpr(airfield, session, values = {}) {
   return callApi('POST', '/ppr', { body, session });
 }
 
+export async function fillPilotDetails(pilot: Phone) {
+  await pilot.fillField('Registration', 'gabcd');
+  await pilot.fillField('Pilot’s name', 'Amy Johnson');
+  await pilot.fillField('Mobile number', '07700 900123');
+}
+
 /** Starts on the Account tab. */
 export async function openConsolePage(phone: Phone, airfieldName: string, pageTitle: string) {
   await phone.pressButton(new RegExp(airfieldName));

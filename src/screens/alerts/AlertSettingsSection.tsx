@@ -61,21 +61,25 @@ function AlertSwitches(): ReactNode {
   );
 }
 
-export function AlertSettingsSection(): ReactNode {
+export function AlertSettingsContent(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
+  if (isSignedIn) return <AlertSwitches />;
+  return (
+    <Banner
+      icon="bell-outline"
+      message={t('alerts.signIn')}
+      action={{ label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') }}
+    />
+  );
+}
+
+export function AlertSettingsSection(): ReactNode {
+  const { t } = useTranslation();
   return (
     <Section title={t('alerts.title')}>
-      {isSignedIn ? (
-        <AlertSwitches />
-      ) : (
-        <Banner
-          icon="bell-outline"
-          message={t('alerts.signIn')}
-          action={{ label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') }}
-        />
-      )}
+      <AlertSettingsContent />
     </Section>
   );
 }

@@ -99,11 +99,13 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactNode {
       title={t('alerts.title')}
       isScrolling={!isSignedIn}
       actions={
-        <IconButton
-          icon="cog-outline"
-          label={t('alerts.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        isSignedIn && (
+          <IconButton
+            icon="cog-outline"
+            label={t('alerts.settings')}
+            onPress={() => navigation.navigate('AlertSettings')}
+          />
+        )
       }
     >
       {isSignedIn ? (

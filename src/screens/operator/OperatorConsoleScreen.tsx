@@ -4,16 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { PrivateAccessRow } from './access/PrivateAccessRow';
 import { AirfieldSummary } from '../../components/airfields/AirfieldSummary';
 import { Divider, ListCard } from '../../components/Card';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { ListRow } from '../../components/ListRow';
-import { StaleDataBanner } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useAirfield } from '../../state/airfields/guide';
-import { useTrafficQuery } from '../../state/traffic/traffic';
 import { OperatorEditingRows } from '../airfieldEditing/entryRows';
 import { UnavailableAirfieldScreen } from '../airfields/UnavailableAirfieldScreen';
 import type { ScreenProps } from '../navigation/types';
-import { TodayStats, TrafficLinksCard } from '../traffic/consoleParts';
+import { StaleCountsBanner, TodayStats, TrafficLinksCard } from '../traffic/consoleParts';
 
 export function OperatorConsoleScreen({
   navigation,
@@ -21,11 +18,10 @@ export function OperatorConsoleScreen({
 }: ScreenProps<'OperatorConsole'>): ReactNode {
   const { t } = useTranslation();
   const airfield = useAirfield(route.params.airfieldId);
-  const query = useTrafficQuery(route.params.airfieldId);
   if (!airfield) return <UnavailableAirfieldScreen />;
   return (
     <Screen title={t('operator.title')}>
-      {query.data ? <StaleDataBanner query={query} /> : <ErrorBanner error={query.error} />}
+      <StaleCountsBanner airfield={airfield} />
       <AirfieldSummary
         airfield={airfield}
         caption={t(airfield.isPrivate ? 'operator.privateCaption' : 'operator.publicCaption')}
@@ -35,8 +31,8 @@ export function OperatorConsoleScreen({
       </AirfieldSummary>
       <TrafficLinksCard airfield={airfield} />
       <ListCard>
-        <OperatorEditingRows airfield={airfield} />
         {airfield.isPrivate && <PrivateAccessRow airfield={airfield} />}
+        <OperatorEditingRows airfield={airfield} />
         <ListRow
           icon="eye-outline"
           title={t('operator.viewPage')}

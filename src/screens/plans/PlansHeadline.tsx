@@ -9,25 +9,32 @@ import { SignInPrompt } from '../../components/SignInPrompt';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { radii } from '../../components/theme/metrics';
 import { Touchable } from '../../components/Touchable';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useIsSignedIn } from '../../state/account/profile';
 import { usePprsQuery } from '../../state/ppr/pprs';
 import type { Ppr } from '../../utils/ppr/types';
 import { DestinationSheet } from '../ppr/DestinationSheet';
 import { PprCard } from '../ppr/PprCard';
 
+/** EmptyState has top padding of its own, except on a short screen. */
+function PromptCard({ children }: { children: ReactNode }): ReactNode {
+  const isShort = useIsShortScreen();
+  return <SummaryCard style={!isShort && { paddingTop: 0 }}>{children}</SummaryCard>;
+}
+
 function NoVisitCard(): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <SummaryCard style={{ paddingTop: 0 }}>
+      <PromptCard>
         <EmptyState
           icon="map-marker-radius-outline"
           title={t('plans.emptyTitle')}
           message={t('plans.emptyMessage')}
           action={{ label: t('ppr.titles.ppr'), onPress: () => setIsSheetOpen(true) }}
         />
-      </SummaryCard>
+      </PromptCard>
       {isSheetOpen && <DestinationSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
@@ -41,13 +48,13 @@ export function PlansHeadline({ nextPpr }: { nextPpr: Ppr | undefined }): ReactN
   const query = usePprsQuery();
   if (!isSignedIn) {
     return (
-      <SummaryCard style={{ paddingTop: 0 }}>
+      <PromptCard>
         <SignInPrompt
           icon="calendar-blank-outline"
           title={t('plans.signInTitle')}
           message={t('plans.signInMessage')}
         />
-      </SummaryCard>
+      </PromptCard>
     );
   }
   const skeleton = (

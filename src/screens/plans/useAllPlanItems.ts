@@ -1,6 +1,7 @@
 import type { PlanItem } from './planItem';
 import { useEventPlanItems } from '../events/useEventPlanItems';
 import { useFlyOutPlanItems } from '../flyOuts/useFlyOutPlanItems';
+import { useBookOutPlanItems } from '../ppr/useBookOutPlanItems';
 import { usePprPlanItems } from '../ppr/usePprPlanItems';
 import { useBookingPlanItems } from '../syndicates/useBookingPlanItems';
 
@@ -8,6 +9,7 @@ import { useBookingPlanItems } from '../syndicates/useBookingPlanItems';
 export function useAllPlanItems(): PlanItem[] {
   const items = [
     ...usePprPlanItems(),
+    ...useBookOutPlanItems(),
     ...useBookingPlanItems(),
     ...useFlyOutPlanItems(),
     ...useEventPlanItems(),

@@ -9,9 +9,9 @@ import { DepartureTimeSection } from './form/timeSections';
 import { MovementGate } from './MovementGate';
 import { AirfieldSummary } from '../../components/airfields/AirfieldSummary';
 import { Banner } from '../../components/Banner';
-import { showToast } from '../../components/toast';
+import { showErrorToast, showToast } from '../../components/toast';
+import { useBookOutMutation, useCancelBookOutMutation } from '../../state/ppr/bookOuts';
 import { usePilotFormValues, useProfileCompletion } from '../../state/ppr/formDefaults';
-import { useBookOutMutation } from '../../state/ppr/pprs';
 import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
 import { bookOutSchema } from '../../utils/ppr/formSchemas';
@@ -22,7 +22,16 @@ function BookOutForm({ airfield }: { airfield: Airfield }): ReactNode {
   const navigation = useNavigation();
   const defaultValues = usePilotFormValues('bookOut', airfield.id);
   const mutation = useBookOutMutation(airfield.id);
+  const cancellation = useCancelBookOutMutation();
   const completeProfile = useProfileCompletion();
+
+  function undoBookOut(bookOutId: string): void {
+    // The form has unmounted by now, which would drop the callbacks of `mutate`.
+    cancellation
+      .mutateAsync(bookOutId)
+      .then(() => showToast(t('ppr.bookOut.cancelled')), showErrorToast);
+  }
+
   return (
     <MovementForm
       title={t('ppr.titles.bookOut')}
@@ -31,9 +40,11 @@ function BookOutForm({ airfield }: { airfield: Airfield }): ReactNode {
       schema={bookOutSchema}
       mutation={mutation}
       recipient={airfield}
-      onSent={(details) => {
-        completeProfile(details);
-        showToast(t('ppr.bookOut.sent', { name: getShortName(airfield) }));
+      onSent={(bookOut) => {
+        completeProfile(bookOut);
+        showToast(t('ppr.bookOut.sent', { name: getShortName(airfield) }), {
+          action: { label: t('common.undo'), onPress: () => undoBookOut(bookOut.id) },
+        });
         navigation.goBack();
       }}
     >

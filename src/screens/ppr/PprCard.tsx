@@ -2,12 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Line } from 'react-native-svg';
 
+import { MovementCard } from './MovementCard';
 import { getPprAppearance } from './pprAppearance';
-import { AirfieldTitle } from '../../components/airfields/AirfieldTitle';
-import { Badge } from '../../components/Badge';
-import { SummaryCard } from '../../components/Card';
-import { Row } from '../../components/layout';
-import { Stat, StatRow } from '../../components/Stat';
+import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme/theme';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
@@ -15,7 +12,6 @@ import { useToday } from '../../state/clock';
 import { UNKNOWN_VALUE } from '../../utils/format/text';
 import type { Ppr } from '../../utils/ppr/types';
 import { formatClockTime } from '../../utils/time/clockTimes';
-import { describeDay } from '../../utils/time/dayLabels';
 import { formatDate } from '../../utils/time/plainDates';
 import { getUkDate } from '../../utils/time/ukTime';
 
@@ -57,26 +53,18 @@ export function PprCard({ ppr }: { ppr: Ppr }): ReactNode {
   const isNarrow = useIsNarrowScreen();
   const { tone, badgeIcon, label, cardLabel } = getPprAppearance(ppr, today);
   return (
-    <SummaryCard gap={10}>
-      <Row justify="space-between">
-        <Text variant="caption">{describeDay(getUkDate(ppr.eta), today)}</Text>
-        <Badge tone={tone} icon={badgeIcon} label={isNarrow ? label : cardLabel} />
-      </Row>
-      <AirfieldTitle airfield={ppr.airfield} />
-      <StatRow>
-        <PprTimeStats ppr={ppr} />
-        <Stat label={t('ppr.fields.aircraft')} value={ppr.registration || UNKNOWN_VALUE} />
-        <Stat
-          label={t(isNarrow ? 'ppr.fields.onBoardShort' : 'ppr.fields.onBoard')}
-          value={String(ppr.personsOnBoard)}
-        />
-      </StatRow>
+    <MovementCard
+      movement={ppr}
+      date={getUkDate(ppr.eta)}
+      badge={{ tone, icon: badgeIcon, label: isNarrow ? label : cardLabel }}
+      timeStats={<PprTimeStats ppr={ppr} />}
+    >
       {ppr.operatorMessage !== '' && (
         <>
           <DashedDivider />
           <Text>{t('ppr.quotedMessage', { message: ppr.operatorMessage })}</Text>
         </>
       )}
-    </SummaryCard>
+    </MovementCard>
   );
 }

@@ -1,22 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AirfieldTiles } from './AirfieldTiles';
 import { AirfieldWarnings } from './AirfieldWarnings';
-import { CancelOrRepeatButton, PprTiles } from './pprActions';
+import { MovementContent } from './MovementContent';
+import { MovementFacts } from './MovementFacts';
 import { PprCard } from './PprCard';
-import { PprFacts } from './PprFacts';
-import { PprSignInPrompt } from './PprSignInPrompt';
 import { Banner } from '../../components/Banner';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryContent, QueryError } from '../../components/QueryContent';
+import { Button } from '../../components/Button';
+import { DestructiveButton } from '../../components/destructiveActions';
 import { Screen } from '../../components/Screen';
-import { ListSkeleton } from '../../components/Skeleton';
-import { useIsSignedIn } from '../../state/account/profile';
 import { useAirfield } from '../../state/airfields/guide';
-import { useToday } from '../../state/clock';
-import { usePprsQuery } from '../../state/ppr/pprs';
+import { useNowMs, useToday } from '../../state/clock';
+import { useCancelPprMutation, usePprsQuery } from '../../state/ppr/pprs';
 import { getShortName } from '../../utils/airfields/names';
-import { isActive, isUpcoming } from '../../utils/ppr/pprStates';
+import { canCancel, isActive, isUpcoming } from '../../utils/ppr/pprStates';
 import type { Ppr } from '../../utils/ppr/types';
 import { BriefingSection } from '../airfields/page/BriefingSection';
 import { NotificationPermissionBanner } from '../alerts/NotificationPermissionBanner';
@@ -44,6 +43,34 @@ function PermissionBanners({ ppr }: { ppr: Ppr }): ReactNode {
   );
 }
 
+/** Cancels the PPR while that is possible, and afterwards starts a new request from it. */
+function CancelOrRepeatButton({ ppr }: { ppr: Ppr }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nowMs = useNowMs();
+  const cancellation = useCancelPprMutation(ppr.id);
+  const name = getShortName(ppr.airfield);
+
+  return canCancel(ppr, nowMs) ? (
+    <DestructiveButton
+      label={t('ppr.detail.cancel')}
+      title={t('ppr.detail.cancelTitle')}
+      message={t('ppr.detail.cancelMessage', { name })}
+      cancelLabel={t('ppr.detail.keep')}
+      doneMessage={t('ppr.detail.cancelled', { name })}
+      isBusy={cancellation.isPending}
+      sendRequest={cancellation.mutateAsync}
+    />
+  ) : (
+    <Button
+      label={t('ppr.detail.requestAgain')}
+      onPress={() =>
+        navigation.navigate('RequestPpr', { airfieldId: ppr.airfield.id, previousPpr: ppr })
+      }
+    />
+  );
+}
+
 function PprDetails({ ppr }: { ppr: Ppr }): ReactNode {
   const { t } = useTranslation();
   const airfield = useAirfield(ppr.airfield.id);
@@ -53,38 +80,24 @@ function PprDetails({ ppr }: { ppr: Ppr }): ReactNode {
     <>
       <PprCard ppr={ppr} />
       {isCurrent && <PermissionBanners ppr={ppr} />}
-      <PprTiles ppr={ppr} />
+      <AirfieldTiles airfield={ppr.airfield} canBookOut={isCurrent && ppr.status === 'confirmed'} />
       <PprSharingCard ppr={ppr} />
       {needsBriefing && <AirfieldWarnings airfield={airfield} />}
       {needsBriefing && <BriefingSection airfield={airfield} />}
-      <PprFacts title={t('ppr.detail.request')} ppr={ppr} />
+      <MovementFacts title={t('ppr.detail.request')} movement={ppr} />
       <CancelOrRepeatButton ppr={ppr} />
     </>
   );
 }
 
-function PprContent({ pprId }: { pprId: string }): ReactNode {
-  const { t } = useTranslation();
-  const query = usePprsQuery();
-  const ppr = query.data?.find(({ id }) => id === pprId);
-  if (ppr) return <QueryContent query={query}>{() => <PprDetails ppr={ppr} />}</QueryContent>;
-  if (query.isFetching || query.isPending) return <ListSkeleton />;
-  if (query.error) return <QueryError query={query} />;
-  return (
-    <EmptyState
-      icon="clipboard-off-outline"
-      title={t('ppr.detail.missingTitle')}
-      message={t('ppr.detail.missingMessage')}
-    />
-  );
-}
-
 export function PprScreen({ route }: ScreenProps<'Ppr'>): ReactNode {
   const { t } = useTranslation();
-  const isSignedIn = useIsSignedIn();
+  const query = usePprsQuery();
   return (
     <Screen title={t('ppr.detail.title')}>
-      {isSignedIn ? <PprContent pprId={route.params.pprId} /> : <PprSignInPrompt />}
+      <MovementContent kind="ppr" query={query} movementId={route.params.pprId}>
+        {(ppr) => <PprDetails ppr={ppr} />}
+      </MovementContent>
     </Screen>
   );
 }

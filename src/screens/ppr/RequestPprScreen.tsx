@@ -9,6 +9,7 @@ import { MovementForm } from './form/MovementForm';
 import { VisitTimesSection } from './form/timeSections';
 import { MovementGate } from './MovementGate';
 import { AirfieldSummary } from '../../components/airfields/AirfieldSummary';
+import { useNowMs } from '../../state/clock';
 import { usePilotFormValues, useProfileCompletion } from '../../state/ppr/formDefaults';
 import { useRequestPprMutation } from '../../state/ppr/pprs';
 import { areAllRunwaysClosed } from '../../utils/airfields/runways';
@@ -16,14 +17,26 @@ import type { Airfield } from '../../utils/airfields/types';
 import { formatCompactGbp } from '../../utils/format/money';
 import { joinDetails } from '../../utils/format/text';
 import { pprSchema } from '../../utils/ppr/formSchemas';
+import { suggestRepeatValues } from '../../utils/ppr/knownDetails';
+import type { Ppr } from '../../utils/ppr/types';
 import { BriefingSection } from '../airfields/page/BriefingSection';
 import { VisitingSection } from '../airfields/page/VisitingSection';
 import type { ScreenProps } from '../navigation/types';
 
-function PprForm({ airfield, date }: { airfield: Airfield; date?: string }): ReactNode {
+interface PprFormProps {
+  airfield: Airfield;
+  date?: string;
+  previousPpr?: Ppr;
+}
+
+function PprForm({ airfield, date, previousPpr }: PprFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const defaultValues = usePilotFormValues('ppr', airfield.id, date);
+  const nowMs = useNowMs();
+  const defaultValues = {
+    ...usePilotFormValues('ppr', airfield.id, date),
+    ...(previousPpr && suggestRepeatValues(previousPpr, nowMs)),
+  };
   const mutation = useRequestPprMutation(airfield.id);
   const completeProfile = useProfileCompletion();
 
@@ -44,8 +57,8 @@ function PprForm({ airfield, date }: { airfield: Airfield; date?: string }): Rea
       schema={pprSchema}
       mutation={mutation}
       recipient={airfield}
-      onSent={(details, ppr) => {
-        completeProfile(details);
+      onSent={(ppr) => {
+        completeProfile(ppr);
         navigation.dispatch(StackActions.replace('Ppr', { pprId: ppr.id }));
       }}
     >
@@ -63,7 +76,7 @@ function PprForm({ airfield, date }: { airfield: Airfield; date?: string }): Rea
 export function RequestPprScreen({ route: { params } }: ScreenProps<'RequestPpr'>): ReactNode {
   return (
     <MovementGate kind="ppr" {...params}>
-      {(airfield) => <PprForm airfield={airfield} date={params.date} />}
+      {(airfield) => <PprForm airfield={airfield} {...params} />}
     </MovementGate>
   );
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { DecisionButtons } from './DecisionButtons';
 import { ActionTile } from '../../components/ActionTile';
+import { CallTile } from '../../components/airfields/CallTile';
 import { Row } from '../../components/layout';
-import { callPhone, openLink } from '../../components/links';
+import { openLink } from '../../components/links';
 import { ListRow } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
@@ -14,21 +15,15 @@ import { getMailtoUrl } from '../../utils/ppr/contactMessage';
 import { canDecide } from '../../utils/ppr/pprStates';
 import type { Ppr } from '../../utils/ppr/types';
 import type { ScreenProps } from '../navigation/types';
+import { MovementFacts } from '../ppr/MovementFacts';
 import { PprCard } from '../ppr/PprCard';
-import { PprFacts } from '../ppr/PprFacts';
 
 function PilotContactTiles({ ppr: { phone, email } }: { ppr: Ppr }): ReactNode {
   const { t } = useTranslation();
   if (!phone && !email) return null;
   return (
     <Row>
-      {phone !== '' && (
-        <ActionTile
-          icon="phone-outline"
-          label={t('common.call')}
-          onPress={() => callPhone(phone)}
-        />
-      )}
+      <CallTile phone={phone} />
       {email !== '' && (
         <ActionTile
           icon="email-outline"
@@ -54,12 +49,12 @@ export function OperatorPprScreen({ route }: ScreenProps<'OperatorPpr'>): ReactN
           <>
             <PprCard ppr={ppr} />
             <PilotContactTiles ppr={ppr} />
-            <PprFacts title={t('traffic.request.details')} ppr={ppr}>
+            <MovementFacts title={t('traffic.request.details')} movement={ppr}>
               <ListRow
                 title={t('traffic.request.source')}
                 value={t(`traffic.sources.${ppr.source}`)}
               />
-            </PprFacts>
+            </MovementFacts>
           </>
         )}
       </QueryContent>

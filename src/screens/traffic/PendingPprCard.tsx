@@ -9,7 +9,7 @@ import { Column, Row } from '../../components/layout';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { describeMovement } from '../../utils/ppr/labels';
+import { describeMovement, getRegistrationLabel } from '../../utils/ppr/labels';
 import type { Ppr } from '../../utils/ppr/types';
 import { formatRelativeDay } from '../../utils/time/dayLabels';
 import { getUkDate } from '../../utils/time/ukTime';
@@ -19,14 +19,14 @@ export function PendingPprCard({ ppr, today }: { ppr: Ppr; today: string }): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Card role="group" aria-label={ppr.registration}>
+    <Card role="group" aria-label={getRegistrationLabel(ppr)}>
       <Touchable
         onPress={() => navigation.navigate('OperatorPpr', { pprId: ppr.id })}
         style={{ gap: 10 }}
       >
         <Row>
           <Column flex={1}>
-            <Text variant="subtitle">{ppr.registration}</Text>
+            <Text variant="subtitle">{getRegistrationLabel(ppr)}</Text>
             <Text variant="caption">{describeMovement(ppr)}</Text>
           </Column>
           <Icon name="chevron-right" color="textSecondary" />

@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { runDestructiveAction } from '../../components/destructiveActions';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
+import { LinkButton } from '../../components/LinkButton';
 import { callPhone } from '../../components/links';
 import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/toast';
 import { Touchable } from '../../components/Touchable';
-import { useCompletionMutation } from '../../state/traffic/traffic';
+import { useCompletionMutation, useRemoveBookOutMutation } from '../../state/traffic/traffic';
 import { describeMovement, getRegistrationLabel } from '../../utils/ppr/labels';
-import type { TrafficDirection, TrafficEntry } from '../../utils/ppr/types';
+import type { Movement, TrafficDirection, TrafficEntry } from '../../utils/ppr/types';
 import { formatClockTime } from '../../utils/time/clockTimes';
 
 interface TrafficRowProps {
@@ -32,6 +34,27 @@ function CompletionChip({ entry, direction }: TrafficRowProps): ReactNode {
       accessibilityLabel={`${getRegistrationLabel(entry.movement)} ${label}`}
       isSelected={isCompleted}
       onPress={() => completion.mutate(!isCompleted, { onError: showErrorToast })}
+    />
+  );
+}
+
+function RemoveBookOutButton({ bookOut }: { bookOut: Movement }): ReactNode {
+  const { t } = useTranslation();
+  const removal = useRemoveBookOutMutation();
+  const registration = getRegistrationLabel(bookOut);
+  return (
+    <LinkButton
+      label={t('traffic.removal.label')}
+      accessibilityLabel={t('traffic.removal.labelNamed', { registration })}
+      onPress={() =>
+        runDestructiveAction({
+          label: t('traffic.removal.label'),
+          title: t('traffic.removal.title', { registration }),
+          message: t('traffic.removal.message'),
+          doneMessage: t('traffic.removal.done', { registration }),
+          sendRequest: () => removal.mutateAsync(bookOut.id),
+        })
+      }
     />
   );
 }
@@ -82,7 +105,12 @@ export function TrafficRow({ entry, direction }: TrafficRowProps): ReactNode {
         )}
         <CompletionChip key={`${entry.kind}/${movement.id}`} entry={entry} direction={direction} />
       </Row>
-      <Text variant="caption">{describeMovement(movement)}</Text>
+      <Row justify="space-between" align="flex-end">
+        <Text variant="caption">{describeMovement(movement)}</Text>
+        {entry.kind === 'bookOut' && entry.completedAt === null && (
+          <RemoveBookOutButton bookOut={movement} />
+        )}
+      </Row>
       {movement.notes !== '' && (
         <Text variant="caption" color="text">
           {t('ppr.quotedMessage', { message: movement.notes })}

@@ -30,6 +30,7 @@ function TrafficSummary({
 }): ReactNode {
   const { t } = useTranslation();
   const airfield = useAirfield(airfieldId);
+  if (traffic.inbound.length === 0 && traffic.outbound.length === 0) return null;
   return (
     <SummaryCard>
       <Row justify="space-between">
@@ -39,7 +40,9 @@ function TrafficSummary({
             formatDate(traffic.date, 'weekdayDayMonth'),
           )}
         </Text>
-        <Text variant="caption">{t('common.ukTime')}</Text>
+        <Text variant="caption" style={{ flexShrink: 0 }}>
+          {t('common.ukTime')}
+        </Text>
       </Row>
       <TrafficStats traffic={traffic} />
     </SummaryCard>

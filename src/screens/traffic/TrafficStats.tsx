@@ -18,7 +18,7 @@ export function TrafficStats({ traffic }: { traffic: Traffic | undefined }): Rea
             size="title"
             label={t(`traffic.remaining.${direction}`)}
             value={String(remainingCount ?? UNKNOWN_VALUE)}
-            unit={entries && t('traffic.total', { count: entries.length })}
+            unit={entries?.length ? t('traffic.total', { count: entries.length }) : undefined}
           />
         );
       })}

@@ -6,11 +6,22 @@ import { useTranslation } from 'react-i18next';
 import { TrafficStats } from './TrafficStats';
 import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/Card';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { ListRow } from '../../components/ListRow';
+import { StaleDataBanner } from '../../components/QueryContent';
 import { useToday } from '../../state/clock';
 import { useInboxQuery } from '../../state/traffic/inbox';
 import { useTrafficQuery } from '../../state/traffic/traffic';
 import type { Airfield } from '../../utils/airfields/types';
+
+/** Renders nothing unless the traffic or the inbox failed to load. */
+export function StaleCountsBanner({ airfield }: { airfield: Airfield }): ReactNode {
+  const queries = [useTrafficQuery(airfield.id), useInboxQuery(airfield.id)];
+  const failedQuery = queries.find(({ error }) => error);
+  if (!failedQuery) return null;
+  if (failedQuery.data === undefined) return <ErrorBanner error={failedQuery.error} />;
+  return <StaleDataBanner query={failedQuery} />;
+}
 
 export function TodayStats({ airfield }: { airfield: Airfield }): ReactNode {
   const { data: traffic } = useTrafficQuery(airfield.id);

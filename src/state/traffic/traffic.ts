@@ -5,8 +5,12 @@ import type { PhonedBookOutDetails, PprDetails } from '../../utils/ppr/formSchem
 import type { MovementKind, Traffic, TrafficEntry } from '../../utils/ppr/types';
 import { readData } from '../api/client';
 import { type Mutation, useApiMutation } from '../api/mutations';
-import { MOVEMENT_QUERY_OPTIONS, MOVEMENTS_KEY, refreshMovements } from '../ppr/movementUpdates';
-import type { MovementMutation } from '../ppr/pprs';
+import {
+  MOVEMENT_QUERY_OPTIONS,
+  type MovementMutation,
+  MOVEMENTS_KEY,
+  refreshMovements,
+} from '../ppr/movementUpdates';
 import { useRuntime } from '../runtimeContext';
 
 export function useTrafficQuery(airfieldId: string): UseQueryResult<Traffic> {
@@ -28,7 +32,15 @@ export function useCompletionMutation({ kind, movement }: TrafficEntry): Mutatio
     mutationFn: (isCompleted) =>
       api.PUT('/operator/traffic/{movementId}', { params, body: { kind, isCompleted } }),
     onSuccess: () => refreshMovements(queryClient),
+    onError: () => void refreshMovements(queryClient),
   });
+}
+
+/** Takes the book-out's ID. */
+export function useRemoveBookOutMutation(): Mutation<string> {
+  return useApiMutation([MOVEMENTS_KEY], (api, bookOutId) =>
+    api.POST('/book-outs/{bookOutId}/cancel', { params: { path: { bookOutId } } }),
+  );
 }
 
 export function usePhonedPprMutation(airfieldId: string): MovementMutation<PprDetails> {

@@ -4,8 +4,8 @@ import { buildFormValues } from '../../../test/pprs';
 
 test('the details of an overnight visit name both days', () => {
   expect(composeDetails('ppr', buildFormValues({ nightCount: 1 })).split('\n')).toEqual([
-    'Arrive (UK local): Sat 9 Jan 10:35',
-    'Depart (UK local): Sun 10 Jan 14:00',
+    'Arrive (UK time): Sat 9 Jan 10:35',
+    'Depart (UK time): Sun 10 Jan 14:00',
     'From: Popham',
     'Aircraft: G-ABCD PA-28',
     'On board: 2',

@@ -44,6 +44,7 @@ test.each([
 test.each([
   ['2027-01-08T12:00:00Z', '11:50', '2027-01-08T11:50:00Z'],
   ['2027-06-08T22:50:00Z', '00:10', '2027-06-08T23:10:00Z'],
+  ['2027-01-09T00:02:00Z', '23:55', '2027-01-08T23:55:00Z'],
   ['2027-01-08T12:00:00Z', '11:00', undefined],
 ])('a book-out at %s for %s departs at %s', (now, departureTime, expected) => {
   expect(parseAt(bookOutSchema, { departureTime }, now).data?.etd).toBe(expected);

@@ -56,6 +56,8 @@ export function resolveBookOutTime(
 ): FormTimes<{ etd: string }> {
   const earliestMs = nowMs - BOOK_OUT_TOLERANCE_MS;
   const today = getUkDate(nowMs);
+  const yesterdayMs = convertToTimestampMs(addDays(today, -1), departureTime, 'uk');
+  if (yesterdayMs >= earliestMs) return { times: { etd: formatIsoInstant(yesterdayMs) } };
   const todayMs = convertToTimestampMs(today, departureTime, 'uk');
   if (canBeEarlier || todayMs >= earliestMs) return { times: { etd: formatIsoInstant(todayMs) } };
   const tomorrowMs = convertToTimestampMs(addDays(today, 1), departureTime, 'uk');

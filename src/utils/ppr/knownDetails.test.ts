@@ -1,4 +1,4 @@
-import { findBookingTo, suggestBookOutValues } from './knownDetails';
+import { findBookingTo, suggestBookOutValues, suggestRepeatValues } from './knownDetails';
 import { buildAirfield } from '../../../test/airfields';
 import { buildPpr } from '../../../test/pprs';
 import { buildBooking } from '../../../test/syndicates';
@@ -33,6 +33,26 @@ test('a declined PPR suggests nothing', () => {
   const pprs = [buildVisit('Thruxton', '10:00', { status: 'declined' })];
 
   expect(suggestBookOutValues(pprs, 'Popham', MORNING_MS)).toEqual({});
+});
+
+test('a repeat of a future PPR keeps its times', () => {
+  const ppr = buildPpr({ eta: '2027-04-01T09:35:00Z', etd: '2027-04-03T13:00:00Z' });
+
+  expect(suggestRepeatValues(ppr, MORNING_MS)).toMatchObject({
+    date: '2027-04-01',
+    arrivalTime: '10:35',
+    departureTime: '14:00',
+    nightCount: 2,
+  });
+});
+
+test('a repeat of a past PPR keeps only its flight', () => {
+  expect(suggestRepeatValues(buildVisit('Thruxton', '08:00'), MORNING_MS)).toEqual({
+    registration: 'G-ABCD',
+    aircraftType: 'PA-28',
+    personsOnBoard: 2,
+    origin: 'Popham',
+  });
 });
 
 test.each([

@@ -6,6 +6,8 @@ import type { Ppr } from './types';
 import { getShortName } from '../airfields/names';
 import type { Airfield } from '../airfields/types';
 import type { Booking } from '../syndicates/types';
+import { formatClockTime } from '../time/clockTimes';
+import { countDaysBetween } from '../time/plainDates';
 import { getUkDate } from '../time/ukTime';
 
 function createFlightValues(ppr: Ppr, destination: string): Partial<MovementFormValues> {
@@ -30,6 +32,21 @@ export function suggestBookOutValues(
   const nextVisit = visits.slice(currentIndex + 1).find((ppr) => Date.parse(ppr.eta) > nowMs);
   if (nextVisit) return createFlightValues(nextVisit, getShortName(nextVisit.airfield));
   return currentVisit ? createFlightValues(currentVisit, currentVisit.origin) : {};
+}
+
+/** The flight of `ppr`. Its times and notes apply only while its ETA is still ahead. */
+export function suggestRepeatValues(ppr: Ppr, nowMs: number): Partial<MovementFormValues> {
+  const { registration, aircraftType, personsOnBoard, origin, notes, eta, etd } = ppr;
+  const flight = { registration, aircraftType, personsOnBoard, origin };
+  if (Date.parse(eta) <= nowMs) return flight;
+  return {
+    ...flight,
+    notes,
+    date: getUkDate(eta),
+    arrivalTime: formatClockTime(eta, 'uk'),
+    departureTime: etd ? formatClockTime(etd, 'uk') : '',
+    nightCount: countDaysBetween(getUkDate(eta), getUkDate(etd ?? eta)),
+  };
 }
 
 /** The first of `bookings` whose note has the name or the ICAO code of `airfield`. */

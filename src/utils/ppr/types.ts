@@ -1,6 +1,7 @@
 import type { Schemas } from '../api/types';
 
 export type Ppr = Schemas['Ppr'];
+export type BookOut = Schemas['BookOut'];
 export type PprDecision = Schemas['PprDecision'];
 /** A PPR or a book-out. */
 export type Movement = Schemas['Movement'];

@@ -25,8 +25,8 @@ function FleetChips(): ReactNode {
   if (fleet.length < 2) return null;
 
   function selectAircraft(aircraft: Aircraft): void {
-    setValue('registration', aircraft.registration);
-    setValue('aircraftType', aircraft.aircraftType);
+    setValue('registration', aircraft.registration, { shouldDirty: true });
+    setValue('aircraftType', aircraft.aircraftType, { shouldDirty: true });
     clearErrors('registration');
   }
 

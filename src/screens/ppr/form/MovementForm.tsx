@@ -4,29 +4,34 @@ import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { SendFailureSheet } from './SendFailureSheet';
+import { AlreadySentSheet, UnconfirmedSheet } from './failureSheets';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
-import type { MovementMutation } from '../../../state/ppr/pprs';
+import type { MovementIds, MovementMutation } from '../../../state/ppr/movementUpdates';
 import type { Airfield } from '../../../utils/airfields/types';
-import { isConnectionError } from '../../../utils/api/errors';
+import { hasErrorCode, isConnectionError } from '../../../utils/api/errors';
 import type { MovementFormValues } from '../../../utils/ppr/formSchemas';
 
-interface MovementFormProps<Details, Result> {
+interface MovementFormProps<Details> {
   title: string;
   submitLabel: string;
   defaultValues: MovementFormValues;
   schema: z.ZodType<Details, Partial<MovementFormValues>>;
-  mutation: MovementMutation<Details, Result>;
-  /** The airfield to offer to call if there is no connection. */
+  mutation: MovementMutation<Details>;
+  /** The airfield to offer to call if the outcome is unknown. */
   recipient?: Airfield;
   /** Must navigate away from the form. */
-  onSent(details: NoInfer<Details>, result: Result): void;
+  onSent(movement: NoInfer<Details> & MovementIds): void;
   children: ReactNode;
 }
 
+/** A connection or a proxy can fail after the server has stored the request. */
+function isOutcomeUnknown(error: unknown): boolean {
+  return isConnectionError(error) || hasErrorCode(error, 'server_error');
+}
+
 /** Sends a PPR or a book-out. It is never queued, and every retry carries the same ID. */
-export function MovementForm<Details extends object, Result>({
+export function MovementForm<Details extends object>({
   title,
   submitLabel,
   defaultValues,
@@ -35,18 +40,24 @@ export function MovementForm<Details extends object, Result>({
   recipient,
   onSent,
   children,
-}: MovementFormProps<Details, Result>): ReactNode {
-  const [id] = useState(() => randomUUID());
+}: MovementFormProps<Details>): ReactNode {
+  const [currentIds, setCurrentIds] = useState<MovementIds>(() => ({ id: randomUUID() }));
   const form = useForm({ defaultValues, resolver: zodResolver(schema) });
   const leaveForm = useDiscardGuard(form.formState.isDirty);
-  const hasConnectionFailed = recipient !== undefined && isConnectionError(mutation.error);
+  const isUnconfirmed = recipient !== undefined && isOutcomeUnknown(mutation.error);
+  const isAlreadySent = hasErrorCode(mutation.error, 'already_sent');
 
-  const sendDetails = form.handleSubmit((details) =>
-    mutation.mutate(
-      { ...details, id },
-      { onSuccess: (result) => leaveForm(() => onSent(details, result)) },
-    ),
-  );
+  function sendDetails(ids: MovementIds): Promise<void> {
+    // This closes the sheet, which would hide the error of a time that has since passed.
+    if (mutation.isError) mutation.reset();
+    setCurrentIds(ids);
+    return form.handleSubmit((details) =>
+      mutation.mutate(
+        { ...details, ...ids },
+        { onSuccess: (_, movement) => leaveForm(() => onSent(movement)) },
+      ),
+    )();
+  }
 
   return (
     <FormProvider {...form}>
@@ -54,19 +65,25 @@ export function MovementForm<Details extends object, Result>({
         title={title}
         submit={{
           label: submitLabel,
-          onPress: sendDetails,
+          onPress: () => sendDetails(currentIds),
           isBusy: mutation.isPending || mutation.isSuccess,
         }}
         submitCount={form.formState.submitCount}
-        error={hasConnectionFailed ? null : mutation.error}
+        error={isUnconfirmed || isAlreadySent ? null : mutation.error}
       >
         {children}
       </FormScreen>
-      {hasConnectionFailed && (
-        <SendFailureSheet
+      {isUnconfirmed && (
+        <UnconfirmedSheet
           airfield={recipient}
-          error={mutation.error}
-          onRetry={sendDetails}
+          onRetry={() => sendDetails(currentIds)}
+          onClose={mutation.reset}
+        />
+      )}
+      {isAlreadySent && (
+        <AlreadySentSheet
+          onReplace={() => sendDetails({ id: randomUUID(), replacesId: currentIds.id })}
+          onKeep={() => leaveForm()}
           onClose={mutation.reset}
         />
       )}

@@ -1,6 +1,7 @@
 export const plans = {
   comingUp: 'Coming up',
   pprFor: 'PPR for {{name}}',
+  bookOutAt: 'Book-out at {{name}}',
   emptyTitle: 'Where next?',
   emptyMessage: 'Pick an airfield and ask for prior permission in a few taps.',
   nothing: 'Nothing planned yet',

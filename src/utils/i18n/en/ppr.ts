@@ -70,21 +70,33 @@ export const ppr = {
     notFlightPlan: 'This is not a flight plan',
     notFlightPlanMessage: 'Nobody will raise the alarm if you don’t arrive.',
     sent: 'Booked out with {{name}}',
+    title: 'Book-out',
+    details: 'Your flight',
+    states: { expected: 'Booked out', departed: 'Departed', cancelled: 'Cancelled' },
+    cancel: 'Cancel book-out',
+    cancelTitle: 'Cancel this book-out?',
+    cancelMessage: '{{name}} will no longer expect you to depart.',
+    cancelled: 'Book-out cancelled',
   },
-  failures: {
-    notSent: {
-      title: 'Not sent',
-      message:
-        'Chocks couldn’t get through to {{name}}, and won’t send this later. Your details are still here.',
-    },
-    unconfirmed: {
-      title: 'This may not have arrived',
-      message: 'Chocks can’t tell whether {{name}} got it. Trying again won’t send it twice.',
-    },
+  unconfirmed: {
+    title: 'This may not have arrived',
+    message:
+      'Chocks can’t tell whether {{name}} got it, and won’t send it later. Trying again won’t send it twice.',
     retry: 'Try again',
   },
+  alreadySent: {
+    title: 'Already sent',
+    message:
+      'The airfield has this flight, with the details you first sent. Replacing cancels those and sends these.',
+    replace: 'Replace it',
+    keep: 'Keep the first',
+  },
+  missing: {
+    ppr: { title: 'PPR not found', message: 'It isn’t among this account’s requests.' },
+    bookOut: { title: 'Book-out not found', message: 'A book-out is shown until its day ends.' },
+  },
   contact: {
-    caption: 'This airfield doesn’t take requests in Chocks',
+    caption: 'Doesn’t take requests in Chocks',
     title: 'Contact them',
     form: 'Open their PPR form',
     formCaption: 'Filled in with your details',
@@ -103,9 +115,9 @@ export const ppr = {
       bookOut: 'Hello,\n\nI’d like to book out for this flight.',
     },
     flight: {
-      ppr: 'Arrive (UK local): {{arrivalDate}} {{arrivalTime}}\nDepart (UK local): {{departureDate}} {{departureTime}}\nFrom: {{origin}}',
+      ppr: 'Arrive (UK time): {{arrivalDate}} {{arrivalTime}}\nDepart (UK time): {{departureDate}} {{departureTime}}\nFrom: {{origin}}',
       bookOut:
-        'Depart (UK local): {{departureTime}}\nTo: {{destination}}\nEndurance (hours): {{endurance}}',
+        'Depart (UK time): {{departureTime}}\nTo: {{destination}}\nEndurance (hours): {{endurance}}',
     },
     aircraft:
       'Aircraft: {{registration}} {{aircraftType}}\nOn board: {{personsOnBoard}}\nPilot: {{pilotName}}\nMobile: {{phone}}',
@@ -138,14 +150,12 @@ export const ppr = {
     cancelMessage: 'We’ll tell {{name}} that you’re not coming.',
     keep: 'Keep it',
     cancelled: '{{name}} has been told',
-    missingTitle: 'PPR not found',
-    missingMessage: 'It isn’t among this account’s requests.',
   },
 };
 
 export const pprErrors = {
   no_operator: 'This airfield no longer reads requests on Chocks. Contact it directly.',
-  already_sent: 'The airfield already has this flight, with the details you first sent.',
+  already_departed: 'The airfield has already marked this flight as departed.',
   ppr_closed: 'This PPR can’t be changed now. Check its latest status.',
   eta_in_past: 'That arrival time has already passed.',
   eta_too_late: 'You can ask up to 90 days ahead.',

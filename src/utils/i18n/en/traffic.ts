@@ -21,6 +21,13 @@ export const traffic = {
     save: 'Add to traffic',
     saved: '{{registration}} added',
   },
+  removal: {
+    label: 'Remove',
+    labelNamed: 'Remove {{registration}}',
+    title: 'Remove {{registration}}?',
+    message: 'This cancels the book-out. The pilot gets no alert.',
+    done: '{{registration}} removed',
+  },
   inbox: {
     title: 'PPR inbox',
     day: 'Day',
@@ -60,9 +67,9 @@ export const traffic = {
   },
   embed: {
     title: 'Website forms',
-    caption: 'For your own website',
-    heading: 'Take requests on your website',
-    message: 'Visitors need no account. What they send arrives here, like any other.',
+    caption: 'PPR and booking out',
+    heading: 'On your own website',
+    message: 'Visitors need no account. What they send arrives in this console.',
     kinds: { ppr: 'PPR form', bookOut: 'Book-out form' },
     code: 'Paste this into your page',
     copyCode: 'Copy embed code',
