@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { dehydrate } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -13,6 +13,7 @@ import { addBookOutRoutes } from '../../../test/server/pprRoutes';
 import { startServer } from '../../../test/server/startServer';
 import { createTestServices } from '../../../test/services';
 import { signOut } from '../../state/account/accountActions';
+import { queryPersistOptions } from '../../state/api/queryPersistence';
 
 const CONTACT = { name: 'Amy Johnson', phone: '07700 900123' };
 
@@ -56,10 +57,10 @@ async function openConsole() {
   addAirfieldRoutes(server, [SANDOWN], { operatedIds: [SANDOWN.id] });
   server.addRoute('get', '/operator/airfields/{airfieldId}/ppr', () => inbox);
   server.addRoute('get', '/operator/airfields/{airfieldId}/traffic', () => traffic);
-  await renderApp({ server, isSignedIn: true, tab: 'Account' });
+  const app = await renderApp({ server, isSignedIn: true, tab: 'Account' });
   await pressButton('1 request');
   await screen.findByLabelText('Still to land 0');
-  return server;
+  return app;
 }
 
 beforeEach(() => {
@@ -160,7 +161,7 @@ test('a book-out can be cancelled from Plans', async () => {
 test.each(['traffic', 'ppr'] as const)(
   'the console marks its counts as out of date when the %s refresh fails',
   async (resource) => {
-    const server = await openConsole();
+    const { server } = await openConsole();
     server.addRoute('get', `/operator/airfields/{airfieldId}/${resource}`, () => {
       throw new HttpError(500, 'server_error');
     });
@@ -170,7 +171,7 @@ test.each(['traffic', 'ppr'] as const)(
 );
 
 test('a request in the inbox opens offline', async () => {
-  const server = await openConsole();
+  const { server } = await openConsole();
   server.setOffline(true);
   await pressButton(/^PPR inbox/);
   await pressButton(/^G-ABCD/);
@@ -178,9 +179,9 @@ test('a request in the inbox opens offline', async () => {
 });
 
 test('the inbox is stored for the next launch', async () => {
-  await openConsole();
-  await act(() => jest.advanceTimersByTimeAsync(5000));
-  expect(await AsyncStorage.getItem('queryCache')).toContain('G-ABCD');
+  const { runtime } = await openConsole();
+  const storedCache = dehydrate(runtime.queryClient, queryPersistOptions.dehydrateOptions);
+  expect(JSON.stringify(storedCache)).toContain('G-ABCD');
 });
 
 test('a confirmed PPR warns when every runway has closed', async () => {

@@ -19,7 +19,8 @@ export function StaleCountsBanner({ airfield }: { airfield: Airfield }): ReactNo
   const queries = [useTrafficQuery(airfield.id), useInboxQuery(airfield.id)];
   const failedQuery = queries.find(({ error }) => error);
   if (!failedQuery) return null;
-  if (failedQuery.data === undefined) return <ErrorBanner error={failedQuery.error} />;
+  if (failedQuery.data === undefined)
+    return <ErrorBanner error={failedQuery.error} onRetry={failedQuery.refetch} />;
   return <StaleDataBanner query={failedQuery} />;
 }
 
