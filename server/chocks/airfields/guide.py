@@ -1,20 +1,38 @@
 """Builds what phones download: the public guide, and each user's private airfields."""
 
 import gzip
+from collections import defaultdict
 from hashlib import sha256
 from typing import Any
 from uuid import UUID
 
 from django.core.cache import cache
+from django.db.models import Exists, OuterRef, QuerySet
 
 from chocks.accounts.models import User
-from chocks.airfields.models import Airfield, AirfieldQuerySet, GuideVersion
-from chocks.airfields.serializers import AirfieldSerializer
+from chocks.airfields.models import (
+    Airfield,
+    AirfieldQuerySet,
+    Frequency,
+    GuideVersion,
+    Notice,
+    Runway,
+    Source,
+)
+from chocks.airfields.serializers import (
+    AirfieldSerializer,
+    AirfieldSourceSerializer,
+    FrequencySerializer,
+    GuideChangesSerializer,
+    NoticeSerializer,
+    RunwaySerializer,
+)
 from chocks.airfields.versions import get_guide_version
 from chocks.core.camel_case import render_json
 
 RESPONSE_LIFETIME_SECONDS = 60 * 60
-AIRFIELD_LIFETIME_SECONDS = 24 * 60 * 60
+
+Row = dict[str, Any]
 
 
 def get_compressed_changes(since_version: int) -> bytes:
@@ -26,41 +44,56 @@ def get_compressed_changes(since_version: int) -> bytes:
     cache_key = f"airfield-guide:{since_version}:{version}"
     content = cache.get(cache_key)
     if content is None:
-        content = gzip.compress(render_changes(since_version, version), compresslevel=6)
+        changes = GuideChangesSerializer(load_changes(since_version, version)).data
+        content = gzip.compress(render_json(changes), compresslevel=6)
         cache.set(cache_key, content, RESPONSE_LIFETIME_SECONDS)
     return content
 
 
-def get_airfield_key(airfield_id: UUID, version: int) -> str:
-    return f"airfield:{airfield_id}:{version}"
-
-
-def render_airfields(airfields: AirfieldQuerySet) -> bytes:
-    """Return a JSON array. Each airfield is cached, so that an edit serialises only one again."""
-    keys = {row[0]: get_airfield_key(*row) for row in airfields.values_list("id", "version")}
-    cached_items = cache.get_many(keys.values())
-    missing_ids = [airfield_id for airfield_id, key in keys.items() if key not in cached_items]
-    serializer = AirfieldSerializer()
-    new_items = {
-        keys[airfield.id]: render_json(serializer.to_representation(airfield))
-        for airfield in airfields.filter(id__in=missing_ids).prefetch_details()
-    }
-    cache.set_many(new_items, AIRFIELD_LIFETIME_SECONDS)
-    return b"[%b]" % b",".join((cached_items | new_items).values())
-
-
-def render_changes(since_version: int, version: int) -> bytes:
-    """Return the JSON that GuideChangesSerializer describes."""
+def load_changes(since_version: int, version: int) -> dict[str, Any]:
     is_complete = since_version == 0
     changed = Airfield.objects.filter(version__gt=since_version)
     removed = changed.filter(has_been_public=True).exclude(id__in=changed.filter_public())
-    removed_ids = [] if is_complete else list(removed.values_list("id", flat=True))
-    return b'{"version":%d,"isComplete":%b,"removedIds":%b,"airfields":%b}' % (
-        version,
-        render_json(is_complete),
-        render_json(removed_ids),
-        render_airfields(changed.filter_public()),
-    )
+    return {
+        "version": version,
+        "is_complete": is_complete,
+        "removed_ids": [] if is_complete else list(removed.values_list("id", flat=True)),
+        "airfields": load_airfield_rows(changed.filter_public()),
+    }
+
+
+def load_airfield_rows(airfields: AirfieldQuerySet) -> list[Row]:
+    """Load the fields of AirfieldSerializer as dicts. Prefetching takes several times as long."""
+    nested_rows = {
+        "runways": load_nested_rows(airfields, Runway.objects.all(), RunwaySerializer.Meta.fields),
+        "frequencies": load_nested_rows(
+            airfields, Frequency.objects.all(), FrequencySerializer.Meta.fields
+        ),
+        "notices": load_nested_rows(
+            airfields, Notice.objects.filter_unexpired(), NoticeSerializer.Meta.fields
+        ),
+        "sources": load_nested_rows(
+            airfields, Source.objects.all(), AirfieldSourceSerializer.Meta.fields
+        ),
+    }
+    column_names = [name for name in AirfieldSerializer.Meta.fields if name not in nested_rows]
+    operators = Airfield.operators.through.objects.filter(airfield=OuterRef("id"))
+    # The annotation has the name of a model property, which cannot clash in a dict.
+    annotated = airfields.annotate(has_operator=Exists(operators))  # type: ignore[no-redef]
+    return [
+        row | {name: rows_by_id[row["id"]] for name, rows_by_id in nested_rows.items()}
+        for row in annotated.values(*column_names)
+    ]
+
+
+def load_nested_rows(
+    airfields: AirfieldQuerySet, related: QuerySet[Any], field_names: list[str]
+) -> defaultdict[UUID, list[Row]]:
+    """Group the rows of `related` that belong to `airfields` by airfield ID."""
+    rows_by_id = defaultdict(list)
+    for row in related.filter(airfield__in=airfields).values("airfield_id", *field_names):
+        rows_by_id[row["airfield_id"]].append(row)
+    return rows_by_id
 
 
 def get_private_guide(user: User, stored_digest: str) -> dict[str, Any]:

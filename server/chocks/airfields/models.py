@@ -40,7 +40,7 @@ class AirfieldQuerySet(models.QuerySet["Airfield"]):
 
     def prefetch_details(self) -> "AirfieldQuerySet":
         """Load what AirfieldSerializer reads, in a constant number of queries."""
-        notices = Notice.objects.exclude(valid_until__lte=timezone.now())
+        notices = Notice.objects.filter_unexpired()
         return self.prefetch_related(
             "runways", "frequencies", "sources", "operators", models.Prefetch("notices", notices)
         )
@@ -179,12 +179,19 @@ class Frequency(models.Model):
         ordering = ["id"]
 
 
+class NoticeQuerySet(models.QuerySet["Notice"]):
+    def filter_unexpired(self) -> "NoticeQuerySet":
+        return self.exclude(valid_until__lte=timezone.now())
+
+
 class Notice(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid4, editable=False)
     airfield = models.ForeignKey(Airfield, on_delete=models.CASCADE, related_name="notices")
     text = models.CharField(max_length=500)
     valid_from = models.DateTimeField()
     valid_until = models.DateTimeField(null=True, help_text="Exclusive. Null if open-ended.")
+
+    objects = NoticeQuerySet.as_manager()
 
     class Meta:
         ordering = ["valid_from", "id"]

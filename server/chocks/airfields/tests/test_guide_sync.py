@@ -8,8 +8,10 @@ from django.db import connection, transaction
 
 from chocks.accounts.services import delete_account
 from chocks.airfields.models import GuideVersion
+from chocks.airfields.serializers import AirfieldSerializer
 from chocks.airfields.services import delete_airfield, edit_airfield
 from chocks.airfields.tests.factories import AirfieldFactory, RunwayFactory
+from chocks.core.camel_case import render_json
 from tests.clients import create_client
 from tests.concurrency import run_concurrently
 
@@ -42,6 +44,34 @@ def test_up_to_date_phone_receives_no_airfield():
         "airfields": [],
         "removedIds": [],
     }
+
+
+def test_guide_entry_equals_the_serialised_model(pilot):
+    airfield = AirfieldFactory(operators=[pilot])
+    airfield.notices.create(text="Soft ground", valid_from=datetime(2027, 1, 1, tzinfo=UTC))
+    details = {
+        "landing_fee_gbp": "12.50",
+        "fuels": ["avgas"],
+        "runways": [{"designator": "26", "circuit_direction": "left"}, {"designator": "08"}],
+        "frequencies": [{"mhz": "129.800", "confirmed_on": "2027-01-02"}],
+    }
+    edit_airfield(airfield, details, source="operator")
+
+    [entry] = sync_guide()["airfields"]
+
+    assert entry == json.loads(render_json(AirfieldSerializer(airfield).data))
+
+
+def test_each_airfield_has_only_its_own_runways():
+    RunwayFactory(airfield__name="Popham", designator="26")
+    RunwayFactory(airfield__name="Sandown", designator="05")
+
+    designators = {
+        entry["name"]: [runway["designator"] for runway in entry["runways"]]
+        for entry in sync_guide()["airfields"]
+    }
+
+    assert designators == {"Popham": ["26"], "Sandown": ["05"]}
 
 
 def test_guide_is_compressed(guest_client):
@@ -140,7 +170,7 @@ def test_deleting_the_operator_account_reaches_phones(pilot):
 def test_sync_query_count(airfield_count, django_assert_num_queries):
     RunwayFactory.create_batch(airfield_count)
 
-    with django_assert_num_queries(9):
+    with django_assert_num_queries(7):
         sync_guide()
 
 
@@ -153,7 +183,7 @@ def test_unusual_since_version(guest_client, since_version, expected_status):
     assert response.status_code == expected_status
 
 
-def test_full_sync_after_an_edit_combines_it_with_the_cached_airfields():
+def test_full_sync_after_an_edit_includes_it():
     edited = AirfieldFactory(name="Old")
     AirfieldFactory(name="Unchanged")
     sync_guide()
