@@ -111,6 +111,9 @@ def parse_runway(runway: JsonObject, report: ImportReport) -> ImportedRunway | N
     if designator is None:
         report.count_skipped("runway ends without a valid designator")
         return None
+    if runway.get("takeOffOnly"):
+        report.count_skipped("runway ends for take-off only")
+        return None
     dimension = runway.get("dimension", {})
     return ImportedRunway(
         designator=designator,

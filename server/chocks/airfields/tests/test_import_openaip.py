@@ -44,6 +44,7 @@ def test_airport_irregularity(airport, field_name, expected):
     [
         ({"turnDirection": 2}, "circuit_direction", None),
         ({"turnDirection": 1}, "circuit_direction", "left"),
+        ({"turnDirection": 0}, "circuit_direction", "right"),
         ({"trueHeading": 77}, "true_heading_deg", 77),
         ({"trueHeading": 80}, "true_heading_deg", None),
         ({"operations": 1}, "is_closed", True),
@@ -55,6 +56,14 @@ def test_runway_irregularity(runway, field_name, expected):
     import_openaip([{"runways": [OPENAIP_RUNWAY | runway]}])
 
     assert getattr(Runway.objects.get(), field_name) == expected
+
+
+def test_take_off_only_end_is_not_a_landing_direction():
+    take_off_end = OPENAIP_RUNWAY | {"designator": "26", "takeOffOnly": True}
+
+    import_openaip([{"runways": [OPENAIP_RUNWAY, take_off_end]}])
+
+    assert Runway.objects.get().designator == "08"
 
 
 @pytest.mark.parametrize(
