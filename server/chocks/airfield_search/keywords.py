@@ -54,9 +54,21 @@ def extract_surface(description: Description) -> str | None:
     return surfaces.pop() if len(surfaces) == 1 else None
 
 
+def parse_number(text: str) -> float:
+    return float(text.replace(",", ""))
+
+
+def interpret_length_range(match: re.Match[str], metres_per_unit: float) -> dict[str, float]:
+    """Return the filters that a match of LENGTH_RANGE sets, or nothing if it is implausible."""
+    min_m = round(parse_number(match["min"]) * metres_per_unit, 1)
+    max_m = round(parse_number(match["max"]) * metres_per_unit, 1)
+    is_valid = MIN_RUNWAY_LENGTH_M <= min_m <= max_m <= MAX_RUNWAY_LENGTH_M
+    return {"min_runway_length_m": min_m, "max_runway_length_m": max_m} if is_valid else {}
+
+
 def interpret_quantity(match: re.Match[str], metres_per_unit: float) -> dict[str, float]:
     """Return the filter that a match of QUANTITY sets, or nothing if no filter expresses it."""
-    metres = float(match["number"].replace(",", "")) * metres_per_unit
+    metres = parse_number(match["number"]) * metres_per_unit
     is_upper_bound = bool(match["less"] or match["or_less"])
     is_lower_bound = bool(match["more"] or match["or_more"])
     if match["negation"]:
@@ -73,11 +85,15 @@ def interpret_quantity(match: re.Match[str], metres_per_unit: float) -> dict[str
 
 def extract_quantities(description: Description) -> dict[str, float | None]:
     quantities = dict.fromkeys(["max_distance_nm", "min_runway_length_m", "max_runway_length_m"])
-    for unit, metres_per_unit in vocabulary.METRES_PER_UNIT.items():
-        for match in description.find_phrases(vocabulary.QUANTITY.replace("UNIT", unit)):
-            if quantity := interpret_quantity(match, metres_per_unit):
-                quantities |= quantity
-                description.remove_phrase(match)
+    for pattern, units, interpret_match in [
+        (vocabulary.LENGTH_RANGE, vocabulary.METRES_PER_LENGTH_UNIT, interpret_length_range),
+        (vocabulary.QUANTITY, vocabulary.METRES_PER_UNIT, interpret_quantity),
+    ]:
+        for unit, metres_per_unit in units.items():
+            for match in description.find_phrases(pattern.replace("UNIT", unit)):
+                if filters := interpret_match(match, metres_per_unit):
+                    quantities |= filters
+                    description.remove_phrase(match)
     return quantities
 
 

@@ -36,22 +36,28 @@ FACILITIES: dict[str, str] = {
     Airfield.Facility.BIKE_HIRE: r"(?:(?:hire|rent) (?:a )?)?(?:bike|bicycle)s?(?: hire| rental)?",
 }
 
+METRES_PER_LENGTH_UNIT = {r"m|met(?:re|er)s?": 1, r"ft|feet|foot": METRES_PER_FOOT}
 # Pilots say "miles" for nautical miles.
 METRES_PER_UNIT = {
     r"nm|nautical miles?|miles?|mi": METRES_PER_NM,
     r"sm|statute miles?": METRES_PER_STATUTE_MILE,
     r"kms?|kilomet(?:re|er)s?": 1000,
-    r"m|met(?:re|er)s?": 1,
-    r"ft|feet|foot": METRES_PER_FOOT,
+    **METRES_PER_LENGTH_UNIT,
 }
 
-# UNIT stands for a key of METRES_PER_UNIT. The lookaheads exclude heights.
+NUMBER = r"(?<![\d.,])\d+(?:,\d{3})*(?:\.\d+)?"
+NOT_A_HEIGHT = r"(?!\s+(?:amsl|agl|elevation|high|up\b(?! to)|above sea))"
+
+# In both patterns, UNIT stands for a key of METRES_PER_UNIT.
+LENGTH_RANGE = (
+    rf"(?:between\s+)?(?P<min>{NUMBER})(?:\s*(?:UNIT))?\s*(?:[-–]|to|and)\s*"
+    rf"(?P<max>{NUMBER})\s*(?:UNIT){NOT_A_HEIGHT}(?:\s+long)?"
+)
 QUANTITY = (
     r"(?P<negation>(?:no|not|nothing)\s+)?"
     r"(?:(?P<less>within|under|below|(?:less|shorter) than|up to|at most|max(?:imum)?)\s+"
     r"|(?P<more>over|above|beyond|(?:more|longer|further) than|at least|min(?:imum)?)\s+)?"
-    r"(?<![\d.,])(?P<number>\d+(?:,\d{3})*(?:\.\d+)?)[\s-]*(?:UNIT)"
-    r"(?!\s+(?:amsl|agl|elevation|high|up\b(?! to)|above sea))"
+    rf"(?P<number>{NUMBER})[\s-]*(?:UNIT){NOT_A_HEIGHT}"
     r"(?:(?P<or_less>\s+or (?:less|shorter))|(?P<or_more>\+|\s+or (?:more|longer)))?"
     r"(?P<runway>\s+(?:of )?(?:runway|long))?"
 )

@@ -17,6 +17,8 @@ from chocks.airfield_search.tests.filters import build_filters
         ("2000 ft runway", {"min_runway_length_m": 609.6}),
         ("1.2 km of runway", {"min_runway_length_m": 1200}),
         ("strips under 500 metres", {"max_runway_length_m": 500}),
+        ("between 500 and 800 m", {"min_runway_length_m": 500, "max_runway_length_m": 800}),
+        ("500m-800m runway", {"min_runway_length_m": 500, "max_runway_length_m": 800}),
         ("no less than 600 m", {"min_runway_length_m": 600}),
         ("no more than 50nm away", {"max_distance_nm": 50}),
         ("not grass", {"surface": "hard"}),
