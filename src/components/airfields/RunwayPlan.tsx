@@ -1,7 +1,7 @@
 /** SVG elements centred on the origin. They must be inside an Svg. */
 
 import type { ReactNode } from 'react';
-import { G, Line, Rect, Text as SvgText } from 'react-native-svg';
+import { G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { CLOSED_OR_UNKNOWN_COLOR, getSurfaceColor } from './surfaceColors';
 import { layOutRunwayPlan } from '../../utils/airfields/runwayPlan';
@@ -17,24 +17,41 @@ interface RunwayShapeProps {
   strip: RunwayStrip;
   length: number;
   width: number;
+  isClosed: boolean;
 }
 
-/** One strip, with the threshold of its first end at the bottom. A closed strip is grey. */
-export function RunwayShape({ strip, length, width }: RunwayShapeProps): ReactNode {
+function CrossShape({ y, size }: { y: number; size: number }): ReactNode {
+  return (
+    <Path
+      d="M-1-1L1 1M1-1L-1 1"
+      transform={`translate(0 ${y}) scale(${size / 2})`}
+      stroke={WHITE}
+      strokeWidth={0.36}
+    />
+  );
+}
+
+/** One strip, with the threshold of its first end at the bottom. A closed one is grey and crossed. */
+export function RunwayShape({ strip, length, width, isClosed }: RunwayShapeProps): ReactNode {
   const { colors } = useTheme();
-  const isClosed = isStripClosed(strip);
   const fill = isClosed ? CLOSED_OR_UNKNOWN_COLOR : getSurfaceColor(strip[0], colors);
   const centrelineEnd = length / 2 - width * 1.1;
   return (
-    <G opacity={isClosed ? 0.7 : 1}>
+    <G>
       <Rect x={-width / 2} y={-length / 2} width={width} height={length} rx={2.5} fill={fill} />
-      <Line
-        y1={-centrelineEnd}
-        y2={centrelineEnd}
-        stroke={WHITE}
-        strokeWidth={1.2}
-        strokeDasharray="5 5"
-      />
+      {isClosed ? (
+        [-1, 1].map((side) => (
+          <CrossShape key={side} y={side * (centrelineEnd - width * 0.4)} size={width * 0.55} />
+        ))
+      ) : (
+        <Line
+          y1={-centrelineEnd}
+          y2={centrelineEnd}
+          stroke={WHITE}
+          strokeWidth={1.2}
+          strokeDasharray="5 5"
+        />
+      )}
       {strip.map(({ designator }, index) => (
         <SvgText
           key={designator}
@@ -67,7 +84,12 @@ export function RunwayPlanShape({
       key={index}
       transform={`rotate(${headingDeg}) translate(${lateralOffset * width * PARALLEL_SPACING} 0)`}
     >
-      <RunwayShape strip={strip} length={diameter * relativeLength} width={width} />
+      <RunwayShape
+        strip={strip}
+        length={diameter * relativeLength}
+        width={width}
+        isClosed={isStripClosed(strip)}
+      />
     </G>
   ));
 }

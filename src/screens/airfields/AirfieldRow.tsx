@@ -10,7 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Figure } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { useUnits } from '../../state/preferences';
-import { describeMainRunway } from '../../utils/airfields/labels';
+import { describeMainRunway, preventLineBreaks } from '../../utils/airfields/labels';
 import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
 import { formatBearing } from '../../utils/format/numbers';
@@ -63,7 +63,7 @@ export function AirfieldRow({ airfield, origin, onSelect }: AirfieldRowProps): R
       title={name}
       caption={joinDetails(
         origin ? (airfield.icao ?? town) : town,
-        describeMainRunway(airfield, units),
+        preventLineBreaks(describeMainRunway(airfield, units)),
       )}
       trailing={
         origin ? (

@@ -1,12 +1,13 @@
 /** The join diagram in drawing units. The landing direction is up, and y increases downwards. */
 
-import type { JoinProcedure } from './joinProcedure';
+import type { CircuitDirection } from './types';
 
 export const DIAGRAM_WIDTH = 358;
 export const DIAGRAM_HEIGHT = 392;
+export const DIAGRAM_CENTRE: Point = { x: DIAGRAM_WIDTH / 2, y: DIAGRAM_HEIGHT / 2 };
 export const RUNWAY_LENGTH = 150;
 
-const RUNWAY_CENTRE_Y = 196;
+const RUNWAY_CENTRE_Y = DIAGRAM_CENTRE.y;
 const TURN_RADIUS = 84;
 const THRESHOLD_Y = RUNWAY_CENTRE_Y + TURN_RADIUS;
 const UPWIND_END_Y = RUNWAY_CENTRE_Y - TURN_RADIUS;
@@ -14,6 +15,8 @@ const CLIMB_OUT_Y = 62;
 const BASE_Y = 356;
 const FINAL_END_Y = 298;
 const TURN_SEGMENT_COUNT = 36;
+const NORTH_ARROW_INSET = 36;
+const POSSIBLE_CIRCUIT_EXTENT = 126;
 
 // Offsets are measured from the runway centreline, positive towards the dead side.
 const JOIN_CENTRE_OFFSET = -17;
@@ -84,15 +87,47 @@ function computeOverheadGeometry(createPoint: CreatePoint): OverheadGeometry {
   };
 }
 
+/** The arrow sits in the bottom corner on `side`. */
+export function computeNorthArrow(side: 'left' | 'right', runwayHeadingDeg: number): OrientedPoint {
+  return {
+    x: side === 'left' ? NORTH_ARROW_INSET : DIAGRAM_WIDTH - NORTH_ARROW_INSET,
+    y: DIAGRAM_HEIGHT - NORTH_ARROW_INSET,
+    headingDeg: (360 - runwayHeadingDeg) % 360,
+  };
+}
+
+/** One of the two outlines beside a runway at DIAGRAM_CENTRE whose circuit direction is unknown. */
+export function computePossibleCircuit(direction: CircuitDirection): {
+  circuit: Point[];
+  label: Point;
+} {
+  const { x, y } = DIAGRAM_CENTRE;
+  const downwindX =
+    direction === 'left' ? x - POSSIBLE_CIRCUIT_EXTENT : x + POSSIBLE_CIRCUIT_EXTENT;
+  const crosswindY = y - POSSIBLE_CIRCUIT_EXTENT;
+  const baseY = y + POSSIBLE_CIRCUIT_EXTENT;
+  return {
+    circuit: [
+      DIAGRAM_CENTRE,
+      { x, y: crosswindY },
+      { x: downwindX, y: crosswindY },
+      { x: downwindX, y: baseY },
+      { x, y: baseY },
+      DIAGRAM_CENTRE,
+    ],
+    label: { x: (x + downwindX) / 2, y },
+  };
+}
+
 export function computeJoinGeometry(
-  { direction, hasOverheadJoin }: Pick<JoinProcedure, 'direction' | 'hasOverheadJoin'>,
+  { direction, hasOverheadJoin }: { direction: CircuitDirection; hasOverheadJoin: boolean },
   runwayHeadingDeg: number,
 ): JoinGeometry {
   const mirror = direction === 'left' ? 1 : -1;
   const midLegOffset = DOWNWIND_OFFSET / 2;
   const centreOffset = hasOverheadJoin ? JOIN_CENTRE_OFFSET : midLegOffset;
   const createPoint: CreatePoint = (offset, y, headingDeg = 0) => ({
-    x: DIAGRAM_WIDTH / 2 + mirror * (offset - centreOffset),
+    x: DIAGRAM_CENTRE.x + mirror * (offset - centreOffset),
     y,
     headingDeg: (mirror * headingDeg + 360) % 360,
   });
@@ -123,10 +158,7 @@ export function computeJoinGeometry(
       },
       final: { arrow: createPoint(0, FINAL_END_Y), label: createPoint(26, 322) },
     },
-    northArrow: {
-      ...createPoint(centreOffset + 143, BASE_Y),
-      headingDeg: (360 - runwayHeadingDeg) % 360,
-    },
+    northArrow: computeNorthArrow(direction === 'left' ? 'right' : 'left', runwayHeadingDeg),
     overhead: hasOverheadJoin ? computeOverheadGeometry(createPoint) : null,
   };
 }

@@ -1,4 +1,4 @@
-import { getJoinProcedure, getJoinTitle } from './joinProcedure';
+import { getJoinProcedure, getJoinTitle, listJoinSteps } from './joinProcedure';
 import { buildAirfield, buildRunway } from '../../../test/airfields';
 
 function getProcedure(overheadJoin, circuitDirection, selectedDirection?) {
@@ -21,6 +21,23 @@ test.each([
   expect([getJoinTitle(procedure), procedure.overheadHeightFt, procedure.circuitHeightFt]).toEqual(
     expected,
   );
+});
+
+test('an unknown circuit direction has no default', () => {
+  expect(getProcedure('allowed', null).direction).toBeNull();
+});
+
+test('a generic pattern starts with the published circuit direction', () => {
+  expect(getProcedure(null, 'right').direction).toBe('right');
+});
+
+test('the steps of a right-hand join give its turn and both heights', () => {
+  expect(listJoinSteps(getProcedure('allowed', 'right'))).toEqual([
+    'Cross the landing threshold at 2,000\u00a0ft\u00a0QFE',
+    'Descend on the dead side, turning right',
+    'Cross the upwind end at 800\u00a0ft\u00a0QFE',
+    'Join downwind',
+  ]);
 });
 
 test('the pilot chooses the hand of a generic pattern', () => {

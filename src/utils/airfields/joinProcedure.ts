@@ -1,13 +1,14 @@
 import type { Airfield, CircuitDirection, Runway } from './types';
 import { joinMeasurement } from '../format/units';
 import { t } from '../i18n';
-import { formatQfeHeight } from './labels';
+import { formatQfeHeight, preventLineBreaks } from './labels';
 
 export interface JoinProcedure {
   /** True if the join or the circuit direction is unknown. A generic pattern has no heights. */
   isGeneric: boolean;
   hasOverheadJoin: boolean;
-  direction: CircuitDirection;
+  /** Null until the pilot chooses one, if the guide has none. */
+  direction: CircuitDirection | null;
   overheadHeightFt: number | null;
   circuitHeightFt: number | null;
 }
@@ -23,7 +24,7 @@ export function getJoinProcedure(
     return {
       isGeneric: true,
       hasOverheadJoin,
-      direction: selectedDirection ?? runway.circuitDirection ?? 'left',
+      direction: selectedDirection ?? runway.circuitDirection,
       overheadHeightFt: null,
       circuitHeightFt: null,
     };
@@ -47,7 +48,7 @@ function describeCrossing(
   heightFt: number | null,
 ): string {
   if (heightFt === null) return t(`airfields.join.steps.${step}`);
-  const height = joinMeasurement(formatQfeHeight(heightFt)).replaceAll(' ', '\u00A0');
+  const height = preventLineBreaks(joinMeasurement(formatQfeHeight(heightFt)));
   return t(`airfields.join.steps.${step}At`, { height });
 }
 
@@ -58,7 +59,11 @@ export function listJoinSteps({
 }: JoinProcedure): string[] {
   return [
     describeCrossing('crossThreshold', overheadHeightFt),
-    t('airfields.join.steps.descend', { direction: t(`airfields.join.directions.${direction}`) }),
+    direction
+      ? t('airfields.join.steps.descendTurning', {
+          direction: t(`airfields.join.directions.${direction}`),
+        })
+      : t('airfields.join.steps.descend'),
     describeCrossing('crossUpwindEnd', circuitHeightFt),
     t('airfields.join.steps.joinDownwind'),
   ];

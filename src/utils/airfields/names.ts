@@ -1,10 +1,13 @@
 import type { Airfield } from './types';
 import { compareStrings } from '../collections';
 
+// The lookahead keeps an abbreviation such as `A/D` from becoming the name.
+const TOWN_PREFIX = /^.*\/\s*(?=[^\s/]{2})/;
+
 /** The name as pilots say it: `Isle of Wight/Sandown Airport` becomes `Sandown`. */
 export function getShortName(airfield: Pick<Airfield, 'name'>): string {
   return airfield.name
-    .replace(/^.*\/\s*/, '')
+    .replace(TOWN_PREFIX, '')
     .replace(
       /\s+(International\s+|Private\s+)?(Airport|Airfield|Aerodrome|Airstrip)( \(Private\))?$/i,
       '',

@@ -23,6 +23,20 @@ test('parallel runways with the same designators pair by surface', () => {
   expect(surfaces).toEqual(['grass', 'grass', 'asphalt', 'asphalt']);
 });
 
+test('a one-way grass runway does not take an end of its hard parallel', () => {
+  const runways = [buildRunway('08'), ...buildStrip('08/26', { surface: 'asphalt' })];
+
+  const names = listStrips(runways).map((strip) => `${getStripName(strip)} ${strip[0].surface}`);
+
+  expect(names).toEqual(['08 grass', '08/26 asphalt']);
+});
+
+test('ends of different lengths are listed separately', () => {
+  const runways = [buildRunway('08', { lengthM: 900 }), buildRunway('26', { lengthM: 600 })];
+
+  expect(listStrips(runways).map(getStripName)).toEqual(['08', '26']);
+});
+
 test('the longest open strip comes first', () => {
   const runways = [
     ...buildStrip('03/21', { lengthM: 2000, isClosed: true }),

@@ -1,6 +1,6 @@
 import type { Runway } from './types';
 
-/** A physical runway: its ends, lowest number first. A one-way strip has one end. */
+/** A physical runway: one end, or two of equal length and surface with the lowest number first. */
 export type RunwayStrip = [Runway] | [Runway, Runway];
 
 const OPPOSITE_SUFFIXES: Partial<Record<string, string>> = { L: 'R', R: 'L' };
@@ -18,10 +18,14 @@ export function isHardRunway({ surface }: Runway): boolean {
   return surface === 'asphalt' || surface === 'concrete';
 }
 
-function isReciprocal(lowEnd: Runway, highEnd: Runway): boolean {
+/** Parallel hard and grass runways can share their designators, so those alone do not decide. */
+function isSameStrip(lowEnd: Runway, highEnd: Runway): boolean {
   const suffix = lowEnd.designator.slice(2);
   return (
-    highEnd.designator === `${getRunwayNumber(lowEnd) + 18}${OPPOSITE_SUFFIXES[suffix] ?? suffix}`
+    highEnd.designator ===
+      `${getRunwayNumber(lowEnd) + 18}${OPPOSITE_SUFFIXES[suffix] ?? suffix}` &&
+    highEnd.surface === lowEnd.surface &&
+    highEnd.lengthM === lowEnd.lengthM
   );
 }
 
@@ -46,9 +50,7 @@ export function listStrips(runways: Runway[]): RunwayStrip[] {
   );
   const strips: RunwayStrip[] = [];
   for (const lowEnd of unpaired) {
-    const reciprocals = [...unpaired].filter((runway) => isReciprocal(lowEnd, runway));
-    // Parallel hard and grass runways can share their designators.
-    const highEnd = reciprocals.find(({ surface }) => surface === lowEnd.surface) ?? reciprocals[0];
+    const highEnd = [...unpaired].find((runway) => isSameStrip(lowEnd, runway));
     if (highEnd) unpaired.delete(highEnd);
     strips.push(highEnd ? [lowEnd, highEnd] : [lowEnd]);
   }

@@ -8,8 +8,10 @@ import { t } from '../../../utils/i18n';
 
 function describeUnknowns(airfield: Airfield, { circuitDirection }: Runway): string | null {
   const name = getShortName(airfield);
-  if (circuitDirection)
-    return airfield.overheadJoin ? null : t('airfields.join.unknownJoin', { name });
+  if (circuitDirection) {
+    const direction = t(`airfields.join.directions.${circuitDirection}`);
+    return airfield.overheadJoin ? null : t('airfields.join.unknownJoin', { name, direction });
+  }
   return t(
     airfield.overheadJoin
       ? 'airfields.join.unknownDirection'

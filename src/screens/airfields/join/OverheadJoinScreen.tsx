@@ -42,7 +42,7 @@ export function OverheadJoinScreen({ route }: ScreenProps<'OverheadJoin'>): Reac
       {procedure.isGeneric && (
         <SegmentedControl
           options={DIRECTIONS.map((value) => ({ value, label: t(`airfields.circuit.${value}`) }))}
-          value={procedure.direction}
+          value={procedure.direction ?? undefined}
           onChange={setSelectedDirection}
         />
       )}

@@ -27,7 +27,9 @@ export function JoinFigures({ procedure }: { procedure: JoinProcedure }): ReactN
         <StatRow>
           <Stat
             label={t('airfields.circuit.title')}
-            value={t(`airfields.circuit.${procedure.direction}`)}
+            value={t(
+              procedure.direction ? `airfields.circuit.${procedure.direction}` : 'common.unknown',
+            )}
           />
           {procedure.hasOverheadJoin && (
             <HeightStat

@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Figure } from '../../../components/Stat';
 import { useToday } from '../../../state/clock';
+import { preventLineBreaks } from '../../../utils/airfields/labels';
 import type { Airfield } from '../../../utils/airfields/types';
 import { formatDate } from '../../../utils/time/plainDates';
 
@@ -20,7 +21,7 @@ export function RadioSection({ airfield }: { airfield: Airfield }): ReactNode {
       confirmedOn,
       confirmedOn.startsWith(currentYear) ? 'dayMonth' : 'dayMonthYear',
     );
-    return t('airfields.radio.confirmed', { date });
+    return t('airfields.radio.confirmed', { date: preventLineBreaks(date) });
   }
 
   return (
