@@ -1,11 +1,21 @@
+import { dehydrate, hydrate } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildStrip, POPHAM } from '../../../test/airfields';
-import { fillField, pressButton, renderApp } from '../../../test/renderApp';
+import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
 import { HttpError } from '../../../test/server/inMemoryServer';
 import { startServer } from '../../../test/server/startServer';
+import { queryPersistOptions } from '../../state/api/queryPersistence';
 
+const FORECOURT = {
+  id: '1',
+  name: 'CROSSWAYS',
+  address: null,
+  latitude: 51.2,
+  longitude: -1.25,
+  prices: [{ grade: 'E5', pencePerLitre: '163.9000', updatedAt: null, isPlausible: true }],
+};
 const PUB = {
   id: 'node/1',
   kind: 'pub',
@@ -25,11 +35,31 @@ const NO_FILTERS = {
   requiresAnyFuel: false,
 };
 
-async function openPophamAction(server, action) {
-  await renderApp({ server });
+async function pressPophamAction(action) {
   await pressButton('Popham');
   await pressButton('Details');
   await pressButton(action);
+}
+
+async function openFoodSearch() {
+  await pressPophamAction('Nearby');
+  await pressControl('tab', 'Food');
+}
+
+/** Copies the persisted queries directly, since the persister's throttle outlives fake timers. */
+async function restartOffline({ server, runtime }) {
+  const persistedState = dehydrate(runtime.queryClient, queryPersistOptions.dehydrateOptions);
+  screen.unmount();
+  server.setOffline(true);
+  const restartedApp = await renderApp({ server, now: '2027-01-08T15:00:00Z' });
+  hydrate(restartedApp.runtime.queryClient, persistedState);
+}
+
+function addPub(server) {
+  server.addRoute('get', '/hospitality', () => ({
+    isSample: false,
+    airfields: [{ airfieldId: POPHAM.id, venueCount: 1, venues: [PUB] }],
+  }));
 }
 
 async function submitDescription(server) {
@@ -53,11 +83,9 @@ test.each([
 ])('"%s" on a venue opens %s', async (action, expectedUrl) => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const server = startServer();
-  server.addRoute('get', '/hospitality', () => ({
-    isSample: false,
-    airfields: [{ airfieldId: POPHAM.id, venueCount: 1, venues: [PUB] }],
-  }));
-  await openPophamAction(server, 'Food');
+  addPub(server);
+  await renderApp({ server });
+  await pressPophamAction('Food');
 
   await pressButton(/The Plough/);
   await pressButton(action);
@@ -71,10 +99,43 @@ test('aviation fuel is still listed when road prices are unavailable', async () 
     throw new HttpError(503, 'fuel_prices_unavailable');
   });
 
-  await openPophamAction(server, 'Fuel');
+  await renderApp({ server });
+  await pressPophamAction('Fuel');
 
   expect(await screen.findByText('Fuel prices are unavailable')).toBeOnTheScreen();
   expect(screen.getByText('Avgas · UL91')).toBeOnTheScreen();
+});
+
+test('fuel prices outlast an offline restart', async () => {
+  const server = startServer();
+  server.addRoute('get', '/fuel-prices/{airfieldId}', () => ({
+    isSample: false,
+    checkedAt: '2027-01-08T11:58:00Z',
+    forecourts: [FORECOURT],
+  }));
+  const app = await renderApp({ server });
+  await pressPophamAction('Fuel');
+  await screen.findByText('Crossways');
+
+  await restartOffline(app);
+  await pressPophamAction('Fuel');
+
+  expect(await screen.findByText('Offline – last updated 12:00')).toBeOnTheScreen();
+  expect(screen.getByText('Crossways')).toBeOnTheScreen();
+});
+
+test('the food search outlasts an offline restart', async () => {
+  const server = startServer();
+  addPub(server);
+  const app = await renderApp({ server });
+  await openFoodSearch();
+  await screen.findByText('The Plough');
+
+  await restartOffline(app);
+  await openFoodSearch();
+
+  expect(await screen.findByText('Offline – last updated 12:00')).toBeOnTheScreen();
+  expect(screen.getByText('The Plough')).toBeOnTheScreen();
 });
 
 test('a distance without a home or position asks where to start', async () => {

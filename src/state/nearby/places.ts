@@ -4,7 +4,7 @@ import type { Schemas } from '../../utils/api/types';
 import { readData } from '../api/client';
 import { useRuntime } from '../runtimeContext';
 
-/** Without `venueLimit`, the full list is fetched and kept for use offline. */
+/** `venueLimit` applies to each airfield, and defaults to the server's maximum. */
 export function useHospitalityQuery(
   airfieldIds: string[],
   venueLimit?: number,
@@ -14,7 +14,7 @@ export function useHospitalityQuery(
   return useQuery({
     queryKey: ['hospitality', query],
     queryFn: () => readData(api.GET('/hospitality', { params: { query } })),
-    meta: { isPersisted: venueLimit === undefined },
+    meta: { isPersisted: true },
   });
 }
 
@@ -24,5 +24,6 @@ export function useFuelPricesQuery(airfieldId: string): UseQueryResult<Schemas['
     queryKey: ['fuelPrices', airfieldId],
     queryFn: () =>
       readData(api.GET('/fuel-prices/{airfieldId}', { params: { path: { airfieldId } } })),
+    meta: { isPersisted: true },
   });
 }

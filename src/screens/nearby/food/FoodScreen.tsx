@@ -11,13 +11,15 @@ import { QueryContent } from '../../../components/QueryContent';
 import { SampleDataLabel } from '../../../components/SampleDataLabel';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
 import { useAirfield } from '../../../state/airfields/guide';
 import { useHospitalityQuery } from '../../../state/nearby/places';
 import { getShortName } from '../../../utils/airfields/names';
 import type { Airfield } from '../../../utils/airfields/types';
+import type { Schemas } from '../../../utils/api/types';
 import { groupBy } from '../../../utils/collections';
 import { computeDistanceNm } from '../../../utils/geo/coordinates';
-import { type Venue, WALKING_DISTANCE_NM } from '../../../utils/nearby/places';
+import { WALKING_DISTANCE_NM } from '../../../utils/nearby/places';
 import { UnavailableAirfieldScreen } from '../../airfields/UnavailableAirfieldScreen';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -38,7 +40,12 @@ function NoVenues({ airfield }: { airfield: Airfield }): ReactNode {
   );
 }
 
-function VenueSections({ airfield, venues }: { airfield: Airfield; venues: Venue[] }): ReactNode {
+interface VenueSectionsProps {
+  airfield: Airfield;
+  entry: Schemas['AirfieldVenues'];
+}
+
+function VenueSections({ airfield, entry: { venues, venueCount } }: VenueSectionsProps): ReactNode {
   const { t } = useTranslation();
   const venuesByRange = groupBy(venues, (venue) =>
     computeDistanceNm(airfield, venue) <= WALKING_DISTANCE_NM ? 'walk' : 'further',
@@ -55,6 +62,11 @@ function VenueSections({ airfield, venues }: { airfield: Airfield; venues: Venue
           </ListCard>
         </Section>
       ))}
+      {venueCount > venues.length && (
+        <Text variant="caption" align="center">
+          {t('nearby.food.truncated', { shownCount: venues.length, venueCount })}
+        </Text>
+      )}
       <VenueSourceNote />
     </>
   );
@@ -73,7 +85,7 @@ export function FoodScreen({ route }: ScreenProps<'Food'>): ReactNode {
       <QueryContent query={query}>
         {({ airfields: [entry] }) =>
           entry ? (
-            <VenueSections airfield={airfield} venues={entry.venues} />
+            <VenueSections airfield={airfield} entry={entry} />
           ) : (
             <NoVenues airfield={airfield} />
           )

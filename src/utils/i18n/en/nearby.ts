@@ -23,6 +23,7 @@ export const nearby = {
     },
     nearest: { cafe: 'Nearest café', pub: 'Pub', restaurant: 'Restaurant' },
     showAll: '{{count}} places within 3 miles',
+    truncated: 'The nearest {{shownCount}} of {{venueCount}} places',
     emptyTitle: 'Bring sandwiches',
     emptyMessage: 'We know of no café, pub or restaurant within 3 miles of {{name}}.',
     emptySearchMessage: 'We know of no café, pub or restaurant near the closest airfields.',
