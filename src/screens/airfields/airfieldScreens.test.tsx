@@ -9,6 +9,7 @@ import { addAirfieldRoutes } from '../../../test/server/airfieldRoutes';
 import { startServer } from '../../../test/server/startServer';
 import { createTestServices } from '../../../test/services';
 
+const SEARCH_LABEL = 'Airfield name or ICAO code';
 const DETAILED_POPHAM = {
   ...POPHAM,
   overheadJoin: 'allowed',
@@ -37,6 +38,12 @@ async function openPopham(options = {}) {
   return app;
 }
 
+async function completeSignIn() {
+  await fillField('Email address', 'amy@example.com');
+  await pressButton('Email me a code');
+  await fillField('Six-digit code', VALID_CODE);
+}
+
 test('a filter chip hides the pins that are not known to match', async () => {
   await openMap();
   await screen.findByRole('button', { name: 'Sandown' });
@@ -46,6 +53,29 @@ test('a filter chip hides the pins that are not known to match', async () => {
   expect(screen.getByRole('button', { name: /Popham|Sandown|Oxford/ })).toHaveAccessibleName(
     'Popham',
   );
+});
+
+test('Show on map clears a filter that would hide the airfield', async () => {
+  await openMap();
+  await pressControl('checkbox', 'Café');
+  await pressButton(SEARCH_LABEL);
+  fireEvent.changeText(await screen.findByPlaceholderText(SEARCH_LABEL), 'sandown');
+  await pressButton(/^Sandown/);
+
+  await pressButton('Show on map');
+
+  expect(await screen.findByRole('checkbox', { name: 'Café' })).not.toBeChecked();
+});
+
+test('a typed name outlasts a visit to another search tab', async () => {
+  await openMap();
+  await pressButton(SEARCH_LABEL);
+  fireEvent.changeText(await screen.findByPlaceholderText(SEARCH_LABEL), 'sandown');
+
+  await pressControl('tab', 'Range');
+  await pressControl('tab', 'Name');
+
+  expect(await screen.findByDisplayValue('sandown')).toBeOnTheScreen();
 });
 
 test('a refused position offers Settings', async () => {
@@ -58,7 +88,7 @@ test('a refused position offers Settings', async () => {
 
 test('range search lists what is within range of home, with distance and bearing', async () => {
   await openMap({ isSignedIn: true, homeId: POPHAM.id });
-  await pressButton('Airfield name or ICAO code');
+  await pressButton(SEARCH_LABEL);
   await pressControl('tab', 'Range');
 
   fireEvent(await screen.findByLabelText('Range'), 'valueChange', 35);
@@ -113,11 +143,21 @@ test('a guest’s favourite is added once they have signed in', async () => {
   const { myAirfields } = await openPopham();
 
   await pressButton('Add to favourites');
-  await fillField('Email address', 'amy@example.com');
-  await pressButton('Email me a code');
-  await fillField('Six-digit code', VALID_CODE);
+  await completeSignIn();
 
   await waitFor(() => expect(myAirfields.favouriteIds).toEqual([POPHAM.id]));
+});
+
+test('a home that a guest set and removed leaves the account’s home alone', async () => {
+  const { myAirfields } = await openPopham({ homeId: OXFORD.id });
+  await pressButton('Set as home');
+  await pressButton('Remove as home');
+
+  await pressButton('Add to favourites');
+  await completeSignIn();
+
+  await waitFor(() => expect(myAirfields.favouriteIds).toEqual([POPHAM.id]));
+  expect(myAirfields.homeId).toBe(OXFORD.id);
 });
 
 test('a home set offline reaches the server at the next sync', async () => {

@@ -39,11 +39,10 @@ function prependId(airfieldId: string, airfieldIds: string[] = []): string[] {
   return [...new Set([airfieldId, ...airfieldIds])];
 }
 
-export function setHomeAirfield(homeId: string | null): void {
-  useMyAirfields.setState(({ pending }) => ({
-    homeId,
-    pending: { ...pending, isHomeChanged: true },
-  }));
+export function setHomeAirfield(homeId: string | null, { isGuest = false } = {}): void {
+  // A guest's removal of their home must not remove the account's home at sign-in.
+  const isHomeChanged = homeId !== null || !isGuest;
+  useMyAirfields.setState(({ pending }) => ({ homeId, pending: { ...pending, isHomeChanged } }));
 }
 
 export function setFavourite(airfieldId: string, isFavourite: boolean): void {

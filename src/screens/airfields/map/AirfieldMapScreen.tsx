@@ -26,7 +26,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { MissingGuideCard } from '../MissingGuideCard';
 
 const CONTROLS_HEIGHT = 116;
-const CARD_HEIGHT = 170;
+const LEGAL_LINK_HEIGHT = 16;
 
 export function AirfieldMapScreen({ route }: ScreenProps<'AirfieldMap'>): ReactNode {
   const { t } = useTranslation();
@@ -36,8 +36,9 @@ export function AirfieldMapScreen({ route }: ScreenProps<'AirfieldMap'>): ReactN
   const home = useHomeAirfield();
   const favourites = useFavouriteAirfields();
   const { position } = useCurrentPosition();
-  const focus = useMapFocus(route.params);
   const [filters, setFilters] = useState<AirfieldFilter[]>([]);
+  const focus = useMapFocus(route.params, () => setFilters([]));
+  const [cardHeight, setCardHeight] = useState(0);
   const [isSatellite, setIsSatellite] = useState(false);
   const [pressedPoint, setPressedPoint] = useState<Coordinates | null>(null);
 
@@ -62,12 +63,7 @@ export function AirfieldMapScreen({ route }: ScreenProps<'AirfieldMap'>): ReactN
       <AirfieldMap
         airfields={airfields}
         bounds={focus.bounds}
-        padding={{
-          top: insets.top + CONTROLS_HEIGHT,
-          right: 0,
-          bottom: selected ? CARD_HEIGHT : 0,
-          left: 0,
-        }}
+        coveredEdges={{ top: insets.top + CONTROLS_HEIGHT, bottom: cardHeight + CARD_GAP }}
         selectedId={selected?.id}
         preferredIds={[...(home ? [home] : []), ...favourites].map(({ id }) => id)}
         ring={
@@ -99,10 +95,13 @@ export function AirfieldMapScreen({ route }: ScreenProps<'AirfieldMap'>): ReactN
         </View>
       </View>
       <View style={styles.controls}>
-        <View style={styles.button}>
+        <View style={[styles.button, styles.locateButton]}>
           <LocateButton onLocate={(point) => focus.showPoints([point])} />
         </View>
-        <View style={styles.card}>
+        <View
+          style={styles.card}
+          onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+        >
           {selected && <AirfieldCard airfield={selected} />}
           {allAirfields.length === 0 && <MissingGuideCard />}
           {allAirfields.length > 0 && airfields.length === 0 && (
@@ -125,6 +124,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'space-between' },
   controls: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, pointerEvents: 'box-none' },
   button: { alignSelf: 'flex-end' },
+  locateButton: { marginBottom: LEGAL_LINK_HEIGHT },
   card: {
     marginBottom: CARD_GAP,
     borderRadius: radii.card,

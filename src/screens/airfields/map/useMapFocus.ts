@@ -18,8 +18,14 @@ interface MapFocus {
   clearSelection(): void;
 }
 
-/** The camera and the selection. Both follow the home airfield until the pilot changes them. */
-export function useMapFocus(request: { airfieldId: string } | undefined): MapFocus {
+/**
+ * The camera and the selection. Both follow the home airfield until the pilot changes them. A new
+ * `request` selects its airfield, and calls `clearFilters` so that no filter hides it.
+ */
+export function useMapFocus(
+  request: { airfieldId: string } | undefined,
+  clearFilters: () => void,
+): MapFocus {
   const home = useHomeAirfield();
   const homeBounds = useBoundsAround(home, HOME_MARGIN_NM);
   const requestedAirfield = useAirfield(request?.airfieldId);
@@ -43,6 +49,7 @@ export function useMapFocus(request: { airfieldId: string } | undefined): MapFoc
 
   if (requestedAirfield && request !== handledRequest) {
     setHandledRequest(request);
+    clearFilters();
     setSelectedId(requestedAirfield.id);
     showPoints([requestedAirfield]);
   }

@@ -18,15 +18,19 @@ export function HomeButton({ airfield }: { airfield: Airfield }): ReactNode {
   const { t } = useTranslation();
   const home = useHomeAirfield();
   const isHome = home === airfield;
+  const isGuest = !useIsSignedIn();
 
   function toggleHome(): void {
-    setHomeAirfield(isHome ? null : airfield.id);
+    setHomeAirfield(isHome ? null : airfield.id, { isGuest });
     showToast(
       t(isHome ? 'airfields.page.homeUnset' : 'airfields.page.homeSet', {
         name: getShortName(airfield),
       }),
       {
-        action: { label: t('common.undo'), onPress: () => setHomeAirfield(home?.id ?? null) },
+        action: {
+          label: t('common.undo'),
+          onPress: () => setHomeAirfield(home?.id ?? null, { isGuest }),
+        },
       },
     );
   }

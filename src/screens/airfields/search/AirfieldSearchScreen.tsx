@@ -7,17 +7,17 @@ import { useSearchOrigin } from './useSearchOrigin';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useAirfields, useGuideSyncQuery } from '../../../state/airfields/guide';
+import { DEFAULT_RANGE_NM } from '../../../utils/airfields/range';
 import type { ScreenProps } from '../../navigation/types';
 import { DescribeSearch } from '../../nearby/describe/DescribeSearch';
 import { FoodSearch } from '../../nearby/food/FoodSearch';
 import { MissingGuideCard } from '../MissingGuideCard';
 
-/** Each component scrolls itself and receives the SearchOrigin that the tabs share. */
 const TABS = [
-  { name: 'name', labelKey: 'airfields.search.nameTab', Component: NameSearch },
-  { name: 'describe', labelKey: 'nearby.describe.tab', Component: DescribeSearch },
-  { name: 'range', labelKey: 'airfields.search.rangeTab', Component: RangeSearch },
-  { name: 'food', labelKey: 'nearby.food.action', Component: FoodSearch },
+  { name: 'name', labelKey: 'airfields.search.nameTab' },
+  { name: 'describe', labelKey: 'nearby.describe.tab' },
+  { name: 'range', labelKey: 'airfields.search.rangeTab' },
+  { name: 'food', labelKey: 'nearby.food.action' },
 ] as const;
 
 export type SearchTabName = (typeof TABS)[number]['name'];
@@ -27,8 +27,19 @@ export function AirfieldSearchScreen({ route }: ScreenProps<'AirfieldSearch'>): 
   useGuideSyncQuery();
   const hasGuide = useAirfields().length > 0;
   const origin = useSearchOrigin(route.params?.origin);
-  const [tab, setTab] = useState(TABS.find(({ name }) => name === route.params?.tab) ?? TABS[0]);
-  const options = TABS.map((value) => ({ value, label: t(value.labelKey) }));
+  const [tab, setTab] = useState(route.params?.tab ?? 'name');
+  // Held here, so that the input of one tab outlasts a visit to another.
+  const [nameText, setNameText] = useState('');
+  const [description, setDescription] = useState('');
+  const [rangeNm, setRangeNm] = useState(DEFAULT_RANGE_NM);
+
+  const options = TABS.map(({ name, labelKey }) => ({ value: name, label: t(labelKey) }));
+  const contentByTab: Record<SearchTabName, ReactNode> = {
+    name: <NameSearch text={nameText} onChangeText={setNameText} />,
+    describe: <DescribeSearch origin={origin} text={description} onChangeText={setDescription} />,
+    range: <RangeSearch origin={origin} sliderRangeNm={rangeNm} onChangeRange={setRangeNm} />,
+    food: <FoodSearch origin={origin} />,
+  };
   return (
     <Screen
       title={t('airfields.search.title')}
@@ -36,7 +47,7 @@ export function AirfieldSearchScreen({ route }: ScreenProps<'AirfieldSearch'>): 
       toolbar={<SegmentedControl options={options} value={tab} onChange={setTab} />}
     >
       {hasGuide ? (
-        <tab.Component origin={origin} />
+        contentByTab[tab]
       ) : (
         <ScrollContent>
           <MissingGuideCard />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,12 +16,16 @@ import { NewAirfieldRow } from '../../contributions/ContributeSection';
 import { AirfieldList } from '../AirfieldList';
 import { AirfieldSuggestions } from '../AirfieldSuggestions';
 
-export function NameSearch(): ReactNode {
+interface NameSearchProps {
+  text: string;
+  onChangeText(text: string): void;
+}
+
+export function NameSearch({ text, onChangeText }: NameSearchProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const airfields = useAirfields();
-  const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery);
+  const query = useDeferredValue(text);
   const results = useMemo(() => searchAirfields(airfields, query), [airfields, query]);
   return (
     <>
@@ -29,8 +33,8 @@ export function NameSearch(): ReactNode {
         <SearchField
           autoFocus
           label={t('airfields.search.label')}
-          value={typedQuery}
-          onChangeText={setTypedQuery}
+          value={text}
+          onChangeText={onChangeText}
         />
       </Row>
       {results.length > 0 ? (

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OriginChips } from './OriginChips';
@@ -8,13 +8,10 @@ import type { SearchOrigin } from './useSearchOrigin';
 import { EmptyState } from '../../../components/EmptyState';
 import { createOwnPositionMarker, createWaypointMarker } from '../../../components/map/markers';
 import { SectionHeader } from '../../../components/Section';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { useAirfields } from '../../../state/airfields/guide';
 import { useUnits } from '../../../state/preferences';
-import {
-  DEFAULT_RANGE_NM,
-  listAirfieldsInRange,
-  MAX_RANGE_NM,
-} from '../../../utils/airfields/range';
+import { listAirfieldsInRange, MAX_RANGE_NM } from '../../../utils/airfields/range';
 import { formatDistance, joinMeasurement } from '../../../utils/format/units';
 import { AirfieldList } from '../AirfieldList';
 import { MapCard } from '../MapCard';
@@ -22,11 +19,17 @@ import { MapCard } from '../MapCard';
 // Leaves room around the ring for its label.
 const MAP_RADIUS_PER_RANGE = 1.22;
 
-export function RangeSearch({ origin }: { origin: SearchOrigin }): ReactNode {
+interface RangeSearchProps {
+  origin: SearchOrigin;
+  sliderRangeNm: number;
+  onChangeRange(rangeNm: number): void;
+}
+
+export function RangeSearch({ origin, sliderRangeNm, onChangeRange }: RangeSearchProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const airfields = useAirfields();
-  const [sliderRangeNm, setRangeNm] = useState(DEFAULT_RANGE_NM);
+  const isShort = useIsShortScreen();
   const rangeNm = useDeferredValue(sliderRangeNm);
   const { position, airfield, choice } = origin;
   const results = useMemo(
@@ -46,13 +49,13 @@ export function RangeSearch({ origin }: { origin: SearchOrigin }): ReactNode {
       : createWaypointMarker('origin', position, t('airfields.origin.mapPoint'));
   const widenAction = {
     label: t('airfields.range.widen'),
-    onPress: () => setRangeNm(Math.min(rangeNm * 2, MAX_RANGE_NM)),
+    onPress: () => onChangeRange(Math.min(rangeNm * 2, MAX_RANGE_NM)),
   };
   const header = (
     <>
       <OriginChips origin={origin} />
       <MapCard
-        height={230}
+        height={isShort ? 140 : 230}
         isCompact
         centre={position}
         radiusNm={rangeNm * MAP_RADIUS_PER_RANGE}
@@ -61,7 +64,7 @@ export function RangeSearch({ origin }: { origin: SearchOrigin }): ReactNode {
         markers={airfield ? [] : [centreMarker]}
         ring={{ centre: position, radiusNm: rangeNm, label: distance }}
       >
-        <RangeSlider rangeNm={sliderRangeNm} onChange={setRangeNm} />
+        <RangeSlider rangeNm={sliderRangeNm} onChange={onChangeRange} />
       </MapCard>
       {results.length > 0 ? (
         <SectionHeader

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -47,11 +47,16 @@ function Examples({ onSelect }: { onSelect(text: string): void }): ReactNode {
   );
 }
 
+interface DescribeSearchProps {
+  origin: SearchOrigin;
+  text: string;
+  onChangeText(text: string): void;
+}
+
 /** The Search tab that finds airfields from a plain-English description. */
-export function DescribeSearch({ origin }: { origin: SearchOrigin }): ReactNode {
+export function DescribeSearch({ origin, text, onChangeText }: DescribeSearchProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
-  const [text, setText] = useState('');
   const {
     data: interpretation,
     error,
@@ -62,14 +67,14 @@ export function DescribeSearch({ origin }: { origin: SearchOrigin }): ReactNode 
   } = useInterpretationMutation();
 
   function changeText(newText: string): void {
-    setText(newText);
+    onChangeText(newText);
     if (newText === '') reset();
   }
 
   function submitDescription(description: string): void {
     if (description.trim() === '') return;
     Keyboard.dismiss();
-    setText(description);
+    onChangeText(description);
     mutate(description);
   }
 
