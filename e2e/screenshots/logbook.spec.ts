@@ -84,6 +84,7 @@ test('first download', async ({ openPhone }) => {
   await respondWithServerError(phone);
   await phone.restartApp();
   await phone.selectTab('Logbook');
+  await phone.getControl('button', 'Retry').waitFor();
   await captureScreen(phone, 'logbook/download-failed');
 });
 

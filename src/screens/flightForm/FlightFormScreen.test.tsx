@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildAircraft, buildFlight } from '../../../test/builders';
 import { createSignedInPhone } from '../../../test/phones';
 import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { startServer } from '../../../test/server/startServer';
 
 async function openForm(records = {}) {
   const app = await renderApp({
@@ -59,6 +60,15 @@ test('changing P/UT to P1/S keeps the name', async () => {
   expect(await screen.findByLabelText('Examiner')).toHaveDisplayValue('J Smith');
 });
 
+test('a recent strip that the guide lacks is found by part of its name', async () => {
+  await openForm({ flight: [buildFlight({ departure: 'Home Farm' })] });
+  await pressButton('To');
+
+  await fillField('Name, code or any place', 'home');
+
+  expect(await screen.findByRole('button', { name: 'Home Farm' })).toBeOnTheScreen();
+});
+
 test('the tacho starts at its last reading', async () => {
   await openForm({
     aircraft: [buildAircraft({ rateBasis: 'tacho' })],
@@ -86,6 +96,18 @@ test('a failed save is reported and keeps the input', async () => {
   await screen.findByText(/couldn’t be saved on this phone/);
 
   expect(screen.getByLabelText('On blocks')).toHaveDisplayValue('09:55');
+});
+
+test('the form opens although the first download of the logbook has failed', async () => {
+  const server = startServer();
+  server.interceptRequest = (sendRequest, request) =>
+    request.url.includes('/logbook/') ? Promise.reject(new TypeError('Offline')) : sendRequest();
+  await renderApp({ server, tab: 'Logbook', isSignedIn: true });
+  await screen.findByText('Your logbook hasn’t downloaded');
+
+  await pressButton('Add a flight');
+
+  expect(await screen.findByRole('button', { name: 'Save flight' })).toBeOnTheScreen();
 });
 
 test('a flight that another phone changes during an edit keeps both versions', async () => {

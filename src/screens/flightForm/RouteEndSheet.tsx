@@ -44,9 +44,16 @@ export function RouteEndSheet({ title, onSelect, onClose }: RouteEndSheetProps):
   const findAirfield = useAirfieldFinder();
   const [query, setQuery] = useState('');
   const text = query.trim();
-  const suggestions = text
-    ? searchAirfields(airfields, text).slice(0, MAX_SUGGESTION_COUNT).map(createRouteEnd)
-    : listRecentRouteEnds(flights).slice(0, MAX_SUGGESTION_COUNT);
+  const suggestions = listSuggestions().slice(0, MAX_SUGGESTION_COUNT);
+
+  function listSuggestions(): RouteEnd[] {
+    const recentEnds = listRecentRouteEnds(flights);
+    if (text === '') return recentEnds;
+    const unlistedEnds = recentEnds.filter(
+      (end) => !findAirfield(end) && end.text.toLowerCase().includes(text.toLowerCase()),
+    );
+    return [...unlistedEnds, ...searchAirfields(airfields, text).map(createRouteEnd)];
+  }
 
   function selectEnd(end: RouteEnd): void {
     onClose();

@@ -23,6 +23,9 @@ export function useLogbookSyncQuery(): UseQueryResult<null> {
       await logbookSync.syncLogbook();
       return null;
     },
+    // Showing a sync's result must not start another, or a failure would loop.
+    refetchOnMount: false,
+    retryOnMount: false,
     refetchInterval: ({ state }) =>
       state.error && !isQuotaError(state.error) ? RETRY_INTERVAL_MS : SYNC_INTERVAL_MS,
   });
