@@ -59,6 +59,16 @@ test('a flight with no cost lowers no cost per hour', () => {
   });
 });
 
+test('a flight with a landing fee but no tacho readings lowers no cost per hour', () => {
+  const flight = buildFlight({
+    rateBasis: 'tacho',
+    hourlyRateGbp: '150.00',
+    landingFeesGbp: '15.00',
+  });
+
+  expect(summariseCosts({ flights: [PAID_FLIGHT, flight] }).directHourlyPence).toBe(15_000);
+});
+
 test('flights with no cost are listed, except those as a passenger', () => {
   const flight = buildFlight();
 

@@ -48,9 +48,17 @@ export interface CostSummary extends CostTotals {
   flightsWithoutCost: Flight[];
 }
 
-/** A simulator session, a flight as a passenger, or a syndicate flight without a logbook entry. */
-function isUntimedFlight(item: CostItem): boolean {
-  return item.source.kind !== 'expense' && item.flightMinutes === 0;
+/** A landing fee alone does not cost a flight whose hourly rate still lacks its readings. */
+function isCosted(item: CostItem): boolean {
+  const { kind, record } = item.source;
+  const lacksReadings =
+    kind === 'flight' && record.hourlyRateGbp !== null && record.aircraftCostGbp === null;
+  return hasCost(item) && !lacksReadings;
+}
+
+/** False for a simulator session, a passenger flight and a syndicate charge without an entry. */
+function countsInHourlyCost(item: CostItem): boolean {
+  return item.source.kind === 'expense' || (item.flightMinutes > 0 && isCosted(item));
 }
 
 function computeCostTotals(items: CostItem[]): CostTotals {
@@ -58,14 +66,14 @@ function computeCostTotals(items: CostItem[]): CostTotals {
   let fixedPence = 0;
   let flightMinutes = 0;
   let costedMinutes = 0;
-  let untimedPence = 0;
+  let excludedPence = 0;
   for (const item of items) {
     const itemPence = sumItemPence(item);
     if (item.isDirect) directPence += itemPence;
     else fixedPence += itemPence;
-    if (isUntimedFlight(item)) untimedPence += itemPence;
     flightMinutes += item.flightMinutes;
-    if (hasCost(item)) costedMinutes += item.flightMinutes;
+    if (countsInHourlyCost(item)) costedMinutes += item.flightMinutes;
+    else excludedPence += itemPence;
   }
   const totalPence = directPence + fixedPence;
   return {
@@ -73,8 +81,8 @@ function computeCostTotals(items: CostItem[]): CostTotals {
     directPence,
     fixedPence,
     flightMinutes,
-    directHourlyPence: computeHourlyPence(directPence - untimedPence, costedMinutes),
-    allInHourlyPence: computeHourlyPence(totalPence - untimedPence, costedMinutes),
+    directHourlyPence: computeHourlyPence(directPence - excludedPence, costedMinutes),
+    allInHourlyPence: computeHourlyPence(totalPence - excludedPence, costedMinutes),
   };
 }
 
@@ -119,7 +127,7 @@ function splitForChart(
 
 export function listFlightsWithoutCost(items: CostItem[]): Flight[] {
   return items
-    .filter((item) => item.flightMinutes > 0 && !hasCost(item))
+    .filter((item) => item.flightMinutes > 0 && !isCosted(item))
     .flatMap(({ source }) => (source.kind === 'flight' ? [source.record] : []));
 }
 
