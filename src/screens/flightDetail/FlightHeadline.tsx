@@ -20,6 +20,13 @@ import { formatDate } from '../../utils/time/plainDates';
 import { SyncStatusBadge } from '../sync/SyncStatusBadge';
 
 const MAX_CODE_LENGTH = 5;
+const MAX_SHORT_NAME_LENGTH = 9;
+
+/** Longer text is smaller, so that no word breaks on a narrow phone. */
+function getRouteEndVariant({ length }: string): 'title' | 'numericValue' | 'bodyStrong' {
+  if (length <= MAX_CODE_LENGTH) return 'title';
+  return length <= MAX_SHORT_NAME_LENGTH ? 'numericValue' : 'bodyStrong';
+}
 
 function RouteEndLabel({
   text,
@@ -33,7 +40,7 @@ function RouteEndLabel({
   const name = airfield ? getShortName(airfield) : text;
   return (
     <Column style={styles.routeEnd}>
-      <Text variant={text.length > MAX_CODE_LENGTH ? 'numericValue' : 'title'} align={align}>
+      <Text variant={getRouteEndVariant(text)} align={align}>
         {text || UNKNOWN_VALUE}
       </Text>
       {name !== text && (
@@ -101,5 +108,5 @@ export function FlightHeadline({
 
 const styles = StyleSheet.create({
   headline: { paddingHorizontal: 4 },
-  routeEnd: { maxWidth: '34%' },
+  routeEnd: { maxWidth: '36%' },
 });
