@@ -1,7 +1,9 @@
 import { getDemoEmail } from '../../dev/demoAccounts';
-import { createOperatedAirfield, openAirfield } from '../support/airfields';
+import { createAirfield, createOperatedAirfield, openAirfield } from '../support/airfields';
 import { captureScreen, scrollScreen } from '../support/captureScreen';
+import { withholdResponses } from '../support/faults';
 import { test } from '../support/phone';
+import { setLocationStatus } from '../support/replay';
 import { createUniqueEmail } from '../support/server';
 
 const SEARCH_LABEL = 'Airfield name or ICAO code';
@@ -49,21 +51,57 @@ test('guest without a home', async ({ openPhone }) => {
     .first()
     .waitFor();
   await captureScreen(phone, 'airfields/map-overview');
+  await phone.getControl('checkbox', 'Favourites').click();
+  await captureScreen(phone, 'airfields/map-no-favourites');
+  await phone.pressButton('Clear');
   await openAirfield(phone, 'Crumpton Oaks Farm');
   await captureScreen(phone, 'airfields/page-strip');
   await phone.pressButton('Back');
   await phone.selectTab('Range');
   await captureScreen(phone, 'airfields/range-no-origin');
+  await setLocationStatus(phone, 'denied');
+  await phone.returnToForeground();
+  await phone.getControl('button', 'Open Settings').waitFor();
+  await captureScreen(phone, 'airfields/range-denied');
+  await phone.getControl('checkbox', 'Airfield').click();
+  await phone.fillField(SEARCH_LABEL, 'Stornoway');
+  await captureScreen(phone, 'airfields/range-origin-sheet');
+  await phone.pressSheetButton(/^Stornoway/);
+  await phone.getText('Nothing in range').waitFor();
+  await captureScreen(phone, 'airfields/range-no-results');
   await phone.goOffline();
   await phone.restartApp();
   await openAirfield(phone, 'Wycombe Air Park');
   await captureScreen(phone, 'airfields/page-offline');
   await phone.pressButton(/^06\/24/);
+  await captureScreen(phone, 'airfields/join-unknown');
+  await phone.selectTab('Right hand');
   await captureScreen(phone, 'airfields/join-generic');
   await phone.page.evaluate(() => localStorage.removeItem('publicAirfields'));
   await phone.restartApp();
   await phone.getControl('button', 'Retry').waitFor();
   await captureScreen(phone, 'airfields/map-no-guide');
+  await withholdResponses(phone);
+  await phone.pressButton('Retry');
+  await captureScreen(phone, 'airfields/map-loading');
+});
+
+test('a known circuit without a known join', async ({ openPhone }) => {
+  const runways = [{ designator: '24', lengthM: 450, surface: 'grass', circuitDirection: 'right' }];
+  const { name } = await createAirfield({ runways });
+  const phone = await openPhone();
+  await openAirfield(phone, name);
+  await phone.pressButton(/^Runway 24/);
+  await captureScreen(phone, 'airfields/join-known-circuit');
+});
+
+test('private access as a guest', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.pressButton(SEARCH_LABEL);
+  await phone.getText('Where to?').waitFor();
+  await captureScreen(phone, 'airfields/search-empty');
+  await phone.pressButton(/^Have an access code/);
+  await captureScreen(phone, 'airfields/access-signed-out');
 });
 
 test('private access', async ({ openPhone }) => {
@@ -76,6 +114,13 @@ test('private access', async ({ openPhone }) => {
   const pilot = await openPhone({ email: createUniqueEmail() });
   await pilot.pressButton(SEARCH_LABEL);
   await pilot.pressButton(/^Have an access code/);
+  await pilot.fillField('Access code', 'ZZZZ');
+  await pilot.pressButton('Ask for access');
+  await captureScreen(pilot, 'airfields/access-invalid');
+  await pilot.fillField('Access code', 'ZZZZ9999');
+  await pilot.pressButton('Ask for access');
+  await pilot.getText(/^No private airfield has that code/).waitFor();
+  await captureScreen(pilot, 'airfields/access-unknown-code');
   await pilot.fillField('Access code', airfield.accessCode);
   await pilot.pressButton('Ask for access');
   await captureScreen(pilot, 'airfields/access-request');

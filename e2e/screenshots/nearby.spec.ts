@@ -1,4 +1,4 @@
-import { DEMO_DOMAIN } from '../../dev/demoAccounts';
+import { getDemoEmail } from '../../dev/demoAccounts';
 import { openAirfield } from '../support/airfields';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/phone';
@@ -22,10 +22,18 @@ test('food and fuel', async ({ openPhone }) => {
   await captureScreen(phone, 'fuel/main');
   await phone.getText('E5').click();
   await captureScreen(phone, 'fuel/forecourt');
+
+  await phone.waitUntilCacheIsStored();
+  await phone.goOffline();
+  await phone.restartApp();
+  await openAirfield(phone, 'Popham');
+  await phone.pressButton('Fuel');
+  await phone.getText('Cheapest E5').waitFor();
+  await captureScreen(phone, 'fuel/offline');
 });
 
 test('no food', async ({ openPhone }) => {
-  const phone = await openPhone({ email: `admin@${DEMO_DOMAIN}` });
+  const phone = await openPhone({ email: getDemoEmail('admin') });
   await openAirfield(phone, 'Larkwhistle Meadow');
   await phone.pressButton('Food');
   await phone.getText('Bring sandwiches').waitFor();
@@ -33,11 +41,9 @@ test('no food', async ({ openPhone }) => {
 });
 
 test('search tabs', async ({ openPhone }) => {
-  const phone = await openPhone();
-  await openAirfield(phone, 'Popham');
-  await phone.pressButton('Set as home');
-  await phone.pressButton('Back');
-  await phone.selectTab('Describe');
+  const phone = await openPhone({ email: getDemoEmail('pilot') });
+  await phone.getControl('button', 'Details').waitFor();
+  await phone.pressButton('Describe an airfield');
   await captureScreen(phone, 'describe/main');
   await phone.pressButton(/^Grass with/);
   await phone.getText('From Popham').waitFor();
@@ -52,4 +58,15 @@ test('search tabs', async ({ openPhone }) => {
   await phone.selectTab('Food');
   await phone.getText('Nearest first').waitFor();
   await captureScreen(phone, 'food/search');
+
+  await phone.waitUntilCacheIsStored();
+  await phone.goOffline();
+  await phone.restartApp();
+  await phone.pressButton('Back');
+  await phone.pressButton('Describe an airfield');
+  await phone.pressButton(/^Grass with/);
+  await captureScreen(phone, 'describe/offline');
+  await phone.selectTab('Food');
+  await phone.getText('Nearest first').waitFor();
+  await captureScreen(phone, 'food/search-offline');
 });

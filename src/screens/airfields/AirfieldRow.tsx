@@ -22,15 +22,21 @@ import {
   type Coordinates,
 } from '../../utils/geo/coordinates';
 
+// Closer than this, the distance is shown as 0.0 and a bearing has no meaning.
+const MIN_BEARING_DISTANCE_NM = 0.05;
+
 function DistanceAndBearing({ from, to }: { from: Coordinates; to: Coordinates }): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
+  const distanceNm = computeDistanceNm(from, to);
   return (
     <Column align="flex-end">
-      <Figure {...formatDistance(computeDistanceNm(from, to), units)} />
+      <Figure {...formatDistance(distanceNm, units)} />
+      {distanceNm >= MIN_BEARING_DISTANCE_NM && (
       <Text variant="caption">
         {formatBearing(computeBearingDeg(from, to)) + t('airfields.degreesTrue')}
       </Text>
+      )}
     </Column>
   );
 }

@@ -98,6 +98,18 @@ test('range search lists what is within range of home, with distance and bearing
   );
 });
 
+test('an airfield at the phone’s position has no bearing', async () => {
+  const services = createTestServices();
+  services.location.getAccess.mockResolvedValue('granted');
+  services.location.getCurrentFix.mockResolvedValue({ latitude: 51.1939, longitude: -1.2347 });
+  await openMap({ services });
+  await pressButton(SEARCH_LABEL);
+
+  await pressControl('tab', 'Range');
+
+  expect(await screen.findByRole('button', { name: /EGHP/ })).toHaveTextContent(/0\.0 nm$/);
+});
+
 test('each frequency says whether the airfield confirmed it', async () => {
   await openPopham();
 

@@ -39,7 +39,7 @@ function prependId(airfieldId: string, airfieldIds: string[] = []): string[] {
   return [...new Set([airfieldId, ...airfieldIds])];
 }
 
-export function setHomeAirfield(homeId: string | null, { isGuest = false } = {}): void {
+export function setHomeAirfield(homeId: string | null, { isGuest }: { isGuest: boolean }): void {
   // A guest's removal of their home must not remove the account's home at sign-in.
   const isHomeChanged = homeId !== null || !isGuest;
   useMyAirfields.setState(({ pending }) => ({ homeId, pending: { ...pending, isHomeChanged } }));
