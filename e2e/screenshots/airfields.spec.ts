@@ -1,5 +1,5 @@
 import { getDemoEmail } from '../../dev/demoAccounts';
-import { createAirfield, createOperatedAirfield, openAirfield } from '../support/airfields';
+import { createOperatedAirfield, openAirfield } from '../support/airfields';
 import { captureScreen, scrollScreen } from '../support/captureScreen';
 import { withholdResponses } from '../support/faults';
 import { test } from '../support/phone';
@@ -67,8 +67,9 @@ test('guest without a home', async ({ openPhone }) => {
   await phone.fillField(SEARCH_LABEL, 'Stornoway');
   await captureScreen(phone, 'airfields/range-origin-sheet');
   await phone.pressSheetButton(/^Stornoway/);
-  await phone.getText('Nothing in range').waitFor();
+  await phone.getText('Nothing within 25 nm').waitFor();
   await captureScreen(phone, 'airfields/range-no-results');
+  await phone.pressButton('Widen');
   await phone.goOffline();
   await phone.restartApp();
   await openAirfield(phone, 'Wycombe Air Park');
@@ -87,11 +88,10 @@ test('guest without a home', async ({ openPhone }) => {
 });
 
 test('a known circuit without a known join', async ({ openPhone }) => {
-  const runways = [{ designator: '24', lengthM: 450, surface: 'grass', circuitDirection: 'right' }];
-  const { name } = await createAirfield({ runways });
-  const phone = await openPhone();
-  await openAirfield(phone, name);
-  await phone.pressButton(/^Runway 24/);
+  const phone = await openPhone({ email: getDemoEmail('admin') });
+  await openAirfield(phone, 'Larkwhistle Meadow');
+  await captureScreen(phone, 'airfields/page-private');
+  await phone.pressButton(/^Runway 22/);
   await captureScreen(phone, 'airfields/join-known-circuit');
 });
 

@@ -33,9 +33,9 @@ function DistanceAndBearing({ from, to }: { from: Coordinates; to: Coordinates }
     <Column align="flex-end">
       <Figure {...formatDistance(distanceNm, units)} />
       {distanceNm >= MIN_BEARING_DISTANCE_NM && (
-      <Text variant="caption">
-        {formatBearing(computeBearingDeg(from, to)) + t('airfields.degreesTrue')}
-      </Text>
+        <Text variant="caption">
+          {formatBearing(computeBearingDeg(from, to)) + t('airfields.degreesTrue')}
+        </Text>
       )}
     </Column>
   );

@@ -143,6 +143,14 @@ test('only real arrivals count as visits', async () => {
   expect(await screen.findByText('1 visit')).toBeOnTheScreen();
 });
 
+test('a circuit without a height says so', async () => {
+  await openPopham();
+
+  expect(await screen.findByRole('button', { name: /^Runway 26/ })).toHaveTextContent(
+    /Left handHeight unknown$/,
+  );
+});
+
 test('the join opens on the tapped runway and marks it closed', async () => {
   await openPopham();
 

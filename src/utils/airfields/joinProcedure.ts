@@ -52,18 +52,17 @@ function describeCrossing(
   return t(`airfields.join.steps.${step}At`, { height });
 }
 
+/** Empty unless an overhead join is drawn. */
 export function listJoinSteps({
+  hasOverheadJoin,
   direction,
   overheadHeightFt,
   circuitHeightFt,
 }: JoinProcedure): string[] {
+  if (!hasOverheadJoin || direction === null) return [];
   return [
     describeCrossing('crossThreshold', overheadHeightFt),
-    direction
-      ? t('airfields.join.steps.descendTurning', {
-          direction: t(`airfields.join.directions.${direction}`),
-        })
-      : t('airfields.join.steps.descend'),
+    t('airfields.join.steps.descend', { direction: t(`airfields.join.directions.${direction}`) }),
     describeCrossing('crossUpwindEnd', circuitHeightFt),
     t('airfields.join.steps.joinDownwind'),
   ];

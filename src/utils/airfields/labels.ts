@@ -1,5 +1,5 @@
 import { getHeadingDeg, isStripClosed, listStrips, type RunwayStrip } from './runways';
-import type { Airfield, Runway } from './types';
+import type { Airfield, CircuitDirection, Runway } from './types';
 import { formatBearing, formatNumber, padNumber } from '../format/numbers';
 import { formatRunwayLength, joinMeasurement, type Measurement, type Units } from '../format/units';
 import type { Coordinates } from '../geo/coordinates';
@@ -25,6 +25,16 @@ export function getRunwayName(runway: Runway, runways: Runway[]): string {
   return isAmbiguous && surface
     ? `${designator} ${t(`airfields.surfaces.${surface}`)}`
     : designator;
+}
+
+/** The name of `runway`, as in `24 closed` if it is closed. */
+export function describeRunwayEnd(runway: Runway, runways: Runway[]): string {
+  const name = getRunwayName(runway, runways);
+  return runway.isClosed ? t('airfields.runways.endClosed', { designator: name }) : name;
+}
+
+export function describeCircuitDirection(direction: CircuitDirection | null): string {
+  return t(direction ? `airfields.circuit.${direction}` : 'common.unknown');
 }
 
 /** `1,000 ft QFE` */

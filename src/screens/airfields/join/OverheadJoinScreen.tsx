@@ -50,7 +50,7 @@ export function OverheadJoinScreen({ route }: ScreenProps<'OverheadJoin'>): Reac
         <JoinDiagram strip={strip} procedure={procedure} />
         {!procedure.isGeneric && <JoinFigures procedure={procedure} />}
       </Card>
-      {procedure.hasOverheadJoin && <JoinSteps procedure={procedure} />}
+      <JoinSteps procedure={procedure} />
     </Screen>
   );
 }

@@ -3,20 +3,14 @@ import type { ReactNode } from 'react';
 import { Column } from '../../../components/layout';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
-import { getRunwayName } from '../../../utils/airfields/labels';
+import { describeRunwayEnd } from '../../../utils/airfields/labels';
 import { listStrips } from '../../../utils/airfields/runways';
 import type { Runway } from '../../../utils/airfields/types';
 import { splitIntoChunks } from '../../../utils/collections';
-import { t } from '../../../utils/i18n';
 
 // A quarter of a row fits "03L closed", or only "03L" on a narrow phone.
 const MAX_LABEL_LENGTH = 10;
 const MAX_NARROW_LABEL_LENGTH = 3;
-
-function describeEnd(runway: Runway, runways: Runway[]): string {
-  const name = getRunwayName(runway, runways);
-  return runway.isClosed ? t('airfields.runways.endClosed', { designator: name }) : name;
-}
 
 interface RunwaySelectorProps {
   runways: Runway[];
@@ -27,7 +21,7 @@ interface RunwaySelectorProps {
 export function RunwaySelector({ runways, value, onChange }: RunwaySelectorProps): ReactNode {
   const options = listStrips(runways)
     .flat()
-    .map((runway) => ({ value: runway, label: describeEnd(runway, runways) }));
+    .map((runway) => ({ value: runway, label: describeRunwayEnd(runway, runways) }));
   const isNarrow = useIsNarrowScreen();
   const maxLabelLength = Math.max(...options.map(({ label }) => label.length));
   const columnCount =

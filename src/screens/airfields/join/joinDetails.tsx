@@ -10,7 +10,7 @@ import { Stat, StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import { CARD_GAP, CARD_PADDING } from '../../../components/theme/metrics';
 import { type JoinProcedure, listJoinSteps } from '../../../utils/airfields/joinProcedure';
-import { formatQfeHeight } from '../../../utils/airfields/labels';
+import { describeCircuitDirection, formatQfeHeight } from '../../../utils/airfields/labels';
 
 function HeightStat({ label, heightFt }: { label: string; heightFt: number | null }): ReactNode {
   const { t } = useTranslation();
@@ -27,9 +27,7 @@ export function JoinFigures({ procedure }: { procedure: JoinProcedure }): ReactN
         <StatRow>
           <Stat
             label={t('airfields.circuit.title')}
-            value={t(
-              procedure.direction ? `airfields.circuit.${procedure.direction}` : 'common.unknown',
-            )}
+            value={describeCircuitDirection(procedure.direction)}
           />
           {procedure.hasOverheadJoin && (
             <HeightStat
@@ -45,9 +43,11 @@ export function JoinFigures({ procedure }: { procedure: JoinProcedure }): ReactN
 }
 
 export function JoinSteps({ procedure }: { procedure: JoinProcedure }): ReactNode {
+  const steps = listJoinSteps(procedure);
+  if (steps.length === 0) return null;
   return (
     <ListCard>
-      {listJoinSteps(procedure).map((step, index) => (
+      {steps.map((step, index) => (
         <Row key={step} gap={12} style={styles.step}>
           <Svg aria-hidden width={26} height={26}>
             <StepShape x={13} y={13} stepNumber={index + 1} />

@@ -26,6 +26,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { MissingGuideCard } from '../MissingGuideCard';
 
 const CONTROLS_HEIGHT = 116;
+const MIN_AIRFIELD_CARD_HEIGHT = 170;
 const LEGAL_LINK_HEIGHT = 16;
 
 export function AirfieldMapScreen({ route }: ScreenProps<'AirfieldMap'>): ReactNode {
@@ -38,7 +39,7 @@ export function AirfieldMapScreen({ route }: ScreenProps<'AirfieldMap'>): ReactN
   const { position } = useCurrentPosition();
   const [filters, setFilters] = useState<AirfieldFilter[]>([]);
   const focus = useMapFocus(route.params, () => setFilters([]));
-  const [cardHeight, setCardHeight] = useState(0);
+  const [measuredCardHeight, setMeasuredCardHeight] = useState(0);
   const [isSatellite, setIsSatellite] = useState(false);
   const [pressedPoint, setPressedPoint] = useState<Coordinates | null>(null);
 
@@ -47,6 +48,8 @@ export function AirfieldMapScreen({ route }: ScreenProps<'AirfieldMap'>): ReactN
     [allAirfields, filters, favourites],
   );
   const selected = airfields.find(({ id }) => id === focus.selectedId);
+  // The camera can move before a new card has been measured.
+  const cardHeight = Math.max(measuredCardHeight, selected ? MIN_AIRFIELD_CARD_HEIGHT : 0);
   const layerToggle = {
     label: t(isSatellite ? 'airfields.map.showStandard' : 'airfields.map.showSatellite'),
     onPress: () => setIsSatellite(!isSatellite),
@@ -100,7 +103,7 @@ export function AirfieldMapScreen({ route }: ScreenProps<'AirfieldMap'>): ReactN
         </View>
         <View
           style={styles.card}
-          onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent }) => setMeasuredCardHeight(nativeEvent.layout.height)}
         >
           {selected && <AirfieldCard airfield={selected} />}
           {allAirfields.length === 0 && <MissingGuideCard />}

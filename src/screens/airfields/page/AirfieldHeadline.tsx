@@ -48,6 +48,7 @@ export function AirfieldHeadline({ airfield }: { airfield: Airfield }): ReactNod
   const name = getShortName(airfield);
   const elevation =
     airfield.elevationFt !== null && joinMeasurement(formatAltitude(airfield.elevationFt));
+  const details = joinDetails(getRegion(airfield), elevation);
   const isSample = airfield.sources.some((source) => source.name === 'sample');
   return (
     <Row gap={4} style={styles.headline}>
@@ -61,7 +62,7 @@ export function AirfieldHeadline({ airfield }: { airfield: Airfield }): ReactNod
           {name}
         </Text>
         <View style={styles.details}>
-          <Text variant="caption">{joinDetails(getRegion(airfield), elevation)}</Text>
+          {details !== '' && <Text variant="caption">{details}</Text>}
           <Text variant="caption">{t('airfields.page.sunset', { time: sunset })}</Text>
         </View>
       </Column>

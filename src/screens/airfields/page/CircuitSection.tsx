@@ -1,36 +1,39 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAirfieldLinks } from './useAirfieldLinks';
 import { Badge } from '../../../components/Badge';
 import { Card, Divider } from '../../../components/Card';
-import { Column, Row } from '../../../components/layout';
+import { Row } from '../../../components/layout';
 import { Section } from '../../../components/Section';
-import { Stat } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
-import { formatQfeHeight, getRunwayName } from '../../../utils/airfields/labels';
+import { Touchable } from '../../../components/Touchable';
+import {
+  describeCircuitDirection,
+  describeRunwayEnd,
+  formatQfeHeight,
+} from '../../../utils/airfields/labels';
 import { isStripClosed, listStrips } from '../../../utils/airfields/runways';
 import type { Airfield, Runway } from '../../../utils/airfields/types';
-import { joinDetails, UNKNOWN_VALUE } from '../../../utils/format/text';
+import { joinDetails } from '../../../utils/format/text';
 import { joinMeasurement } from '../../../utils/format/units';
 
-function CircuitStat({ airfield, runway }: { airfield: Airfield; runway: Runway }): ReactNode {
+function CircuitButton({ airfield, runway }: { airfield: Airfield; runway: Runway }): ReactNode {
   const { t } = useTranslation();
   const { openJoin } = useAirfieldLinks(airfield);
   const { circuitDirection, circuitHeightFt } = runway;
+  const designator = describeRunwayEnd(runway, airfield.runways);
   return (
-    <Column flex={1}>
-      <Stat
-        label={t('airfields.runways.named', {
-          designator: getRunwayName(runway, airfield.runways),
-        })}
-        value={circuitDirection ? t(`airfields.circuit.${circuitDirection}Short`) : UNKNOWN_VALUE}
-        unit={
-          circuitHeightFt === null ? undefined : joinMeasurement(formatQfeHeight(circuitHeightFt))
-        }
-        onPress={() => openJoin(runway)}
-      />
-    </Column>
+    <Touchable onPress={() => openJoin(runway)} style={styles.circuit}>
+      <Text variant="caption">{t('airfields.runways.named', { designator })}</Text>
+      <Text variant="numericValue">{describeCircuitDirection(circuitDirection)}</Text>
+      <Text>
+        {circuitHeightFt === null
+          ? t('airfields.circuit.unknownHeight')
+          : joinMeasurement(formatQfeHeight(circuitHeightFt))}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -59,9 +62,9 @@ export function CircuitSection({ airfield }: { airfield: Airfield }): ReactNode 
     <Section title={t('airfields.circuit.title')}>
       <Card>
         {strips.map((strip, index) => (
-          <Row key={index}>
+          <Row key={index} align="flex-start">
             {strip.map((runway) => (
-              <CircuitStat key={runway.designator} airfield={airfield} runway={runway} />
+              <CircuitButton key={runway.designator} airfield={airfield} runway={runway} />
             ))}
           </Row>
         ))}
@@ -75,3 +78,5 @@ export function CircuitSection({ airfield }: { airfield: Airfield }): ReactNode 
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ circuit: { flex: 1 } });

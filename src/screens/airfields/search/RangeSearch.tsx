@@ -5,12 +5,15 @@ import { OriginChips } from './OriginChips';
 import { OriginPrompt } from './OriginPrompt';
 import { RangeSlider } from './RangeSlider';
 import type { SearchOrigin } from './useSearchOrigin';
-import { EmptyState } from '../../../components/EmptyState';
+import { ListCard } from '../../../components/Card';
+import { LinkButton } from '../../../components/LinkButton';
+import { ListRow } from '../../../components/ListRow';
 import { createOwnPositionMarker, createWaypointMarker } from '../../../components/map/markers';
 import { SectionHeader } from '../../../components/Section';
 import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { useAirfields } from '../../../state/airfields/guide';
 import { useUnits } from '../../../state/preferences';
+import { preventLineBreaks } from '../../../utils/airfields/labels';
 import { listAirfieldsInRange, MAX_RANGE_NM } from '../../../utils/airfields/range';
 import { formatDistance, joinMeasurement } from '../../../utils/format/units';
 import { AirfieldList } from '../AirfieldList';
@@ -47,10 +50,12 @@ export function RangeSearch({ origin, sliderRangeNm, onChangeRange }: RangeSearc
     choice.kind === 'gps'
       ? createOwnPositionMarker(position)
       : createWaypointMarker('origin', position, t('airfields.origin.mapPoint'));
-  const widenAction = {
-    label: t('airfields.range.widen'),
-    onPress: () => onChangeRange(Math.min(rangeNm * 2, MAX_RANGE_NM)),
-  };
+  const widenButton = rangeNm < MAX_RANGE_NM && (
+    <LinkButton
+      label={t('airfields.range.widen')}
+      onPress={() => onChangeRange(Math.min(rangeNm * 2, MAX_RANGE_NM))}
+    />
+  );
   const header = (
     <>
       <OriginChips origin={origin} />
@@ -72,12 +77,13 @@ export function RangeSearch({ origin, sliderRangeNm, onChangeRange }: RangeSearc
           detail={t('airfields.range.nearestFirst')}
         />
       ) : (
-        <EmptyState
-          icon="radius-outline"
-          title={t('airfields.range.noResultsTitle')}
-          message={t('airfields.range.noResultsMessage', { distance })}
-          action={rangeNm < MAX_RANGE_NM ? widenAction : undefined}
-        />
+        <ListCard>
+          <ListRow
+            icon="radius-outline"
+            title={t('airfields.range.noResults', { distance: preventLineBreaks(distance) })}
+            trailing={widenButton}
+          />
+        </ListCard>
       )}
     </>
   );

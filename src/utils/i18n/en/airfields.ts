@@ -10,7 +10,7 @@ export const airfields = {
   guide: {
     loading: 'Downloading the airfield guide',
     missingTitle: 'No airfields on this phone yet',
-    missingMessage: 'The guide downloads once, then works without signal.',
+    missingMessage: 'Once stored, it works without signal.',
   },
   position: {
     mine: 'My position',
@@ -56,9 +56,8 @@ export const airfields = {
   range: {
     within: 'Within',
     nearestFirst: 'Nearest first',
-    noResultsTitle: 'Nothing in range',
-    noResultsMessage: 'The guide has no airfield within {{distance}}.',
-    widen: 'Widen the range',
+    noResults: 'Nothing within {{distance}}',
+    widen: 'Widen',
   },
   page: {
     setHome: 'Set as home',
@@ -114,9 +113,8 @@ export const airfields = {
     title: 'Circuit',
     left: 'Left hand',
     right: 'Right hand',
-    leftShort: 'Left',
-    rightShort: 'Right',
     height: 'Circuit height',
+    unknownHeight: 'Height unknown',
     overhead: 'Overhead',
     allowed: 'Allowed',
     prohibited: 'Prohibited',
@@ -145,8 +143,7 @@ export const airfields = {
     steps: {
       crossThresholdAt: 'Cross the landing threshold at {{height}}',
       crossThreshold: 'Cross the landing threshold, above the circuit',
-      descendTurning: 'Descend on the dead side, turning {{direction}}',
-      descend: 'Descend on the dead side',
+      descend: 'Descend on the dead side, turning {{direction}}',
       crossUpwindEndAt: 'Cross the upwind end at {{height}}',
       crossUpwindEnd: 'Cross the upwind end at circuit height',
       joinDownwind: 'Join downwind',
