@@ -13,6 +13,7 @@ import { TextField } from '../../components/forms/TextField';
 import { Row } from '../../components/layout';
 import { showErrorToast, showToast } from '../../components/toast';
 import { useRequestCodeMutation, useSignInMutation } from '../../state/account/accountMutations';
+import { describeError, hasErrorCode } from '../../utils/api/errors';
 import { i18n } from '../../utils/i18n';
 
 const CODE_LENGTH = 6;
@@ -26,6 +27,10 @@ function maskCode(text: string): string {
   return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
+function isWrongCode(error: unknown): boolean {
+  return hasErrorCode(error, 'invalid_code');
+}
+
 export function CodeStep({
   email,
   onChangeEmail,
@@ -37,7 +42,7 @@ export function CodeStep({
   const navigation = useNavigation();
   const signIn = useSignInMutation();
   const requestCode = useRequestCodeMutation();
-  const { control, handleSubmit, formState, reset } = useForm({
+  const { control, handleSubmit, formState, reset, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { code: '' },
   });
@@ -50,6 +55,9 @@ export function CodeStep({
         onSuccess: () => {
           showToast(t('account.signIn.done'));
           navigation.goBack();
+        },
+        onError: (error) => {
+          if (isWrongCode(error)) setError('code', { message: describeError(error) });
         },
       },
     );
@@ -69,7 +77,7 @@ export function CodeStep({
       title={t('common.signIn')}
       submit={{ label: t('common.signIn'), onPress: submitCode, isBusy: signIn.isPending }}
       submitCount={formState.submitCount}
-      error={signIn.error}
+      error={isWrongCode(signIn.error) ? null : signIn.error}
     >
       <EmptyState
         icon="email-open-outline"
