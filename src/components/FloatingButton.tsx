@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { CARD_GAP, FLOATING_SHADOW, radii, SCREEN_MARGIN } from './theme/metrics';
 import { useTheme } from './theme/theme';
+import { useToastClearance } from './toast';
 import { Touchable } from './Touchable';
 import { useScreenInsets } from './useScreenInsets';
 
@@ -20,6 +21,7 @@ interface FloatingButtonProps {
 export function FloatingButton({ icon, label, onPress }: FloatingButtonProps): ReactNode {
   const { colors } = useTheme();
   const insets = useScreenInsets();
+  useToastClearance(FLOATING_BUTTON_HEIGHT);
   return (
     <Touchable
       aria-label={label}
