@@ -36,7 +36,7 @@ export function ProportionRow({
       {icon && <IconTile icon={icon} />}
       <Column flex={1} gap={6}>
         <Row justify="space-between">
-          <Row flex={1} gap={0} align="baseline" isWrapping style={styles.labels}>
+          <Row flex={1} align="baseline" isWrapping style={styles.labels}>
             <Text variant="bodyMedium">{title}</Text>
             {caption ? <Text variant="caption">{caption}</Text> : null}
           </Row>
@@ -50,5 +50,5 @@ export function ProportionRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 62, paddingVertical: 11, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  labels: { columnGap: 8 },
+  labels: { rowGap: 0 },
 });
