@@ -15,6 +15,7 @@ import { useCostItems } from '../costs/costItems';
 import { useAirfieldFinder } from '../logbook/airfieldFinder';
 import { useRuntime } from '../runtimeContext';
 import { useChargedFlights } from '../syndicates/charges';
+import { useCountedBroughtForward } from '../totals/totals';
 
 export const EXPORT_FORMATS = ['pdf', 'flights', 'costs'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
@@ -26,7 +27,8 @@ interface ExportRequest {
 }
 
 export function useShareLogbookMutation(): UseMutationResult<void, Error, ExportRequest> {
-  const { logbook, services } = useRuntime();
+  const { services } = useRuntime();
+  const broughtForward = useCountedBroughtForward();
   const chargedFlights = useChargedFlights();
   const costItems = useCostItems();
   const findAirfield = useAirfieldFinder();
@@ -35,7 +37,6 @@ export function useShareLogbookMutation(): UseMutationResult<void, Error, Export
       const flights = chargedFlights.map(deductCreditFromFuel).reverse();
       const period = `${range.startDate}-to-${range.endDate}`;
       if (format === 'pdf') {
-        const broughtForward = logbook.getRecords('broughtForward');
         const html = renderLogbookHtml({ pilotName, flights, broughtForward, range });
         return services.files.sharePdf({ name: `logbook-${period}.pdf`, html });
       }
