@@ -4,6 +4,7 @@ import {
   type Experience,
   findEarliestDate,
   findThresholdDate,
+  getCountingWindow,
   isPassedTest,
   isWithInstructor,
   MINUTES_PER_HOUR,
@@ -13,7 +14,6 @@ import {
 } from './requirements';
 import { countLandings, countTakeoffs, sumFlightMinutes } from '../logbook/flights';
 import type { Flight } from '../logbook/records';
-import { getLastMonthsRange } from '../time/dateRanges';
 import { addDays, addMonths } from '../time/plainDates';
 import { filterByRange } from '../totals/periods';
 import { isPilotInCommand } from '../totals/totals';
@@ -36,16 +36,12 @@ function listThresholdDates({ name, required, flights }: Requirement): (string |
 
 /** The last day whose window includes `date`. */
 function getLastCoveredDate(date: string): string {
-  const anniversary = addMonths(date, WINDOW_MONTHS);
-  // The window that ends on 28 February of a leap year starts on a 28 February.
-  return getLastMonthsRange(anniversary, WINDOW_MONTHS).startDate <= date
-    ? anniversary
-    : addDays(anniversary, -1);
+  return addDays(addMonths(date, WINDOW_MONTHS), -1);
 }
 
 /** `classFlights` are those of one class, newest first. */
 export function computeLaplRecency(classFlights: Flight[], today: string): Experience {
-  const flights = filterByRange(classFlights, getLastMonthsRange(today, WINDOW_MONTHS));
+  const flights = filterByRange(classFlights, getCountingWindow(today, WINDOW_MONTHS));
   const requirements = [
     requireHours('flightTime', FLIGHT_HOURS, flights),
     requireCircuits(CIRCUIT_COUNT, flights),

@@ -3,6 +3,8 @@
 import { sumBy } from '../collections';
 import { countLandings, countTakeoffs, sumFlightMinutes } from '../logbook/flights';
 import type { Flight } from '../logbook/records';
+import { type DateRange, getLastMonthsRange } from '../time/dateRanges';
+import { addDays, addMonths } from '../time/plainDates';
 
 export const MINUTES_PER_HOUR = 60;
 
@@ -44,6 +46,13 @@ export interface MissingFlying {
   commandMinutes: number;
   instructorMinutes: number;
   circuitCount: number;
+}
+
+/** Never starts on the anniversary of `endDate`, as a range that ends on 28 February 2028 would. */
+export function getCountingWindow(endDate: string, monthCount: number): DateRange {
+  const { startDate } = getLastMonthsRange(endDate, monthCount);
+  const isAnniversary = startDate === addMonths(endDate, -monthCount);
+  return { startDate: isAnniversary ? addDays(startDate, 1) : startDate, endDate };
 }
 
 export function isWithInstructor(flight: Flight): boolean {

@@ -98,6 +98,8 @@ describe('an SEP rating that expires on 2027-06-30', () => {
 
 test.each([
   ['2028-06-30', { name: 'finalYearNotStarted', date: '2027-07-01' }],
+  ['2028-02-28', { name: 'finalYearNotStarted', date: '2027-03-01' }],
+  ['2028-02-29', { name: 'finalYearNotStarted', date: '2027-03-01' }],
   ['2029-02-28', { name: 'periodNotStarted', date: '2027-03-01' }],
 ])('a rating that expires on %s says when flying starts to count', (expiryDate, note) => {
   expect(computeExperience([], { expiryDate }).notes).toEqual([note]);

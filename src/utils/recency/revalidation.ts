@@ -3,6 +3,7 @@
 import {
   type Experience,
   type ExperienceNote,
+  getCountingWindow,
   isMet,
   isPassedTest,
   isRefresher,
@@ -12,7 +13,7 @@ import {
   type Requirement,
 } from './requirements';
 import type { Flight } from '../logbook/records';
-import { type DateRange, getLastMonthsRange } from '../time/dateRanges';
+import type { DateRange } from '../time/dateRanges';
 import { filterByRange } from '../totals/periods';
 import { isPilotInCommand } from '../totals/totals';
 
@@ -99,8 +100,8 @@ export function computeRevalidation(
   expiryDate: string,
   today: string,
 ): Experience {
-  const period = getLastMonthsRange(expiryDate, VALIDITY_MONTHS);
-  const finalYear = getLastMonthsRange(expiryDate, FINAL_YEAR_MONTHS);
+  const period = getCountingWindow(expiryDate, VALIDITY_MONTHS);
+  const finalYear = getCountingWindow(expiryDate, FINAL_YEAR_MONTHS);
   const periodFlights = filterByRange(flights, period);
   const finalYearFlights = filterByRange(periodFlights, finalYear);
 
