@@ -96,6 +96,10 @@ export function TrafficMap({
     },
   );
   const destinationLabel = labelledIds.includes(destination.id) ? name : '';
+  const destinationMarker = {
+    ...createWaypointMarker(destination.id, destination, destinationLabel),
+    accessibilityLabel: name,
+  };
   const markers = located.map((aircraft) => ({
     ...createAircraftMarker(aircraft, {
       isSelected: aircraft.id === selectedId,
@@ -125,10 +129,7 @@ export function TrafficMap({
         padding={hasRing ? RING_PADDING : FLEET_PADDING}
         circles={hasRing ? [ring] : []}
         lines={lines}
-        markers={[
-          createWaypointMarker(destination.id, destination, destinationLabel),
-          ...(hasRing ? [createRingLabel(ring, units)] : markers),
-        ]}
+        markers={[destinationMarker, ...(hasRing ? [createRingLabel(ring, units)] : markers)]}
         onPress={() => onSelect(null)}
         onBoundsChange={setVisibleBounds}
       />
