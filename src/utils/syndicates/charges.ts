@@ -6,7 +6,7 @@ import { computeMeterHours } from './meter';
 import { getHourlyRate } from './rates';
 import type { Charge, Readings, Syndicate } from './types';
 import { groupBy, sumBy } from '../collections';
-import { convertToPence, PENCE_PER_POUND } from '../costs/pence';
+import { convertToGbp, convertToPence } from '../costs/pence';
 import type { Flight } from '../logbook/records';
 
 /** Predicts the server's figures, for the form and for a flight that has not been sent. */
@@ -38,10 +38,6 @@ function computeSharePence(amountGbp: string, flight: Flight, legs: Flight[]): n
     Math.round((minutesBefore + getWeight(flight)) * pencePerMinute) -
     Math.round(minutesBefore * pencePerMinute)
   );
-}
-
-function convertToGbp(amountPence: number): string {
-  return (amountPence / PENCE_PER_POUND).toFixed(2);
 }
 
 /**
