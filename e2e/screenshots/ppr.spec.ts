@@ -155,6 +155,7 @@ test('embedded forms', async ({ page }) => {
   await page.getByLabel('Departure time').fill('09:00');
   await phone.pressButton('Continue');
   await captureScreen(phone, 'ppr/embed-invalid');
+  await phone.getControl('link', 'Departure time').click();
   await page.getByLabel('Departure time').fill('14:00');
   await phone.pressButton('Continue');
   await captureScreen(phone, 'ppr/embed-verification');

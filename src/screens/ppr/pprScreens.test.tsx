@@ -98,12 +98,14 @@ test('a retry after a lost response makes one request', async () => {
   expect(server.pprs.size).toBe(1);
 });
 
-test('an edit after a lost response replaces the first request', async () => {
+test('an edit after a lost response replaces the first request once', async () => {
   const server = await requestAndLoseResponse();
   fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
   await fillField('Arrive', '1500');
   await pressButton('Send request');
-  await pressButton('Replace it');
+  const replaceButton = await screen.findByRole('button', { name: 'Replace it' });
+  fireEvent.press(replaceButton);
+  fireEvent.press(replaceButton);
   await screen.findByText('Waiting for Sandown');
   expect([...server.pprs.values()]).toMatchObject([
     { eta: '2027-01-08T14:35:00Z', status: 'cancelled' },

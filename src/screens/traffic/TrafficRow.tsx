@@ -51,6 +51,7 @@ function RemoveBookOutButton({ bookOut }: { bookOut: Movement }): ReactNode {
           label: t('traffic.removal.label'),
           title: t('traffic.removal.title', { registration }),
           message: t('traffic.removal.message'),
+          cancelLabel: t('ppr.detail.keep'),
           doneMessage: t('traffic.removal.done', { registration }),
           sendRequest: () => removal.mutateAsync(bookOut.id),
         })

@@ -34,14 +34,16 @@ export function suggestBookOutValues(
   return currentVisit ? createFlightValues(currentVisit, currentVisit.origin) : {};
 }
 
-/** The flight of `ppr`. Its times and notes apply only while its ETA is still ahead. */
+/** The flight of `ppr`. Its times, contact and notes apply only while its ETA is still ahead. */
 export function suggestRepeatValues(ppr: Ppr, nowMs: number): Partial<MovementFormValues> {
-  const { registration, aircraftType, personsOnBoard, origin, notes, eta, etd } = ppr;
+  const { registration, aircraftType, personsOnBoard, origin, eta, etd } = ppr;
   const flight = { registration, aircraftType, personsOnBoard, origin };
   if (Date.parse(eta) <= nowMs) return flight;
   return {
     ...flight,
-    notes,
+    pilotName: ppr.pilotName,
+    phone: ppr.phone,
+    notes: ppr.notes,
     date: getUkDate(eta),
     arrivalTime: formatClockTime(eta, 'uk'),
     departureTime: etd ? formatClockTime(etd, 'uk') : '',

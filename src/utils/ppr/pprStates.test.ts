@@ -40,3 +40,8 @@ test.each([
   ];
   expect(findNextPpr(pprs, Date.parse(now)).id).toBe(expected);
 });
+
+test('a withdrawn PPR is the next one if no other is active', () => {
+  const ppr = buildPpr({ status: 'declined', isWithdrawn: true });
+  expect(findNextPpr([ppr], Date.parse(TODAY))).toBe(ppr);
+});

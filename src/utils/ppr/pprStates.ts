@@ -40,10 +40,13 @@ export function listUpcomingPprs(pprs: Ppr[], today: string): Ppr[] {
     .sort((first, second) => Date.parse(first.eta) - Date.parse(second.eta));
 }
 
-/** On a day with several stops, a visit gives way to the next one soon after its planned end. */
+/**
+ * On a day with several stops, a visit gives way to the next one soon after its planned end.
+ * A declined request is returned only if no other is active.
+ */
 export function findNextPpr(upcomingPprs: Ppr[], nowMs: number): Ppr | undefined {
   const activePprs = upcomingPprs.filter(isActive);
   const isUnfinished = ({ eta, etd }: Ppr): boolean =>
     Date.parse(etd ?? eta) + LATE_RUNNING_ALLOWANCE_MS > nowMs;
-  return activePprs.find(isUnfinished) ?? activePprs.at(-1);
+  return activePprs.find(isUnfinished) ?? activePprs.at(-1) ?? upcomingPprs[0];
 }

@@ -73,12 +73,6 @@ class MovementForm(forms.Form):
         ]
         return [(title, [[self[name] for name in row] for row in rows]) for title, rows in sections]
 
-    def full_clean(self) -> None:
-        super().full_clean()
-        # The browser scrolls to the first field that has this attribute.
-        for name in self.errors:
-            self.fields[name].widget.attrs["autofocus"] = True
-
     def clean_email(self) -> str:
         return self.cleaned_data["email"].lower()
 

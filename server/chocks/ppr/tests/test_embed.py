@@ -117,9 +117,9 @@ def test_invalid_details_send_no_code(post_step, mailoutbox, values, expected_me
     assert mailoutbox == []
 
 
-def test_invalid_field_has_the_focus(post_step):
+def test_error_summary_links_to_the_invalid_field(post_step):
     page = post_step("send_code", phone="call me").text
-    assert re.findall(r'name="(\w+)"[^>]* autofocus', page) == ["phone"]
+    assert re.findall(r'href="#(\w+)"', page) == ["id_phone"]
 
 
 def test_times_are_in_uk_time(complete_form):

@@ -82,7 +82,8 @@ export function MovementForm<Details extends object>({
       )}
       {isAlreadySent && (
         <AlreadySentSheet
-          onReplace={() => sendDetails({ id: randomUUID(), replacesId: currentIds.id })}
+          refusedId={currentIds.id}
+          onReplace={sendDetails}
           onKeep={() => leaveForm()}
           onClose={mutation.reset}
         />

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
+import type { MovementIds } from '../../../state/ppr/movementUpdates';
 import { getShortName } from '../../../utils/airfields/names';
 import type { Airfield } from '../../../utils/airfields/types';
 import { CallButton } from '../airfieldButtons';
@@ -30,17 +32,25 @@ export function UnconfirmedSheet({ airfield, onRetry, onClose }: UnconfirmedShee
 }
 
 interface AlreadySentSheetProps {
-  onReplace(): void;
+  refusedId: string;
+  onReplace(ids: MovementIds): void;
   onKeep(): void;
   onClose(): void;
 }
 
-export function AlreadySentSheet({ onReplace, onKeep, onClose }: AlreadySentSheetProps): ReactNode {
+export function AlreadySentSheet({
+  refusedId,
+  onReplace,
+  onKeep,
+  onClose,
+}: AlreadySentSheetProps): ReactNode {
   const { t } = useTranslation();
+  // The IDs are fixed while the sheet is open, so a double tap makes one replacement.
+  const [replacementIds] = useState(() => ({ id: randomUUID(), replacesId: refusedId }));
   return (
     <Sheet title={t('ppr.alreadySent.title')} onClose={onClose}>
       <Banner tone="warning" icon="alert-outline" message={t('ppr.alreadySent.message')} />
-      <Button label={t('ppr.alreadySent.replace')} onPress={onReplace} />
+      <Button label={t('ppr.alreadySent.replace')} onPress={() => onReplace(replacementIds)} />
       <Button variant="surface" label={t('ppr.alreadySent.keep')} onPress={onKeep} />
     </Sheet>
   );

@@ -128,9 +128,8 @@ textarea {
 /* The browser's own arrow touches the border, and the page's policy allows no image. */
 select {
   appearance: none;
-  background:
-    linear-gradient(45deg, #fff 50%, currentColor 50%) right 19px center / 5px 5px no-repeat,
-    linear-gradient(-45deg, #fff 50%, currentColor 50%) right 14px center / 5px 5px no-repeat;
+  background: #fff right 14px center / 12px 6px no-repeat;
+  background-image: conic-gradient(from -45deg at bottom, currentColor 90deg, transparent 0);
 }
 
 textarea {
@@ -198,6 +197,17 @@ textarea {
 .banner strong {
   display: block;
   font-size: 15px;
+}
+
+.banner a {
+  display: block;
+  padding: 12px 0;
+  color: inherit;
+  font-size: 15px;
+}
+
+.banner a:last-child {
+  margin-bottom: -10px;
 }
 
 .banner.success {

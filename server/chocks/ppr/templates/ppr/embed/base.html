@@ -29,7 +29,12 @@
         {% elif nonce %}
           {% include "ppr/embed/code_step.html" %}
         {% else %}
-          {% if form.errors %}<p class="banner danger" role="alert">Not sent yet. Check the details marked below.</p>{% endif %}
+          {% if form.errors %}
+            <p class="banner danger" role="alert">
+              <strong>Not sent yet. Please check:</strong>
+              {% for field in form %}{% if field.errors %}<a href="#{{ field.auto_id }}">{{ field.label }}</a>{% endif %}{% endfor %}
+            </p>
+          {% endif %}
           {% include "ppr/embed/notices.html" %}
           {% block introduction %}{% endblock %}
           {% include "ppr/embed/details_step.html" %}

@@ -1,4 +1,5 @@
-<form method="post">
+{# This action is the page's URL without the fragment that an error link adds. #}
+<form method="post" action="?">
   {% for title, field_rows in form.list_sections %}
     <h2>{{ title }}</h2>
     <div class="card">
