@@ -31,7 +31,7 @@ function createOwnAircraftMarker(fix: Fix, label: string): MapMarker {
   };
 }
 
-/** Omits the airfields that the aircraft would cover. It carries the name of one that it is at. */
+/** Omits each label that the aircraft would cover. It carries the name of an airfield that it is at. */
 export function listPositionMarkers(fix: Fix, airfields: Airfield[], zoom: number): MapMarker[] {
   const coveredAirfields = airfields.filter((airfield) =>
     arePinsOverlapping(
@@ -42,8 +42,13 @@ export function listPositionMarkers(fix: Fix, airfields: Airfield[], zoom: numbe
     ),
   );
   const currentAirfield = findSiteAt(coveredAirfields, fix);
-  return airfields
-    .filter((airfield) => !coveredAirfields.includes(airfield))
-    .map((airfield) => createWaypointMarker(airfield.id, airfield, getShortName(airfield)))
-    .concat(createOwnAircraftMarker(fix, currentAirfield ? getShortName(currentAirfield) : ''));
+  const airfieldMarkers = airfields
+    .filter((airfield) => airfield !== currentAirfield)
+    .map((airfield) => {
+      const name = getShortName(airfield);
+      const label = coveredAirfields.includes(airfield) ? '' : name;
+      return { ...createWaypointMarker(airfield.id, airfield, label), accessibilityLabel: name };
+    });
+  const aircraftLabel = currentAirfield ? getShortName(currentAirfield) : '';
+  return [...airfieldMarkers, createOwnAircraftMarker(fix, aircraftLabel)];
 }

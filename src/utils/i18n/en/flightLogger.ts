@@ -18,7 +18,7 @@ export const flightLogger = {
     denied: {
       title: 'Location isn’t allowed',
       message:
-        'Allow it in Settings to record your track and landings. You can still stamp your times.',
+        'Allow it in Settings to record your track. You can still stamp your times.',
       action: 'Open Settings',
     },
     switchedOff: {
@@ -29,7 +29,7 @@ export const flightLogger = {
     approximate: {
       title: 'Precise location is off',
       message:
-        'Turn it on in Settings. An approximate position can’t show a take-off or a landing.',
+        'Turn it on in Settings to record your track and landings.',
       action: 'Open Settings',
     },
     foregroundOnly: {
@@ -73,9 +73,9 @@ export const flightLogger = {
   },
   events: {
     none: 'Starts when you taxi',
-    offBlocks: 'Off blocks {{time}} Z',
-    takeoff: 'Took off {{time}} Z',
-    landing: 'Landed {{time}} Z',
+    offBlocks: 'Off blocks {{time}}\u00A0Z',
+    takeoff: 'Took off {{time}}\u00A0Z',
+    landing: 'Landed {{time}}\u00A0Z',
   },
   landingCount_one: '{{count}} landing',
   landingCount_other: '{{count}} landings',
@@ -94,7 +94,7 @@ export const flightLogger = {
   interrupted: {
     title: 'Your flight was interrupted',
     message: 'Chocks was closed while it was recording.',
-    keptUntil: 'Kept up to {{time}} Z on {{date}}.',
+    keptUntil: 'Kept up to {{time}}\u00A0Z on {{date}}.',
     finish: 'Finish flight',
   },
   discard: {
@@ -107,7 +107,7 @@ export const flightLogger = {
     title: 'Flight not saved yet',
     message: 'It’s kept on this phone until you save or discard it.',
     review: 'Review and save',
-    times: '{{start}} to {{end}} Z',
+    times: '{{start}} to {{end}}\u00A0Z',
   },
   review: {
     title: 'Review flight',
@@ -121,7 +121,7 @@ export const flightLogger = {
     },
     noTakeoff: {
       title: 'No take-off recorded',
-      message: 'Chocks didn’t see you leave the ground. If you did fly, you can still log it.',
+      message: 'Chocks didn’t see you leave the ground. If you flew, you can still log it.',
       action: 'Log it anyway',
     },
     assumed: 'These times are your first and last movement. Check them and the landings.',
@@ -129,7 +129,7 @@ export const flightLogger = {
     missingLanding: 'The landing wasn’t recorded. Add where and when you arrived.',
     gap: 'GPS was lost for {{count}} minutes. Check the times and landings.',
     contacts: 'Did you land?',
-    contactTime: '{{time}} Z',
+    contactTime: '{{time}}\u00A0Z',
     unknownSite: 'Away from any known airfield',
     landed: 'Landed',
     wentAround: 'Didn’t land',
