@@ -1,5 +1,5 @@
 import L from 'leaflet';
-import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import 'leaflet/dist/leaflet.css';
 
 import { createBaseLayer, getAttribution, MAP_PALETTES } from './baseLayer';
@@ -90,7 +90,13 @@ function MapContent({
     return () => void map.off(handlers);
   });
 
-  useEffect(() => void map.fire('moveend'), [map, top, right, bottom, left]);
+  // Google Maps keeps the same position at the centre of the uncovered area.
+  const centreOffset = useRef(L.point(0, 0));
+  useEffect(() => {
+    const offset = L.point(right - left, bottom - top).divideBy(2);
+    map.panBy(offset.subtract(centreOffset.current), { animate: false });
+    centreOffset.current = offset;
+  }, [map, top, right, bottom, left]);
 
   const fitBounds = useEffectEvent(() => {
     map.fitBounds(

@@ -4,24 +4,26 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Row } from '../../components/layout';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 
 /** What a pilot needs from the airfield just before departure. */
 export function DepartureButtons({ airfieldId }: { airfieldId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Row>
       <Button
         flex={1}
         variant="surface"
-        icon="weather-partly-cloudy"
+        icon={isNarrow ? undefined : 'weather-partly-cloudy'}
         label={t('weather.action')}
         onPress={() => navigation.navigate('Weather', { airfieldId })}
       />
       <Button
         flex={1}
         variant="surface"
-        icon="airplane-takeoff"
+        icon={isNarrow ? undefined : 'airplane-takeoff'}
         label={t('ppr.titles.bookOut')}
         onPress={() => navigation.navigate('BookOut', { airfieldId })}
       />

@@ -17,8 +17,7 @@ export const flightLogger = {
     },
     denied: {
       title: 'Location isn’t allowed',
-      message:
-        'Allow it in Settings to record your track. You can still stamp your times.',
+      message: 'Allow it in Settings to record your track. You can still stamp your times.',
       action: 'Open Settings',
     },
     switchedOff: {
@@ -28,13 +27,12 @@ export const flightLogger = {
     },
     approximate: {
       title: 'Precise location is off',
-      message:
-        'Turn it on in Settings to record your track and landings.',
+      message: 'Turn it on in Settings to record your track and landings.',
       action: 'Open Settings',
     },
     foregroundOnly: {
       title: 'Allow location all the time',
-      message: 'Then recording can restart if your phone closes Chocks.',
+      message: 'So recording can restart if Chocks is closed.',
       action: 'Allow',
     },
   },
