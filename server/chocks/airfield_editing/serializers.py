@@ -4,6 +4,7 @@ from decimal import Decimal
 from typing import Any
 from urllib.parse import urlsplit
 
+from django.contrib.postgres.fields import ArrayField
 from django.core.validators import URLValidator
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
@@ -12,7 +13,7 @@ from rest_framework import serializers
 from chocks.airfields.models import Airfield, Runway
 from chocks.airfields.runways import DESIGNATOR_PATTERN, is_plausible_heading
 from chocks.airfields.serializers import AIRFIELD_DETAIL_FIELDS
-from chocks.core.fields import FiniteFloatField, PhoneField
+from chocks.core.fields import BoundedListField, FiniteFloatField, PhoneField
 
 CHANNEL_STEP_MHZ = Decimal("0.005")
 MAX_RUNWAY_COUNT = 24
@@ -82,6 +83,11 @@ class AirfieldDetailsSerializer(serializers.ModelSerializer):
     ppr_form_url_template = WebUrlField(max_length=500, **OPTIONAL)
     website_url = WebUrlField(max_length=200, **OPTIONAL)
     webcam_url = WebUrlField(max_length=200, **OPTIONAL)
+
+    serializer_field_mapping = {
+        **serializers.ModelSerializer.serializer_field_mapping,
+        ArrayField: BoundedListField,
+    }
 
     class Meta:
         model = Airfield

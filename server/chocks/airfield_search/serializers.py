@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from chocks.airfields.models import Airfield
-from chocks.core.fields import CoordinatesSerializer, FiniteFloatField
+from chocks.core.fields import BoundedListField, CoordinatesSerializer, FiniteFloatField
 
 MAX_DESCRIPTION_LENGTH = 200
 MAX_DISTANCE_NM = 1000
@@ -22,10 +22,10 @@ class SearchFiltersSerializer(serializers.Serializer):
     max_runway_length_m = FiniteFloatField(
         min_value=1, max_value=MAX_RUNWAY_LENGTH_M, allow_null=True
     )
-    facilities = serializers.ListField(
+    facilities = BoundedListField(
         child=serializers.ChoiceField(Airfield.Facility.values), max_length=len(Airfield.Facility)
     )
-    fuels = serializers.ListField(
+    fuels = BoundedListField(
         child=serializers.ChoiceField(Airfield.Fuel.values), max_length=len(Airfield.Fuel)
     )
     requires_any_fuel = serializers.BooleanField()

@@ -40,10 +40,8 @@ class FallbackRedisCache(RedisCache):
     clear = partialmethod(call_method, "clear")
     delete = partialmethod(call_method, "delete")
     get = partialmethod(call_method, "get")
-    get_many = partialmethod(call_method, "get_many")
     incr = partialmethod(call_method, "incr")
     set = partialmethod(call_method, "set")
-    set_many = partialmethod(call_method, "set_many")
     touch = partialmethod(call_method, "touch")
 
 

@@ -18,6 +18,17 @@ class FiniteFloatField(serializers.FloatField):
         return value
 
 
+class BoundedListField(serializers.ListField):
+    """Checks `max_length` first. ListField checks it only after validating every item."""
+
+    max_length: int
+
+    def to_internal_value(self, data: Any) -> list[Any]:
+        if isinstance(data, list) and len(data) > self.max_length:
+            self.fail("max_length", max_length=self.max_length)
+        return super().to_internal_value(data)
+
+
 class SingleLineField(serializers.CharField):
     def to_internal_value(self, data: Any) -> str:
         return " ".join(super().to_internal_value(data).split())

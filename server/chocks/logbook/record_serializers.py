@@ -4,8 +4,8 @@ from typing import Any
 
 from rest_framework import serializers
 
+from chocks.core.fields import BoundedListField
 from chocks.logbook import models
-from chocks.logbook.fields import BoundedListField
 
 SYNC_FIELDS = ["owner", "record_id", "revision", "installation_id", "edit_sequence"]
 

@@ -1,7 +1,7 @@
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_field
 from rest_framework import serializers
 
-from chocks.logbook.fields import BoundedListField
+from chocks.core.fields import BoundedListField
 from chocks.logbook.record_serializers import RECORD_SERIALIZERS
 
 MAX_BATCH_SIZE = 500

@@ -2,8 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from chocks.core.fields import CoordinatesSerializer, FiniteFloatField
-from chocks.logbook.fields import BoundedListField
+from chocks.core.fields import BoundedListField, CoordinatesSerializer, FiniteFloatField
 
 MAX_TRACK_POINT_COUNT = 20_000
 MAX_SAFE_INTEGER = 2**53

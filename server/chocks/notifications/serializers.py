@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from chocks.core.fields import BoundedListField
 from chocks.notifications.models import Alert
 from chocks.notifications.sockets import SocketEventSerializer
 
@@ -20,7 +21,7 @@ class AlertSerializer(serializers.ModelSerializer):
 
 
 class ReadAlertsSerializer(serializers.Serializer):
-    alert_ids = serializers.ListField(child=serializers.UUIDField(), max_length=500)
+    alert_ids = BoundedListField(child=serializers.UUIDField(), max_length=500)
 
 
 class AlertSettingsSerializer(serializers.Serializer):

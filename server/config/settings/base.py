@@ -59,7 +59,7 @@ STATIC_URL = "static/"
 STATIC_ROOT = BASE_DIR / ".data" / "static"
 MEDIA_URL = "media/"
 MEDIA_ROOT = BASE_DIR / ".data" / "media"
-# The airfield guide caches one entry for each airfield.
+# The default of 300 entries would evict throttle counters before their window ends.
 MEMORY_CACHE = {
     "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
     "OPTIONS": {"MAX_ENTRIES": 50_000},

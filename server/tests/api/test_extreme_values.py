@@ -44,3 +44,26 @@ def test_extreme_value_gets_a_documented_response(db, users, label):
     for body in generate_variants(VALID_INPUTS[label]):
         with discard_changes():
             validate_response(label, send_request(client, label, body))
+
+
+def generate_oversized_lists(value):
+    if isinstance(value, dict):
+        for key, child in value.items():
+            yield from (value | {key: variant} for variant in generate_oversized_lists(child))
+    elif isinstance(value, list):
+        yield [None] * 25_000
+
+
+@pytest.mark.parametrize(
+    ("label", "body"),
+    [
+        (label, body)
+        for label, valid_body in VALID_INPUTS.items()
+        if not label.startswith("GET")
+        for body in generate_oversized_lists(valid_body)
+    ],
+)
+def test_oversized_list_is_refused_before_its_items_are_validated(db, users, label, body):
+    response = send_request(create_client(users[get_authorised_role(label)]), label, body)
+
+    assert len(response.json()["fields"]) == 1

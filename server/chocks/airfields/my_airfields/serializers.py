@@ -1,5 +1,7 @@
 from rest_framework import serializers
 
+from chocks.core.fields import BoundedListField
+
 MAX_CHANGE_COUNT = 2000
 
 
@@ -11,9 +13,9 @@ class MyAirfieldsSerializer(serializers.Serializer):
 
 class MyAirfieldChangesSerializer(serializers.Serializer):
     home_id = serializers.UUIDField(allow_null=True, required=False)
-    added_favourite_ids = serializers.ListField(
+    added_favourite_ids = BoundedListField(
         child=serializers.UUIDField(), max_length=MAX_CHANGE_COUNT, default=list
     )
-    removed_favourite_ids = serializers.ListField(
+    removed_favourite_ids = BoundedListField(
         child=serializers.UUIDField(), max_length=MAX_CHANGE_COUNT, default=list
     )
