@@ -6,8 +6,14 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/layout';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 
+interface DepartureButtonsProps {
+  airfieldId: string;
+  /** Undefined until the pilot selects an aircraft. */
+  aircraftId?: string;
+}
+
 /** What a pilot needs from the airfield just before departure. */
-export function DepartureButtons({ airfieldId }: { airfieldId: string }): ReactNode {
+export function DepartureButtons({ airfieldId, aircraftId }: DepartureButtonsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();
@@ -25,7 +31,7 @@ export function DepartureButtons({ airfieldId }: { airfieldId: string }): ReactN
         variant="surface"
         icon={isNarrow ? undefined : 'airplane-takeoff'}
         label={t('ppr.titles.bookOut')}
-        onPress={() => navigation.navigate('BookOut', { airfieldId })}
+        onPress={() => navigation.navigate('BookOut', { airfieldId, aircraftId })}
       />
     </Row>
   );

@@ -27,7 +27,7 @@ import { AircraftChips } from '../aircraft/AircraftChips';
 
 const LOCAL_AREA_RADIUS_NM = 38;
 
-function CurrentPosition(): ReactNode {
+function CurrentPosition({ aircraftId }: { aircraftId?: string }): ReactNode {
   const fix = useLiveFix(useIsFocused());
   const airfields = useAirfields();
   const trail = useMemo(() => (fix ? [fix] : []), [fix]);
@@ -45,7 +45,7 @@ function CurrentPosition(): ReactNode {
         />
       </MapCard>
       {nearest && <NearestAirfieldCard airfield={nearest} position={fix} />}
-      {nearest && <DepartureButtons airfieldId={nearest.id} />}
+      {nearest && <DepartureButtons airfieldId={nearest.id} aircraftId={aircraftId} />}
     </>
   );
 }
@@ -83,7 +83,7 @@ export function ReadyView(): ReactNode {
             onSelect={({ id }) => setSelectedId(id)}
           />
         </Section>
-        {isGpsReady && <CurrentPosition />}
+        {isGpsReady && <CurrentPosition aircraftId={selectedId} />}
         {!isGpsBlocked && (
           <ListCard>
             {isGpsReady && <KeepAwakeRow />}

@@ -6,21 +6,19 @@ import { ContactCard } from './form/ContactCard';
 import { FlightSection } from './form/FlightSection';
 import { MovementForm } from './form/MovementForm';
 import { DepartureTimeSection } from './form/timeSections';
-import { MovementGate } from './MovementGate';
+import { MovementGate, type PilotFormProps } from './MovementGate';
 import { AirfieldSummary } from '../../components/airfields/AirfieldSummary';
 import { Banner } from '../../components/Banner';
 import { showErrorToast, showToast } from '../../components/toast';
 import { useBookOutMutation, useCancelBookOutMutation } from '../../state/ppr/bookOuts';
-import { usePilotFormValues, useProfileCompletion } from '../../state/ppr/formDefaults';
+import { useProfileCompletion } from '../../state/ppr/formDefaults';
 import { getShortName } from '../../utils/airfields/names';
-import type { Airfield } from '../../utils/airfields/types';
 import { bookOutSchema } from '../../utils/ppr/formSchemas';
 import type { ScreenProps } from '../navigation/types';
 
-function BookOutForm({ airfield }: { airfield: Airfield }): ReactNode {
+function BookOutForm({ airfield, defaultValues }: PilotFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const defaultValues = usePilotFormValues('bookOut', airfield.id);
   const mutation = useBookOutMutation(airfield.id);
   const cancellation = useCancelBookOutMutation();
   const completeProfile = useProfileCompletion();
@@ -63,8 +61,8 @@ function BookOutForm({ airfield }: { airfield: Airfield }): ReactNode {
 
 export function BookOutScreen({ route: { params } }: ScreenProps<'BookOut'>): ReactNode {
   return (
-    <MovementGate kind="bookOut" {...params}>
-      {(airfield) => <BookOutForm airfield={airfield} />}
+    <MovementGate kind="bookOut" params={params}>
+      {(props) => <BookOutForm {...props} />}
     </MovementGate>
   );
 }

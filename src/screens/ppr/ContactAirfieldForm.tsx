@@ -16,7 +16,6 @@ import { callPhone, openLink } from '../../components/links';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useProfile } from '../../state/account/profile';
-import { usePilotFormValues } from '../../state/ppr/formDefaults';
 import type { Airfield } from '../../utils/airfields/types';
 import { buildEmailUrl, composeDetails, getFormUrlValues } from '../../utils/ppr/contactMessage';
 import type { MovementFormValues } from '../../utils/ppr/formSchemas';
@@ -80,10 +79,10 @@ function ContactOptions({
 export function ContactAirfieldForm({
   kind,
   airfield,
-  date,
-}: ContactProps & { date?: string }): ReactNode {
+  defaultValues,
+}: ContactProps & { defaultValues: MovementFormValues }): ReactNode {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: usePilotFormValues(kind, airfield.id, date) });
+  const form = useForm({ defaultValues });
   useDiscardGuard(form.formState.isDirty);
 
   /** Once the details have left the app, closing the form loses nothing. */

@@ -7,30 +7,37 @@ import { Screen } from '../../components/Screen';
 import { SignInPrompt } from '../../components/SignInPrompt';
 import { useIsSignedIn } from '../../state/account/profile';
 import { useAirfield, useGuideSyncQuery } from '../../state/airfields/guide';
+import { type MovementFormParams, usePilotFormValues } from '../../state/ppr/formDefaults';
 import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
+import type { MovementFormValues } from '../../utils/ppr/formSchemas';
 import type { MovementKind } from '../../utils/ppr/types';
 import { UnavailableAirfieldScreen } from '../airfields/UnavailableAirfieldScreen';
 
+export interface PilotFormProps {
+  airfield: Airfield;
+  defaultValues: MovementFormValues;
+}
+
 interface MovementGateProps {
   kind: MovementKind;
-  airfieldId: string;
-  date?: string;
-  children(airfield: Airfield): ReactNode;
+  params: MovementFormParams;
+  children(props: PilotFormProps): ReactNode;
 }
 
 /** Renders `children` if the user is signed in and the airfield has an operator to read it. */
-export function MovementGate({ kind, airfieldId, date, children }: MovementGateProps): ReactNode {
+export function MovementGate({ kind, params, children }: MovementGateProps): ReactNode {
   const { t } = useTranslation();
-  const airfield = useAirfield(airfieldId);
+  const airfield = useAirfield(params.airfieldId);
+  const defaultValues = usePilotFormValues(kind, params);
   const isSignedIn = useIsSignedIn();
   // Mounting the query fetches the latest notices and closures.
   useGuideSyncQuery();
 
   if (!airfield) return <UnavailableAirfieldScreen />;
   if (!airfield.hasOperator)
-    return <ContactAirfieldForm kind={kind} airfield={airfield} date={date} />;
-  if (isSignedIn) return children(airfield);
+    return <ContactAirfieldForm kind={kind} airfield={airfield} defaultValues={defaultValues} />;
+  if (isSignedIn) return children({ airfield, defaultValues });
 
   const name = getShortName(airfield);
   return (

@@ -7,36 +7,21 @@ import { ContactCard } from './form/ContactCard';
 import { FlightSection } from './form/FlightSection';
 import { MovementForm } from './form/MovementForm';
 import { VisitTimesSection } from './form/timeSections';
-import { MovementGate } from './MovementGate';
+import { MovementGate, type PilotFormProps } from './MovementGate';
 import { AirfieldSummary } from '../../components/airfields/AirfieldSummary';
-import { useNowMs } from '../../state/clock';
-import { usePilotFormValues, useProfileCompletion } from '../../state/ppr/formDefaults';
+import { useProfileCompletion } from '../../state/ppr/formDefaults';
 import { useRequestPprMutation } from '../../state/ppr/pprs';
 import { areAllRunwaysClosed } from '../../utils/airfields/runways';
-import type { Airfield } from '../../utils/airfields/types';
 import { formatCompactGbp } from '../../utils/format/money';
 import { joinDetails } from '../../utils/format/text';
 import { pprSchema } from '../../utils/ppr/formSchemas';
-import { suggestRepeatValues } from '../../utils/ppr/knownDetails';
-import type { Ppr } from '../../utils/ppr/types';
 import { BriefingSection } from '../airfields/page/BriefingSection';
 import { VisitingSection } from '../airfields/page/VisitingSection';
 import type { ScreenProps } from '../navigation/types';
 
-interface PprFormProps {
-  airfield: Airfield;
-  date?: string;
-  previousPpr?: Ppr;
-}
-
-function PprForm({ airfield, date, previousPpr }: PprFormProps): ReactNode {
+function PprForm({ airfield, defaultValues }: PilotFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const nowMs = useNowMs();
-  const defaultValues = {
-    ...usePilotFormValues('ppr', airfield.id, date),
-    ...(previousPpr && suggestRepeatValues(previousPpr, nowMs)),
-  };
   const mutation = useRequestPprMutation(airfield.id);
   const completeProfile = useProfileCompletion();
 
@@ -75,8 +60,8 @@ function PprForm({ airfield, date, previousPpr }: PprFormProps): ReactNode {
 
 export function RequestPprScreen({ route: { params } }: ScreenProps<'RequestPpr'>): ReactNode {
   return (
-    <MovementGate kind="ppr" {...params}>
-      {(airfield) => <PprForm airfield={airfield} {...params} />}
+    <MovementGate kind="ppr" params={params}>
+      {(props) => <PprForm {...props} />}
     </MovementGate>
   );
 }

@@ -121,6 +121,16 @@ test('a retry after the arrival time has passed returns to the form', async () =
   expect(screen.queryByText('This may not have arrived')).toBeNull();
 });
 
+test('a book-out starts with the aircraft that the pilot selected', async () => {
+  const aircraft = ['G-AAAA', 'G-MMMM', 'G-ZZZZ'].map((registration) =>
+    buildAircraft({ registration }),
+  );
+  const { services } = await renderApp({ records: { aircraft } });
+  const params = { airfieldId: SANDOWN.id, aircraftId: aircraft[1].id };
+  act(() => services.notifications.pressNotification({ target: { screen: 'BookOut', params } }));
+  expect(await screen.findByLabelText('Registration')).toHaveDisplayValue('G-MMMM');
+});
+
 test('an offline book-out offers to call', async () => {
   const { server } = await openForm('BookOut');
   await fillField('Endurance', '3');

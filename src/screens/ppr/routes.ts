@@ -3,13 +3,12 @@ import { MyPprsScreen } from './MyPprsScreen';
 import { PprScreen } from './PprScreen';
 import { RequestPprScreen } from './RequestPprScreen';
 import { SentBookOutScreen } from './SentBookOutScreen';
-import type { Ppr } from '../../utils/ppr/types';
+import type { MovementFormParams } from '../../state/ppr/formDefaults';
 import type { Routes } from '../navigation/types';
 
 export type PprParamList = {
-  /** The form starts with the plain date `date`, or with the details of `previousPpr`. */
-  RequestPpr: { airfieldId: string; date?: string; previousPpr?: Ppr };
-  BookOut: { airfieldId: string };
+  RequestPpr: MovementFormParams;
+  BookOut: Pick<MovementFormParams, 'airfieldId' | 'aircraftId'>;
   SentBookOut: { bookOutId: string };
   MyPprs: undefined;
   Ppr: { pprId: string };

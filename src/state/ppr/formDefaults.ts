@@ -4,8 +4,12 @@ import { t } from '../../utils/i18n';
 import type { Aircraft } from '../../utils/logbook/records';
 import type { MovementFormValues } from '../../utils/ppr/formSchemas';
 import { suggestDepartureTime } from '../../utils/ppr/formTimes';
-import { findBookingTo, suggestBookOutValues } from '../../utils/ppr/knownDetails';
-import type { MovementKind } from '../../utils/ppr/types';
+import {
+  findBookingTo,
+  suggestBookOutValues,
+  suggestRepeatValues,
+} from '../../utils/ppr/knownDetails';
+import type { MovementKind, Ppr } from '../../utils/ppr/types';
 import { getUkDate } from '../../utils/time/ukTime';
 import { useProfile, useUpdateProfileMutation } from '../account/profile';
 import { useAirfield } from '../airfields/guide';
@@ -16,6 +20,15 @@ import { useUpcomingBookingsQuery } from '../syndicates/bookings';
 import { useSyndicate } from '../syndicates/syndicates';
 
 const DEFAULT_DEPARTURE_DELAY_MINUTES = 15;
+
+/** The route parameters of a pilot's form. The optional ones set its initial values. */
+export type MovementFormParams = {
+  airfieldId: string;
+  /** A plain date. */
+  date?: string;
+  aircraftId?: string;
+  previousPpr?: Ppr;
+};
 
 /** The pilot's aircraft other than simulators, the most recently flown first. */
 export function useFlyableAircraft(): Aircraft[] {
@@ -63,15 +76,17 @@ function useBookedValues(airfieldId: string): Partial<MovementFormValues> {
 /** Filled from the profile, the last aircraft, the home airfield and the pilot's plans. */
 export function usePilotFormValues(
   kind: MovementKind,
-  airfieldId: string,
-  date?: string,
+  { airfieldId, date, aircraftId, previousPpr }: MovementFormParams,
 ): MovementFormValues {
+  const nowMs = useNowMs();
   const profile = useProfile();
   const home = useHomeAirfield();
   const lastPpr = usePprsQuery().data?.[0];
-  const aircraft = useFlyableAircraft()[0] ?? lastPpr;
+  const fleet = useFlyableAircraft();
+  const aircraft = fleet[0] ?? lastPpr;
+  const selectedAircraft = fleet.find(({ id }) => id === aircraftId);
   const bookedValues = useBookedValues(airfieldId);
-  const bookOutValues = suggestBookOutValues(useUpcomingPprs(), airfieldId, useNowMs());
+  const bookOutValues = suggestBookOutValues(useUpcomingPprs(), airfieldId, nowMs);
   return {
     ...useBlankFormValues(kind, date),
     origin: home && home.id !== airfieldId ? getShortName(home) : '',
@@ -81,6 +96,11 @@ export function usePilotFormValues(
     phone: profile?.phone ?? '',
     ...(kind === 'ppr' && !date && bookedValues),
     ...(kind === 'bookOut' && bookOutValues),
+    ...(previousPpr && suggestRepeatValues(previousPpr, nowMs)),
+    ...(selectedAircraft && {
+      registration: selectedAircraft.registration,
+      aircraftType: selectedAircraft.aircraftType,
+    }),
   };
 }
 

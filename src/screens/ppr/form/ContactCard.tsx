@@ -8,13 +8,13 @@ import { TextField } from '../../../components/forms/TextField';
 import { joinDetails } from '../../../utils/format/text';
 import { MAX_MESSAGE_LENGTH, type MovementFormValues } from '../../../utils/ppr/formSchemas';
 
-/** The fields are folded away if the profile supplied both the name and the number. */
+/** The fields are folded away if the form starts with a name and a number, and without notes. */
 export function ContactCard(): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<MovementFormValues>();
   const { errors } = useFormState({ control });
-  const [pilotName, phone] = useWatch({ control, name: ['pilotName', 'phone'] });
-  const [isPrefilled] = useState(pilotName !== '' && phone !== '');
+  const [pilotName, phone, notes] = useWatch({ control, name: ['pilotName', 'phone', 'notes'] });
+  const [isCollapsible] = useState(pilotName !== '' && phone !== '' && notes === '');
   const fields = (
     <DividedRows>
       <TextField
@@ -42,7 +42,7 @@ export function ContactCard(): ReactNode {
       />
     </DividedRows>
   );
-  if (!isPrefilled) return <ListCard>{fields}</ListCard>;
+  if (!isCollapsible) return <ListCard>{fields}</ListCard>;
   return (
     <ListCard>
       <ExpandingRows
