@@ -13,7 +13,9 @@ from chocks.syndicates.notices import announce_changed_cost, announce_void_fligh
 from chocks.syndicates.rates import get_hourly_rate
 
 
-def apply_correction(flight: SyndicateFlight, author: User, values: dict[str, Any]) -> None:
+def apply_correction(
+    flight: SyndicateFlight, author: User, values: dict[str, Any], *, is_from_retry: bool = False
+) -> None:
     """A date that crosses a rate change also changes the rate, unless `values` has its own."""
     hourly_rate_gbp = get_hourly_rate(flight.syndicate, values.get("date", flight.date))
     if hourly_rate_gbp != get_hourly_rate(flight.syndicate, flight.date):
@@ -28,7 +30,7 @@ def apply_correction(flight: SyndicateFlight, author: User, values: dict[str, An
     for field, value in values.items():
         setattr(flight, field, value)
     flight.save()
-    flight.corrections.create(author=author, changes=changes)
+    flight.corrections.create(author=author, changes=changes, is_from_retry=is_from_retry)
 
 
 @transaction.atomic
@@ -36,7 +38,7 @@ def log_flight(*, user: User, syndicate_id: UUID, id: UUID, **values: Any) -> Sy
     """Log a flight at the syndicate's rate on its date.
 
     A retry with the same `id` can carry an edit made after a lost response. It is applied as a
-    correction, unless the flight has been corrected since.
+    correction, unless `correct_flight` has changed the flight since.
     """
     syndicate = lock_syndicate(user, syndicate_id).syndicate
     flight, is_created = SyndicateFlight.objects.get_or_create(
@@ -50,8 +52,8 @@ def log_flight(*, user: User, syndicate_id: UUID, id: UUID, **values: Any) -> Sy
     )
     if (flight.syndicate_id, flight.pilot_id) != (syndicate_id, user.id):
         raise IdInUseError
-    if not is_created and not flight.corrections.exists():
-        apply_correction(flight, user, values)
+    if not is_created and not flight.corrections.filter(is_from_retry=False).exists():
+        apply_correction(flight, user, values, is_from_retry=True)
     return flight
 
 

@@ -168,6 +168,8 @@ class FlightCorrection(models.Model):
     created_at = models.DateTimeField(auto_now_add=True)
     # A list of objects with `field`, `old_value` and `new_value`.
     changes = models.JSONField(encoder=DjangoJSONEncoder)
+    # True for an edit that arrived in a repeat of the request that logged the flight.
+    is_from_retry = models.BooleanField(db_default=False)
 
     class Meta:
         ordering = ["-id"]

@@ -57,6 +57,13 @@ def test_edited_retry_is_applied(member):
     assert member.log_flight(id=flight["id"], fuelPaidGbp="0").json()["costGbp"] == "180.00"
 
 
+def test_second_edited_retry_is_applied(member):
+    flight = member.log_flight().json()
+    member.log_flight(id=flight["id"], fuelPaidGbp="0")
+
+    assert member.log_flight(id=flight["id"], fuelPaidGbp="10").json()["costGbp"] == "170.00"
+
+
 def test_retry_does_not_undo_a_correction(admin, member):
     flight = member.log_flight().json()
     admin.correct_flight(flight, meterEnd="101.3")
