@@ -52,14 +52,14 @@ test('data that the user may no longer see is removed', async () => {
 
 test('a full cache drops its oldest query', async () => {
   for (const name of ['oldest', 'middle', 'newest'])
-    await runQuery(name, () => 'x'.repeat(400_000));
+    await runQuery(name, () => 'x'.repeat(300_000));
 
   expect(await listQueriesAfterRestart()).toEqual(['newest', 'middle']);
 });
 
 test('an oversized query displaces no other', async () => {
   await runQuery('bookings', () => []);
-  await runQuery('oversized', () => 'x'.repeat(1_000_000));
+  await runQuery('oversized', () => 'x'.repeat(650_000));
 
   expect(await listQueriesAfterRestart()).toEqual(['bookings']);
 });

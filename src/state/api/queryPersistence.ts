@@ -11,8 +11,8 @@ import { isAccessError } from '../../utils/api/errors';
 import { MS_PER_DAY } from '../../utils/time/plainDates';
 
 const CACHE_LIFETIME_MS = 30 * MS_PER_DAY;
-// Android cannot read an AsyncStorage value of more than about 2 MB.
-const MAX_CACHE_CHARACTER_COUNT = 1_000_000;
+// Android cannot read an AsyncStorage value over about 2 MB, and a character takes up to 3 bytes.
+const MAX_CACHE_CHARACTER_COUNT = 650_000;
 
 function shouldPersistQuery({ meta, state }: Query): boolean {
   return (
