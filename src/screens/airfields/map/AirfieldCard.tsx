@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IcaoSign } from '../../../components/IcaoSign';
-import { Column, Row } from '../../../components/layout';
+import { Row } from '../../../components/layout';
 import { Stat, StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../components/theme/theme';
@@ -29,13 +30,13 @@ export function AirfieldCard({ airfield }: { airfield: Airfield }): ReactNode {
   const isHome = useHomeAirfield() === airfield;
   return (
     <Card style={{ borderWidth: 1, borderColor: colors.border }}>
-      <Row gap={6}>
-        {airfield.icao && <IcaoSign code={airfield.icao} />}
-        <Column flex={1}>
+      <Row isWrapping gap={6}>
+        <Row gap={6} style={styles.title}>
+          {airfield.icao && <IcaoSign code={airfield.icao} />}
           <Text variant="heading" numberOfLines={2}>
             {getShortName(airfield)}
           </Text>
-        </Column>
+        </Row>
         {isHome && <Badge icon="home-outline" label={t('airfields.home')} />}
         {airfield.isPrivate && !isHome && <Badge label={t('airfields.private')} />}
         {airfield.isPprRequired && <Badge tone="warning" label={t('airfields.ppr')} />}
@@ -60,3 +61,5 @@ export function AirfieldCard({ airfield }: { airfield: Airfield }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1 } });

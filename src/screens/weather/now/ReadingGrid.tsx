@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../../../components/layout';
 import { Stat } from '../../../components/Stat';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import { useUnits } from '../../../state/preferences';
 import type { Measurement, Units } from '../../../utils/format/units';
 
@@ -18,12 +18,13 @@ interface ReadingProps {
 export function Reading({ label, value, formatValue, nullText }: ReadingProps): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
+  const isNarrow = useIsNarrowScreen();
   const figure =
     value === null ? { value: nullText ?? t('common.unknown') } : formatValue(value, units);
   return (
-    <View style={styles.cell}>
+    <Row style={{ width: isNarrow ? '50%' : '33.3%' }}>
       <Stat label={label} {...figure} />
-    </View>
+    </Row>
   );
 }
 
@@ -35,7 +36,3 @@ export function ReadingGrid({ children }: { children: ReactNode }): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexBasis: '33%', minWidth: 96 },
-});
