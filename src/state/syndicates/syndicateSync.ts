@@ -11,7 +11,7 @@ import { createTaskQueue } from '../../utils/taskQueue';
 import { useIsSignedIn } from '../account/profile';
 import { type ApiClient, readData } from '../api/client';
 import { readAllPages } from '../api/pages';
-import { useSocketEvent } from '../realtime/socketEvents';
+import { useRefetchOnEvent } from '../realtime/socketEvents';
 import type { Runtime } from '../runtime';
 import { useRuntime } from '../runtimeContext';
 
@@ -92,10 +92,8 @@ export function useSyndicateSync(): void {
   const unsentCharges = useUnsentCharges();
   useSyndicatesQuery();
   useChargeSyncQuery();
-  useSocketEvent('syndicatesChanged', () => {
-    void queryClient.invalidateQueries({ queryKey: SYNDICATES_KEY });
-    void queryClient.invalidateQueries({ queryKey: CHARGE_SYNC_KEY });
-  });
+  useRefetchOnEvent('syndicatesChanged', SYNDICATES_KEY);
+  useRefetchOnEvent('syndicatesChanged', CHARGE_SYNC_KEY);
   useEffect(() => {
     if (unsentCharges.length === 0) return;
     // A sync in progress may have missed this charge, so it must not absorb the refetch.
