@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Row } from './layout';
 import { Text } from './Text';
@@ -21,11 +21,14 @@ export function Figure({ value, unit, size = 'numericValue' }: FigureProps): Rea
   );
 }
 
-export function Stat({
-  label,
-  onPress,
-  ...figure
-}: FigureProps & { label: string; onPress?(): void }): ReactNode {
+interface StatProps extends FigureProps {
+  label: string;
+  onPress?(): void;
+  /** The default shares a row's spare width. In a column, Yoga would stretch the height instead. */
+  flexGrow?: number;
+}
+
+export function Stat({ label, onPress, flexGrow = 1, ...figure }: StatProps): ReactNode {
   const accessibilityLabel = [label, figure.value, figure.unit].filter(Boolean).join(' ');
   const content = (
     <>
@@ -34,11 +37,11 @@ export function Stat({
     </>
   );
   return onPress ? (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.stat}>
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={{ flexGrow }}>
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" aria-label={accessibilityLabel} style={styles.stat}>
+    <View accessible role="group" aria-label={accessibilityLabel} style={{ flexGrow }}>
       {content}
     </View>
   );
@@ -52,5 +55,3 @@ export function StatRow({ children }: { children: ReactNode }): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ stat: { flexGrow: 1 } });

@@ -6,12 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { CostChart } from './CostChart';
 import { Card, Divider } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Row } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { PeriodStepper } from '../../components/PeriodStepper';
 import { SelectChip } from '../../components/SelectChip';
 import { Figure, Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useToday } from '../../state/clock';
 import { useDurationFormatter } from '../../state/preferences';
 import {
@@ -72,11 +73,50 @@ function HourlyStat({
   );
 }
 
+/** One row, or two pairs on a narrow phone. */
+function CostStats({ summary }: { summary: CostSummary }): ReactNode {
+  const { t } = useTranslation();
+  const formatHours = useDurationFormatter();
+  const isNarrow = useIsNarrowScreen();
+  const allIn = (
+    <HourlyStat label={t('costs.allInHourly')} hourlyPence={summary.allInHourlyPence} />
+  );
+  const direct = (
+    <HourlyStat label={t('costs.directHourly')} hourlyPence={summary.directHourlyPence} />
+  );
+  const perMonth = summary.period.kind !== 'month' && (
+    <Stat label={t('costs.perMonth')} value={formatPenceAsWholeGbp(summary.monthlyPence)} />
+  );
+  const flown = <Stat label={t('costs.hoursFlown')} value={formatHours(summary.flightMinutes)} />;
+
+  if (isNarrow && perMonth) {
+    return (
+      <Row>
+        <Column flex={1} gap={8}>
+          {allIn}
+          {perMonth}
+        </Column>
+        <Column flex={1} gap={8}>
+          {direct}
+          {flown}
+        </Column>
+      </Row>
+    );
+  }
+  return (
+    <StatRow>
+      {allIn}
+      {direct}
+      {perMonth}
+      {flown}
+    </StatRow>
+  );
+}
+
 export function CostSummaryCard({ summary, onPeriodChange }: CostSummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const formatHours = useDurationFormatter();
   const { period, range } = summary;
   const totalText = formatPeriodAmount(summary.totalPence, period);
   return (
@@ -111,18 +151,7 @@ export function CostSummaryCard({ summary, onPeriodChange }: CostSummaryCardProp
       />
       <CostChart summary={summary} onPeriodChange={onPeriodChange} />
       <Divider />
-      <StatRow>
-        <Row style={styles.statPair}>
-          <HourlyStat label={t('costs.allInHourly')} hourlyPence={summary.allInHourlyPence} />
-          <HourlyStat label={t('costs.directHourly')} hourlyPence={summary.directHourlyPence} />
-        </Row>
-        <Row style={styles.statPair}>
-          {period.kind !== 'month' && (
-            <Stat label={t('costs.perMonth')} value={formatPenceAsWholeGbp(summary.monthlyPence)} />
-          )}
-          <Stat label={t('costs.hoursFlown')} value={formatHours(summary.flightMinutes)} />
-        </Row>
-      </StatRow>
+      <CostStats summary={summary} />
     </Card>
   );
 }
@@ -131,6 +160,4 @@ const styles = StyleSheet.create({
   // The chip's touch target is taller than the caption beside it.
   header: { marginTop: -6, marginBottom: -10 },
   total: { alignSelf: 'flex-start' },
-  // On a narrow phone the four stats wrap as two pairs.
-  statPair: { flexGrow: 1 },
 });

@@ -79,7 +79,9 @@ export function TrafficRow({ entry, direction }: TrafficRowProps): ReactNode {
   const registration = getRegistrationLabel(movement);
   const heading = (
     <>
-      <Text variant="numericValue">{registration}</Text>
+      <Text variant="numericValue" numberOfLines={1} adjustsFontSizeToFit>
+        {registration}
+      </Text>
       <EntryTime entry={entry} direction={direction} />
     </>
   );

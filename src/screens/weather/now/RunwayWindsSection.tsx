@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  component: { flexGrow: 1, minWidth: '50%' },
+  component: { flexGrow: 1, minWidth: 104 },
 });

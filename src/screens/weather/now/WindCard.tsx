@@ -27,7 +27,12 @@ function Suggestion({ runways, wind }: WindProps): ReactNode {
   if (typeof suggestion === 'string') {
     return (
       <Column gap={4} style={styles.reason}>
-        <Stat size="title" label={t('weather.wind.suggestedRunway')} value={t('common.none')} />
+        <Stat
+          flexGrow={0}
+          size="title"
+          label={t('weather.wind.suggestedRunway')}
+          value={t('common.none')}
+        />
         <Text variant="bodyMedium">{t(`weather.wind.noSuggestion.${suggestion}`)}</Text>
       </Column>
     );
@@ -35,12 +40,13 @@ function Suggestion({ runways, wind }: WindProps): ReactNode {
   return (
     <Column gap={4} style={styles.figures}>
       <Stat
+        flexGrow={0}
         size="display"
         label={t('weather.wind.suggestedRunway')}
         value={suggestion.runway.designator}
       />
-      <Stat {...formatHeadwind(suggestion, units)} />
-      <Stat {...formatCrosswind(suggestion, units)} />
+      <Stat flexGrow={0} {...formatHeadwind(suggestion, units)} />
+      <Stat flexGrow={0} {...formatCrosswind(suggestion, units)} />
     </Column>
   );
 }
