@@ -10,11 +10,11 @@ import { ListRow } from '../../components/ListRow';
 import { Figure } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { useUnits } from '../../state/preferences';
-import { describeMainRunway, preventLineBreaks } from '../../utils/airfields/labels';
+import { describeMainRunway } from '../../utils/airfields/labels';
 import { getShortName } from '../../utils/airfields/names';
 import type { Airfield } from '../../utils/airfields/types';
 import { formatBearing } from '../../utils/format/numbers';
-import { joinDetails } from '../../utils/format/text';
+import { joinDetails, preventLineBreaks } from '../../utils/format/text';
 import { formatDistance } from '../../utils/format/units';
 import {
   computeBearingDeg,

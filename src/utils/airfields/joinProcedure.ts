@@ -1,7 +1,8 @@
 import type { Airfield, CircuitDirection, Runway } from './types';
 import { joinMeasurement } from '../format/units';
 import { t } from '../i18n';
-import { formatQfeHeight, preventLineBreaks } from './labels';
+import { formatQfeHeight } from './labels';
+import { preventLineBreaks } from '../format/text';
 
 export interface JoinProcedure {
   /** True if the join or the circuit direction is unknown. A generic pattern has no heights. */

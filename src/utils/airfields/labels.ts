@@ -5,11 +5,6 @@ import { formatRunwayLength, joinMeasurement, type Measurement, type Units } fro
 import type { Coordinates } from '../geo/coordinates';
 import { t } from '../i18n';
 
-/** Replaces each space in `text` with a no-break space. */
-export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
-}
-
 /** `914 × 25 m` */
 export function describeDimensions({ lengthM, widthM }: Runway, units: Units): string {
   if (lengthM === null) return t('airfields.runways.unknownLength');

@@ -5,3 +5,8 @@ export const UNKNOWN_VALUE = '–';
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Replaces each space in `text` with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -5,7 +5,7 @@ import { listBookedDates } from './timeline';
 import type { Booking, BookingPeriod, Charge, Person, Syndicate } from './types';
 import type { Schemas } from '../api/types';
 import { formatCompactGbp, formatGbp } from '../format/money';
-import { joinDetails, UNKNOWN_VALUE } from '../format/text';
+import { joinDetails, UNKNOWN_VALUE, preventLineBreaks } from '../format/text';
 import { formatFuelVolume, joinMeasurement, type Units } from '../format/units';
 import { t } from '../i18n';
 import { formatClockTime } from '../time/clockTimes';
@@ -31,7 +31,7 @@ function formatUkDay(instant: string): string {
 
 /** Its spaces are non-breaking, so that a period wraps only between its two ends. */
 function formatUkDayTime(instant: string): string {
-  return `${formatUkDay(instant)} ${formatClockTime(instant, 'uk')}`.replace(/ /g, '\u00A0');
+  return preventLineBreaks(`${formatUkDay(instant)} ${formatClockTime(instant, 'uk')}`);
 }
 
 /** `10:00–12:00`, or `Sat 9 Jan 10:00 – Sun 10 Jan 16:00` for a period of several days. */

@@ -6,8 +6,8 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Figure } from '../../../components/Stat';
 import { useToday } from '../../../state/clock';
-import { preventLineBreaks } from '../../../utils/airfields/labels';
 import type { Airfield } from '../../../utils/airfields/types';
+import { preventLineBreaks } from '../../../utils/format/text';
 import { formatDate } from '../../../utils/time/plainDates';
 
 export function RadioSection({ airfield }: { airfield: Airfield }): ReactNode {
