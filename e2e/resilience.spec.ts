@@ -7,7 +7,7 @@ import {
   timeOutRequests,
 } from './support/faults';
 import { FORMS, MOVEMENT_FORMS } from './support/forms';
-import { expect, test } from './support/phone';
+import { expect, type Phone, test } from './support/phone';
 import { openScreen, SCREENS } from './support/screens';
 import { callApi, createSession, createUniqueEmail, readEmailedCode } from './support/server';
 import { getDemoEmail } from '../dev/demoAccounts';
@@ -63,6 +63,7 @@ const SCREEN_NAMES_BY_AREA = {
   plans: [
     'plans',
     'alerts',
+    'alertSettings',
     'pprs',
     'ppr',
     'flyIns',
@@ -93,21 +94,25 @@ const SCREEN_NAMES_BY_AREA = {
   moderator: ['reviewQueue', 'review'],
 };
 
+async function expectScreenToReportFaults(phone: Phone, content: string | RegExp, faults) {
+  await phone.getText(content).waitFor();
+  for (const { name, injectFault, expectedBanner } of faults) {
+    await injectFault(phone);
+    await phone.returnToForeground();
+
+    await expect(phone.getText(expectedBanner), name).toBeVisible();
+    await expect(phone.getText(content), name).toBeVisible();
+  }
+}
+
 for (const screenName of Object.values(SCREEN_NAMES_BY_AREA).flat()) {
   test(`the ${screenName} screen keeps its data and reports each fault`, async ({ openPhone }) => {
     const screen = SCREENS[screenName];
     const faults = PUBLIC_SCREEN_NAMES.includes(screenName) ? FAULTS : [...FAULTS, EXPIRED_SIGN_IN];
     const phone = await openPhone({ email: getDemoEmail(screen.role ?? 'pilot') });
     await openScreen(phone, screen);
-    await phone.getText(screen.content).waitFor();
 
-    for (const { name, injectFault, expectedBanner } of faults) {
-      await injectFault(phone);
-      await phone.returnToForeground();
-
-      await expect(phone.getText(expectedBanner), name).toBeVisible();
-      await expect(phone.getText(screen.content), name).toBeVisible();
-    }
+    await expectScreenToReportFaults(phone, screen.content, faults);
   });
 }
 
@@ -170,9 +175,7 @@ for (const [area, screenNames] of Object.entries(SCREEN_NAMES_BY_AREA)) {
   });
 }
 
-test('a book-out typed before the sign-in expired is sent after a new one', async ({
-  openPhone,
-}) => {
+async function fillBookOutForm(openPhone): Promise<Phone> {
   const { airfield } = await createOperatedAirfield();
   const email = createUniqueEmail();
   await callApi('PUT', '/account', {
@@ -184,13 +187,29 @@ test('a book-out typed before the sign-in expired is sent after a new one', asyn
   await phone.pressButton('Book out');
   await phone.fillField('Registration', 'G-TEST');
   await phone.fillField('Endurance', '3:30');
+  return phone;
+}
+
+test('a sent book-out keeps its data and reports each fault', async ({ openPhone }) => {
+  const phone = await fillBookOutForm(openPhone);
+  await phone.pressButton('Send book-out');
+  await phone.selectTab('Plans');
+  await phone.pressButton(/^Book-out at/);
+
+  await expectScreenToReportFaults(phone, 'G-TEST', [...FAULTS, EXPIRED_SIGN_IN]);
+});
+
+test('a book-out typed before the sign-in expired is sent after a new one', async ({
+  openPhone,
+}) => {
+  const phone = await fillBookOutForm(openPhone);
   await expireSession(phone);
   await phone.pressButton('Send book-out');
 
   await phone.pressButton('Sign in');
   await phone.pressButton('Email me a code');
   await phone.getControl('textbox', 'Six-digit code').waitFor();
-  await phone.fillField('Six-digit code', await readEmailedCode(email));
+  await phone.fillField('Six-digit code', await readEmailedCode(phone.session.profile.email));
   await phone.pressButton('Send book-out');
 
   await expect(phone.getText(/^Booked out/)).toBeVisible();

@@ -49,6 +49,7 @@ export const SCREENS = {
 
   plans,
   alerts: { ...extendPath(plans, /^Alerts/), content: /^PPR confirmed/ },
+  alertSettings: { ...extendPath(plans, /^Alerts/, 'Alert settings'), content: 'PPR updates' },
   pprs: { ...extendPath(plans, 'My PPRs'), content: 'Kemble' },
   ppr: { ...extendPath(plans, /^PPR for Kemble/), content: 'Kemble' },
   bookings,
