@@ -6,7 +6,7 @@ import { callApi, createSession } from './server';
 import { convertToTimestampMs, formatIsoInstant } from '../../src/utils/time/clockTimes';
 import { buildSyndicate } from '../../test/syndicates';
 
-export async function createNamedSession(name: string, email?: string) {
+async function createNamedSession(name: string, email?: string) {
   const session = await createSession(email);
   await callApi('PUT', '/account', { session, body: { name, phone: '' } });
   return session;

@@ -52,7 +52,7 @@ function serialiseList(entries: unknown[]): string {
 }
 
 /** Lists are equal in any order. `latitude` and `longitude` each stand for the whole position. */
-export function hasSameValue(
+function hasSameValue(
   name: DetailName,
   first: AirfieldDetails,
   second: AirfieldDetails,

@@ -10,7 +10,7 @@ const HPA_PER_INHG = 33.8639;
 
 const DISTANCE_PER_NM = { nm: 1, km: METRES_PER_NM / 1000, mi: METRES_PER_NM / METRES_PER_MILE };
 const SPEED_PER_KNOT = { kt: 1, 'km/h': DISTANCE_PER_NM.km, mph: DISTANCE_PER_NM.mi };
-export const LITRES_PER_FUEL_UNIT = { L: 1, 'US gal': 3.785411784, 'imp gal': 4.54609 };
+const LITRES_PER_FUEL_UNIT = { L: 1, 'US gal': 3.785411784, 'imp gal': 4.54609 };
 
 /** Each value is also the symbol that is shown. */
 export const unitsSchema = z.object({
