@@ -4,7 +4,7 @@ import { captureScreen, scrollScreen } from '../support/captureScreen';
 import { withholdResponses } from '../support/faults';
 import { test } from '../support/phone';
 import { setLocationStatus } from '../support/replay';
-import { createUniqueEmail } from '../support/server';
+import { callApi, createUniqueEmail } from '../support/server';
 
 const SEARCH_LABEL = 'Airfield name or ICAO code';
 
@@ -131,4 +131,18 @@ test('private access', async ({ openPhone }) => {
   await captureScreen(operator, 'airfields/operator-console');
   await operator.pressButton(/^Private access/);
   await captureScreen(operator, 'airfields/approvals');
+});
+
+test('an airfield that becomes private', async ({ openPhone }) => {
+  const { airfield, operatorSession: session } = await createOperatedAirfield();
+  const phone = await openPhone();
+  await openAirfield(phone, airfield.name);
+  await callApi('PATCH', `/operator/airfields/${airfield.id}`, {
+    session,
+    body: { isPrivate: true },
+  });
+  await phone.waitUntilRequestsEnd();
+  await phone.returnToForeground();
+  await phone.getText('Airfield not available').waitFor();
+  await captureScreen(phone, 'airfields/unavailable');
 });

@@ -1,7 +1,8 @@
 import { getDemoEmail } from '../../dev/demoAccounts';
 import { openAirfield } from '../support/airfields';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, scrollScreen } from '../support/captureScreen';
 import { test } from '../support/phone';
+import { editResponses } from '../support/responses';
 
 test('food and fuel', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -38,6 +39,21 @@ test('no food', async ({ openPhone }) => {
   await phone.pressButton('Food');
   await phone.getText('Bring sandwiches').waitFor();
   await captureScreen(phone, 'food/empty');
+});
+
+test('more food than is listed, and no fuel', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await openAirfield(phone, 'Popham');
+  await editResponses(phone, '/hospitality?*', (body) => (body.airfields[0].venueCount = 64));
+  await editResponses(phone, '/fuel-prices/*', (body) => (body.forecourts = []));
+  await phone.pressButton('Food');
+  await phone.getText(/^The nearest \d+ of 64 places/).waitFor();
+  await scrollScreen(phone);
+  await captureScreen(phone, 'food/truncated');
+  await phone.pressButton('Back');
+  await phone.pressButton('Fuel');
+  await phone.getText('No forecourts nearby').waitFor();
+  await captureScreen(phone, 'fuel/empty');
 });
 
 test('search tabs', async ({ openPhone }) => {

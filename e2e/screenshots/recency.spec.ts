@@ -30,6 +30,9 @@ test('PPL', async ({ openPhone }) => {
   await captureScreen(phone, 'recency/ppl');
   await scrollScreen(phone);
   await captureScreen(phone, 'recency/ppl-end');
+  await phone.page.evaluate('previewServices.notifications.isPermitted = false');
+  await phone.returnToForeground();
+  await captureScreen(phone, 'recency/reminders-blocked');
   await phone.pressButton(/^The rules behind this/);
   await captureScreen(phone, 'recency/rules');
   await phone.pressSheetButton('Close');

@@ -2,11 +2,12 @@ import { getDemoEmail } from '../../dev/demoAccounts';
 import { captureScreen } from '../support/captureScreen';
 import { expireSession, respondWithServerError, withholdResponses } from '../support/faults';
 import { type Phone, test } from '../support/phone';
-import { openScreen, SCREENS } from '../support/screens';
+import { extendPath, openScreen, SCREENS } from '../support/screens';
 
 const SCREEN_NAMES_BY_ROLE = {
   pilot: ['weather', 'food', 'inbound', 'plans', 'pprs', 'flyIns', 'contributions'],
-  operator: ['console', 'inbox', 'traffic'],
+  member: ['fuel', 'foodSearch', 'alerts', 'alertSettings', 'flyOuts'],
+  operator: ['console', 'inbox', 'traffic', 'station', 'privateAccess'],
   moderator: ['reviewQueue'],
 };
 const FAULTS_BY_STATE = { loading: withholdResponses, error: respondWithServerError };
@@ -35,6 +36,20 @@ for (const [role, screenNames] of Object.entries(SCREEN_NAMES_BY_ROLE)) {
       }
     });
   }
+}
+
+for (const [state, injectFault] of Object.entries(FAULTS_BY_STATE)) {
+  test(`syndicate: ${state}`, async ({ openPhone }) => {
+    const phone = await openPhone({ email: getDemoEmail('pilot') });
+    await openScreen(phone, SCREENS.bookings);
+    await injectFault(phone);
+
+    for (const segment of ['Bookings', 'Flights', 'Costs']) {
+      await restartWithoutCachedResponses(phone);
+      await openScreen(phone, extendPath(SCREENS.plans, 'Syndicates', segment));
+      await captureScreen(phone, `server-states/syndicate${segment}-${state}`);
+    }
+  });
 }
 
 test('submitting, and an expired sign-in', async ({ openPhone }) => {

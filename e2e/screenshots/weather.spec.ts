@@ -1,18 +1,8 @@
 import { createAirfield, createOperatedAirfield, openAirfield } from '../support/airfields';
 import { captureScreen, scrollScreen } from '../support/captureScreen';
-import { type Phone, test } from '../support/phone';
+import { test } from '../support/phone';
+import { editResponses } from '../support/responses';
 import { openStationScreen, uploadReading } from '../support/weatherStation';
-
-/** Passes each later weather response through `editSnapshot`. */
-async function interceptWeather(phone: Phone, editSnapshot) {
-  await phone.page.route('**/api/v1/weather/*', async (route) => {
-    const response = await route.fetch();
-    const snapshot = await response.json();
-    editSnapshot(snapshot);
-    await route.fulfill({ response, json: snapshot });
-  });
-  await phone.returnToForeground();
-}
 
 test('weather views', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -43,7 +33,7 @@ test('weather states', async ({ openPhone }) => {
   await scrollScreen(phone);
   await captureScreen(phone, 'weather/own-station');
 
-  await interceptWeather(phone, (snapshot) => {
+  await editResponses(phone, '/weather/*', (snapshot) => {
     snapshot.station.reading.wind = { directionDeg: 40, speedKt: 2, gustKt: null };
     snapshot.metar.issuedAt = new Date(Date.now() - 100 * 60_000).toISOString();
     snapshot.taf = null;
@@ -55,7 +45,7 @@ test('weather states', async ({ openPhone }) => {
   await scrollScreen(phone, -5000);
   await captureScreen(phone, 'weather/calm-offline');
 
-  await interceptWeather(phone, (snapshot) => {
+  await editResponses(phone, '/weather/*', (snapshot) => {
     snapshot.forecast.fetchedAt = new Date(Date.now() - 300 * 60_000).toISOString();
     snapshot.station = null;
   });
@@ -65,7 +55,7 @@ test('weather states', async ({ openPhone }) => {
   await captureScreen(phone, 'weather/stale-week');
   await phone.selectTab('Now');
 
-  await interceptWeather(phone, (snapshot) =>
+  await editResponses(phone, '/weather/*', (snapshot) =>
     Object.assign(snapshot, { forecast: null, station: null }),
   );
   await phone.getText('No forecast just now').waitFor();

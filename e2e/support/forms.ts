@@ -50,7 +50,7 @@ export const FORMS = {
     submit: 'Join',
   },
   contribution: {
-    ...extendPath(SCREENS.contributions, 'Add an aircraft type'),
+    ...extendPath(SCREENS.contributions, /^Add an aircraft type/),
     fields: { Type: 'Jodel D120' },
     submit: 'Send for review',
   },

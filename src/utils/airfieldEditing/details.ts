@@ -52,11 +52,7 @@ function serialiseList(entries: unknown[]): string {
 }
 
 /** Lists are equal in any order. `latitude` and `longitude` each stand for the whole position. */
-function hasSameValue(
-  name: DetailName,
-  first: AirfieldDetails,
-  second: AirfieldDetails,
-): boolean {
+function hasSameValue(name: DetailName, first: AirfieldDetails, second: AirfieldDetails): boolean {
   if (name === 'latitude' || name === 'longitude') {
     return first.latitude === second.latitude && first.longitude === second.longitude;
   }
