@@ -43,7 +43,7 @@ function AlertSwitches(): ReactNode {
   const { t } = useTranslation();
   const query = useAlertSettingsQuery();
   return (
-    <QueryContent query={query} skeleton={<ListSkeleton rowCount={2} />}>
+    <QueryContent query={query} skeleton={<ListSkeleton rowCount={3} />}>
       {(settings) => (
         <>
           <NotificationPermissionBanner />

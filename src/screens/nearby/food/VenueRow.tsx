@@ -11,7 +11,7 @@ import { Figure } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import { useUnits } from '../../../state/preferences';
 import type { Airfield } from '../../../utils/airfields/types';
-import { joinDetails } from '../../../utils/format/text';
+import { joinDetails, preventLineBreaks } from '../../../utils/format/text';
 import { formatDistance, joinMeasurement } from '../../../utils/format/units';
 import { computeDistanceNm } from '../../../utils/geo/coordinates';
 import { listOpeningHours } from '../../../utils/nearby/openingHours';
@@ -43,7 +43,9 @@ export function VenueRow({ airfield, venue, isCompact }: VenueRowProps): ReactNo
       }
     : {
         icon: VENUE_ICONS[kind],
-        caption: joinDetails(t(`nearby.food.kinds.${kind}`), phone) + (hours && `\n${hours}`),
+        caption:
+          joinDetails(t(`nearby.food.kinds.${kind}`), phone && preventLineBreaks(phone)) +
+          (hours && `\n${hours}`),
         trailing: <Figure {...distance} />,
       };
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ListCard } from '../../../components/Card';
 import { Column, Row } from '../../../components/layout';
@@ -16,19 +16,23 @@ import { formatCrosswind, formatHeadwind } from '../../../utils/weather/labels';
 import { listRunwayWinds, type RunwayWind } from '../../../utils/weather/runwayWind';
 import type { Wind } from '../../../utils/weather/types';
 
+const MIN_COMPONENT_WIDTH = 104;
+
 function RunwayWindRow({ runwayWind }: { runwayWind: RunwayWind }): ReactNode {
   const { colors } = useTheme();
   const units = useUnits();
+  const { fontScale } = useWindowDimensions();
+  const componentStyle = { flexGrow: 1, flexBasis: MIN_COMPONENT_WIDTH * fontScale };
   return (
     <Row style={styles.row}>
       <View style={[styles.designator, { backgroundColor: colors.surfaceMuted }]}>
         <Text variant="numericValue">{runwayWind.runway.designator}</Text>
       </View>
       <Row flex={1} gap={0} isWrapping>
-        <Column style={styles.component}>
+        <Column style={componentStyle}>
           <Stat {...formatHeadwind(runwayWind, units)} />
         </Column>
-        <Column style={styles.component}>
+        <Column style={componentStyle}>
           <Stat {...formatCrosswind(runwayWind, units)} />
         </Column>
       </Row>
@@ -79,5 +83,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  component: { flexGrow: 1, minWidth: 104 },
 });
