@@ -175,6 +175,12 @@ for (const [area, screenNames] of Object.entries(SCREEN_NAMES_BY_AREA)) {
   });
 }
 
+async function completeSignIn(phone: Phone) {
+  await phone.pressButton('Email me a code');
+  await phone.getControl('textbox', 'Six-digit code').waitFor();
+  await phone.fillField('Six-digit code', await readEmailedCode(phone.session.profile.email));
+}
+
 async function fillBookOutForm(openPhone): Promise<Phone> {
   const { airfield } = await createOperatedAirfield();
   const email = createUniqueEmail();
@@ -207,10 +213,22 @@ test('a book-out typed before the sign-in expired is sent after a new one', asyn
   await phone.pressButton('Send book-out');
 
   await phone.pressButton('Sign in');
-  await phone.pressButton('Email me a code');
-  await phone.getControl('textbox', 'Six-digit code').waitFor();
-  await phone.fillField('Six-digit code', await readEmailedCode(phone.session.profile.email));
+  await completeSignIn(phone);
   await phone.pressButton('Send book-out');
 
   await expect(phone.getText(/^Booked out/)).toBeVisible();
+});
+
+test('a sheet keeps its input across a new sign-in', async ({ openPhone }) => {
+  const phone = await openPhone({ email: getDemoEmail('moderator') });
+  await openScreen(phone, SCREENS.review);
+  await phone.pressButton('Reject');
+  await phone.fillField(/^Reason/, 'Not in the AIP');
+  await expireSession(phone);
+  await phone.pressSheetButton('Reject');
+
+  await phone.pressSheetButton('Sign in');
+  await completeSignIn(phone);
+
+  await expect(phone.getControl('textbox', /^Reason/)).toHaveValue('Not in the AIP');
 });

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -20,8 +21,7 @@ interface SheetProps {
   toolbar?: ReactNode;
 }
 
-/** A bottom sheet, open while it is mounted. Close it before opening a share sheet or a file picker. */
-export function Sheet({ title, onClose, toolbar, children }: SheetProps): ReactNode {
+function SheetOverlay({ title, onClose, toolbar, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -62,6 +62,17 @@ export function Sheet({ title, onClose, toolbar, children }: SheetProps): ReactN
       </KeyboardAvoidingView>
     </Overlay>
   );
+}
+
+/** An overlay would cover any screen that opens above its own, such as Sign in. */
+function ScreenSheet(props: SheetProps): ReactNode {
+  return useIsFocused() && <SheetOverlay {...props} />;
+}
+
+/** A bottom sheet, open while it is mounted. Close it before opening a share sheet or a file picker. */
+export function Sheet(props: SheetProps): ReactNode {
+  const isInsideScreen = useContext(NavigationContext) !== undefined;
+  return isInsideScreen ? <ScreenSheet {...props} /> : <SheetOverlay {...props} />;
 }
 
 const styles = StyleSheet.create({
