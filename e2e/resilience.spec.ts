@@ -2,6 +2,7 @@ import { createOperatedAirfield, openAirfield } from './support/airfields';
 import {
   expireSession,
   refuseConnections,
+  removeFaults,
   respondWithHtml,
   respondWithServerError,
   timeOutRequests,
@@ -105,14 +106,29 @@ async function expectScreenToReportFaults(phone: Phone, content: string | RegExp
   }
 }
 
-for (const screenName of Object.values(SCREEN_NAMES_BY_AREA).flat()) {
-  test(`the ${screenName} screen keeps its data and reports each fault`, async ({ openPhone }) => {
-    const screen = SCREENS[screenName];
-    const faults = PUBLIC_SCREEN_NAMES.includes(screenName) ? FAULTS : [...FAULTS, EXPIRED_SIGN_IN];
-    const phone = await openPhone({ email: getDemoEmail(screen.role ?? 'pilot') });
-    await openScreen(phone, screen);
+/** An area's screens share one launch, which takes longer than the checks of a screen. */
+function openAreaPhone(openPhone, [firstScreenName]: string[]): Promise<Phone> {
+  return openPhone({ email: getDemoEmail(SCREENS[firstScreenName].role ?? 'pilot') });
+}
 
-    await expectScreenToReportFaults(phone, screen.content, faults);
+async function expectScreensToReportFaults(phone: Phone, screenNames: string[], faults) {
+  for (const name of screenNames) {
+    await test.step(`the ${name} screen`, async () => {
+      await openScreen(phone, SCREENS[name]);
+      await expectScreenToReportFaults(phone, SCREENS[name].content, faults);
+      await removeFaults(phone);
+    });
+  }
+}
+
+for (const [area, screenNames] of Object.entries(SCREEN_NAMES_BY_AREA)) {
+  test(`the ${area} screens keep their data and report each fault`, async ({ openPhone }) => {
+    const phone = await openAreaPhone(openPhone, screenNames);
+    const accountScreenNames = screenNames.filter((name) => !PUBLIC_SCREEN_NAMES.includes(name));
+
+    await expectScreensToReportFaults(phone, screenNames, FAULTS);
+    // This fault is last because the session stays expired.
+    await expectScreensToReportFaults(phone, accountScreenNames, [EXPIRED_SIGN_IN]);
   });
 }
 
@@ -158,7 +174,7 @@ for (const [area, screenNames] of Object.entries(SCREEN_NAMES_BY_AREA)) {
     openPhone,
   }) => {
     const screens = screenNames.map((name) => SCREENS[name]);
-    const phone = await openPhone({ email: getDemoEmail(screens[0].role ?? 'pilot') });
+    const phone = await openAreaPhone(openPhone, screenNames);
     for (const screen of screens) {
       await openScreen(phone, screen);
       await phone.getText(screen.content).waitFor();

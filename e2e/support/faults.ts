@@ -12,6 +12,11 @@ async function interceptApi(phone: Phone, handleRoute: (route: Route) => unknown
   await phone.page.route(API_URL_PATTERN, handleRoute);
 }
 
+export async function removeFaults(phone: Phone) {
+  await phone.waitUntilRequestsEnd();
+  await phone.page.unroute(API_URL_PATTERN);
+}
+
 export function refuseConnections(phone: Phone) {
   return interceptApi(phone, (route) => route.abort('connectionrefused'));
 }

@@ -4,6 +4,8 @@ from dev.settings import *  # noqa: F403
 from dev.settings import DATABASES, SAMPLE_SOURCES
 
 DATABASES["default"]["NAME"] += "_e2e"
+# Without a pool, each request starts a PostgreSQL process.
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {"max_size": 16}
 
 # No outside service is called, whatever the environment selects.
 vars().update(SAMPLE_SOURCES)
