@@ -90,11 +90,22 @@ function listMarks(flights) {
   return flights.flatMap((flight) => flight.remarks.split(' '));
 }
 
-function assertAfterAnySteps(checkOutcome) {
-  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+// The tests have the same seed and only read the outcome, so each list of steps runs once.
+const simulationsBySteps = new Map<string, TwoPhoneSimulation>();
+
+async function simulateSteps(steps) {
+  const key = JSON.stringify(steps);
+  if (!simulationsBySteps.has(key)) {
     const simulation = new TwoPhoneSimulation();
     await simulation.runSteps(steps);
-    checkOutcome(simulation);
+    simulationsBySteps.set(key, simulation);
+  }
+  return simulationsBySteps.get(key);
+}
+
+function assertAfterAnySteps(checkOutcome) {
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+    checkOutcome(await simulateSteps(steps));
   });
   return fc.assert(property, { seed: 20270108, numRuns: 100 });
 }
