@@ -26,17 +26,40 @@ export function addAccountRoutes(server: InMemoryServer) {
   server.addRoute('post', '/auth/request-code', () => undefined);
   server.addRoute('post', '/auth/verify', ({ body: { email, code } }) => {
     if (code !== VALID_CODE) throw new HttpError(400, 'invalid_code');
-    const profile = profilesByEmail.get(email) ?? { id: randomUUID(), email, name: '', phone: '', isModerator: false };
+    const profile = profilesByEmail.get(email) ?? {
+      id: randomUUID(),
+      email,
+      name: '',
+      phone: '',
+      isModerator: false,
+    };
     profilesByEmail.set(email, profile);
-    return { profile, accessToken: issueToken(profilesByAccessToken, profile), refreshToken: issueToken(profilesByRefreshToken, profile) };
+    return {
+      profile,
+      accessToken: issueToken(profilesByAccessToken, profile),
+      refreshToken: issueToken(profilesByRefreshToken, profile),
+    };
   });
   server.addRoute('post', '/auth/refresh', ({ body }) => ({
-    accessToken: issueToken(profilesByAccessToken, getProfile(body.refreshToken, profilesByRefreshToken)),
+    accessToken: issueToken(
+      profilesByAccessToken,
+      getProfile(body.refreshToken, profilesByRefreshToken),
+    ),
   }));
-  server.addRoute('post', '/auth/sign-out', ({ body }) => void profilesByRefreshToken.delete(body.refreshToken));
+  server.addRoute(
+    'post',
+    '/auth/sign-out',
+    ({ body }) => void profilesByRefreshToken.delete(body.refreshToken),
+  );
   server.addRoute('get', '/account', ({ accessToken }) => getProfile(accessToken));
-  server.addRoute('put', '/account', ({ accessToken, body }) => Object.assign(getProfile(accessToken), body));
-  server.addRoute('delete', '/account', ({ accessToken }) => void profilesByEmail.delete(getProfile(accessToken).email));
+  server.addRoute('put', '/account', ({ accessToken, body }) =>
+    Object.assign(getProfile(accessToken), body),
+  );
+  server.addRoute(
+    'delete',
+    '/account',
+    ({ accessToken }) => void profilesByEmail.delete(getProfile(accessToken).email),
+  );
 
   return {
     getProfile,

@@ -4,9 +4,13 @@ import type { Schemas } from '../../src/utils/api/types';
 export const SERVER_URL = 'https://chocks.test';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
-type JsonOf<Message> = Message extends { content: { 'application/json': infer Json } } ? Json : void;
+type JsonOf<Message> = Message extends { content: { 'application/json': infer Json } }
+  ? Json
+  : void;
 type RequestBody<Operation> = Operation extends { requestBody: infer Body } ? JsonOf<Body> : never;
-type ResponseBody<Operation> = Operation extends { responses: infer Responses } ? JsonOf<Responses[Exclude<keyof Responses, 'default'>]> : never;
+type ResponseBody<Operation> = Operation extends { responses: infer Responses }
+  ? JsonOf<Responses[Exclude<keyof Responses, 'default'>]>
+  : never;
 
 type Handler<Operation> = (request: {
   body: RequestBody<Operation>;
@@ -17,7 +21,10 @@ type Handler<Operation> = (request: {
 
 /** A handler throws it to send an error response. */
 export class HttpError extends Error {
-  constructor(readonly status: number, readonly code: string) {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+  ) {
     super(code);
   }
 }
@@ -31,17 +38,23 @@ export class InMemoryServer {
   private readonly routes = [];
 
   constructor() {
-    globalThis.fetch = (request) => this.interceptRequest(() => this.handleRequest(request), request);
+    globalThis.fetch = (request) =>
+      this.interceptRequest(() => this.handleRequest(request), request);
   }
 
   /** A later handler for the same route replaces an earlier one. */
-  addRoute<Path extends keyof paths, Name extends Method>(method: Name, path: Path, handler: Handler<paths[Path][Name]>) {
+  addRoute<Path extends keyof paths, Name extends Method>(
+    method: Name,
+    path: Path,
+    handler: Handler<paths[Path][Name]>,
+  ) {
     const pattern = new RegExp(`^${path.replace(/{(\w+)}/g, '(?<$1>[^/]+)')}$`);
     this.routes.unshift({ method: method.toUpperCase(), pattern, handler });
   }
 
   setOffline(isOffline: boolean) {
-    this.interceptRequest = (sendRequest) => (isOffline ? Promise.reject(new TypeError('Network request failed')) : sendRequest());
+    this.interceptRequest = (sendRequest) =>
+      isOffline ? Promise.reject(new TypeError('Network request failed')) : sendRequest();
   }
 
   private async handleRequest(request: Request) {
@@ -49,7 +62,9 @@ export class InMemoryServer {
     const path = url.pathname.replace('/api/v1', '');
     this.requestLog.push(`${request.method} ${path}`);
     try {
-      const route = this.routes.find(({ method, pattern }) => method === request.method && pattern.test(path));
+      const route = this.routes.find(
+        ({ method, pattern }) => method === request.method && pattern.test(path),
+      );
       if (!route) throw new HttpError(404, 'not_found');
       const hasJson = request.headers.get('Content-Type') === 'application/json';
       const body = await route.handler({

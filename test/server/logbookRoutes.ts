@@ -29,12 +29,21 @@ class ServerLogbook {
     return { syncEpoch: this.syncEpoch, revision, changes, hasMore: newChanges.length > PAGE_SIZE };
   }
 
-  pushChanges({ installationId, syncEpoch, changes }: Schemas['Push'], maxRecordCount: number): Schemas['PushResult'] {
+  pushChanges(
+    { installationId, syncEpoch, changes }: Schemas['Push'],
+    maxRecordCount: number,
+  ): Schemas['PushResult'] {
     if (syncEpoch !== this.syncEpoch) throw new HttpError(409, 'sync_epoch_changed');
-    const result: Schemas['PushResult'] = { accepted: [], conflicts: [], rejected: [], overQuotaIds: [] };
+    const result: Schemas['PushResult'] = {
+      accepted: [],
+      conflicts: [],
+      rejected: [],
+      overQuotaIds: [],
+    };
     for (const { kind, id, record, baseRevision, editSequence } of changes) {
       const row = this.rows.get(id);
-      const isLaterOwnEdit = row?.installationId === installationId && editSequence > row.editSequence;
+      const isLaterOwnEdit =
+        row?.installationId === installationId && editSequence > row.editSequence;
       if (record && 'blockMinutes' in record && record.nightMinutes > record.blockMinutes) {
         result.rejected.push({ id, fieldErrors: { nightMinutes: ['Exceeds blockMinutes.'] } });
       } else if (record && !row?.change.record && this.countRecords() >= maxRecordCount) {
@@ -67,8 +76,12 @@ export function addLogbookRoutes(server: InMemoryServer, getProfile) {
     return logbooks.get(id);
   }
 
-  server.addRoute('get', '/logbook/changes', ({ accessToken, params }) => getLogbook(accessToken).pullChanges(Number(params.sinceRevision)));
-  server.addRoute('post', '/logbook/changes', ({ accessToken, body }) => getLogbook(accessToken).pushChanges(body, quota.maxRecordCount));
+  server.addRoute('get', '/logbook/changes', ({ accessToken, params }) =>
+    getLogbook(accessToken).pullChanges(Number(params.sinceRevision)),
+  );
+  server.addRoute('post', '/logbook/changes', ({ accessToken, body }) =>
+    getLogbook(accessToken).pushChanges(body, quota.maxRecordCount),
+  );
   server.addRoute('put', '/logbook/tracks/{trackId}', ({ accessToken, params, body }) => {
     const { tracks } = getLogbook(accessToken);
     if (tracks.size >= quota.maxTrackCount) throw new HttpError(409, 'track_quota_exceeded');
