@@ -54,6 +54,13 @@ test('flight form', async ({ openPhone }) => {
   await captureScreen(phone, 'logbook/form-details');
 });
 
+async function addReturnFlight(phone, onBlocks: string) {
+  await phone.getText('Popham → Sandown').click();
+  await phone.pressButton('Return flight');
+  await fillBlockTimes(phone, '0905', onBlocks);
+  await phone.pressButton('Save flight');
+}
+
 test('sync conflict', async ({ openPhone }) => {
   const email = await createPilot({ flight: [buildFlight()] });
   const phone = await openPhone({ email, tab: 'Logbook' });
@@ -68,6 +75,25 @@ test('sync conflict', async ({ openPhone }) => {
   await captureScreen(phone, 'logbook/conflict');
   await phone.pressButton('Keep this');
   await captureScreen(phone, 'logbook/conflict-resolved');
+});
+
+test('one flight entered on two phones', async ({ openPhone }) => {
+  const email = await createPilot({ flight: [buildFlight()] });
+  const offlinePhone = await openPhone({ email, tab: 'Logbook' });
+  await offlinePhone.getText('Popham → Sandown').waitFor();
+  await offlinePhone.goOffline();
+  await addReturnFlight(offlinePhone, '0955');
+  const onlinePhone = await openPhone({ email, tab: 'Logbook' });
+  await addReturnFlight(onlinePhone, '1000');
+  await onlinePhone.selectTab('Account');
+  await onlinePhone.getText('Logbook backed up').waitFor();
+  await offlinePhone.goOnline();
+  await offlinePhone.selectTab('Logbook');
+  await offlinePhone.pressButton('Review');
+  await captureScreen(offlinePhone, 'logbook/duplicate');
+  await offlinePhone.pressButton('Keep as two flights');
+  await offlinePhone.pressButton('Back');
+  await captureScreen(offlinePhone, 'logbook/duplicate-kept');
 });
 
 test('first download', async ({ openPhone }) => {

@@ -8,36 +8,39 @@ import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { attemptLocalSave, showToast } from '../../components/toast';
 import { useLogbook } from '../../state/logbook/records';
+import {
+  getSeparateFlight,
+  type StoredRecord,
+  type SyncState,
+  type VersionChoice,
+} from '../../state/logbook/storedRecords';
 import { listRecordDifferences } from '../../utils/logbook/recordDifferences';
-import type { LogbookRecord } from '../../utils/logbook/records';
 
 interface ConflictChoiceProps {
-  recordId: string;
-  localRecord: LogbookRecord | null;
-  serverRecord: LogbookRecord | null;
+  stored: StoredRecord;
+  conflict: Extract<SyncState, { status: 'conflict' }>;
 }
 
-export function ConflictChoice({
-  recordId,
-  localRecord,
-  serverRecord,
-}: ConflictChoiceProps): ReactNode {
+export function ConflictChoice({ stored, conflict }: ConflictChoiceProps): ReactNode {
   const { t } = useTranslation();
   const logbook = useLogbook();
+  const differences = listRecordDifferences(stored.record, conflict.serverChange.record);
 
-  async function keepVersion(choice: 'local' | 'server'): Promise<void> {
-    if (await attemptLocalSave(logbook.resolveConflict(recordId, choice)))
-      showToast(t('sync.resolved'));
+  async function keepVersion(choice: VersionChoice): Promise<void> {
+    if (await attemptLocalSave(logbook.resolveConflict(stored.id, choice)))
+      showToast(t(choice === 'both' ? 'sync.bothKept' : 'sync.resolved'));
   }
 
   return (
     <>
-      <Text color="textSecondary">{t('sync.conflict')}</Text>
+      <Text color="textSecondary">
+        {t(conflict.duplicateId ? 'sync.duplicate' : 'sync.conflict')}
+      </Text>
       <FieldRow>
         <Text variant="sectionLabel">{t('sync.thisPhone')}</Text>
         <Text variant="sectionLabel">{t('sync.otherPhone')}</Text>
       </FieldRow>
-      {listRecordDifferences(localRecord, serverRecord).map(({ label, firstText, secondText }) => (
+      {differences.map(({ label, firstText, secondText }) => (
         <Fragment key={label}>
           <Divider />
           <Column>
@@ -63,6 +66,13 @@ export function ConflictChoice({
           onPress={() => keepVersion('server')}
         />
       </Row>
+      {getSeparateFlight(stored) && (
+        <Button
+          variant="secondary"
+          label={t('sync.keepBoth')}
+          onPress={() => keepVersion('both')}
+        />
+      )}
     </>
   );
 }

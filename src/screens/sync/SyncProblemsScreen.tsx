@@ -57,11 +57,7 @@ export function SyncProblemsScreen({ navigation }: ScreenProps<'SyncProblems'>):
             {joinDetails(t(`sync.kinds.${problem.kind}`), describeRecord(problem))}
           </Text>
           {problem.sync.status === 'conflict' && (
-            <ConflictChoice
-              recordId={problem.id}
-              localRecord={problem.record}
-              serverRecord={problem.sync.serverChange.record}
-            />
+            <ConflictChoice stored={problem} conflict={problem.sync} />
           )}
           {problem.sync.status === 'rejected' && (
             <>

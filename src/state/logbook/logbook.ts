@@ -12,8 +12,10 @@ import {
 import {
   applyConflictChoice,
   applyLocalChange,
+  getSeparateFlight,
   type LocalChange,
   type StoredRecord,
+  type VersionChoice,
 } from './storedRecords';
 import { deleteTracksExcept, selectPendingTrackIds } from './trackTable';
 import { compareNewestFirst } from '../../utils/logbook/flights';
@@ -101,10 +103,13 @@ export class Logbook {
     transaction.onCommit(() => this.countLocalWrite());
   }
 
-  resolveConflict(id: string, choice: 'local' | 'server'): Promise<void> {
+  resolveConflict(id: string, choice: VersionChoice): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
       const stored = this.getStoredRecord(id);
-      if (stored) await this.writeStoredRecords(transaction, [applyConflictChoice(stored, choice)]);
+      if (!stored) return;
+      await this.writeStoredRecords(transaction, [applyConflictChoice(stored, choice)]);
+      const separateFlight = choice === 'both' && getSeparateFlight(stored);
+      if (separateFlight) await this.writeChanges(transaction, [separateFlight]);
       transaction.onCommit(() => this.countLocalWrite());
     });
   }

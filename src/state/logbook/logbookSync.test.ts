@@ -155,7 +155,7 @@ describe('with a flight over the quota', () => {
   beforeEach(async () => {
     server.logbooks.quota.maxRecordCount = 1;
     await saveRemarks(otherPhone, 'original');
-    await phone.logbook.saveRecord('flight', buildFlight({ remarks: 'excess' }));
+    await phone.logbook.saveRecord('flight', buildFlight({ arrival: 'EGHA', remarks: 'excess' }));
     await syncPhones(otherPhone, phone).catch(() => undefined);
   });
 

@@ -1,4 +1,4 @@
-import { mergeGuestRecords } from './guestMerge';
+import { mergeDuplicateRecords } from './duplicateRecords';
 import type { Logbook } from './logbook';
 import {
   applyPulledChange,
@@ -42,8 +42,9 @@ export class LogbookSync {
     return this.enqueueTask(async () => {
       const credentials = this.session.getCredentials();
       if (!credentials) return;
+      const knownRecords = this.logbook.getStoredRecords();
       const syncEpoch = await this.pullChanges(credentials);
-      if (this.logbook.getCursor().hasGuestRecords) await this.mergeGuestLogbook(credentials);
+      await this.mergeDuplicates(credentials, knownRecords);
       const { isOverQuota } = await this.pushPendingRecords(credentials, syncEpoch);
       if (isOverQuota) {
         throw new ApiError('record_quota_exceeded', 'The push result lists overQuotaIds.');
@@ -85,10 +86,19 @@ export class LogbookSync {
     await markAllTracksPending(transaction);
   }
 
-  private mergeGuestLogbook(credentials: Credentials): Promise<void> {
+  /** The pilot could see `knownRecords`, so a new entry that resembles one of them is deliberate. */
+  private async mergeDuplicates(
+    credentials: Credentials,
+    knownRecords: StoredRecord[],
+  ): Promise<void> {
     const { logbook } = this;
-    return this.runTransaction(credentials, async (transaction) => {
-      await logbook.writeStoredRecords(transaction, mergeGuestRecords(logbook.getStoredRecords()));
+    const { hasGuestRecords } = logbook.getCursor();
+    if (!hasGuestRecords && logbook.getStoredRecords().length === knownRecords.length) return;
+    // A guest saw none of the account's records, even if an interrupted pull has stored some.
+    const knownIds = new Set(hasGuestRecords ? [] : knownRecords.map(({ id }) => id));
+    await this.runTransaction(credentials, async (transaction) => {
+      const writes = mergeDuplicateRecords(logbook.getStoredRecords(), knownIds);
+      await logbook.writeStoredRecords(transaction, writes);
       await logbook.writeCursor(transaction, { ...logbook.getCursor(), hasGuestRecords: false });
     });
   }

@@ -5,9 +5,13 @@ type ServerChange = Schemas['ServerChange'];
 
 export type SyncState =
   | { status: 'synced' }
-  | { status: 'pending' }
-  | { status: 'conflict'; serverChange: ServerChange }
+  /** `wasShared`: the server has had the record, although its `revision` is 0. */
+  | { status: 'pending'; wasShared?: true }
+  /** `duplicateId`: the local version was entered as a separate record, with this ID. */
+  | { status: 'conflict'; serverChange: ServerChange; duplicateId?: string }
   | { status: 'rejected'; fieldNames: string[] };
+
+export type VersionChoice = 'local' | 'server' | 'both';
 
 /** A write to the logbook. A null `record` is a deletion. */
 export interface RecordChange {
@@ -29,16 +33,21 @@ export interface LocalChange extends RecordChange {
   baseVersion?: StoredRecord;
 }
 
+/** Whether no other phone can have seen the record. It is reliable only after a complete pull. */
+export function isLocalOnly({ revision, sync }: StoredRecord): boolean {
+  return revision === 0 && sync.status === 'pending' && !sync.wasShared;
+}
+
 /** Keeps `record` beside the server's version in `synced`, until the pilot picks one. */
 export function markConcurrentEdit(
   synced: StoredRecord,
   record: LogbookRecord | null,
+  duplicateId?: string,
 ): StoredRecord {
   const { kind, id, revision, editSequence } = synced;
-  return markConflict(
-    { ...synced, record, editSequence: editSequence + 1 },
-    { kind, id, revision, record: synced.record },
-  );
+  const serverChange = { kind, id, revision, record: synced.record };
+  const sync: SyncState = { status: 'conflict', serverChange, duplicateId };
+  return { ...synced, record, editSequence: editSequence + 1, sync };
 }
 
 /** Only a server's version replaces `record` without increasing `editSequence`. */
@@ -53,11 +62,12 @@ export function applyLocalChange(
   if (stored && baseVersion && wasPulledSince(stored, baseVersion)) {
     return markConcurrentEdit(stored, change.record);
   }
+  const keepsSyncState = stored?.sync.status === 'conflict' || stored?.sync.status === 'pending';
   return {
     ...change,
     revision: stored?.revision ?? 0,
     editSequence: (stored?.editSequence ?? 0) + 1,
-    sync: stored?.sync.status === 'conflict' ? stored.sync : { status: 'pending' },
+    sync: keepsSyncState ? stored.sync : { status: 'pending' },
   };
 }
 
@@ -69,6 +79,8 @@ export function applyPulledChange(
   if (stored.revision === change.revision) return stored;
   if (stored.sync.status === 'synced') return { ...stored, ...change };
   if (stored.sync.status === 'conflict') return markConflict(stored, change);
+  // The response to this record's first push was lost.
+  if (isLocalOnly(stored)) return { ...stored, sync: { status: 'pending', wasShared: true } };
   // The next push of this record carries its old revision, and the server reports the conflict.
   return stored;
 }
@@ -92,21 +104,25 @@ export function markRejected(
 }
 
 export function markConflict(stored: StoredRecord, serverChange: ServerChange): StoredRecord {
-  return { ...stored, sync: { status: 'conflict', serverChange } };
+  const duplicateId = stored.sync.status === 'conflict' ? stored.sync.duplicateId : undefined;
+  return { ...stored, sync: { status: 'conflict', serverChange, duplicateId } };
 }
 
 /** After a server restore, no revision is trustworthy and the record must be pushed again. */
 export function markUnknownToServer(stored: StoredRecord): StoredRecord {
-  return { ...stored, revision: 0, sync: { status: 'pending' } };
+  return { ...stored, revision: 0, sync: { status: 'pending', wasShared: true } };
 }
 
-export function applyConflictChoice(
-  stored: StoredRecord,
-  choice: 'local' | 'server',
-): StoredRecord {
+/** The write that restores a conflict's local version as a second flight, if it was entered as one. */
+export function getSeparateFlight({ kind, record, sync }: StoredRecord): RecordChange | null {
+  if (kind !== 'flight' || !record || sync.status !== 'conflict' || !sync.duplicateId) return null;
+  return { kind, id: sync.duplicateId, record: { ...record, id: sync.duplicateId } };
+}
+
+export function applyConflictChoice(stored: StoredRecord, choice: VersionChoice): StoredRecord {
   if (stored.sync.status !== 'conflict') return stored;
   const { serverChange } = stored.sync;
-  return choice === 'server'
-    ? { ...stored, ...serverChange, sync: { status: 'synced' } }
-    : { ...stored, revision: serverChange.revision, sync: { status: 'pending' } };
+  return choice === 'local'
+    ? { ...stored, revision: serverChange.revision, sync: { status: 'pending' } }
+    : { ...stored, ...serverChange, sync: { status: 'synced' } };
 }
