@@ -1,4 +1,5 @@
 import { createKey } from './columnMatching';
+import type { LogbookFormat } from './formats';
 import type { AircraftClass, Capacity, Flight, RateBasis } from '../logbook/records';
 
 /** The first pattern that matches gives the value. */
@@ -41,6 +42,8 @@ const TRAINING_MARK_TERMS: Terms<Flight['trainingMark']> = [
 // Only a waypoint has five characters, so `OLD SARUM` is a name.
 const CODE_LIST =
   /^[A-Z\d]{3,4}( [A-Z\d]{3,5})* [A-Z\d]{3,4}$|^[a-z\d]{4}( [a-z\d]{3,5})* [a-z\d]{4}$/;
+// An ICAO code of the UK or a neighbour, or two ends with one country's prefix.
+const ICAO_EVIDENCE = /\b(E[BGHI]|LF)[A-Z]{2}\b|^([A-Z]{2})\w\w\b.* \2\w\w$|^K\w{3}\b.* K\w{3}$/i;
 const LOCAL_FLIGHT_SUFFIX = /(^|[\s,–-])(local|circuits)$/i;
 // The slash of an abbreviation such as `A/F` separates nothing.
 const PLACE_SEPARATOR = / - | to |->|[–→>,;]|\/(?= ?\w{3})|\s{2,}/i;
@@ -56,7 +59,7 @@ export function parseCapacity(text: string): Capacity | null {
 }
 
 export function parseAircraftClass(description: string): AircraftClass | null {
-  return findTerm(CLASS_TERMS, description.toLowerCase().replace(/[-_]/g, ' '));
+  return findTerm(CLASS_TERMS, description.normalize('NFKC').toLowerCase().replace(/[-_]/g, ' '));
 }
 
 export function parseRateBasis(text: string): RateBasis | null {
@@ -76,11 +79,16 @@ export function isPlaceholderText(text: string): boolean {
   return /^([-–—./]+|n\/?a|nil|none|null|no|n|false)$/i.test(text);
 }
 
+/** An app's route holds codes, but a spreadsheet's may hold a name such as `WING FARM`. */
+function isCodeList(route: string, format: LogbookFormat): boolean {
+  return CODE_LIST.test(route) && (format.name !== 'spreadsheet' || ICAO_EVIDENCE.test(route));
+}
+
 /** Splits `Old Sarum - Popham`, `EGHP-EGHN`, `EGHP SAM EGHN` or `EGHP local` into its places. */
-export function splitRoute(text: string): string[] {
+export function splitRoute(text: string, format: LogbookFormat): string[] {
   if (isPlaceholderText(text)) return [];
   const route = text.replace(LOCAL_FLIGHT_SUFFIX, '');
-  if (CODE_LIST.test(route)) return route.split(' ');
+  if (isCodeList(route, format)) return route.split(' ');
   const places = route.split(PLACE_SEPARATOR);
   return (places.length > 1 ? places : (route.match(HYPHENATED_PLACE) ?? []))
     .map((place) => place.trim())

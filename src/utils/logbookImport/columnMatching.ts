@@ -46,7 +46,10 @@ const PATTERNS_BY_KEY = new Map(
 
 /** Lower-case letters and digits only: `P/UT` becomes `put`. */
 export function createKey(text: string): string {
-  return text.toLowerCase().replace(/[^a-z0-9]/g, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
 }
 
 /** The keys to look up, the most specific first: `Fuel (£)` gives `fuelcost`, then `fuel`. */

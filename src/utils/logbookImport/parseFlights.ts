@@ -100,11 +100,10 @@ export function parseFlights(
   choices: ImportChoices,
   today: string,
 ): ParsedLogbook {
-  const options = { ...choices, today };
+  const options = { ...choices, today, format: file.format };
   const layout = createTableLayout(file.columns, choices.fields, options);
   const context: RowContext = {
     ...options,
-    format: file.format,
     aircraftTable: readAircraftTable(file, options),
     hasRoleColumn: hasFieldGroup(choices.fields, 'role'),
   };

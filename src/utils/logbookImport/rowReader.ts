@@ -8,6 +8,7 @@ import {
 import { isPlaceholderText, isTrueText, splitRoute } from './cellTerms';
 import { type ColumnFields, getFullHeading, type TableColumn } from './columnMatching';
 import { listGroupSamples } from './fieldGroups';
+import type { LogbookFormat } from './formats';
 import type { ImportField } from './headings';
 import type { FlagReason, RowIssue, SkipReason } from './rowIssues';
 import type { TableRow } from './tableRows';
@@ -17,7 +18,7 @@ import { removeFormulaEscape } from '../logbookExport/csv';
 
 type CellParser<Value> = (text: string) => Value | null;
 
-export type CellOptions = DateOptions & { durationUnit: DurationUnit };
+export type CellOptions = DateOptions & { durationUnit: DurationUnit; format: LogbookFormat };
 
 /** What the readers of all rows of a table share. */
 interface TableLayout {
@@ -67,7 +68,7 @@ export function createTableLayout(
     }),
     parseCount: cacheResults(parseCellCount),
     parseAmount: cacheResults(parseCellAmount),
-    parseRoute: cacheResults(splitRoute),
+    parseRoute: cacheResults((text) => splitRoute(text, options.format)),
   };
 }
 
