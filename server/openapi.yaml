@@ -3367,16 +3367,24 @@ components:
           enum:
           - ppr
           - operatorPpr
+          - bookOut
           - event
           - syndicate
           - flyOut
           type: string
-          x-spec-enum-id: 01bd0042087eb2e4
+          x-spec-enum-id: f471c47b17364779
           readOnly: true
         targetId:
           type: string
           format: uuid
           readOnly: true
+        targetDate:
+          type:
+          - string
+          - 'null'
+          format: date
+          readOnly: true
+          description: The day of a syndicate's booking.
         isRead:
           type: boolean
           readOnly: true
@@ -3389,6 +3397,7 @@ components:
       - createdAt
       - id
       - isRead
+      - targetDate
       - targetId
       - targetKind
       - title

@@ -52,6 +52,7 @@ export function buildAlert(values: Partial<Alert> = {}): Alert {
     body: 'Sat 9 Jan, 10:35 UK time',
     targetKind: 'ppr',
     targetId: randomUUID(),
+    targetDate: null,
     isRead: false,
     createdAt: '2027-01-08T11:30:00Z',
     ...values,

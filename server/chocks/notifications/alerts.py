@@ -1,5 +1,6 @@
 from collections.abc import Iterable
 from dataclasses import asdict, dataclass
+from datetime import date
 from uuid import UUID
 
 from django.db import transaction
@@ -23,6 +24,7 @@ class AlertContent:
     body: str
     target_kind: Alert.TargetKind
     target_id: UUID
+    target_date: date | None = None
 
 
 def store_alerts(users: QuerySet[User], content: AlertContent) -> list[UUID]:

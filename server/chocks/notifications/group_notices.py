@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from datetime import date
 from uuid import UUID, uuid4
 
 from chocks.accounts.models import User
@@ -14,6 +15,7 @@ def send_group_notice(
     body: str,
     target_kind: Alert.TargetKind,
     target_id: UUID,
+    target_date: date | None = None,
 ) -> None:
     """Report a change in a syndicate or a Fly-Out by alert and by email.
 
@@ -26,6 +28,7 @@ def send_group_notice(
         body=body,
         target_kind=target_kind,
         target_id=target_id,
+        target_date=target_date,
     )
     send_alert(user_ids, content)
     queue_email(

@@ -30,6 +30,7 @@ class AbstractAlert(models.Model):
     class TargetKind(models.TextChoices):
         PPR = "ppr"
         OPERATOR_PPR = "operatorPpr"
+        BOOK_OUT = "bookOut"
         EVENT = "event"
         SYNDICATE = "syndicate"
         FLY_OUT = "flyOut"
@@ -40,6 +41,7 @@ class AbstractAlert(models.Model):
     body = models.TextField()
     target_kind = models.CharField(max_length=20, choices=TargetKind)
     target_id = models.UUIDField(db_index=True)
+    target_date = models.DateField(null=True, help_text="The day of a syndicate's booking.")
 
     class Meta:
         abstract = True

@@ -15,6 +15,7 @@ class AlertSerializer(serializers.ModelSerializer):
             "body",
             "target_kind",
             "target_id",
+            "target_date",
             "is_read",
             "created_at",
         ]

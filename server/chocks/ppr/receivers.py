@@ -28,6 +28,7 @@ def link_website_movements(instance: User, created: bool, **kwargs: Any) -> None
 @receiver(pre_delete, sender=Airfield)
 def delete_airfield_alerts(instance: Airfield, **kwargs: Any) -> None:
     delete_alerts(Alert.Type.PPR, instance.pprs.all())
+    delete_alerts(Alert.Type.PPR, instance.book_outs.all())
 
 
 @receiver(account_deleting)

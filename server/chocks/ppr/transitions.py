@@ -76,6 +76,9 @@ def cancel_book_out(*, user: User, book_out_id: UUID) -> BookOut:
     book_out = get_object_or_404(book_outs.select_for_update(), id=book_out_id)
     if book_out.departed_at is not None:
         raise AlreadyDepartedError(f"The aircraft departed at {book_out.departed_at.isoformat()}.")
-    if not book_out.is_cancelled:
-        cancel_locked_book_out(book_out)
+    if book_out.is_cancelled:
+        return book_out
+    cancel_locked_book_out(book_out)
+    if book_out.pilot_id != user.id:
+        notifications.announce_removed_book_out(book_out)
     return book_out

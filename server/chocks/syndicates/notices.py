@@ -1,5 +1,6 @@
 """Tells a member what an admin has changed for them. Call these inside the transaction."""
 
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
@@ -30,7 +31,14 @@ def format_cost(cost_gbp: Decimal) -> str:
     return f"£{cost_gbp:,.2f}" if cost_gbp >= 0 else f"a £{-cost_gbp:,.2f} credit"
 
 
-def notify_member(syndicate: Syndicate, user_id: UUID | None, *, title: str, body: str) -> None:
+def notify_member(
+    syndicate: Syndicate,
+    user_id: UUID | None,
+    *,
+    title: str,
+    body: str,
+    target_date: date | None = None,
+) -> None:
     """`user_id` is None for a deleted account."""
     if user_id is None:
         return
@@ -41,13 +49,20 @@ def notify_member(syndicate: Syndicate, user_id: UUID | None, *, title: str, bod
         body=body,
         target_kind=Alert.TargetKind.SYNDICATE,
         target_id=syndicate.id,
+        target_date=target_date,
+    )
+
+
+def notify_booking_member(booking: Booking, *, title: str, body: str) -> None:
+    start_date = booking.starts_at.astimezone(UK_TIME_ZONE).date()
+    notify_member(
+        booking.syndicate, booking.member_id, title=title, body=body, target_date=start_date
     )
 
 
 def announce_moved_booking(previous: Booking, booking: Booking) -> None:
-    notify_member(
-        booking.syndicate,
-        booking.member_id,
+    notify_booking_member(
+        booking,
         title=f"{booking.syndicate.registration} booking moved",
         body=(
             f"An admin moved your booking to {format_period(booking)} UK time.\n"
@@ -57,9 +72,8 @@ def announce_moved_booking(previous: Booking, booking: Booking) -> None:
 
 
 def announce_cancelled_booking(booking: Booking) -> None:
-    notify_member(
-        booking.syndicate,
-        booking.member_id,
+    notify_booking_member(
+        booking,
         title=f"{booking.syndicate.registration} booking cancelled",
         body=f"An admin cancelled your booking for {format_period(booking)} UK time.",
     )

@@ -14,12 +14,21 @@ const LIST_KEY = [ALERTS_KEY, 'list'];
 /** Covers a network that blocks WebSockets. */
 export const ALERT_POLL_INTERVAL_MS = 5 * 60_000;
 
-export function getAlertTarget({ id, targetKind, targetId }: Alert): NotificationTarget {
+export function getAlertTarget({
+  id,
+  targetKind,
+  targetId,
+  targetDate,
+}: Alert): NotificationTarget {
   const targets: Record<Alert['targetKind'], NotificationTarget> = {
     ppr: { screen: 'Ppr', params: { pprId: targetId } },
     operatorPpr: { screen: 'OperatorPpr', params: { pprId: targetId } },
+    bookOut: { screen: 'SentBookOut', params: { bookOutId: targetId } },
     event: { screen: 'Event', params: { eventId: targetId } },
-    syndicate: { screen: 'Syndicate', params: { syndicateId: targetId } },
+    syndicate: {
+      screen: 'Syndicate',
+      params: { syndicateId: targetId, ...(targetDate && { date: targetDate }) },
+    },
     flyOut: { screen: 'FlyOut', params: { flyOutId: targetId } },
   };
   // A newer server can send a kind that this version of the app does not know.

@@ -53,6 +53,25 @@ def test_cancelled_book_out_leaves_the_traffic(pilot_client, operator_client, ai
     assert list_outbound_destinations(operator_client, airfield) == []
 
 
+def test_removal_by_an_operator_alerts_the_pilot(pilot, operator_client, book_out):
+    operator_client.post(f"{URL}/{book_out.id}/cancel")
+    alert = pilot.alerts.values_list("title", "target_kind", "target_id").get()
+    assert alert == ("Book-out removed", "bookOut", book_out.id)
+
+
+def test_repeated_removal_emails_a_website_visitor_once(operator_client, book_out, read_emails):
+    BookOut.objects.update(pilot=None, email="amy@example.com", etd="2027-01-08T13:00Z")
+    for _ in range(2):
+        operator_client.post(f"{URL}/{book_out.id}/cancel")
+    subjects = [email.subject for email in read_emails("amy@example.com")]
+    assert subjects == ["Book-out removed: Popham, Fri 8 Jan, 13:00 UK time"]
+
+
+def test_pilots_own_cancellation_sends_nothing(pilot, pilot_client, book_out, read_emails):
+    pilot_client.post(f"{URL}/{book_out.id}/cancel")
+    assert (pilot.alerts.count(), read_emails(pilot.email)) == (0, [])
+
+
 def test_cancelled_book_out_cannot_depart(pilot_client, operator_client, book_out):
     pilot_client.post(f"{URL}/{book_out.id}/cancel")
     body = {"kind": "bookOut", "isCompleted": True}

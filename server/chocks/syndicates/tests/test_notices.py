@@ -26,6 +26,14 @@ def test_cancellation_gives_uk_summer_time(admin, member):
     ]
 
 
+def test_booking_alert_targets_the_uk_day_of_its_start(admin, member):
+    booking = member.create_booking(startsAt="2027-07-10T23:30Z", endsAt="2027-07-11T09:00Z")
+
+    admin.cancel_booking(booking.json())
+
+    assert member.client.get("/api/v1/alerts").json()["results"][0]["targetDate"] == "2027-07-11"
+
+
 def test_notice_is_also_emailed(admin, member):
     admin.cancel_booking(member.create_booking().json())
 

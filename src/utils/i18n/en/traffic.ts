@@ -25,7 +25,7 @@ export const traffic = {
     label: 'Remove',
     labelNamed: 'Remove {{registration}}',
     title: 'Remove {{registration}}?',
-    message: 'This cancels the book-out. The pilot gets no alert.',
+    message: 'This cancels the book-out. A pilot who booked out online gets an email.',
     done: '{{registration}} removed',
   },
   inbox: {

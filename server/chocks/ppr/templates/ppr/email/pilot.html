@@ -5,8 +5,8 @@
   {% endif %}
 {% endblock %}
 {% block footer %}
-  {% if ppr.status == "confirmed" and ppr.airfield.briefing %}
-    <p style="margin:0 0 16px"><strong>Briefing</strong><br>{{ ppr.airfield.briefing|linebreaksbr }}</p>
+  {% if ppr.status == "confirmed" and airfield.briefing %}
+    <p style="margin:0 0 16px"><strong>Briefing</strong><br>{{ airfield.briefing|linebreaksbr }}</p>
   {% endif %}
   <p style="margin:0;color:#566477">{% include "ppr/email/pilot_advice.txt" %}</p>
 {% endblock %}
