@@ -162,6 +162,45 @@ test('embedded forms', async ({ page }) => {
   await phone.fillField('Six-digit code', await readEmailedCode(email));
   await phone.pressButton('Send to the airfield');
   await captureScreen(phone, 'ppr/embed-sent');
+  await phone.getControl('link', 'Start another').click();
+  await fillEmbeddedPprForm(page, email);
+  await page.getByLabel('Arrival time').fill('11:15');
+  await phone.pressButton('Continue');
+  await phone.getControl('textbox', 'Six-digit code').waitFor();
+  await phone.fillField('Six-digit code', await readEmailedCode(email));
+  await phone.pressButton('Send to the airfield');
+  await captureScreen(phone, 'ppr/embed-sent-again');
+  await phone.pressButton('Cancel that flight');
+  await captureScreen(phone, 'ppr/embed-earlier-cancelled');
+});
+
+async function captureLastEmail(page, recipient: string, heading: string, name: string) {
+  const fetchLastEmail = async () => (await fetchMessages(recipient))[0].html;
+  await expect.poll(fetchLastEmail).toContain(heading);
+  await page.setContent(await fetchLastEmail());
+  await captureScreen(new Phone(page, undefined), `ppr/${name}`);
+}
+
+test('a removed book-out', async ({ openPhone, page }) => {
+  const { airfield, operatorEmail } = await createOperatedAirfield();
+  const email = createUniqueEmail();
+  const pilot = await openPhone({ email });
+  await openAirfield(pilot, airfield.name);
+  await pilot.pressButton('Book out');
+  await fillPilotDetails(pilot);
+  await pilot.fillField('Endurance', '3:30');
+  await pilot.pressButton('Send book-out');
+  const operator = await openPhone({ email: operatorEmail, tab: 'Account' });
+  await openConsolePage(operator, airfield.name, 'Today’s traffic');
+  await operator.selectTab(/^Outbound/);
+  await operator.pressButton('Remove G-ABCD');
+  await captureScreen(operator, 'ppr/book-out-removal');
+  await operator.pressSheetButton('Remove');
+  await pilot.selectTab('Plans');
+  await pilot.pressButton('Alerts, 1 new');
+  await captureScreen(pilot, 'ppr/book-out-removed-alert');
+  await captureVisit(pilot, /Book-out removed/, 'book-out-removed');
+  await captureLastEmail(page, email, 'Book-out removed', 'book-out-removed-email');
 });
 
 test('email', async ({ page }) => {
@@ -169,8 +208,5 @@ test('email', async ({ page }) => {
   const { id } = await createPpr(airfield, session);
   const body = { status: 'confirmed', message: 'Park on the front row, past the pumps.' };
   await callApi('PUT', `/operator/ppr/${id}/decision`, { body, session });
-  const fetchLastEmail = async () => (await fetchMessages(operatorEmail))[0].html;
-  await expect.poll(fetchLastEmail).toContain('PPR confirmed');
-  await page.setContent(await fetchLastEmail());
-  await captureScreen(new Phone(page, undefined), 'ppr/email');
+  await captureLastEmail(page, operatorEmail, 'PPR confirmed', 'email');
 });

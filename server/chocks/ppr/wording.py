@@ -23,6 +23,11 @@ def get_status_word(ppr: Ppr) -> str:
     return "withdrawn" if ppr.is_withdrawn else str(ppr.status)
 
 
+def describe_movement(movement: Ppr | BookOut) -> str:
+    instant = movement.eta if isinstance(movement, Ppr) else movement.etd
+    return f"{movement.registration} on {format_uk_time(instant)}"
+
+
 def remove_empty_rows(rows: list[Row]) -> list[Row]:
     return [(label, value) for label, value in rows if value]
 

@@ -1,6 +1,7 @@
 """The pages use no cookie: the code step carries the visitor's details in hidden fields.
 
-They are exempt from CSRF checks because a request has no authority without its emailed code.
+They are exempt from CSRF checks because a request has no authority without its emailed code, or
+the nonce of a form that was sent with one.
 """
 
 from collections.abc import Callable
@@ -23,10 +24,11 @@ from chocks.accounts.email_codes import consume_email_code, send_email_code
 from chocks.accounts.models import User
 from chocks.airfields.models import Airfield
 from chocks.core.throttles import enforce_rate_limit
+from chocks.ppr.embed.earlier_movements import cancel_earlier_movement, list_earlier_movements
 from chocks.ppr.embed.forms import BookOutForm, MovementForm, PprForm
 from chocks.ppr.models import BookOut, Movement, Ppr
 from chocks.ppr.services import Sender, create_book_out, create_ppr
-from chocks.ppr.wording import Row, list_book_out_rows, list_ppr_rows
+from chocks.ppr.wording import Row, describe_movement, list_book_out_rows, list_ppr_rows
 
 CODE_PURPOSE = "embedded-form"
 MAX_CODES_PER_CLIENT_PER_HOUR = 10
@@ -47,7 +49,7 @@ class FormKind:
     template_name: str
     form_class: type[MovementForm]
     model: type[Ppr] | type[BookOut]
-    create_movement: Callable[..., Movement]
+    create_movement: Callable[..., Ppr | BookOut]
     list_rows: Callable[[Any], list[Row]]
 
 
@@ -62,8 +64,15 @@ def get_movement_id(airfield: Airfield, nonce: str) -> UUID:
     return uuid5(airfield.id, nonce)
 
 
-def build_result_context(movement: Movement, kind: FormKind) -> dict[str, Any]:
-    return {"movement": movement, "rows": kind.list_rows(movement)}
+def build_result_context(movement: Ppr | BookOut, kind: FormKind, nonce: str) -> dict[str, Any]:
+    return {
+        "movement": movement,
+        "rows": kind.list_rows(movement),
+        "nonce": nonce,
+        "earlier_movements": [
+            (earlier.id, describe_movement(earlier)) for earlier in list_earlier_movements(movement)
+        ],
+    }
 
 
 def send_code(request: HttpRequest, form: MovementForm) -> dict[str, Any]:
@@ -99,7 +108,7 @@ def submit_with_code(
         movement = kind.create_movement(airfield=airfield, sender=sender, details=details)
     except APIException as error:
         return {"nonce": nonce, "error": ERROR_WORDING[error.default_code]}
-    return build_result_context(movement, kind)
+    return build_result_context(movement, kind, nonce)
 
 
 @csrf_exempt
@@ -116,7 +125,9 @@ def show_form(request: HttpRequest, airfield_id: UUID, kind: FormKind) -> HttpRe
     step, nonce = request.POST.get("step"), request.POST.get("nonce", "")
     # After a reload or a lost response, every step shows what the airfield already has.
     if stored_movement := kind.model.objects.filter(id=get_movement_id(airfield, nonce)).first():
-        context |= build_result_context(stored_movement, kind)
+        if earlier_id := request.POST.get("earlier_id"):
+            context["is_earlier_cancelled"] = cancel_earlier_movement(stored_movement, earlier_id)
+        context |= build_result_context(stored_movement, kind, nonce)
     elif step == "send_code":
         context |= send_code(request, form)
     elif step == "submit":

@@ -5,27 +5,37 @@ import factory
 from django.utils import timezone
 
 from chocks.airfields.tests.factories import AirfieldFactory
-from chocks.ppr.models import Ppr
+from chocks.ppr.models import BookOut, Movement, Ppr
 from tests.factories import UserFactory
 
 
-class PprFactory(factory.django.DjangoModelFactory):
-    """A pending PPR whose ETA is an hour away."""
-
-    class Meta:
-        model = Ppr
-
+class MovementFactory(factory.django.DjangoModelFactory):
     airfield = factory.SubFactory(AirfieldFactory)
     pilot = factory.SubFactory(UserFactory)
-    source = Ppr.Source.APP
+    source = Movement.Source.APP
     pilot_name = "Amy Johnson"
     phone = "07700 900123"
     email = factory.SelfAttribute("pilot.email", default="")
     registration = "G-ABCD"
     aircraft_type = "PA-28"
     persons_on_board = 2
+
+
+class PprFactory(MovementFactory):
+    """A pending PPR whose ETA is an hour away."""
+
+    class Meta:
+        model = Ppr
+
     eta = factory.LazyFunction(lambda: timezone.now() + timedelta(hours=1))
     origin = "Sandown"
+
+
+class BookOutFactory(MovementFactory):
+    class Meta:
+        model = BookOut
+
+    etd = factory.LazyFunction(timezone.now)
 
 
 def build_movement_body(airfield):

@@ -220,6 +220,7 @@ textarea {
   color: #8f5400;
 }
 
+.button.danger,
 .banner.danger {
   background: #fde8e6;
   color: var(--danger);

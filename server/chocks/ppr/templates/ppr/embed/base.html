@@ -20,6 +20,7 @@
       {% block content %}
         {% if movement %}
           {% block outcome %}{% endblock %}
+          {% include "ppr/embed/earlier_movements.html" %}
           <dl class="card">
             {% for label, value in rows %}
               <div><dt>{{ label }}</dt><dd>{{ value|linebreaksbr }}</dd></div>
