@@ -4,7 +4,12 @@ import { getShortName } from './names';
 import type { Airfield } from './types';
 import type { Bounds } from '../geo/bounds';
 import type { Coordinates } from '../geo/coordinates';
-import { arePinsOverlapping, TILE_SIZE, truncateLabel } from '../geo/mapLabels';
+import {
+  arePinsOverlapping,
+  removeOverlappingPins,
+  TILE_SIZE,
+  truncateLabel,
+} from '../geo/mapLabels';
 
 const CLUSTER_RADIUS = 36;
 // Below this zoom the map shows most of the country, and a cluster is drawn as a count.
@@ -105,16 +110,14 @@ export function listCompactPins(
 ): AirfieldPin[] {
   // One zoom level closer halves the spacing that a pin needs.
   const spacingZoom = zoom + 1;
-  const pins: AirfieldPin[] = [];
-  for (const { airfield } of listClusters(index, bounds, Math.ceil(spacingZoom), preferredIds)) {
-    const pin = {
+  const pins = listClusters(index, bounds, Math.ceil(spacingZoom), preferredIds).map(
+    ({ airfield }) => ({
       airfield,
       members: [airfield],
       position: airfield,
       isCountOnly: false,
       label: '',
-    };
-    if (!pins.some((other) => arePinsOverlapping(pin, other, spacingZoom))) pins.push(pin);
-  }
-  return pins;
+    }),
+  );
+  return removeOverlappingPins(pins, spacingZoom);
 }

@@ -55,3 +55,17 @@ export function arePinsOverlapping(
     Math.abs(firstX - secondX) < (estimatePinWidth(first) + estimatePinWidth(second)) / 2
   );
 }
+
+/** Keeps each pin that is clear of those kept before it. */
+export function removeOverlappingPins<Pin extends LabelledPosition>(
+  pins: Pin[],
+  zoom: number,
+  minVerticalSpacing?: number,
+): Pin[] {
+  const clearPins: Pin[] = [];
+  for (const pin of pins) {
+    if (!clearPins.some((other) => arePinsOverlapping(pin, other, zoom, minVerticalSpacing)))
+      clearPins.push(pin);
+  }
+  return clearPins;
+}

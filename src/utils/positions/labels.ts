@@ -1,5 +1,5 @@
 import type { Coordinates } from '../geo/coordinates';
-import { arePinsOverlapping } from '../geo/mapLabels';
+import { arePinsOverlapping, removeOverlappingPins } from '../geo/mapLabels';
 
 interface Pin {
   id: string;
@@ -21,11 +21,9 @@ export function listLabelledIds(
   fleet: Pin[],
   { destination, selectedId, zoom }: LabelOptions,
 ): string[] {
-  const isClearOf = (pin: Pin, others: Pin[]): boolean =>
-    !others.some((other) => arePinsOverlapping(pin, other, zoom));
-
-  const labelled = fleet.filter(({ id }) => id === selectedId);
-  for (const aircraft of fleet) if (isClearOf(aircraft, labelled)) labelled.push(aircraft);
-  if (isClearOf(destination, fleet)) labelled.push(destination);
+  const selected = fleet.filter(({ id }) => id === selectedId);
+  const labelled = removeOverlappingPins([...selected, ...fleet], zoom);
+  if (!fleet.some((aircraft) => arePinsOverlapping(destination, aircraft, zoom)))
+    labelled.push(destination);
   return labelled.map(({ id }) => id);
 }
