@@ -1,6 +1,8 @@
 import { getDemoEmail } from '../../dev/demoAccounts';
+import { buildFlight } from '../../test/builders';
 import { captureScreen, scrollScreen } from '../support/captureScreen';
 import { chooseFile, openLogbookMenuItem } from '../support/files';
+import { createPilot, waitUntilBackedUp } from '../support/flights';
 import { test } from '../support/phone';
 
 const SPREADSHEET = `Date,A/C Type,Reg,Captain,From,To,P1,P/UT,Night,Ldgs,Cost,Weather
@@ -28,6 +30,23 @@ test('import', async ({ openPhone }) => {
   await captureScreen(phone, 'import/last-import');
   await chooseFile(phone, 'My flying.csv', SPREADSHEET);
   await captureScreen(phone, 'import/up-to-date');
+});
+
+test('import in progress', async ({ openPhone }) => {
+  const phone = await openPhone({ tab: 'Logbook' });
+  await phone.pressButton(/^Import a logbook/);
+  const rows = '\n14/06/2026,G-TEST,SEP,EGHP,EGHN,0:50,1'.repeat(2000);
+  await chooseFile(phone, 'My flying.csv', `Date,Reg,Class,From,To,P1,Ldgs${rows}`);
+  // The save stalls when the preview's SQLite worker stops receiving messages.
+  await phone.page.evaluate((maxMessageCount) => {
+    const { postMessage } = Worker.prototype;
+    let messageCount = 0;
+    Worker.prototype.postMessage = function (...parameters) {
+      if (messageCount++ < maxMessageCount) postMessage.apply(this, parameters);
+    };
+  }, 10);
+  await phone.pressButton(/^Import 2,?000 flights/);
+  await captureScreen(phone, 'import/progress');
 });
 
 test('import of an unusable file', async ({ openPhone }) => {
@@ -64,4 +83,18 @@ test('export', async ({ openPhone }) => {
   await phone.getControl('checkbox', 'Pick dates').click();
   await phone.getControl('radio', /^Costs/).click();
   await captureScreen(phone, 'export/dates');
+});
+
+test('export after another phone deleted the only flight', async ({ openPhone }) => {
+  const email = await createPilot({ flight: [buildFlight()] });
+  const phone = await openPhone({ email, tab: 'Logbook' });
+  await openLogbookMenuItem(phone, /^Export/);
+  const otherPhone = await openPhone({ email, tab: 'Logbook' });
+  await otherPhone.getText('Popham → Sandown').click();
+  await otherPhone.pressButton('Delete flight');
+  await otherPhone.getText('Your first flight goes here').waitFor();
+  await waitUntilBackedUp(otherPhone);
+  await phone.returnToForeground();
+  await phone.getText('Nothing to export yet').waitFor();
+  await captureScreen(phone, 'export/empty');
 });

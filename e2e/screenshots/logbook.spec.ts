@@ -4,8 +4,9 @@ import { getDemoEmail } from '../../dev/demoAccounts';
 import { buildFlight } from '../../test/builders';
 import { captureScreen, scrollScreen } from '../support/captureScreen';
 import { respondWithServerError, withholdResponses } from '../support/faults';
-import { createPilot, editRemarks, fillBlockTimes } from '../support/flights';
+import { createPilot, editRemarks, fillBlockTimes, waitUntilBackedUp } from '../support/flights';
 import { test } from '../support/phone';
+import { openScreen, SCREENS } from '../support/screens';
 import { createSession } from '../support/server';
 
 test('empty logbook', async ({ openPhone }) => {
@@ -59,6 +60,7 @@ async function addReturnFlight(phone, onBlocks: string) {
   await phone.pressButton('Return flight');
   await fillBlockTimes(phone, '0905', onBlocks);
   await phone.pressButton('Save flight');
+  await phone.getControl('button', 'Save flight').waitFor({ state: 'hidden' });
 }
 
 test('sync conflict', async ({ openPhone }) => {
@@ -85,10 +87,9 @@ test('one flight entered on two phones', async ({ openPhone }) => {
   await addReturnFlight(offlinePhone, '0955');
   const onlinePhone = await openPhone({ email, tab: 'Logbook' });
   await addReturnFlight(onlinePhone, '1000');
-  await onlinePhone.selectTab('Account');
-  await onlinePhone.getText('Logbook backed up').waitFor();
+  await waitUntilBackedUp(onlinePhone);
   await offlinePhone.goOnline();
-  await offlinePhone.selectTab('Logbook');
+  await openScreen(offlinePhone, SCREENS.flights);
   await offlinePhone.pressButton('Review');
   await captureScreen(offlinePhone, 'logbook/duplicate');
   await offlinePhone.pressButton('Keep as two flights');

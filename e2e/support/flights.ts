@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Phone } from './phone';
+import { openScreen, SCREENS } from './screens';
 import { callApi, createSession, createUniqueEmail } from './server';
 
 /** Creates an account whose logbook holds `records`, by kind, and returns its address. */
@@ -51,4 +52,9 @@ export async function editRemarks(phone: Phone, remarks: string) {
   await phone.fillField('Remarks', remarks);
   await phone.pressButton('Save flight');
   await phone.pressButton('Back');
+}
+
+export async function waitUntilBackedUp(phone: Phone) {
+  await openScreen(phone, SCREENS.account);
+  await phone.getText('Logbook backed up').waitFor();
 }
