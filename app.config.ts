@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   name: 'Chocks',
   slug: 'chocks',
   scheme: 'chocks',
-  version: '1.1.0',
+  version: '1.2.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
