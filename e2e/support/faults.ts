@@ -9,11 +9,13 @@ const API_URL_PATTERN = `${SERVER_URL}/api/**`;
 /** Waits first, because the app does not repeat a request that is still in flight. */
 async function interceptApi(phone: Phone, handleRoute: (route: Route) => unknown) {
   await phone.waitUntilRequestsEnd();
+  phone.isSocketBlocked = true;
   await phone.page.route(API_URL_PATTERN, handleRoute);
 }
 
 export async function removeFaults(phone: Phone) {
   await phone.waitUntilRequestsEnd();
+  phone.isSocketBlocked = false;
   await phone.page.unroute(API_URL_PATTERN);
 }
 

@@ -8,6 +8,8 @@ type Name = string | RegExp;
 
 /** One browser context running the app. A string name matches exactly. */
 export class Phone {
+  /** A fault sets this, since an event from the server would make the screen current again. */
+  isSocketBlocked = false;
   private readonly pendingRequests = new Set();
 
   constructor(
@@ -49,12 +51,23 @@ export class Phone {
     return this.getControl('textbox', label).or(this.getControl('searchbox', label)).fill(text);
   }
 
+  /** Drops the server's messages while `isSocketBlocked`. Call it before the app loads. */
+  interceptSocket() {
+    return this.page.routeWebSocket(/\/api\/v1\/socket$/, (socket) => {
+      socket.connectToServer().onMessage((message) => {
+        if (!this.isSocketBlocked) socket.send(message);
+      });
+    });
+  }
+
   /** Cuts off the server. The app itself still loads, as it does from a phone's storage. */
   async goOffline() {
+    this.isSocketBlocked = true;
     await this.page.route(`${SERVER_URL}/**`, (route) => route.abort('internetdisconnected'));
   }
 
   async goOnline() {
+    this.isSocketBlocked = false;
     await this.page.unrouteAll();
     await this.returnToForeground();
   }
@@ -132,6 +145,7 @@ export const test = base.extend<{ openPhone(options?: PhoneOptions): Promise<Pho
           if (message.type() === 'error' && !isNetworkFailure) appErrors.push(message.text());
         });
         const phone = new Phone(page, session);
+        await phone.interceptSocket();
         await page.goto('/');
         if (tab) await phone.selectTab(tab);
         return phone;
