@@ -99,9 +99,12 @@ async function expectScreenToReportFaults(phone: Phone, content: string | RegExp
   await phone.getText(content).waitFor();
   for (const { name, injectFault, expectedBanner } of faults) {
     await injectFault(phone);
-    await phone.returnToForeground();
 
-    await expect(phone.getText(expectedBanner), name).toBeVisible();
+    // A request that started just before the fault succeeds, and the first refresh reuses it.
+    await expect(async () => {
+      await phone.returnToForeground();
+      await expect(phone.getText(expectedBanner), name).toBeVisible({ timeout: 10_000 });
+    }).toPass({ timeout: 20_000 });
     await expect(phone.getText(content), name).toBeVisible();
   }
 }
