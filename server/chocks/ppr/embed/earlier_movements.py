@@ -1,5 +1,6 @@
 """Correcting a sent form creates a second record, so its result page can cancel the first."""
 
+from collections.abc import Callable
 from datetime import timedelta
 from typing import Any
 
@@ -7,7 +8,6 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from chocks.ppr.models import BookOut, Movement, Ppr
-from chocks.ppr.transitions import cancel_locked_book_out, cancel_locked_ppr
 
 CORRECTION_WINDOW = timedelta(hours=1)
 
@@ -31,14 +31,12 @@ def list_earlier_movements(movement: Ppr | BookOut) -> QuerySet[Any]:
 
 
 @transaction.atomic
-def cancel_earlier_movement(movement: Ppr | BookOut, earlier_id: str) -> bool:
+def cancel_earlier_movement(
+    movement: Ppr | BookOut, earlier_id: str, cancel_locked_movement: Callable[[Any], None]
+) -> bool:
     """Return whether `earlier_id` matched one of the earlier records."""
     for earlier in list_earlier_movements(movement).select_for_update():
-        if str(earlier.id) != earlier_id:
-            continue
-        if isinstance(earlier, Ppr):
-            cancel_locked_ppr(earlier)
-        else:
-            cancel_locked_book_out(earlier)
-        return True
+        if str(earlier.id) == earlier_id:
+            cancel_locked_movement(earlier)
+            return True
     return False

@@ -28,6 +28,7 @@ from chocks.ppr.embed.earlier_movements import cancel_earlier_movement, list_ear
 from chocks.ppr.embed.forms import BookOutForm, MovementForm, PprForm
 from chocks.ppr.models import BookOut, Movement, Ppr
 from chocks.ppr.services import Sender, create_book_out, create_ppr
+from chocks.ppr.transitions import cancel_locked_book_out, cancel_locked_ppr
 from chocks.ppr.wording import Row, describe_movement, list_book_out_rows, list_ppr_rows
 
 CODE_PURPOSE = "embedded-form"
@@ -50,12 +51,18 @@ class FormKind:
     form_class: type[MovementForm]
     model: type[Ppr] | type[BookOut]
     create_movement: Callable[..., Ppr | BookOut]
+    cancel_locked_movement: Callable[[Any], None]
     list_rows: Callable[[Any], list[Row]]
 
 
-PPR = FormKind("ppr/embed/ppr.html", PprForm, Ppr, create_ppr, list_ppr_rows)
+PPR = FormKind("ppr/embed/ppr.html", PprForm, Ppr, create_ppr, cancel_locked_ppr, list_ppr_rows)
 BOOK_OUT = FormKind(
-    "ppr/embed/book_out.html", BookOutForm, BookOut, create_book_out, list_book_out_rows
+    "ppr/embed/book_out.html",
+    BookOutForm,
+    BookOut,
+    create_book_out,
+    cancel_locked_book_out,
+    list_book_out_rows,
 )
 
 
@@ -126,7 +133,9 @@ def show_form(request: HttpRequest, airfield_id: UUID, kind: FormKind) -> HttpRe
     # After a reload or a lost response, every step shows what the airfield already has.
     if stored_movement := kind.model.objects.filter(id=get_movement_id(airfield, nonce)).first():
         if earlier_id := request.POST.get("earlier_id"):
-            context["is_earlier_cancelled"] = cancel_earlier_movement(stored_movement, earlier_id)
+            context["is_earlier_cancelled"] = cancel_earlier_movement(
+                stored_movement, earlier_id, kind.cancel_locked_movement
+            )
         context |= build_result_context(stored_movement, kind, nonce)
     elif step == "send_code":
         context |= send_code(request, form)
