@@ -22,3 +22,7 @@ export async function createSignedInPhone(email = PILOT_EMAIL) {
 export function restartPhone(phone: Runtime) {
   return createRuntime(phone.services);
 }
+
+export function listRemarks({ logbook }: Runtime) {
+  return logbook.getRecords('flight').map(({ remarks }) => remarks);
+}

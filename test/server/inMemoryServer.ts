@@ -57,6 +57,17 @@ export class InMemoryServer {
       isOffline ? Promise.reject(new TypeError('Network request failed')) : sendRequest();
   }
 
+  /** Runs `action` after the next request with `method` has been handled. */
+  runBeforeNextResponse(method: string, action: () => unknown) {
+    this.interceptRequest = async (sendRequest, request) => {
+      const response = await sendRequest();
+      if (request.method !== method) return response;
+      this.setOffline(false);
+      await action();
+      return response;
+    };
+  }
+
   private async handleRequest(request: Request) {
     const url = new URL(request.url);
     const path = url.pathname.replace('/api/v1', '');

@@ -4,6 +4,7 @@ import { buildFlight } from '../../../test/builders';
 import {
   createGuestPhone,
   createSignedInPhone,
+  listRemarks,
   restartPhone,
   signInPhone,
 } from '../../../test/phones';
@@ -30,21 +31,6 @@ function saveRemarks({ logbook }, remarks) {
   return logbook.saveRecord('flight', { ...flight, remarks });
 }
 
-function listRemarks({ logbook }) {
-  return logbook.getRecords('flight').map(({ remarks }) => remarks);
-}
-
-/** Runs `action` after the server has handled the next request with `method`. */
-function runBeforeNextResponse(method, action) {
-  server.interceptRequest = async (sendRequest, request) => {
-    const response = await sendRequest();
-    if (request.method !== method) return response;
-    server.setOffline(false);
-    await action();
-    return response;
-  };
-}
-
 test('a flight saved before a restart reaches another phone', async () => {
   await phone.logbook.saveRecord('flight', flight);
 
@@ -65,7 +51,7 @@ test("a guest's logbook joins the account at sign-in", async () => {
 
 test('an edit made during a push stays pending', async () => {
   await saveRemarks(phone, 'original');
-  runBeforeNextResponse('POST', () => saveRemarks(phone, 'edited'));
+  server.runBeforeNextResponse('POST', () => saveRemarks(phone, 'edited'));
 
   await syncPhones(phone);
 
@@ -74,7 +60,7 @@ test('an edit made during a push stays pending', async () => {
 
 test('an edit after a lost response is no conflict', async () => {
   await saveRemarks(phone, 'original');
-  runBeforeNextResponse('POST', () => Promise.reject(new TypeError('Connection reset')));
+  server.runBeforeNextResponse('POST', () => Promise.reject(new TypeError('Connection reset')));
   await syncPhones(phone).catch(() => undefined);
 
   await saveRemarks(phone, 'edited');
@@ -86,7 +72,7 @@ test('an edit after a lost response is no conflict', async () => {
 test('a pull that completes after sign-out stores nothing', async () => {
   await saveRemarks(otherPhone, 'original');
   await syncPhones(otherPhone);
-  runBeforeNextResponse('GET', () => signOut(phone));
+  server.runBeforeNextResponse('GET', () => signOut(phone));
 
   await syncPhones(phone).catch(() => undefined);
 
